@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('./jest.node-project'),
+  testMatch: ['<rootDir>/test/system/*.test.ts'],
+  testTimeout: 600000,
+};
