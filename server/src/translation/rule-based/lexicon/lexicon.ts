@@ -1,0 +1,26 @@
+import type { PartOfSpeech } from '@/common/lexicon/lexicon-entry';
+import { readGeneratedJson } from './read-generated';
+import type { TranslationEntry } from './translation-entry';
+
+export const TRANSLATION_ENTRIES: readonly TranslationEntry[] =
+  readGeneratedJson<TranslationEntry[]>('lexicon.json');
+
+const ENTRIES_BY_HEADWORD = new Map<string, TranslationEntry[]>();
+for (const entry of TRANSLATION_ENTRIES) {
+  const key = entry.headword.toLowerCase();
+  ENTRIES_BY_HEADWORD.set(key, [...(ENTRIES_BY_HEADWORD.get(key) ?? []), entry]);
+}
+
+/** Returns the entries of an English headword in every part of speech, ignoring case. */
+export function findEntries(headword: string): TranslationEntry[] {
+  return ENTRIES_BY_HEADWORD.get(headword.toLowerCase()) ?? [];
+}
+
+/** Prefers the entry that has the case of `headword`: "march" and "March" are distinct. */
+export function findEntry(
+  headword: string,
+  partOfSpeech: PartOfSpeech,
+): TranslationEntry | undefined {
+  const entries = findEntries(headword).filter((entry) => entry.partOfSpeech === partOfSpeech);
+  return entries.find((entry) => entry.headword === headword) ?? entries[0];
+}
