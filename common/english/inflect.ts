@@ -22,14 +22,16 @@ import {
   VERB_PREFIX_PATTERN,
 } from './verb-tables';
 
-export type InflectionKind =
-  | 'plural'
-  | 'thirdPerson'
-  | 'past'
-  | 'pastParticiple'
-  | 'presentParticiple'
-  | 'comparative'
-  | 'superlative';
+export const INFLECTION_KINDS = [
+  'plural',
+  'thirdPerson',
+  'past',
+  'pastParticiple',
+  'presentParticiple',
+  'comparative',
+  'superlative',
+] as const;
+export type InflectionKind = (typeof INFLECTION_KINDS)[number];
 
 /** Splits a phrase into the text before its inflecting word, that word, and the text after it. */
 export function splitAtHead(phrase: string, kind: InflectionKind): [string, string, string] {

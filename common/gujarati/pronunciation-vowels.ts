@@ -17,7 +17,6 @@ const LONG_A_PATTERN =
 const VOWEL_START_PATTERN = /^[AEIOU]/;
 
 function convertUnstressedE(followingPhones: string, spelling: string): string {
-  if (followingPhones === 'T' && spelling.endsWith('cket')) return 'ઇ';
   if (followingPhones === 'N T' && spelling.endsWith('ment')) return 'એ';
   return /^(R\b|[NLM]( [^AEIOU]+)?$)/.test(followingPhones) ? 'અ' : 'એ';
 }

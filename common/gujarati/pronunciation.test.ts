@@ -4,7 +4,7 @@ test.each([
   ['happy', 'HH AE1 P IY0', 'હૅપી'],
   ['doctor', 'D AA1 K T ER0', 'ડૉક્ટર'],
   ['station', 'S T EY1 SH AH0 N', 'સ્ટેશન'],
-  ['ticket', 'T IH1 K AH0 T', 'ટિકિટ'],
+  ['cricket', 'K R IH1 K AH0 T', 'ક્રિકેટ'],
   ['hospital', 'HH AA1 S P IH2 T AH0 L', 'હૉસ્પિટલ'],
   ['police', 'P AH0 L IY1 S', 'પોલીસ'],
   ['internet', 'IH1 N T ER0 N EH2 T', 'ઇન્ટરનેટ'],

@@ -18,7 +18,7 @@ const VOWEL_SIGNS: Record<string, string> = {
 
 /** Consonant pairs that form a conjunct inside a word. Other pairs meet at a syllable boundary. */
 const CONJUNCT_PATTERN =
-  /^(S (T|K|P|M|N|L|W|CH)|R [^L]+|N (T|D|S|Z|CH|JH|SH|TH|F|V)|M [PF]|L (T|D|K|P|M|S|Z|CH|TH|F|B|V)|[KPF] (T|S|SH|CH)|G [ZN]|(B|D|F|G|K|P|T|TH|SH|NG) R|(B|F|G|K|P|NG) L|(K|G|NG) W|\w+ Y)$/;
+  /^(S (T|K|P|M|N|L|W|CH)|R [^LF]+|N (T|D|S|Z|CH|JH|SH|TH|F|V)|M [PF]|L (T|D|K|P|M|S|Z|CH|TH|F|B|V)|[KPF] (T|S|SH|CH)|G [ZN]|(B|D|F|G|K|P|T|TH|SH|NG) R|(B|F|G|K|P|NG) L|(K|G|NG) W|\w+ Y)$/;
 
 function isVowel(phone: string | undefined): boolean {
   return phone !== undefined && /^[AEIOU]/.test(phone);

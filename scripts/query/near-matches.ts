@@ -1,0 +1,5 @@
+import { findNearMatches } from '@/src/lib/dictionary';
+
+export default function queryNearMatches(line: string): string[] {
+  return findNearMatches(line).map(({ word }) => word);
+}

@@ -1,0 +1,38 @@
+import { createLookupKey } from '@/common/text/lookup-key';
+import { lookUpEnglishKey } from './english-lookup';
+import { lookUpGujaratiKey } from './gujarati-lookup';
+import { findNearMatches } from './near-matches';
+import { findPhrasesContaining, MAX_SUGGESTIONS, suggestWords } from './suggestions';
+import type { WordMatch } from './types';
+import { removeDuplicateMatches, selectWordIndex } from './word-index';
+
+/**
+ * Returns the dictionary words that `query` is a form of, in either script: the word itself or its
+ * variant spelling first, then its base forms. "saw" gives "saw" and "see".
+ */
+export function lookUpWord(query: string): WordMatch[] {
+  const key = createLookupKey(query);
+  if (key === '') return [];
+  return selectWordIndex(key).language === 'en' ? lookUpEnglishKey(key) : lookUpGujaratiKey(key);
+}
+
+/** Returns the distinct Gujarati meanings of an English match, or the headwords of a Gujarati one. */
+export function listTranslations({ language, entries }: WordMatch): string[] {
+  const words = entries.flatMap((entry) =>
+    language === 'en' ? entry.gujaratiMeanings : [entry.headword],
+  );
+  return [...new Set(words)];
+}
+
+/**
+ * Returns the rows of the search screen, at most 20: the matches of `lookUpWord`, then words that
+ * start with `query`. If `query` is not itself a word, phrases that contain it and near matches
+ * fill the remaining rows.
+ */
+export function searchDictionary(query: string): WordMatch[] {
+  const matches = lookUpWord(query);
+  const rows = removeDuplicateMatches([...matches, ...suggestWords(query)]);
+  if (matches.length > 0 || rows.length >= MAX_SUGGESTIONS) return rows.slice(0, MAX_SUGGESTIONS);
+  const fallbackRows = [...findPhrasesContaining(query), ...findNearMatches(query)];
+  return removeDuplicateMatches([...rows, ...fallbackRows]).slice(0, MAX_SUGGESTIONS);
+}
