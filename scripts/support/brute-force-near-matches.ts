@@ -1,0 +1,41 @@
+import type { WordIndex } from '@/src/lib/dictionary/bundled-data';
+
+/** The textbook dynamic-programming Levenshtein distance, with no pruning. */
+export function measureLevenshteinDistance(first: string, second: string): number {
+  let previousRow = Array.from({ length: second.length + 1 }, (_, index) => index);
+  for (let rowIndex = 1; rowIndex <= first.length; rowIndex++) {
+    const row = [rowIndex];
+    for (let column = 1; column <= second.length; column++) {
+      const cost = first[rowIndex - 1] === second[column - 1] ? 0 : 1;
+      row[column] = Math.min(
+        (previousRow[column - 1] ?? 0) + cost,
+        (previousRow[column] ?? 0) + 1,
+        (row[column - 1] ?? 0) + 1,
+      );
+    }
+    previousRow = row;
+  }
+  return previousRow[second.length] ?? 0;
+}
+
+function isTransposition(first: string, second: string): boolean {
+  const index = [...first].findIndex((character, position) => character !== second[position]);
+  return (
+    second === first.slice(0, index) + first[index + 1] + first[index] + first.slice(index + 2)
+  );
+}
+
+/** The reference for `findNearMatches`: compares `query` with every key, and returns the best 5. */
+export function findNearKeysByBruteForce({ keys, ranks }: WordIndex, query: string): string[] {
+  return keys
+    .map((key, keyIndex) => ({ key, keyIndex, distance: measureLevenshteinDistance(query, key) }))
+    .filter(({ distance }) => distance === 1 || distance === 2)
+    .map(({ key, keyIndex, distance }) => ({
+      key,
+      rank: ranks[keyIndex] ?? 0,
+      cost: isTransposition(query, key) ? 1 : distance,
+    }))
+    .sort((first, second) => first.cost - second.cost || first.rank - second.rank)
+    .slice(0, 5)
+    .map(({ key }) => key);
+}
