@@ -1,0 +1,30 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { LocalFile } from '@/src/lib/services/http-translator-api';
+import type { BackupFiles, Services } from '@/src/lib/services/services';
+
+const backupFiles: BackupFiles = {
+  async shareFile(fileName, content) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([content], { type: 'application/json' }));
+    link.download = fileName;
+    link.click();
+  },
+  async pickFile() {
+    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+    if (!file) return null;
+    return {
+      byteLength: file.size,
+      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+      dispose: () => undefined,
+    };
+  },
+};
+
+/** Stand-ins for the native APIs that the browser preview lacks. */
+export const browserServices: Partial<Services> = { backupFiles };
+
+/** A browser's FormData takes the bytes, where React Native's takes a URI. */
+export async function createBrowserFilePart({ uri, name }: LocalFile): Promise<Blob> {
+  const blob = await (await fetch(uri)).blob();
+  return new File([blob], name, { type: blob.type });
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { MAX_TEXT_LENGTH } from '@/common/api/contract';
+import { getDirectionFrom, getSourceLanguage } from '@/common/api/direction';
+import { detectLanguage } from '@/common/text/detect-language';
+import { useFormatters } from '@/src/lib/hooks/use-formatters';
+import { useTextActions } from '@/src/lib/hooks/use-text-actions';
+import type { TranslateSession } from '@/src/lib/hooks/use-translate-session';
+import { AppText, useContentFontSize } from '../app-text';
+import { Chip } from '../chip';
+import { IconButton } from '../icon-button';
+import { SpeakButton } from '../speak-button';
+import { TextField } from '../text-field';
+
+/** A long input scrolls inside the card, so that the result stays within reach. */
+const MAX_HEIGHT_RATIO = 0.3;
+
+export function InputCard({ session }: { session: TranslateSession }): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { readClipboardText } = useTextActions();
+  const { height } = useWindowDimensions();
+  const fontSize = useContentFontSize(1.1);
+  const { input, direction, characterCount, isTooLong, setInput } = session;
+  const sourceLanguage = getSourceLanguage(direction);
+  const inputLanguage = isTooLong ? null : detectLanguage(input);
+
+  async function pasteText(): Promise<void> {
+    const text = await readClipboardText();
+    if (text !== null) setInput(/\S$/.test(input) ? `${input} ${text}` : input + text);
+  }
+
+  return (
+    <View className="rounded-xl bg-surface">
+      <View className="flex-row items-start pl-4 pr-1 pt-1">
+        <TextField
+          multiline
+          accessibilityLabel={t('translate.inputLabel')}
+          placeholder={t(`translate.placeholder.${sourceLanguage}`)}
+          value={input}
+          onChangeText={setInput}
+          fontSize={fontSize}
+          style={{ flex: 1, minHeight: 92, maxHeight: height * MAX_HEIGHT_RATIO, marginTop: 9 }}
+        />
+        {input !== '' && (
+          <IconButton icon="close" label={t('translate.clear')} onPress={() => setInput('')} />
+        )}
+      </View>
+      {inputLanguage !== null && inputLanguage !== sourceLanguage && (
+        <View className="flex-row px-3 py-1">
+          <Chip
+            variant="soft"
+            icon="swap-horizontal"
+            label={t(`translate.switchTo.${inputLanguage}`)}
+            onPress={() => session.setDirection(getDirectionFrom(inputLanguage))}
+          />
+        </View>
+      )}
+      <View className="flex-row items-center pb-1 pl-1 pr-4">
+        <IconButton
+          icon="content-paste"
+          label={t('translate.paste')}
+          onPress={() => void pasteText()}
+        />
+        {direction === 'en-gu' && inputLanguage === 'en' && (
+          <SpeakButton text={input.trim()} label={t('translate.speakInput')} />
+        )}
+        <AppText
+          variant="caption"
+          color={isTooLong ? 'danger' : 'muted'}
+          weight={isTooLong ? 'semibold' : 'regular'}
+          className="flex-1 text-right"
+        >
+          {formatNumber(characterCount)} / {formatNumber(MAX_TEXT_LENGTH)}
+        </AppText>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import {
+  compareStrings,
+  timestampSchema,
+  type CollectionDefinition,
+} from './collection-definition';
+import { headwordSchema } from './favorites';
+
+const recentLookupSchema = z.object({ headword: headwordSchema, viewedAt: timestampSchema });
+export type RecentLookup = z.infer<typeof recentLookupSchema>;
+
+export const recentLookupsCollection: CollectionDefinition<RecentLookup> = {
+  schema: recentLookupSchema,
+  getKey: (lookup) => lookup.headword,
+  compare: (first, second) => compareStrings(second.viewedAt, first.viewedAt),
+  resolveConflict: (local, incoming) => (incoming.viewedAt > local.viewedAt ? incoming : local),
+  maxCount: 20,
+};
