@@ -12,6 +12,7 @@ test.each([
   ['class', 'K L AE1 S', 'ક્લાસ'],
   ['power', 'P AW1 ER0', 'પાવર'],
   ['number', 'N AH1 M B ER0', 'નંબર'],
+  ['duty', 'D UW1 T IY0', 'ડ્યૂટી'],
   ['news', 'N UW1 Z', 'ન્યૂઝ'],
 ])('writes %s (%s) as %s', (word, phones, expected) => {
   expect(convertPhonesToGujarati(phones, word)).toBe(expected);

@@ -26,7 +26,8 @@ function isVowel(phone: string | undefined): boolean {
 
 /** Rewrites American phones as the sequences that Indian English has. */
 function normalizePhones(phones: string, spelling: string): string[] {
-  const withYod = /^(re)?new/.test(spelling) ? phones.replace('N UW', 'N Y UW') : phones;
+  const hasYod = /(^|[^s])[dnt](ew|u)/.test(spelling) && !spelling.includes('oo');
+  const withYod = hasYod ? phones.replace(/\b([DNT]) UW/, '$1 Y UW') : phones;
   return withYod
     .replace(/ER0 (?=[AEIOU])/g, 'AH0 R ')
     .replace(/(?<=\d.*)ER0 (?=.*\d)/g, `AH1 ${SYLLABLE_FINAL_R} `)

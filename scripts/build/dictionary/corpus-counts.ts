@@ -3,7 +3,10 @@ const wordCounts: { word: string; count: number }[] = require('subtlex-word-freq
 
 const countsByWord = new Map(wordCounts.map(({ word, count }) => [word.toLowerCase(), count]));
 
+/** SUBTLEX splits contractions, so these words carry the counts of "don't", "we're" and the like. */
+const CONTRACTION_FRAGMENTS = new Set(['d', 'don', 'haven', 'm', 're', 's', 't', 'won']);
+
 /** Returns the occurrences of a lower-case word in SUBTLEX-US, a corpus of film subtitles. */
 export function getCorpusCount(word: string): number {
-  return countsByWord.get(word) ?? 0;
+  return CONTRACTION_FRAGMENTS.has(word) ? 0 : (countsByWord.get(word) ?? 0);
 }

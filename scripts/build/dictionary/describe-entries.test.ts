@@ -29,6 +29,7 @@ test("puts a row's own definition and example first, without repeating the sense
 
 test.each([
   ['tiger', 'feline'],
+  ['mango', 'juicy'],
   ['bush', 'woody'],
   ['turkey', 'bird'],
   ['china', 'porcelain'],

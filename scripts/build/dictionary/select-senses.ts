@@ -17,7 +17,9 @@ const COMMON_ENTRY_FREQUENCY = 300;
 const MAX_EXAMPLE_LENGTH = 110;
 
 const ANIMAL_CATEGORY = 5;
+const FOOD_CATEGORY = 13;
 const PERSON_CATEGORY = 18;
+const PLANT_CATEGORY = 20;
 
 const STOP_WORDS = parseWordSet(`
   and any are been being but can especially for from had has have her his into its not one our
@@ -78,12 +80,18 @@ function isAnimalMetaphor({ synset, tagCount }: WordNetSense, entry: SourceEntry
   );
 }
 
+/** WordNet lists the tree before the fruit for "mango". */
+function isFoodOfPlant({ synset }: WordNetSense, { wordNetSenses }: SourceEntry): boolean {
+  return synset.category === FOOD_CATEGORY && wordNetSenses[0]?.synset.category === PLANT_CATEGORY;
+}
+
 /** Estimates how likely a sense is to be the everyday one that the lexicon row translates. */
 function scoreSense(sense: WordNetSense, entry: SourceEntry, catalog: EntryCatalog): number {
   return (
     Math.log(1 + sense.tagCount) -
     0.6 * Math.log(sense.senseNumber) +
     scoreMeaningAgreement(entry, sense, catalog) +
+    (isFoodOfPlant(sense, entry) ? 0.8 : 0) +
     1.2 * countSharedStems(entry.definition, sense, entry.headword) +
     0.5 * countSharedStems(entry.example, sense, entry.headword) -
     (isMarginalSynset(sense.synset) ? 1 : 0) -

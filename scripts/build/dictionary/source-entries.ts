@@ -43,6 +43,8 @@ const ASSUMED_TAG_COUNTS: Partial<Record<PartOfSpeech, number>> = {
 const MODAL_TAG_COUNT = 1000;
 /** Converts a tag count to a SUBTLEX count. It lifts the written words that subtitles lack. */
 const CORPUS_COUNT_PER_TAG = 40;
+/** WordNet's corpus tags every name as "person", "group" or "location", which inflates those. */
+const MAX_COUNTED_TAGS = 200;
 /** SUBTLEX counts single words. A phrase is assumed to be this fraction of its rarest word. */
 const PHRASE_FREQUENCY_RATIO = 1 / 500;
 
@@ -119,7 +121,8 @@ export function createSourceEntries(lexicon: LexiconEntry[], wordNet: WordNet): 
     return keyEntries.map((entry) => ({
       ...entry,
       frequency:
-        (occurrenceCount * getShare(entry)) / totalShare + countTags(entry) * CORPUS_COUNT_PER_TAG,
+        (occurrenceCount * getShare(entry)) / totalShare +
+        Math.min(countTags(entry), MAX_COUNTED_TAGS) * CORPUS_COUNT_PER_TAG,
     }));
   });
 }

@@ -18,7 +18,6 @@ let bundledSynsetIds: Map<string, string[]> | undefined;
 
 function isBundled({ lemma, synset }: LemmaSense): boolean {
   bundledSynsetIds ??= new Map(
-    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loads on the first request.
     require('@/generated/dictionary/bundled-synset-ids.json') as BundledSynsetIds,
   );
   return bundledSynsetIds.get(createLookupKey(lemma))?.includes(synset.id) ?? false;

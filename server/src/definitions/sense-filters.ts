@@ -14,8 +14,8 @@ const OFFENSIVE_DEFINITION_PATTERN =
 /** Words that are never offered as a relation or inside an example, in any sense. */
 const BLOCKED_WORDS = parseWordSet(`
   arse arsehole ass asshole bastard bitch bollocks boob bugger bullshit chink cock coolie coon crap
-  cripple cunt dago dick dyke fag faggot fuck fucker fucking gook gypsy half-breed homo hooker
-  jackass jap kike midget mongoloid moron motherfucker negress negro nigga nigger piss prick pussy
+  cretin cripple cunt dago dick dyke fag faggot fuck fucker fucking gook gypsy half-breed homo hooker
+  harlot imbecile jackass jap kike midget mongoloid moron motherfucker negress negro nigga nigger piss prick pussy
   queer redskin retard retarded shit shitty slut spastic spic squaw tit tranny twat wank
   wanker wetback whore wog wop`);
 

@@ -11,6 +11,16 @@ const AGREEING_INFINITIVE_ENDINGS = ['વું', 'વી', 'વો', 'વા', 
 /** A tense auxiliary after a verb form: કરે છે, કર્યું હતું. */
 const AUXILIARY_PATTERN = / (છું|છે|છીએ|છો|હતો|હતી|હતું|હતા|હતાં|હશે|નથી)$/;
 
+/** Some words exist only as the first half of a conjunct verb: શરૂ કરવું, પસાર થવું. */
+const LIGHT_VERBS = ['કરવું', 'થવું'];
+
+/** Everyday spellings of inflectional endings, with their standard forms: હતુ, થઇ. */
+const INFORMAL_ENDINGS: [pattern: RegExp, ending: string][] = [
+  [/ુ$/, 'ું'],
+  [/િ$/, 'ી'],
+  [/ઇ(?=$|ને$|શ|એ$)/, 'ઈ'],
+];
+
 function listAgreeingForms(infinitive: string): string[] {
   if (!infinitive.endsWith(INFINITIVE_ENDING)) return [infinitive];
   const stem = infinitive.slice(0, -INFINITIVE_ENDING.length);
@@ -54,17 +64,55 @@ function createMatches(keyIndices: number[], kind: MatchKind): WordMatch[] {
 }
 
 /**
+ * Orders base forms by frequency, since one ending has several readings: કરે is a form of કરવું
+ * more often than of કર. The sources of a causative or passive follow the verb itself.
+ */
+function sortBaseKeys(keyIndices: number[]): number[] {
+  const index = getWordIndex('gu');
+  const sourceVerbs = keyIndices
+    .filter((keyIndex) => index.keys[keyIndex]?.endsWith(INFINITIVE_ENDING))
+    .slice(1);
+  const directBases = keyIndices.filter((keyIndex) => !sourceVerbs.includes(keyIndex));
+  return [...sortByRank(index, directBases), ...sourceVerbs];
+}
+
+function findBaseFormMatches(
+  baseForms: string[],
+  findKeys: (key: string) => number[],
+): WordMatch[] {
+  return createMatches(sortBaseKeys([...new Set(baseForms.flatMap(findKeys))]), 'baseForm');
+}
+
+function standardizeEnding(key: string): string {
+  return INFORMAL_ENDINGS.reduce((text, [pattern, ending]) => text.replace(pattern, ending), key);
+}
+
+/**
  * Returns the matches of a Gujarati lookup key: itself, then its base forms. Variant spellings can
  * be different words (દિન, દીન), so they count only when the spelling as typed finds nothing.
  */
 export function lookUpGujaratiKey(key: string): WordMatch[] {
   const baseForms = listBaseForms(key);
-  const matches = [
-    ...createMatches(findExactKeys(key), 'exact'),
-    ...createMatches(baseForms.flatMap(findExactKeys), 'baseForm'),
+  const strategies: (() => WordMatch[])[] = [
+    () => [
+      ...createMatches(findExactKeys(key), 'exact'),
+      ...findBaseFormMatches(baseForms, findExactKeys),
+    ],
+    () =>
+      createMatches(
+        LIGHT_VERBS.flatMap((verb) => findExactKeys(`${key} ${verb}`)),
+        'phrase',
+      ),
+    () => createMatches(findVariantKeys(key), 'spellingVariant'),
+    () =>
+      findBaseFormMatches(
+        [...new Set([...listBaseForms(standardizeEnding(key)), ...baseForms])],
+        findVariantKeys,
+      ),
   ];
-  if (matches.length > 0) return matches;
-  const variantMatches = createMatches(findVariantKeys(key), 'spellingVariant');
-  if (variantMatches.length > 0) return variantMatches;
-  return createMatches(baseForms.flatMap(findVariantKeys), 'baseForm');
+  for (const findMatches of strategies) {
+    const matches = findMatches();
+    if (matches.length > 0) return matches;
+  }
+  return [];
 }

@@ -62,6 +62,9 @@ describe('Gujarati lookup', () => {
     ['મદદ કરી', 'મદદ કરવી'],
     ['રાહ જુએ છે', 'રાહ જોવી'],
     ['મુસાફરિ', 'મુસાફરી'],
+    ['લખ્યુ', 'લખવું'],
+    ['જોઇને', 'જોવું'],
+    ['શરૂ', 'શરૂ કરવું'],
   ])('finds %s as %s', (query, expected) => {
     expect(lookUpWords(query)).toContain(expected);
   });
@@ -78,6 +81,8 @@ describe('Gujarati lookup', () => {
     ['પાણી', 'water'],
     ['કૂતરો', 'dog'],
     ['પુસ્તક', 'book'],
+    ['કરે', 'do'],
+    ['ખવડાવ્યું', 'feed'],
   ])('ranks the everyday headword of %s first: %s', (query, expected) => {
     expect(lookUpWord(query).flatMap(listTranslations)[0]).toBe(expected);
   });
