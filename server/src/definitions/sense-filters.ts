@@ -4,7 +4,7 @@ import { POINTER_SYMBOLS, type Synset } from './parse-synset';
 import type { WordNetSense } from './wordnet';
 
 /** The usage domains "disparagement", "ethnic slur" and "obscenity". */
-const OFFENSIVE_DOMAIN_IDS = new Set(['n06730109', 'n06731387', 'n06731706', 'n07139048']);
+const OFFENSIVE_DOMAIN_IDS = new Set(['n06730109', 'n06731706', 'n07139048']);
 /** The usage domains "archaism", "colloquialism", "slang" and "street name". */
 const MARGINAL_DOMAIN_IDS = new Set(['n07087487', 'n07089193', 'n07171981', 'n06347907']);
 

@@ -93,6 +93,10 @@ describe('searchDictionary', () => {
     expect(searchDictionary('cities')[0]).toMatchObject({ word: 'city', kind: 'baseForm' });
   });
 
+  test('adds no near matches to a prefix of many words', () => {
+    expect(new Set(searchDictionary('happ').map(({ kind }) => kind))).toEqual(new Set(['prefix']));
+  });
+
   test('offers near matches for a misspelling', () => {
     expect(searchDictionary('beutiful')[0]).toMatchObject({ word: 'beautiful', kind: 'near' });
   });
@@ -115,7 +119,9 @@ describe('searchDictionary', () => {
   });
 
   test('treats "constructor" as an ordinary word', () => {
-    const words = searchDictionary('constructor').map(({ word }) => word);
-    expect(words[0]).toMatch(/^construct/);
+    expect(searchDictionary('constructor')[0]).toMatchObject({
+      word: 'constructor',
+      kind: 'exact',
+    });
   });
 });

@@ -1,10 +1,13 @@
 import { createLookupKey } from '@/common/text/lookup-key';
 import { lookUpEnglishKey } from './english-lookup';
 import { lookUpGujaratiKey } from './gujarati-lookup';
-import { findNearMatches } from './near-matches';
+import { findNearMatches, MAX_NEAR_MATCHES } from './near-matches';
 import { findPhrasesContaining, MAX_SUGGESTIONS, suggestWords } from './suggestions';
 import type { WordMatch } from './types';
 import { removeDuplicateMatches, selectWordIndex } from './word-index';
+
+/** Leaves room for the near matches within `MAX_SUGGESTIONS` rows. */
+const MAX_PHRASES = 10;
 
 /**
  * Returns the dictionary words that `query` is a form of, in either script: the word itself or its
@@ -26,13 +29,16 @@ export function listTranslations({ language, entries }: WordMatch): string[] {
 
 /**
  * Returns the rows of the search screen, at most 20: the matches of `lookUpWord`, then words that
- * start with `query`. If `query` is not itself a word, phrases that contain it and near matches
- * fill the remaining rows.
+ * start with `query`. If `query` is not itself a word and starts few words, phrases that contain it
+ * and near matches follow.
  */
 export function searchDictionary(query: string): WordMatch[] {
   const matches = lookUpWord(query);
   const rows = removeDuplicateMatches([...matches, ...suggestWords(query)]);
-  if (matches.length > 0 || rows.length >= MAX_SUGGESTIONS) return rows.slice(0, MAX_SUGGESTIONS);
-  const fallbackRows = [...findPhrasesContaining(query), ...findNearMatches(query)];
-  return removeDuplicateMatches([...rows, ...fallbackRows]).slice(0, MAX_SUGGESTIONS);
+  if (matches.length > 0 || rows.length >= MAX_NEAR_MATCHES) return rows.slice(0, MAX_SUGGESTIONS);
+  const fallbackRows = [
+    ...findPhrasesContaining(query).slice(0, MAX_PHRASES),
+    ...findNearMatches(query),
+  ];
+  return removeDuplicateMatches([...rows, ...fallbackRows]);
 }
