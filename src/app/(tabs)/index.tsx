@@ -38,14 +38,24 @@ function TranslateContent(): ReactElement {
         <DirectionBar
           direction={session.direction}
           onChange={session.setDirection}
-          onSwap={() =>
-            session.swap(session.isResultCurrent ? session.result?.resultText : undefined)
-          }
+          onSwap={session.swap}
         />
         <InputCard session={session} />
         <TranslateOutput session={session} />
       </ScrollBody>
       <View className="flex-row items-center gap-2.5 px-3 py-2.5">
+        <IconButton
+          variant="soft"
+          icon="microphone"
+          label={t('translate.openVoice')}
+          onPress={() => router.push('/voice')}
+        />
+        <IconButton
+          variant="soft"
+          icon="camera"
+          label={t('translate.openScan')}
+          onPress={() => router.push('/scan')}
+        />
         <Button
           isPill
           label={t('translate.translate')}

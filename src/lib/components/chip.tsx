@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ColorName } from '@/src/lib/theme/palette';
-import { AppText } from './app-text';
+import { AppText, ContentText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 
@@ -19,6 +19,8 @@ export interface ChipProps {
   icon?: IconName;
   variant?: keyof typeof VARIANTS;
   isSelected?: boolean;
+  /** The label follows the text size setting. */
+  isContent?: boolean;
 }
 
 export function Chip({
@@ -27,6 +29,7 @@ export function Chip({
   icon,
   variant = 'surface',
   isSelected,
+  isContent = false,
 }: ChipProps): ReactElement {
   const { background, color } = VARIANTS[variant];
   return (
@@ -38,9 +41,15 @@ export function Chip({
       className={`min-h-9 max-w-full flex-row items-center gap-1.5 rounded-full px-3 py-1 ${background}`}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText variant="small" color={color} className="shrink">
-        {label}
-      </AppText>
+      {isContent ? (
+        <ContentText scale={0.83} color={color} className="shrink">
+          {label}
+        </ContentText>
+      ) : (
+        <AppText variant="small" color={color} className="shrink">
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

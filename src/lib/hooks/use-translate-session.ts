@@ -2,9 +2,10 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useStore } from 'zustand';
 import { MAX_TEXT_LENGTH, type Direction } from '@/common/api/contract';
-import { reverseDirection } from '@/common/api/direction';
+import { getSourceLanguage, reverseDirection } from '@/common/api/direction';
 import { countCharacters } from '@/common/text/count-characters';
 import type { Translation } from '@/src/lib/data/history';
+import { translateHeadword } from '@/src/lib/dictionary/word-meanings';
 import type { ApiErrorKind } from '@/src/lib/services/translator-api';
 import { useRecordHistory } from './use-record-history';
 import { useServices } from './use-services';
@@ -27,10 +28,12 @@ export interface TranslateSession {
   isResultCurrent: boolean;
   isPending: boolean;
   errorKind: ApiErrorKind | null;
+  /** The meanings of a single word, shown when the request gave no result. */
+  dictionaryMeanings: string[];
   setInput(text: string): void;
   setDirection(direction: Direction): void;
-  /** Reverses the direction. `nextInput` is the current output, if there is one. */
-  swap(nextInput: string | undefined): void;
+  /** Reverses the direction, and moves the output into the input if the output is current. */
+  swap(): void;
   translate(trigger: Exclude<Trigger, 'pause'>): void;
   /** Keeps the latest History item even if the user types on. */
   finalizeHistoryItem(): void;
@@ -53,6 +56,7 @@ export function useTranslateSession(): TranslateSession {
   const isTooLong = characterCount > MAX_TEXT_LENGTH;
   const canTranslate = text !== '' && !isTooLong;
   const isResultCurrent = result?.sourceText.trim() === text && result.direction === direction;
+  const dictionaryMeanings = errorKind ? translateHeadword(text, getSourceLanguage(direction)) : [];
 
   function finalizeHistoryItem(): void {
     provisionalIdRef.current = null;
@@ -100,11 +104,12 @@ export function useTranslateSession(): TranslateSession {
     updateSettings({ lastDirection: nextDirection });
   }
 
-  function swap(nextInput: string | undefined): void {
+  function swap(): void {
+    const currentOutput = isResultCurrent ? result?.resultText : dictionaryMeanings[0];
     haptics.playImpact();
     finalizeHistoryItem();
     setDirection(reverseDirection(direction));
-    draftStore.setState({ input: nextInput ?? input, result: null });
+    draftStore.setState({ input: currentOutput ?? input, result: null });
   }
 
   return {
@@ -117,6 +122,7 @@ export function useTranslateSession(): TranslateSession {
     isResultCurrent,
     isPending,
     errorKind,
+    dictionaryMeanings,
     setInput,
     setDirection,
     swap,

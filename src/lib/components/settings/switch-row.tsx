@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 import { useSetting, useUpdateSettings } from '@/src/lib/hooks/use-settings';
-import { usePalette } from '@/src/lib/theme/theme-context';
 import { Touchable } from '../touchable';
 import { RowContent, type RowContentProps } from './row-content';
 
@@ -11,7 +10,6 @@ interface SwitchRowProps extends RowContentProps {
 
 /** The whole row is the switch, for touch and for screen readers. */
 export function SwitchRow({ setting, ...rowProps }: SwitchRowProps): ReactElement {
-  const palette = usePalette();
   const isOn = useSetting(setting);
   const updateSettings = useUpdateSettings();
   return (
@@ -22,12 +20,10 @@ export function SwitchRow({ setting, ...rowProps }: SwitchRowProps): ReactElemen
       onPress={() => updateSettings({ [setting]: !isOn })}
     >
       <RowContent {...rowProps}>
-        <View aria-hidden style={{ pointerEvents: 'none' }}>
-          <Switch
-            value={isOn}
-            trackColor={{ false: palette.border, true: palette.accent }}
-            thumbColor={isOn ? palette['accent-soft'] : palette.muted}
-          />
+        <View
+          className={`h-7 w-12 justify-center rounded-full px-[3px] ${isOn ? 'items-end bg-accent' : 'items-start bg-muted'}`}
+        >
+          <View className="h-[22px] w-[22px] rounded-full bg-surface" />
         </View>
       </RowContent>
     </Touchable>

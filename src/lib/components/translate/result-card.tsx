@@ -7,8 +7,9 @@ import { findMissingNumbers } from '@/common/text/digits';
 import type { Translation } from '@/src/lib/data/history';
 import { LANGUAGE_NAMES } from '@/src/lib/i18n';
 import { usePalette } from '@/src/lib/theme/theme-context';
-import { AppText, ContentText } from '../app-text';
+import { AppText } from '../app-text';
 import { Banner } from '../banner';
+import { TappableText } from '../dictionary/tappable-text';
 import { Skeleton } from '../skeleton';
 import { ResultActions } from './result-actions';
 import { RoughLabel } from './rough-label';
@@ -75,9 +76,7 @@ export function ResultCard({
   return (
     <ResultFrame direction={direction} badge={isUpdating ? spinner : badge}>
       <View testID="result" aria-live="polite" style={{ opacity: isStale ? 0.45 : 1 }}>
-        <ContentText scale={1.25} weight="medium">
-          {resultText}
-        </ContentText>
+        <TappableText text={resultText} disabled={isStale} />
       </View>
       {missingNumbers.length > 0 && (
         <Banner

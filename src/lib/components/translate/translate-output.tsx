@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_TEXT_LENGTH } from '@/common/api/contract';
 import type { TranslateSession } from '@/src/lib/hooks/use-translate-session';
 import { MessageCard } from '../message-card';
-import { RequestErrorCard } from './request-error-card';
+import { DictionaryFallback } from './dictionary-fallback';
 import { ResultCard, ResultSkeleton } from './result-card';
 import { WelcomeState } from './welcome-state';
 
@@ -18,9 +18,7 @@ export function TranslateOutput({ session }: { session: TranslateSession }): Rea
   }
   if (input.trim() === '')
     return <WelcomeState direction={direction} onSelect={session.setInput} />;
-  if (errorKind) {
-    return <RequestErrorCard errorKind={errorKind} onRetry={() => session.translate('retry')} />;
-  }
+  if (errorKind) return <DictionaryFallback session={session} errorKind={errorKind} />;
   if (!result) return <ResultSkeleton direction={direction} />;
   return (
     <ResultCard
