@@ -14,6 +14,7 @@ export type Modality =
   | 'need' // need to
   | 'desire' // want to, મારે જવું છે
   | 'intention' // going to, જવાનો છું
+  | 'proposal' // shall we
   | 'habit' // used to
   | 'conditional'; // would
 
@@ -38,6 +39,8 @@ export interface NounPhrase {
   possessor?: Nominal;
   /** Numerals in source order: digits as written, or headwords. */
   quantity?: string[];
+  /** A number or code after the head: "room 12", the year of a date. */
+  label?: string;
   /** A word that limits the whole phrase: only, even, about, at least. */
   limiter?: string;
   modifiers?: (AdjectivePhrase | NounPhrase)[];
@@ -93,6 +96,7 @@ export interface RelativeClause {
   type: 'relative';
   /** The relative pronoun is inside the clause, in the role that it has there. */
   clause: Sentence;
+  isNonRestrictive?: boolean;
 }
 
 export interface Apposition {
@@ -121,10 +125,11 @@ export interface Clause extends VerbFeatures {
   predicate?: Predicate;
   /** A reported clause, or a non-finite clause that the verb governs. */
   complement?: Sentence;
+  isYesNoQuestion?: boolean;
   /** "There is". */
   isExistential?: boolean;
-  /** Adjuncts before the subject. */
-  leadingAdjuncts?: Adjunct[];
+  /** Adjuncts before the subject. A detached one is followed by a comma. */
+  leadingAdjuncts?: (Adjunct & { isDetached?: boolean })[];
   adjuncts: Adjunct[];
   /** The opening quotation mark, if the clause is direct speech. */
   quotationMark?: string;

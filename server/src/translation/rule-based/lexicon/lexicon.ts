@@ -24,3 +24,14 @@ export function findEntry(
   const entries = findEntries(headword).filter((entry) => entry.partOfSpeech === partOfSpeech);
   return entries.find((entry) => entry.headword === headword) ?? entries[0];
 }
+
+const VARIABLE_ADJECTIVES = new Set(
+  TRANSLATION_ENTRIES.flatMap(({ meanings }) =>
+    meanings.filter(({ isVariable }) => isVariable).map(({ text }) => text),
+  ),
+);
+
+/** Returns whether the Gujarati `word`, in the neuter singular, is a modifier that agrees. */
+export function isVariableAdjective(word: string): boolean {
+  return VARIABLE_ADJECTIVES.has(word);
+}

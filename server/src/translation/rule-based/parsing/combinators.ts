@@ -73,7 +73,7 @@ function flatten<Item>(groups: (Item[] | undefined)[]): Item[] {
 
 /** Matches `parsers` in order. `build` returns undefined to reject the combination. */
 export function sequence<Token, Values extends unknown[], Value>(
-  parsers: [...Parsers<Token, Values>] & Parser<Token, unknown>[],
+  parsers: [...Parsers<Token, Values>] & { 0: Parser<Token, unknown> },
   build: (...values: Values) => Value | undefined,
   cost: number | ((...values: Values) => number) = 0,
 ): Parser<Token, Value> {
@@ -81,7 +81,9 @@ export function sequence<Token, Values extends unknown[], Value>(
     const parses: Parse<Value>[] = [];
     const values = [] as unknown[] as Values;
     const matchFrom = (index: number, end: number, partialCost: number): void => {
-      const parser: Parser<Token, unknown> | undefined = parsers[index];
+      const parser: Parser<Token, unknown> | undefined = (parsers as Parser<Token, unknown>[])[
+        index
+      ];
       if (parser === undefined) {
         const value = build(...values);
         if (value === undefined) return;

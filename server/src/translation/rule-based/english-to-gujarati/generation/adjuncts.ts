@@ -1,0 +1,150 @@
+import type { VerbAgreement } from '@/common/gujarati/morphology/features';
+import type {
+  Adjunct,
+  Clause,
+  Nominal,
+  PrepositionalPhrase,
+  SubordinateClause,
+} from '../../clause';
+import { getFirstClause, updateAllClauses } from '../sentence-tree';
+import { QUESTION_ADVERBS, TIME_ADVERBS } from '../tables/adverbs';
+import { SUBORDINATORS } from '../tables/conjunctions';
+import { MOTION_VERBS } from '../tables/verb-frames';
+import { listObjectKinds, selectPostposition } from '../transfer/postpositions';
+import type { GenerationContext } from './context';
+import { generateAdverb, inflectPhrase } from './modifiers';
+import { generateBracket, generateNominal } from './nominals';
+
+/** Where an adjunct stands in a Gujarati clause, in this order. */
+export type AdjunctPosition = 'initial' | 'time' | 'middle' | 'preverbal' | 'final';
+
+export interface AdjunctHost {
+  clause?: Clause;
+  subject?: Nominal;
+  agreement: VerbAgreement;
+}
+
+function isTimePhrase({ object }: PrepositionalPhrase): boolean {
+  return (
+    object !== undefined &&
+    listObjectKinds(object).some((kind) => /duration|day|date|month|[tT]ime/.test(kind))
+  );
+}
+
+export function getAdjunctPosition(adjunct: Adjunct, clause: Clause): AdjunctPosition {
+  switch (adjunct.type) {
+    case 'apposition':
+      return 'final';
+    case 'subordinate': {
+      if (adjunct.conjunction === '') return 'middle';
+      return SUBORDINATORS.get(adjunct.conjunction)?.trailingPattern ? 'final' : 'initial';
+    }
+    case 'adverb':
+      if (/^(please|kindly|here is)$/.test(adjunct.head)) return 'initial';
+      if (clause.isExistential && !QUESTION_ADVERBS.has(adjunct.head)) return 'initial';
+      if (/^(here|there)$/.test(adjunct.head) && clause.object) return 'middle';
+      return TIME_ADVERBS.has(adjunct.head) ? 'time' : 'preverbal';
+    case 'preposition':
+      if (
+        clause.isExistential ||
+        /^(because of|due to|according to|despite)$/.test(adjunct.preposition)
+      )
+        return 'initial';
+      if (isTimePhrase(adjunct)) return 'time';
+      return /^(as|into)$/.test(adjunct.preposition) ? 'preverbal' : 'middle';
+  }
+}
+
+function generateNonFiniteAdjunct(
+  { clause }: SubordinateClause,
+  host: AdjunctHost,
+  context: GenerationContext,
+): string {
+  const { nonFiniteForm, isPassive } = getFirstClause(clause);
+  const purposeEnding = MOTION_VERBS.has(host.clause?.verb ?? '') ? 'bare' : 'માટે';
+  const ending =
+    nonFiniteForm === 'infinitive'
+      ? host.clause?.verb === 'take'
+        ? 'માં'
+        : purposeEnding
+      : isPassive
+        ? 'attributive'
+        : 'conjunctive';
+  return context.generateSentence(clause, context, {
+    ending,
+    headAgreement: { ...host.agreement, isOblique: false },
+  });
+}
+
+function generateSubordinateClause(
+  adjunct: SubordinateClause,
+  host: AdjunctHost,
+  isTrailing: boolean,
+  context: GenerationContext,
+): string {
+  const subordinator = SUBORDINATORS.get(adjunct.conjunction);
+  if (!subordinator) return generateNonFiniteAdjunct(adjunct, host, context);
+  const { pattern, trailingPattern, isSubjunctive, isNegated } = subordinator;
+  const isCondition = pattern.includes('તો');
+  const isCounterfactual =
+    isCondition &&
+    getFirstClause(adjunct.clause).tense === 'past' &&
+    (host.clause?.modality === 'conditional' ||
+      (host.clause?.modality !== undefined && host.clause.isPerfect));
+  const isFutureCondition =
+    isCondition && host.clause?.tense === 'future' && host.clause.mood === 'statement';
+  const clause = updateAllClauses(adjunct.clause, (inner) => ({
+    ...inner,
+    isNegative: isNegated ? !inner.isNegative : inner.isNegative,
+    tense:
+      isFutureCondition &&
+      inner.tense === 'present' &&
+      !inner.modality &&
+      !/^(be|have|want|need)$/.test(inner.verb) &&
+      !inner.isPerfect
+        ? 'future'
+        : inner.tense,
+  }));
+  const text = context.generateSentence(clause, context, { isSubjunctive, isCounterfactual });
+  return ((isTrailing && trailingPattern) || pattern).replace('_', () => text);
+}
+
+function generatePrepositionalPhrase(
+  phrase: PrepositionalPhrase,
+  host: AdjunctHost,
+  context: GenerationContext,
+): string {
+  const { preposition, object } = phrase;
+  if (!object) {
+    context.markApproximate();
+    return '';
+  }
+  if (object.type === 'clause' && preposition === 'by')
+    return context.generateSentence(object, context, { ending: 'conjunctive' });
+  if (preposition === 'at' && object.type === 'noun' && object.category === 'number') {
+    return generateNominal({ ...object, category: 'clockTime', head: "o'clock" }, 'ે', context);
+  }
+  const isPredicative =
+    /^(be|look|seem|sound|taste)$/.test(host.clause?.verb ?? '') && !host.clause?.predicate;
+  const postposition =
+    isPredicative && preposition === 'like' ? 'જેવું' : selectPostposition(phrase, host.clause?.verb);
+  return generateNominal(object, inflectPhrase(postposition, host), context);
+}
+
+export function generateAdjunct(
+  adjunct: Adjunct,
+  host: AdjunctHost,
+  context: GenerationContext,
+  isTrailing = false,
+): string {
+  switch (adjunct.type) {
+    case 'adverb':
+      return generateAdverb(adjunct, context, host.agreement);
+    case 'preposition':
+      return generatePrepositionalPhrase(adjunct, host, context);
+    case 'subordinate':
+      return generateSubordinateClause(adjunct, host, isTrailing, context);
+    case 'apposition':
+      return generateBracket(adjunct, context);
+  }
+}

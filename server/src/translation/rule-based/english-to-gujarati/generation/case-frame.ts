@@ -1,0 +1,137 @@
+/** Decides the case of each argument of a clause, and what its verb agrees with. */
+import { DEFAULT_AGREEMENT, type VerbAgreement } from '@/common/gujarati/morphology/features';
+import { inflectModifier } from '@/common/gujarati/morphology/nominal-inflection';
+import { ERGATIVE_SUFFIX } from '@/common/gujarati/morphology/postpositions';
+import type { Nominal } from '../../clause';
+import { getHead } from '../sentence-tree';
+import { NON_ERGATIVE_VERBS } from '../tables/verb-senses';
+import type { ClausePlan } from '../transfer/clause-plan';
+import { OBLIGATIVE } from '../transfer/copula-constructions';
+import { getAgreement, isAnimate } from '../transfer/nouns';
+
+export interface CaseFrame {
+  subjectPostposition: string;
+  objectPostposition: string;
+  subjectAgreement: VerbAgreement;
+  /** What a finite verb agrees with. */
+  verbAgreement: VerbAgreement;
+  /** What an infinitive agrees with. */
+  infinitiveAgreement: VerbAgreement;
+  /** What a variable adjective in the verb or the predicate agrees with. */
+  predicateAgreement: VerbAgreement;
+}
+
+/** The subject and the object, with a relative pronoun replaced by its antecedent. */
+export interface ResolvedArguments {
+  subject?: Nominal;
+  object?: Nominal;
+}
+
+const DATIVE = 'ને';
+const GENITIVE = 'નું';
+const OBLIGATIVE_MODALITIES = ['advice', 'obligation', 'need', 'desire'];
+
+function isPerfective({
+  tense,
+  isPerfect,
+  isProgressive,
+  modality,
+  nonFiniteForm,
+}: ClausePlan): boolean {
+  if (isProgressive || nonFiniteForm) return false;
+  return modality
+    ? isPerfect === true && modality !== 'ability' && modality !== 'advice'
+    : isPerfect || tense === 'past';
+}
+
+/** A person as the object takes ને, unless it is indefinite: મને જોયો, but એક ડૉક્ટર જોઈએ. */
+function selectObjectPostposition(plan: ClausePlan, object: Nominal | undefined): string {
+  const { objectPostposition, nounAgreement, transitivity } = plan.gujaratiVerb;
+  if (objectPostposition) return objectPostposition;
+  if (transitivity === 'dative' || plan.indirectObject) return '';
+  if (nounAgreement && transitivity === 'transitive')
+    return inflectModifier(GENITIVE, nounAgreement);
+  return isAnimate(object) || plan.predicate?.type === 'noun' ? DATIVE : '';
+}
+
+/** The agreement of the noun of a conjunct verb where that is the object, or else of the object. */
+function getObjectAgreement(
+  { gujaratiVerb }: ClausePlan,
+  object: Nominal | undefined,
+): VerbAgreement {
+  const { nounAgreement, objectPostposition, prefix, subjectPostposition } = gujaratiVerb;
+  if (nounAgreement) return { ...nounAgreement, person: 3 };
+  const isNeuterConjunct =
+    prefix !== '' && (objectPostposition !== undefined || subjectPostposition === GENITIVE);
+  return isNeuterConjunct ? DEFAULT_AGREEMENT : getAgreement(object);
+}
+
+function selectPassiveFrame(plan: ClausePlan, { subject, object }: ResolvedArguments): CaseFrame {
+  const agreement = { ...getObjectAgreement(plan, object ?? subject), person: 3 as const };
+  return {
+    subjectPostposition:
+      object || (plan.complement && isAnimate(subject))
+        ? DATIVE
+        : selectObjectPostposition(plan, subject),
+    objectPostposition: '',
+    subjectAgreement: getAgreement(subject),
+    verbAgreement: agreement,
+    infinitiveAgreement: agreement,
+    predicateAgreement: agreement,
+  };
+}
+
+function selectSubjectPostposition(
+  plan: ClausePlan,
+  subject: Nominal | undefined,
+  objectAgreement: VerbAgreement,
+): string {
+  const { subjectPostposition, transitivity, nounAgreement, infinitive } = plan.gujaratiVerb;
+  if (subjectPostposition) return inflectModifier(subjectPostposition, objectAgreement);
+  if (transitivity === 'dative')
+    return infinitive === 'જોઈવું' && /^(i|we|you)$/.test(getHead(subject)) ? OBLIGATIVE : DATIVE;
+  // The noun of the conjunct verb is the grammatical subject: તેનો જન્મ થયો.
+  if (transitivity === 'intransitive' && nounAgreement)
+    return inflectModifier(GENITIVE, nounAgreement);
+  const isAgent = transitivity === 'transitive' || isAnimate(subject);
+  if (isAgent && OBLIGATIVE_MODALITIES.includes(plan.modality ?? '')) return OBLIGATIVE;
+  const isErgative =
+    transitivity === 'transitive' && isPerfective(plan) && !NON_ERGATIVE_VERBS.has(infinitive);
+  return isErgative ? ERGATIVE_SUFFIX : '';
+}
+
+export function selectCaseFrame(plan: ClausePlan, resolved: ResolvedArguments): CaseFrame {
+  if (plan.isPassive) return selectPassiveFrame(plan, resolved);
+  const { subject, object } = resolved;
+  const subjectAgreement =
+    !subject && plan.mood === 'imperative'
+      ? { person: 2 as const, isPlural: true, gender: 'masculine' as const }
+      : getAgreement(subject);
+  const objectAgreement = getObjectAgreement(plan, object);
+  const subjectPostposition = selectSubjectPostposition(plan, subject, objectAgreement);
+  const isNominative = subjectPostposition === '';
+  const agreesWithPredicate =
+    plan.predicate?.type === 'noun' && /^(it|this|that)$/.test(getHead(subject));
+  const nominativeAgreement = agreesWithPredicate
+    ? getAgreement(plan.predicate as Nominal)
+    : subjectAgreement;
+  const isDativeSubject = plan.gujaratiVerb.transitivity === 'dative';
+  return {
+    subjectPostposition,
+    objectPostposition: selectObjectPostposition(plan, object),
+    subjectAgreement,
+    verbAgreement: isNominative
+      ? nominativeAgreement
+      : isDativeSubject
+        ? objectAgreement
+        : { ...objectAgreement, person: 3 },
+    infinitiveAgreement: {
+      ...(isNominative && plan.modality ? subjectAgreement : objectAgreement),
+      person: 3,
+    },
+    predicateAgreement:
+      object || isDativeSubject || plan.gujaratiVerb.transitivity === 'transitive'
+        ? objectAgreement
+        : subjectAgreement,
+  };
+}

@@ -1,0 +1,85 @@
+import { inflectModifier, inflectNoun } from '@/common/gujarati/morphology/nominal-inflection';
+import { attachPostposition, ERGATIVE_SUFFIX } from '@/common/gujarati/morphology/postpositions';
+import { inflectPronoun, PRONOUNS } from '@/common/gujarati/morphology/pronouns';
+import type { NounPhrase } from '../../clause';
+import { COUNTING_DETERMINERS } from '../tables/determiners';
+import { TIME_UNITS } from '../tables/noun-kinds';
+import { MEASURE_NOUNS } from '../tables/noun-senses';
+import { parseTable } from '../tables/parse-table';
+import { OBLIGATIVE } from '../transfer/copula-constructions';
+import { getNounClass, translateHead, type GujaratiNoun } from '../transfer/nouns';
+import { NO_POSTPOSITION } from '../transfer/postpositions';
+import { joinWords } from './context';
+import { generateClockTime, translateNumeral } from './quantities';
+
+const IRREGULAR_LOCATIVES = parseTable(
+  'રાત = રાત્રે; અઠવાડિયું = અઠવાડિયે; મહિનો = મહિને; વાર = વાર; રસ્તો = રસ્તે',
+);
+
+export function isDirectCase(postposition: string): boolean {
+  return postposition === '' || postposition === NO_POSTPOSITION;
+}
+
+/** Attaches a postposition to a word that has no oblique form. */
+export function markInvariantWord(text: string, postposition: string): string {
+  if (isDirectCase(postposition)) return text;
+  return attachPostposition(text, postposition === OBLIGATIVE ? ERGATIVE_SUFFIX : postposition);
+}
+
+function markPronoun({ text, gender }: GujaratiNoun, postposition: string): string {
+  if (isDirectCase(postposition)) return text;
+  const pronoun = PRONOUNS.get(text);
+  if (!pronoun)
+    return markInvariantWord(
+      inflectModifier(text, { gender, isPlural: false }, 'oblique'),
+      postposition,
+    );
+  return postposition === OBLIGATIVE ? pronoun.obligative : inflectPronoun(pronoun, postposition);
+}
+
+/** Gujarati leaves the plural unmarked on what is counted or taken in bulk. */
+function omitsPluralSuffix(phrase: NounPhrase): boolean {
+  const nounClass = getNounClass(phrase);
+  if (nounClass === 'person') return false;
+  const isCounted =
+    phrase.quantity !== undefined || COUNTING_DETERMINERS.has(phrase.determiner ?? '');
+  return (
+    isCounted ||
+    nounClass === 'food' ||
+    nounClass === 'body' ||
+    MEASURE_NOUNS.has(phrase.head) ||
+    phrase.head === 'rupee' ||
+    (TIME_UNITS.has(phrase.head) && phrase.determiner !== undefined)
+  );
+}
+
+function markNoun(phrase: NounPhrase, noun: GujaratiNoun, postposition: string): string {
+  const isLocative = postposition === ERGATIVE_SUFFIX;
+  const irregularLocative = isLocative ? IRREGULAR_LOCATIVES.get(noun.text) : undefined;
+  if (irregularLocative !== undefined) return irregularLocative;
+  if (noun.isPlural || phrase.category !== 'common')
+    return markInvariantWord(noun.text, postposition);
+  const form = inflectNoun(noun.text, {
+    gender: noun.gender,
+    isPlural: phrase.isPlural === true,
+    nominalCase: isDirectCase(postposition) ? 'direct' : 'oblique',
+    omitsPluralSuffix: omitsPluralSuffix(phrase),
+  });
+  return markInvariantWord(form, postposition);
+}
+
+/** Returns the head of `phrase` with its label and `postposition`. */
+export function generateHead(phrase: NounPhrase, postposition: string): string {
+  const noun = translateHead(phrase);
+  if (phrase.category === 'pronoun') return markPronoun(noun, postposition);
+  if (phrase.category === 'clockTime') {
+    const hours =
+      postposition === NO_POSTPOSITION || postposition === ERGATIVE_SUFFIX
+        ? 'વાગ્યે'
+        : markInvariantWord('વાગ્યા', postposition);
+    return joinWords(generateClockTime(phrase), hours);
+  }
+  if (phrase.label === undefined) return markNoun(phrase, noun, postposition);
+  const separator = phrase.category === 'date' && phrase.quantity ? ', ' : ' ';
+  return noun.text + separator + markInvariantWord(translateNumeral(phrase.label), postposition);
+}

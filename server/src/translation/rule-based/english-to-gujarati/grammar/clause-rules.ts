@@ -1,0 +1,276 @@
+import type { Clause, Nominal, Sentence } from '../../clause';
+import { defineExtension, extend, optional, sequence } from '../../parsing/combinators';
+import {
+  addLeadingAdjunct,
+  createPronoun,
+  getFirstClause,
+  getHead,
+  isPronoun,
+  updateAllClauses,
+  updateFirstClause,
+} from '../sentence-tree';
+import { COORDINATORS } from '../tables/conjunctions';
+import { OBJECT_PRONOUNS, RELATIVE_PRONOUN } from '../tables/pronouns';
+import { fillGap, getGapCost } from './gaps';
+import {
+  FINITE_PREDICATE,
+  IMPERATIVE,
+  include,
+  LEADING_ADJUNCT,
+  MAIN_CLAUSE,
+  NOMINAL,
+  NOUN_GROUP,
+  PARTICIPLE_CLAUSE,
+  QUESTION,
+  RELATIVE_CLAUSE,
+  REPORTED_CLAUSE,
+  rule,
+  SENTENCE,
+  STATEMENT,
+  VERB_PHRASE,
+  type EnglishParser,
+  type Rule,
+  type VerbPhrase,
+} from './symbols';
+import { COMMA, quotable, reading, word } from './terminals';
+import { coordinateClauses } from './verb-rules';
+
+const RELATIVE = createPronoun(RELATIVE_PRONOUN);
+const OPTIONAL_COMMA = optional(COMMA);
+
+export function addSubject(subject: Nominal, predicate: Sentence): Sentence {
+  return updateFirstClause(predicate, (clause) => ({ ...clause, subject }));
+}
+
+/** Returns undefined where English allows either verb form. */
+function isThirdPersonSingular(subject: Nominal): boolean | undefined {
+  if (subject.type === 'clause') return true;
+  if (subject.type === 'nounCoordination') return subject.conjunction === 'and' ? false : undefined;
+  if (subject.category === 'pronoun') {
+    if (/^(i|you|we|they|these|those|many)$/.test(subject.head)) return false;
+    return /^(he|she|it|this|that)$|one$|body$|thing$/.test(subject.head) || undefined;
+  }
+  if (
+    subject.category === 'number' ||
+    subject.quantity ||
+    /^(people|police|staff|number|)$/.test(subject.head)
+  )
+    return undefined;
+  return subject.category === 'name' && subject.head.endsWith('s') ? undefined : !subject.isPlural;
+}
+
+export function getSubjectCost(subject: Nominal, verbForms: VerbPhrase['verbForms']): number {
+  if (OBJECT_PRONOUNS.has(getHead(subject))) return Infinity;
+  const isSingular = isThirdPersonSingular(subject);
+  if (isSingular === undefined || verbForms.includes('past')) return 0;
+  return verbForms.includes(isSingular ? 'thirdPerson' : 'present') ? 0 : 3;
+}
+
+function getVerbForms(predicate: Sentence): VerbPhrase['verbForms'] {
+  return (getFirstClause(predicate) as VerbPhrase).verbForms;
+}
+
+/** "She put it down" is in the past, because the present would be "puts". */
+function resolveTense(subject: Nominal, predicate: Sentence): Sentence {
+  const forms = getVerbForms(predicate);
+  const isPast =
+    forms.includes('base') &&
+    forms.includes('past') &&
+    (isThirdPersonSingular(subject) ||
+      !/^(read|let|cost|hurt|fit)$/.test(getFirstClause(predicate).verb));
+  return isPast
+    ? updateFirstClause(predicate, (clause) => ({ ...clause, tense: 'past' }))
+    : predicate;
+}
+
+export function convertToExistential(clause: Clause): Clause | undefined {
+  const { verb, predicate } = clause;
+  if (verb !== 'be' || !predicate || predicate.type === 'adjective') return undefined;
+  return { ...clause, subject: predicate, predicate: undefined, isExistential: true };
+}
+
+function convertToImperative(phrase: VerbPhrase, isNegative = false): Clause | undefined {
+  if (!phrase.verbForms.includes('base') || phrase.isPerfect) return undefined;
+  return {
+    ...phrase,
+    mood: 'imperative',
+    tense: 'present',
+    isNegative: isNegative || phrase.isNegative,
+  };
+}
+
+function addRelativeAdverb(adverb: string, clause: Sentence): Sentence {
+  return addLeadingAdjunct(clause, { type: 'adverb', head: `relative ${adverb}` });
+}
+
+/** A relative clause between optional commas. A comma makes it non-restrictive. */
+function defineRelative(parser: EnglishParser<Sentence>): Rule {
+  return rule(
+    RELATIVE_CLAUSE,
+    [OPTIONAL_COMMA, parser, OPTIONAL_COMMA],
+    (comma, clause, closingComma) =>
+      closingComma && !comma
+        ? undefined
+        : { type: 'relative', clause, isNonRestrictive: comma !== undefined },
+    0.3,
+  );
+}
+
+const CLAUSE_LINK = sequence(
+  [
+    optional(word(',', ';', '-', '–', '—')),
+    optional(
+      reading('conjunction', ({ lemma }) => COORDINATORS.has(lemma) && lemma !== 'as well as'),
+    ),
+  ],
+  (mark, conjunction) => (conjunction ? `${mark === ',' ? ', ' : ''}${conjunction.lemma}` : mark),
+  (mark, conjunction) => (conjunction ? 0.6 : mark === ',' ? 2.5 : 1),
+);
+
+const COORDINATED_CLAUSE = defineExtension(
+  sequence([CLAUSE_LINK, MAIN_CLAUSE], (conjunction, second) => ({ conjunction, second })),
+  (first: Sentence, link): Sentence => ({ type: 'clauseCoordination', first, ...link }),
+  (first, { second }) =>
+    getFirstClause(first).mood !== 'imperative' && getFirstClause(second).mood === 'imperative'
+      ? 1.2
+      : 0,
+);
+
+export const CLAUSE_RULES: Rule[] = [
+  rule(
+    STATEMENT,
+    [NOMINAL, FINITE_PREDICATE],
+    (subject, predicate) => addSubject(subject, resolveTense(subject, predicate)),
+    (subject, predicate) => getSubjectCost(subject, getVerbForms(predicate)),
+  ),
+  // "The plan, however, failed"
+  rule(
+    STATEMENT,
+    [NOMINAL, COMMA, LEADING_ADJUNCT, COMMA, FINITE_PREDICATE],
+    (subject, _, adjunct, __, predicate) =>
+      addLeadingAdjunct(addSubject(subject, predicate), adjunct),
+    1,
+  ),
+  rule(
+    STATEMENT,
+    [word('there'), FINITE_PREDICATE],
+    (_, predicate) => (predicate.type === 'clause' ? convertToExistential(predicate) : undefined),
+    -0.5,
+  ),
+  rule(STATEMENT, [word('here'), FINITE_PREDICATE], (_, predicate) =>
+    predicate.type === 'clause'
+      ? convertToExistential({
+          ...predicate,
+          adjuncts: [{ type: 'adverb', head: 'here is' }, ...predicate.adjuncts],
+        })
+      : undefined,
+  ),
+
+  rule(IMPERATIVE, [VERB_PHRASE], (phrase) => convertToImperative(phrase), 0.8),
+  rule(
+    IMPERATIVE,
+    [word('do not'), VERB_PHRASE],
+    (_, phrase) => convertToImperative(phrase, true),
+    -0.5,
+  ),
+  rule(
+    IMPERATIVE,
+    [word('do not'), VERB_PHRASE, word('or', 'and'), VERB_PHRASE],
+    (_, first, conjunction, second) => {
+      const firstClause = convertToImperative(first, true);
+      return (
+        firstClause &&
+        coordinateClauses(firstClause, conjunction, convertToImperative(second, true))
+      );
+    },
+    (_, __, conjunction) => (conjunction === 'or' ? -0.5 : 1),
+  ),
+  rule(
+    IMPERATIVE,
+    [word("let's", 'let us'), optional(word('not')), IMPERATIVE],
+    (_, not, sentence) =>
+      updateAllClauses(sentence, (clause) => ({
+        ...clause,
+        mood: 'hortative',
+        isNegative: not !== undefined,
+      })),
+    -2,
+  ),
+
+  include(MAIN_CLAUSE, STATEMENT),
+  include(MAIN_CLAUSE, IMPERATIVE),
+  include(MAIN_CLAUSE, QUESTION),
+  rule(
+    MAIN_CLAUSE,
+    [LEADING_ADJUNCT, optional(word(',', ', then', 'then')), MAIN_CLAUSE],
+    (adjunct, comma, sentence) =>
+      addLeadingAdjunct(sentence, { ...adjunct, isDetached: comma !== undefined }),
+    (adjunct, comma) => (comma || adjunct.type === 'adverb' ? 0 : 0.7),
+  ),
+  include(SENTENCE, quotable(extend(MAIN_CLAUSE, [COORDINATED_CLAUSE]))),
+
+  rule(REPORTED_CLAUSE, [word('that'), SENTENCE], (_, sentence) =>
+    getFirstClause(sentence).mood === 'statement' ? sentence : undefined,
+  ),
+  rule(REPORTED_CLAUSE, [word(',', ':'), SENTENCE], (_, sentence) =>
+    sentence.quotationMark ? sentence : undefined,
+  ),
+
+  defineRelative(
+    sequence([word('who', 'which', 'that'), FINITE_PREDICATE], (_, predicate) =>
+      addSubject(RELATIVE, predicate),
+    ),
+  ),
+  defineRelative(
+    sequence(
+      [word('who', 'whom', 'which', 'that'), STATEMENT],
+      (_, clause) => fillGap(clause, RELATIVE),
+      (_, clause) => getGapCost(clause) + 0.2,
+    ),
+  ),
+  defineRelative(
+    sequence([reading('preposition'), word('which', 'whom'), STATEMENT], ({ lemma }, _, clause) =>
+      addLeadingAdjunct(clause, { type: 'preposition', preposition: lemma, object: RELATIVE }),
+    ),
+  ),
+  defineRelative(
+    sequence([word('where', 'when', 'why'), STATEMENT], addRelativeAdverb, (adverb) =>
+      adverb === 'where' ? 0.3 : 2,
+    ),
+  ),
+  defineRelative(
+    sequence([word('whose'), NOUN_GROUP, FINITE_PREDICATE], (_, group, predicate) =>
+      addSubject({ ...group, determiner: 'relative whose' }, predicate),
+    ),
+  ),
+  defineRelative(
+    sequence(
+      [PARTICIPLE_CLAUSE],
+      (clause) => clause,
+      (clause) => (clause.adjuncts.length > 0 || clause.object || clause.predicate ? 1.2 : 3),
+    ),
+  ),
+  // "the book you gave me"
+  rule(
+    RELATIVE_CLAUSE,
+    [STATEMENT],
+    (statement) => {
+      const clause = fillGap(statement, RELATIVE);
+      return clause && { type: 'relative', clause };
+    },
+    (statement) =>
+      getGapCost(statement) +
+      (isPronoun(getFirstClause(statement).subject) ? 1.5 : 3.5) +
+      (getFirstClause(statement).verb === 'be' ? 3 : 0),
+  ),
+  // "what he said"
+  rule(
+    NOMINAL,
+    [word('what', 'whatever'), STATEMENT],
+    (_, statement) => {
+      const clause = fillGap(statement, RELATIVE);
+      return clause && { ...createPronoun('that'), postmodifiers: [{ type: 'relative', clause }] };
+    },
+    (_, statement) => getGapCost(statement) + 1.5,
+  ),
+];

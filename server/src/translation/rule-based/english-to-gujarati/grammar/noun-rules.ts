@@ -1,0 +1,372 @@
+import type {
+  AdjectivePhrase,
+  Nominal,
+  NounPhrase,
+  Postmodifier,
+  PrepositionalPhrase,
+} from '../../clause';
+import { findEntry } from '../../lexicon/lexicon';
+import { defineExtension, extend, optional, sequence } from '../../parsing/combinators';
+import type { Reading } from '../analysis/token';
+import { createLiteral, createPronoun, isPronoun } from '../sentence-tree';
+import { LIMITERS, PLURAL_DETERMINERS, SINGULAR_DETERMINERS } from '../tables/determiners';
+import { NOUN_ATTACHMENT_COSTS } from '../tables/prepositions';
+import { POSSESSIVE_PRONOUNS, QUANTIFIER_PRONOUNS, QUESTION_WORDS } from '../tables/pronouns';
+import {
+  INFINITIVE_NOUNS,
+  NOUN_PREPOSITIONS,
+  NUMBERED_NOUNS,
+  REPORTING_NOUNS,
+} from '../tables/noun-frames';
+import {
+  ATTRIBUTIVE_ADJECTIVE,
+  GERUND,
+  include,
+  INFINITIVE,
+  NOMINAL,
+  NOUN_GROUP,
+  NOUN_LIST,
+  NOUN_PHRASE,
+  PREPOSITIONAL_PHRASE,
+  QUANTITY,
+  RELATIVE_CLAUSE,
+  rule,
+  SENTENCE,
+  SIMPLE_ADJECTIVE,
+  SIMPLE_NOUN_PHRASE,
+  type Rule,
+} from './symbols';
+import { BOUNDARY, BRACKET, COMMA, quotable, reading, token, word } from './terminals';
+
+const DETERMINER = reading('determiner', ({ lemma }) => !QUESTION_WORDS.has(lemma));
+const CONJUNCTION = word('and', 'or', 'as well as', 'nor', '/', 'but not', 'but also');
+const LABEL = token(
+  ({ kind, text }) => kind === 'number' || kind === 'literal' || /^[A-HJ-Z]$/.test(text),
+);
+
+function createNoun({ lemma, isPlural }: Reading): NounPhrase {
+  return { type: 'noun', category: 'common', head: lemma, isPlural };
+}
+
+function createName({ lemma }: Reading): NounPhrase {
+  return { type: 'noun', category: 'name', head: lemma };
+}
+
+function addModifier(modifier: AdjectivePhrase | NounPhrase, group: NounPhrase): NounPhrase {
+  return { ...group, modifiers: [modifier, ...(group.modifiers ?? [])] };
+}
+
+function addPostmodifier(phrase: NounPhrase, postmodifier: Postmodifier): NounPhrase {
+  return { ...phrase, postmodifiers: [...(phrase.postmodifiers ?? []), postmodifier] };
+}
+
+function addLabel(phrase: NounPhrase, label: string): NounPhrase {
+  return { ...phrase, label };
+}
+
+function getCompoundCost(modifier: Reading, group: NounPhrase): number {
+  const precedesAdjective = group.modifiers?.[0]?.type === 'adjective';
+  const isTitle = findEntry(modifier.lemma, 'noun')?.nounClass === 'person';
+  const nameCost = group.category === 'name' && !isTitle ? 1 : 0;
+  return 1 + (modifier.isPlural ? 2 : 0) + (precedesAdjective ? 2 : 0) + nameCost;
+}
+
+function getDeterminerCost(determiner: string, group: NounPhrase, quantity?: string[]): number {
+  if (quantity) return 0.3;
+  const disagrees = group.isPlural
+    ? SINGULAR_DETERMINERS.has(determiner)
+    : PLURAL_DETERMINERS.has(determiner) && group.head !== 'people';
+  return disagrees ? 3 : 0;
+}
+
+/** A singular noun that WordNet does not class as a mass noun usually has a determiner. */
+function getBareNounCost({ category, isPlural }: NounPhrase): number {
+  return category === 'common' && !isPlural ? 0.6 : 0.1;
+}
+
+function acceptsPostmodifier(phrase: NounPhrase): boolean {
+  const last = phrase.postmodifiers?.at(-1);
+  if (last?.type === 'relative') return false;
+  return (
+    !isPronoun(phrase) ||
+    QUANTIFIER_PRONOUNS.has(phrase.head) ||
+    /one|body|thing|others/.test(phrase.head)
+  );
+}
+
+function getAttachmentCost(
+  phrase: NounPhrase,
+  { preposition, object }: PrepositionalPhrase,
+): number {
+  if (!acceptsPostmodifier(phrase) || !object) return Infinity;
+  // A phrase attaches to the nearest noun rather than to an earlier one.
+  const distanceCost = phrase.postmodifiers?.length ? 0.2 : 0;
+  if (NOUN_PREPOSITIONS.has(`${phrase.head} ${preposition}`)) return distanceCost;
+  return (
+    (NOUN_ATTACHMENT_COSTS[preposition] ?? 0.9) +
+    distanceCost +
+    (isPronoun(phrase) && preposition !== 'of' ? 1.5 : 0)
+  );
+}
+
+/** An apposition names the same thing, so one of the two phrases is usually a name. */
+function getAppositionCost(phrase: NounPhrase, apposition: NounPhrase): number {
+  if (isPronoun(phrase) || isPronoun(apposition) || !acceptsPostmodifier(phrase)) return Infinity;
+  return phrase.category === 'name' || apposition.category === 'name' ? 2 : 4;
+}
+
+const POSTMODIFIERS = [
+  defineExtension(PREPOSITIONAL_PHRASE, addPostmodifier, getAttachmentCost),
+  defineExtension(RELATIVE_CLAUSE, addPostmodifier, (phrase) =>
+    acceptsPostmodifier(phrase)
+      ? (isPronoun(phrase) ? 1 : 0) + (phrase.postmodifiers?.length ? 0.1 : 0)
+      : Infinity,
+  ),
+  defineExtension(
+    sequence(
+      [COMMA, word('such as', 'including', 'like'), NOMINAL, optional(COMMA)],
+      (_, preposition, object): PrepositionalPhrase => ({
+        type: 'preposition',
+        preposition,
+        object,
+      }),
+    ),
+    addPostmodifier,
+    () => 0.5,
+  ),
+  defineExtension(
+    sequence([COMMA, NOUN_PHRASE, BOUNDARY, optional(COMMA)], (_, phrase) => phrase),
+    (phrase: NounPhrase, apposition) =>
+      addPostmodifier(phrase, { type: 'apposition', phrase: apposition }),
+    getAppositionCost,
+  ),
+  defineExtension(
+    BRACKET,
+    (phrase: NounPhrase, { text }) =>
+      addPostmodifier(phrase, {
+        type: 'apposition',
+        phrase: createLiteral(text),
+        isBracketed: true,
+      }),
+    () => 0,
+  ),
+  // "time to leave", "something to eat"
+  defineExtension(
+    INFINITIVE,
+    (phrase: NounPhrase, clause) => addPostmodifier(phrase, { type: 'relative', clause }),
+    (phrase) =>
+      INFINITIVE_NOUNS.has(phrase.head) && acceptsPostmodifier(phrase)
+        ? 0
+        : acceptsPostmodifier(phrase)
+          ? 2.5
+          : Infinity,
+  ),
+  // "the fact that he left"
+  defineExtension(
+    sequence([word('that'), SENTENCE], (_, sentence) => sentence),
+    (phrase: NounPhrase, sentence) =>
+      addPostmodifier(phrase, { type: 'apposition', phrase: sentence }),
+    (phrase) => (REPORTING_NOUNS.has(phrase.head) ? 0 : Infinity),
+  ),
+];
+
+const POSSESSED_GROUP = defineExtension(
+  sequence([word("'s"), optional(QUANTITY), NOUN_GROUP], (_, quantity, group) => ({
+    ...group,
+    quantity,
+  })),
+  (possessor: NounPhrase, group): NounPhrase => ({ ...group, possessor }),
+  (possessor) => (isPronoun(possessor) && !/one|body|other/.test(possessor.head) ? Infinity : 0),
+);
+
+function coordinate(first: Nominal, conjunction: string, rest: Nominal): Nominal {
+  const continuesList =
+    rest.type === 'nounCoordination' && [',', rest.conjunction].includes(conjunction);
+  return continuesList
+    ? { ...rest, items: [first, ...rest.items] }
+    : { type: 'nounCoordination', conjunction, items: [first, rest] };
+}
+
+/** Conjuncts tend to be of one kind. */
+function getCoordinationCost(first: NounPhrase, second: Nominal): number {
+  const next = second.type === 'nounCoordination' ? second.items[0] : second;
+  const isAlike = next?.type === 'noun' && next.category === first.category;
+  return (
+    (isAlike ? 0.6 : 1.3) +
+    (first.postmodifiers?.length && !(next?.type === 'noun' && next.determiner) ? 0.4 : 0)
+  );
+}
+
+export const NOUN_RULES: Rule[] = [
+  rule(NOUN_GROUP, [reading('noun')], createNoun),
+  rule(NOUN_GROUP, [reading('name')], createName),
+  rule(NOUN_GROUP, [token(({ kind }) => kind === 'literal')], ({ text }) => createLiteral(text)),
+  // "room 12", "vitamin D"
+  rule(
+    NOUN_GROUP,
+    [reading('noun'), LABEL],
+    (noun, { text }) => addLabel(createNoun(noun), text),
+    (noun) => (noun.isPlural ? 3 : 1.2),
+  ),
+  rule(
+    NOUN_GROUP,
+    [reading('name'), LABEL],
+    (name, { text }) => addLabel(createName(name), text),
+    1.2,
+  ),
+  rule(
+    NOUN_GROUP,
+    [word(...NUMBERED_NOUNS), reading('numeral')],
+    (head, { lemma }) => ({ type: 'noun', category: 'common', head, label: lemma }),
+    0.5,
+  ),
+  rule(NOUN_GROUP, [ATTRIBUTIVE_ADJECTIVE, NOUN_GROUP], addModifier, (_, group) =>
+    group.category === 'name' ? 0.8 : 0.2,
+  ),
+  rule(
+    NOUN_GROUP,
+    [ATTRIBUTIVE_ADJECTIVE, COMMA, NOUN_GROUP],
+    (adjective, _, group) =>
+      group.modifiers?.[0]?.type === 'adjective' ? addModifier(adjective, group) : undefined,
+    1,
+  ),
+  rule(
+    NOUN_GROUP,
+    [reading('noun'), NOUN_GROUP],
+    (noun, group) => addModifier(createNoun(noun), group),
+    getCompoundCost,
+  ),
+  rule(
+    NOUN_GROUP,
+    [reading('name'), NOUN_GROUP],
+    (name, group) => addModifier(createName(name), group),
+    (_, group) => (group.category === 'name' && group.modifiers?.[0]?.type !== 'adjective' ? 0 : 1),
+  ),
+  rule(
+    NOUN_GROUP,
+    [token(({ kind }) => kind === 'literal'), NOUN_GROUP],
+    ({ text }, group) => addModifier(createLiteral(text), group),
+    1,
+  ),
+  // "a ten minute walk", "the last two days"
+  rule(
+    NOUN_GROUP,
+    [QUANTITY, reading('noun'), NOUN_GROUP],
+    (quantity, unit, group) => addModifier({ ...createNoun(unit), quantity }, group),
+    (_, unit) => (unit.isPlural ? 3 : 1.2),
+  ),
+  rule(
+    NOUN_GROUP,
+    [ATTRIBUTIVE_ADJECTIVE, QUANTITY, NOUN_GROUP],
+    (adjective, quantity, group) => addModifier(adjective, { ...group, quantity }),
+    1,
+  ),
+  // "the red one"
+  rule(NOUN_GROUP, [SIMPLE_ADJECTIVE, word('one', 'ones')], (adjective, one) => ({
+    type: 'noun',
+    category: 'common',
+    head: '',
+    isPlural: one === 'ones',
+    modifiers: [adjective],
+  })),
+
+  rule(SIMPLE_NOUN_PHRASE, [quotable(NOUN_GROUP)], (group) => group, getBareNounCost),
+  rule(
+    SIMPLE_NOUN_PHRASE,
+    [QUANTITY, NOUN_GROUP],
+    (quantity, group) => ({ ...group, quantity }),
+    (quantity, group) => (group.isPlural || /^(one|1)$/.test(quantity.join()) ? 0 : 0.6),
+  ),
+  rule(
+    SIMPLE_NOUN_PHRASE,
+    [DETERMINER, optional(QUANTITY), quotable(NOUN_GROUP)],
+    ({ lemma }, quantity, group) => ({
+      ...group,
+      determiner: lemma,
+      quantity: quantity ?? group.quantity,
+    }),
+    ({ lemma }, quantity, group) => getDeterminerCost(lemma, group, quantity),
+  ),
+  // "all my friends"
+  rule(
+    SIMPLE_NOUN_PHRASE,
+    [word('all', 'all of', 'both'), DETERMINER, NOUN_GROUP],
+    (quantifier, { lemma }, group) => ({
+      ...addModifier({ type: 'adjective', head: quantifier.replace(' of', '') }, group),
+      determiner: lemma,
+    }),
+    -0.2,
+  ),
+  // "the poor"
+  rule(
+    SIMPLE_NOUN_PHRASE,
+    [word('the'), SIMPLE_ADJECTIVE],
+    (_, adjective) => ({ type: 'noun', category: 'common', head: '', modifiers: [adjective] }),
+    (_, { degree }) => (degree ? 1.5 : 3),
+  ),
+  rule(
+    SIMPLE_NOUN_PHRASE,
+    [reading('pronoun', ({ lemma }) => !QUESTION_WORDS.has(lemma))],
+    ({ lemma }) => createPronoun(lemma),
+    ({ lemma }) => (QUANTIFIER_PRONOUNS.has(lemma) ? 1 : 0),
+  ),
+  // "something cold"
+  rule(
+    SIMPLE_NOUN_PHRASE,
+    [word('something', 'anything', 'nothing'), SIMPLE_ADJECTIVE],
+    (head, adjective) => addModifier(adjective, createPronoun(head)),
+    0.3,
+  ),
+  rule(
+    SIMPLE_NOUN_PHRASE,
+    [word(...POSSESSIVE_PRONOUNS.keys())],
+    (pronoun) => ({
+      type: 'noun',
+      category: 'common',
+      head: '',
+      determiner: POSSESSIVE_PRONOUNS.get(pronoun),
+    }),
+    (pronoun) => (/^(his|whose)$/.test(pronoun) ? 3 : -0.5),
+  ),
+  rule(
+    SIMPLE_NOUN_PHRASE,
+    [word(...LIMITERS.keys()), SIMPLE_NOUN_PHRASE],
+    (limiter, phrase) => (phrase.limiter ? undefined : { ...phrase, limiter }),
+    (limiter, phrase) =>
+      phrase.quantity || /half/.test(phrase.determiner ?? '')
+        ? -0.2
+        : /^(only|even|especially|just|almost|nearly)$/.test(limiter)
+          ? 0.8
+          : Infinity,
+  ),
+
+  include(
+    NOUN_PHRASE,
+    quotable(extend(extend(SIMPLE_NOUN_PHRASE, [POSSESSED_GROUP]), POSTMODIFIERS)),
+  ),
+
+  rule(
+    NOUN_LIST,
+    [NOUN_PHRASE, optional(COMMA), CONJUNCTION, NOMINAL],
+    (first, _, conjunction, rest) => coordinate(first, conjunction, rest),
+    (first, comma, _, rest) => getCoordinationCost(first, rest) + (comma ? 1.2 : 0),
+  ),
+  rule(
+    NOUN_LIST,
+    [NOUN_PHRASE, COMMA, NOUN_LIST],
+    coordinate,
+    (first, _, rest) => getCoordinationCost(first, rest) - 0.5,
+  ),
+  include(NOMINAL, NOUN_PHRASE),
+  include(NOMINAL, NOUN_LIST),
+  rule(
+    NOMINAL,
+    [word('both', 'either', 'neither', 'not only'), NOUN_LIST],
+    (first, list) =>
+      first === 'not only' && list.type === 'nounCoordination'
+        ? { ...list, conjunction: first }
+        : list,
+    -1,
+  ),
+  include(NOMINAL, GERUND, 1.3),
+];

@@ -1,0 +1,156 @@
+import type { Phrase, Sentence } from '../../clause';
+import { findEntries } from '../../lexicon/lexicon';
+import {
+  createInput,
+  defineRule,
+  findCheapestCover,
+  sequence,
+  type Parse,
+} from '../../parsing/combinators';
+import type { Token } from '../analysis/token';
+import { getFirstClause } from '../sentence-tree';
+import { SET_PHRASES } from '../tables/set-phrases';
+import { CLAUSE_RULES } from './clause-rules';
+import { MODIFIER_RULES } from './modifier-rules';
+import { NOUN_RULES } from './noun-rules';
+import { QUANTITY_RULES } from './quantity-rules';
+import { QUESTION_RULES } from './question-rules';
+import {
+  ADJECTIVE_PHRASE,
+  EMBEDDED_QUESTION,
+  FINITE_PREDICATE,
+  LEADING_ADJUNCT,
+  NOMINAL,
+  PARTICIPLE_CLAUSE,
+  SENTENCE,
+  type EnglishParser,
+} from './symbols';
+import { VERB_RULES } from './verb-rules';
+
+/** A span of a sentence that is translated on its own. */
+export type Fragment =
+  | { kind: 'phrase'; phrase: Phrase }
+  | { kind: 'setPhrase'; text: string }
+  | { kind: 'token'; token: Token };
+
+/** Longer sentences are divided, which keeps the time linear in the length. */
+const MAXIMUM_TOKEN_COUNT = 60;
+const STEPS_PER_TOKEN = 2500;
+/** What each fragment costs, so that one parse of the whole beats several of its parts. */
+const FRAGMENT_COST = 5;
+const MAXIMUM_SET_PHRASE_LENGTH = 8;
+
+for (const { symbol, parser } of [
+  ...QUANTITY_RULES,
+  ...NOUN_RULES,
+  ...MODIFIER_RULES,
+  ...VERB_RULES,
+  ...CLAUSE_RULES,
+  ...QUESTION_RULES,
+]) {
+  symbol.alternatives.push(parser);
+}
+
+function findSetPhrase(phrase: string): string | undefined {
+  const entry = findEntries(phrase).find(
+    ({ partOfSpeech }) =>
+      partOfSpeech === 'interjection' || (partOfSpeech === 'phrase' && phrase.includes(' ')),
+  );
+  return SET_PHRASES.get(phrase) ?? entry?.meanings[0]?.text;
+}
+
+/** Matches a greeting or an idiom that stands between punctuation marks. */
+const SET_PHRASE: EnglishParser<Fragment> = ({ tokens }, start) => {
+  if (start > 0 && tokens[start - 1]?.kind !== 'punctuation') return [];
+  const parses: Parse<Fragment>[] = [];
+  for (
+    let end = start + 1;
+    end <= Math.min(tokens.length, start + MAXIMUM_SET_PHRASE_LENGTH);
+    end++
+  ) {
+    const text = findSetPhrase(
+      tokens
+        .slice(start, end)
+        .map(({ key }) => key)
+        .join(' '),
+    );
+    const next = tokens[end];
+    const isDelimited = !next || next.kind === 'punctuation';
+    const precedesName = next?.readings.some(
+      ({ partOfSpeech, cost }) => partOfSpeech === 'name' && cost === 0,
+    );
+    if (text !== undefined && (isDelimited || precedesName))
+      parses.push({
+        value: { kind: 'setPhrase', text },
+        end,
+        cost: isDelimited ? -2 : FRAGMENT_COST - 1,
+      });
+  }
+  return parses;
+};
+
+function definePhraseFragment<Value extends Phrase>(
+  parser: EnglishParser<Value>,
+  cost: number,
+): EnglishParser<Fragment> {
+  return sequence(
+    [parser],
+    (phrase: Value): Fragment => ({ kind: 'phrase', phrase }),
+    FRAGMENT_COST + cost,
+  );
+}
+
+/** A question mark calls for a question, and its absence for none. */
+const PUNCTUATED_SENTENCE: EnglishParser<Sentence> = (input, start) => {
+  const isQuestion = input.tokens.some(({ key }) => key === '?');
+  return SENTENCE(input, start).map((parse) => {
+    const { mood } = getFirstClause(parse.value);
+    const mismatchCost = isQuestion
+      ? mood === 'question'
+        ? 0
+        : mood === 'imperative'
+          ? 3
+          : 1
+      : mood === 'question'
+        ? 1.5
+        : 0;
+    return { ...parse, cost: parse.cost + mismatchCost };
+  });
+};
+
+const FRAGMENT = defineRule<Token, Fragment>(() => [
+  SET_PHRASE,
+  definePhraseFragment(PUNCTUATED_SENTENCE, 0),
+  definePhraseFragment(NOMINAL, 1.5),
+  definePhraseFragment(LEADING_ADJUNCT, 1.5),
+  definePhraseFragment(ADJECTIVE_PHRASE, 1.8),
+  definePhraseFragment(FINITE_PREDICATE, 3),
+  definePhraseFragment(PARTICIPLE_CLAUSE, 3),
+  definePhraseFragment(EMBEDDED_QUESTION, 3),
+]);
+
+/** Any token is a fragment, so that every sentence has a cover, even after the step limit. */
+const FRAGMENT_OR_TOKEN: EnglishParser<Fragment> = (input, start) => {
+  const token = input.tokens[start];
+  if (!token) return [];
+  const isConjunction = token.readings.some(({ partOfSpeech }) => partOfSpeech === 'conjunction');
+  const cost = token.kind === 'punctuation' ? 0.5 : isConjunction ? 2 : FRAGMENT_COST + 5;
+  return [...FRAGMENT(input, start), { value: { kind: 'token', token }, end: start + 1, cost }];
+};
+
+/** Divides after the last punctuation mark within the limit, or else at the limit. */
+function divideTokens(tokens: Token[]): Token[][] {
+  if (tokens.length <= MAXIMUM_TOKEN_COUNT) return [tokens];
+  const markIndex = tokens
+    .slice(0, MAXIMUM_TOKEN_COUNT)
+    .findLastIndex(({ kind }) => kind === 'punctuation');
+  const end = markIndex > MAXIMUM_TOKEN_COUNT / 3 ? markIndex + 1 : MAXIMUM_TOKEN_COUNT;
+  return [tokens.slice(0, end), ...divideTokens(tokens.slice(end))];
+}
+
+/** Returns the cheapest series of fragments that covers `tokens`, each with its cost. */
+export function parseSentence(tokens: Token[]): Parse<Fragment>[] {
+  return divideTokens(tokens).flatMap((part) =>
+    findCheapestCover(createInput(part, STEPS_PER_TOKEN * part.length), FRAGMENT_OR_TOKEN),
+  );
+}

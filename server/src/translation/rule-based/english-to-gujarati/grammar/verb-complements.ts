@@ -1,0 +1,194 @@
+/** What can follow a verb, and the cost of each complement for that verb. */
+import type { Adjunct, Clause, Nominal, Sentence } from '../../clause';
+import { findEntry } from '../../lexicon/lexicon';
+import { defineExtension, optional, sequence, type Extension } from '../../parsing/combinators';
+import type { Token } from '../analysis/token';
+import { addAdjunct, createLiteral, getFirstClause, getHead, isPronoun } from '../sentence-tree';
+import { PARTICLES } from '../tables/prepositions';
+import { PERSONAL_PRONOUNS, SUBJECT_PRONOUNS } from '../tables/pronouns';
+import * as frames from '../tables/verb-frames';
+import { VERB_PREPOSITIONS } from '../tables/verb-prepositions';
+import { acceptsObject, isStranded, STRANDING_COST } from './gaps';
+import {
+  ADJECTIVE_PHRASE,
+  ADVERB_PHRASE,
+  GERUND,
+  INFINITIVE,
+  NOMINAL,
+  PARTICIPLE_CLAUSE,
+  PREPOSITIONAL_PHRASE,
+  REPORTED_CLAUSE,
+  SUBORDINATE_CLAUSE,
+  TIME_ADVERBIAL,
+  VERB_PHRASE,
+  SENTENCE,
+  EMBEDDED_QUESTION,
+  type VerbPhrase,
+} from './symbols';
+import { BOUNDARY, BRACKET, COMMA, word } from './terminals';
+
+const ADJUNCT_COST = 0.5;
+
+/** After a clause, further phrases belong to that clause. */
+function isClosed({ complement, adjuncts }: Clause): boolean {
+  return complement !== undefined || adjuncts.at(-1)?.type === 'subordinate';
+}
+
+function hasPhraseAdjunct({ adjuncts }: Clause): boolean {
+  return adjuncts.some((adjunct) => adjunct.type !== 'adverb');
+}
+
+function isLikelyPerson(nominal: Nominal): boolean {
+  if (nominal.type !== 'noun') return false;
+  return (
+    PERSONAL_PRONOUNS.has(nominal.head) ||
+    nominal.category === 'name' ||
+    findEntry(nominal.head, 'noun')?.nounClass === 'person'
+  );
+}
+
+function isNounPredicate({ verb, object, isPassive }: Clause): boolean {
+  if (frames.NOUN_LINKING_VERBS.has(verb)) return true;
+  return frames.NAMING_VERBS.has(verb) && (isPassive || (object !== undefined && verb !== 'make'));
+}
+
+function attachNominal(phrase: VerbPhrase, nominal: Nominal): VerbPhrase {
+  if (isNounPredicate(phrase)) return { ...phrase, predicate: nominal };
+  return { ...phrase, indirectObject: phrase.object, object: nominal };
+}
+
+function getNominalCost(phrase: VerbPhrase, nominal: Nominal): number {
+  if (isClosed(phrase) || phrase.predicate || phrase.indirectObject || hasPhraseAdjunct(phrase))
+    return Infinity;
+  if (SUBJECT_PRONOUNS.has(getHead(nominal))) return Infinity;
+  const orderCost = phrase.adjuncts.length > 0 && phrase.verb !== 'be' ? 1.5 : 0;
+  if (nominal.type === 'clause' && nominal.nonFiniteForm) return 2.5 + orderCost;
+  if (isNounPredicate(phrase)) return orderCost + (phrase.object ? 1.2 : 0.2);
+  if (!phrase.object) return orderCost + (acceptsObject(phrase.verb) ? 0 : 2);
+  if (!frames.DITRANSITIVE_VERBS.has(phrase.verb)) return Infinity;
+  return (
+    orderCost + (isLikelyPerson(phrase.object) ? (isPronoun(phrase.object) ? -0.2 : 0.4) : 2.5)
+  );
+}
+
+function getAdjectiveCost(phrase: VerbPhrase): number {
+  if (isClosed(phrase) || phrase.predicate || hasPhraseAdjunct(phrase)) return Infinity;
+  if (phrase.object) return frames.RESULTATIVE_VERBS.has(phrase.verb) ? 0.5 : Infinity;
+  if (frames.LINKING_VERBS.has(phrase.verb)) return phrase.verb === 'be' ? -0.2 : 0;
+  return frames.RESULTATIVE_VERBS.has(phrase.verb) ? 1.5 : 4;
+}
+
+function getAdjunctCost(phrase: VerbPhrase, adjunct: Adjunct): number {
+  if (phrase.complement || (phrase.adjuncts.some(isStranded) && adjunct.type === 'subordinate'))
+    return Infinity;
+  if (isClosed(phrase)) return 2;
+  if (adjunct.type !== 'preposition') return ADJUNCT_COST;
+  if (VERB_PREPOSITIONS.has(`${phrase.verb} ${adjunct.preposition}`)) return -0.2;
+  return adjunct.preposition === 'of' ? 3 : ADJUNCT_COST;
+}
+
+function attachComplement(phrase: VerbPhrase, complement: Sentence): VerbPhrase {
+  return { ...phrase, complement };
+}
+
+function getInfinitiveCost(phrase: VerbPhrase): number {
+  if (isClosed(phrase) || phrase.indirectObject) return Infinity;
+  if (phrase.verb === 'be')
+    return phrase.predicate?.type === 'adjective' ? 0 : phrase.predicate ? 1.2 : 1;
+  if (phrase.predicate) return 0.5;
+  if (phrase.object)
+    return frames.OBJECT_INFINITIVE_VERBS.has(phrase.verb)
+      ? isLikelyPerson(phrase.object)
+        ? 0
+        : 1.6
+      : Infinity;
+  if (frames.INFINITIVE_VERBS.has(phrase.verb)) return -0.3;
+  return frames.OBJECT_INFINITIVE_VERBS.has(phrase.verb) ? 0.2 : Infinity;
+}
+
+function getReportedClauseCost(phrase: VerbPhrase, isMarked: boolean): number {
+  if (isClosed(phrase) || phrase.indirectObject) return Infinity;
+  const isReporting = phrase.predicate
+    ? frames.REPORTING_ADJECTIVES.has(getHead(phrase.predicate))
+    : frames.REPORTING_VERBS.has(phrase.verb) &&
+      (!phrase.object || frames.ADDRESSING_VERBS.has(phrase.verb));
+  if (isReporting) return isMarked ? 0 : 0.8;
+  return isMarked ? (phrase.object ? 3.5 : 1.5) : Infinity;
+}
+
+/** Joins a separated particle to its verb: "turn the light off". */
+function getParticleCost(phrase: VerbPhrase, particle: string): number {
+  if (isClosed(phrase) || hasPhraseAdjunct(phrase)) return Infinity;
+  if (findEntry(`${phrase.verb} ${particle}`, 'verb')) return phrase.object ? -0.3 : Infinity;
+  return /^(up|out|down|off)$/.test(particle) && phrase.verb !== 'be' ? 2 : Infinity;
+}
+
+function attachParticle(phrase: VerbPhrase, particle: string): VerbPhrase {
+  const verb = `${phrase.verb} ${particle}`;
+  return findEntry(verb, 'verb') ? { ...phrase, verb } : phrase;
+}
+
+const BARE_INFINITIVE = sequence([VERB_PHRASE], (phrase): Clause | undefined =>
+  phrase.verbForms.includes('base') ? { ...phrase, nonFiniteForm: 'infinitive' } : undefined,
+);
+
+const DETACHED_ADJUNCTS = [
+  sequence([optional(COMMA), SUBORDINATE_CLAUSE], (_, clause): Adjunct => clause),
+  sequence([COMMA, PREPOSITIONAL_PHRASE, optional(COMMA)], (_, phrase): Adjunct => phrase, 1.2),
+  sequence([COMMA, ADVERB_PHRASE, BOUNDARY, optional(COMMA)], (_, phrase): Adjunct => phrase, 0.5),
+  sequence(
+    [optional(COMMA), PARTICIPLE_CLAUSE],
+    (_, clause): Adjunct => ({ type: 'subordinate', conjunction: '', clause }),
+    (comma, clause) => (comma ? 1 : 2) + (clause.isPassive ? 1.5 : 0),
+  ),
+  sequence([BRACKET], ({ text }): Adjunct => ({
+    type: 'apposition',
+    phrase: createLiteral(text),
+    isBracketed: true,
+  })),
+  sequence(
+    [word('to', 'for', 'from', 'with', 'about', 'in', 'on', 'at', 'of', 'like', 'by')],
+    (preposition): Adjunct => ({ type: 'preposition', preposition }),
+    STRANDING_COST,
+  ),
+];
+
+export const VERB_COMPLEMENTS: Extension<Token, VerbPhrase>[] = [
+  defineExtension(NOMINAL, attachNominal, getNominalCost),
+  defineExtension(
+    ADJECTIVE_PHRASE,
+    (phrase: VerbPhrase, predicate) => ({ ...phrase, predicate }),
+    getAdjectiveCost,
+  ),
+  ...[PREPOSITIONAL_PHRASE, ADVERB_PHRASE, TIME_ADVERBIAL, ...DETACHED_ADJUNCTS].map((parser) =>
+    defineExtension<Token, VerbPhrase, Adjunct>(parser, addAdjunct, getAdjunctCost),
+  ),
+  defineExtension(word(...PARTICLES), attachParticle, getParticleCost),
+  defineExtension(INFINITIVE, attachComplement, getInfinitiveCost),
+  defineExtension(GERUND, attachComplement, (phrase) => {
+    if (isClosed(phrase) || phrase.predicate) return Infinity;
+    if (phrase.object) return /^(see|hear|watch|find|keep)$/.test(phrase.verb) ? 0.5 : Infinity;
+    return frames.GERUND_VERBS.has(phrase.verb) ? -0.5 : Infinity;
+  }),
+  defineExtension(BARE_INFINITIVE, attachComplement, (phrase) =>
+    frames.BARE_INFINITIVE_VERBS.has(phrase.verb) &&
+    !isClosed(phrase) &&
+    !phrase.indirectObject &&
+    (phrase.object || phrase.verb === 'help')
+      ? phrase.verb === 'let'
+        ? -0.5
+        : 0.8
+      : Infinity,
+  ),
+  defineExtension(REPORTED_CLAUSE, attachComplement, (phrase) =>
+    getReportedClauseCost(phrase, true),
+  ),
+  defineExtension(
+    EMBEDDED_QUESTION,
+    attachComplement,
+    (phrase) => getReportedClauseCost(phrase, false) - 1,
+  ),
+  defineExtension(SENTENCE, attachComplement, (phrase, sentence) =>
+    getFirstClause(sentence).mood === 'statement' ? getReportedClauseCost(phrase, false) : Infinity,
+  ),
+];

@@ -1,0 +1,69 @@
+import { parseWordSet } from '@/common/english/word-list';
+import { parsePhraseSet, parseTable } from './parse-table';
+
+/**
+ * The postposition for each preposition. `preposition/kind` applies to one kind of object (see
+ * `ObjectKind`). ે is the locative suffix, and ∅ leaves the noun in its plain form.
+ */
+export const POSTPOSITIONS = parseTable(`
+  of = નું
+  in = માં; in/dayPart, in/day = ે; in/duration = માં; in/gerund = માં
+  on = પર; on/day, on/dayPart, on/time = ે; on/date = ના રોજ; on/vehicle = માં; on/gerund = પર
+  at = પર; at/name = ખાતે; at/building = માં; at/destination, at/dayPart, at/time, at/day, at/rate = ે
+  at/clockTime = ∅; at/person = ની સામે; at/gerund = માં
+  to = માં; to/person = ને; to/name = ને; to/clockTime, to/number, to/day, to/date, to/duration = સુધી
+  to/gerund = માટે; to/side = ∅
+  from = થી; from/person = પાસેથી; from/building, from/thing = માંથી
+  for = માટે; for/duration = સુધી
+  with = સાથે; with/instrument = થી
+  by = દ્વારા; by/vehicle, by/instrument, by/gerund = થી
+  by/clockTime, by/day, by/date, by/dayPart, by/time, by/number = સુધીમાં
+  about = વિશે; about/clockTime = ની આસપાસ
+  into = માં; onto, upon = પર; within = ની અંદર; inside = ની અંદર; outside, outside of = ની બહાર
+  out of = માંથી; out of/building, out of/destination = ની બહાર; off = પરથી
+  above, on top of = ની ઉપર; over = પર; over/duration, over/time = માં
+  below, beneath, underneath, under = ની નીચે; under/event = હેઠળ
+  behind = ની પાછળ; in front of, opposite, across from = ની સામે; ahead of = ની આગળ
+  near, near to = પાસે; close to = ની નજીક; next to, beside = ની બાજુમાં; alongside, along with, together with = સાથે
+  between = વચ્ચે; among, amongst = માં; amid = વચ્ચે; around = ની આસપાસ; along = પર
+  across, throughout, all over = માં; throughout/time, throughout/duration = દરમિયાન
+  through = દ્વારા; through/building, through/place, through/destination = માંથી; via = દ્વારા; via/place = થઈને
+  toward, towards = તરફ; against, versus = સામે; beyond = થી આગળ; past = થી આગળ
+  up, down = પર; away from, far from = થી દૂર
+  after, following = પછી; before, prior to = પહેલાં; during = દરમિયાન; since = થી
+  until, till, up to, as far as = સુધી; ago = પહેલાં; later = પછી; away = દૂર
+  without = વગર; except, except for, apart from, other than, aside from = સિવાય
+  besides, in addition to = ઉપરાંત; including = સહિત; instead of, rather than = ને બદલે
+  because of, due to, owing to, thanks to = ને કારણે; as a result of = ના પરિણામે
+  despite, in spite of = છતાં; according to = અનુસાર; regarding, concerning = અંગે
+  on behalf of = વતી; in case of = ના કિસ્સામાં; based on = ના આધારે; depending on = ના આધારે
+  compared to, compared with = ની સરખામણીમાં; in terms of = ની દૃષ્ટિએ; regardless of = ને ધ્યાનમાં લીધા વિના
+  as = તરીકે; like = ની જેમ; such as = જેવું; unlike = થી વિપરીત; than = કરતાં; per = દીઠ
+  while, when = તી વખતે
+`);
+
+/** The postposition of a phrase that modifies a noun, where it is not the adverbial one. */
+export const ATTRIBUTIVE_POSTPOSITIONS = parseTable(`
+  like = જેવું; to = નું; from = નું; about = વિશેનું; for = માટેનું; between = વચ્ચેનું; with = સાથેનું
+  on = પરનું; at = ખાતેનું; against = સામેનું; near = પાસેનું; without = વગરનું
+`);
+
+/** The cost of attaching a phrase to the noun before it. A verb takes one for 0.5. */
+export const NOUN_ATTACHMENT_COSTS: Record<string, number> = {
+  of: 0,
+  'such as': 0,
+  per: 0,
+  between: 0.4,
+  including: 0.4,
+};
+
+/** Words that follow their noun phrase: "two days ago". */
+export const ENGLISH_POSTPOSITIONS = parseWordSet('ago later away');
+
+/** Prepositions that take only a gerund. */
+export const GERUND_PREPOSITIONS = parseWordSet('while when');
+
+/** Words that can be separated from their verb: "turn the light off". */
+export const PARTICLES = parsePhraseSet(
+  'up, down, on, off, in, out, back, away, over, around, along',
+);

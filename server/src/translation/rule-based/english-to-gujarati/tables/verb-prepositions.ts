@@ -1,0 +1,19 @@
+import { parseTable } from './parse-table';
+
+/** Verbs that govern a preposition. `object` makes the noun phrase the Gujarati verb's object. */
+export const VERB_PREPOSITIONS = parseTable(`
+  wait for, look for, search for, ask for, listen to, look at, hope for, care for, pay for, wish for = object
+  worry about, believe in, laugh at, look after, call for, knock on, knock at, stare at, check for = object
+  talk to, speak to, talk with, speak with, agree with, compare to, connect to, marry to, share with = સાથે
+  introduce to, play with, fight with, meet with, deal with, associate with, relate to = સાથે
+  thank for, apologize for, apologise for, arrest for, punish for, congratulate on = બદલ
+  fill with, cover with, cut with, wash with, clean with, suffer from, die of, die from, protect from = થી
+  write with, eat with, pay by, pay with, start with, begin with, stop from, prevent from, recover from = થી
+  make of, make from, choose from, remove from, take from = માંથી; fall from = પરથી
+  help with, arrive in, succeed in, add to, translate into, divide into, admit to, turn into = માં
+  depend on, rely on, focus on, shout at, click on, work on, throw at, base on = પર
+  spend on = પાછળ; think of, think about, hear of, know of, dream of = વિશે; accuse of, consist of = નું
+  belong to = નું; reply to, respond to = ને; happen to = ને; apply for, vote for, prepare for, use for = માટે
+  buy for, sell for = માં; leave for = જવા; ask about = વિશે; lead to = તરફ; know as, refer to = તરીકે
+  say to, give to, send to, show to, explain to, sell to, tell to, pay to, write to, lend to, teach to = ને
+`);

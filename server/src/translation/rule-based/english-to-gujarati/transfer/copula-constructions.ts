@@ -1,0 +1,219 @@
+/** English clauses with "be" or "have" that are not a plain copula in Gujarati. */
+import type { AdjectivePhrase, Clause, NounPhrase } from '../../clause';
+import { getFirstClause, getHead, isPronoun } from '../sentence-tree';
+import {
+  AMBIENT_ADJECTIVES,
+  RESULT_ADJECTIVES,
+  STATE_ADJECTIVES,
+} from '../tables/adjective-frames';
+import { CONDITIONS, ENGAGEMENTS, RELATIVES, WEEKDAYS } from '../tables/noun-kinds';
+import type { Construction, DraftPlan } from './clause-plan';
+import { getNounClass, isAnimate } from './nouns';
+import { parseVerb } from './verbs';
+
+/** The postposition of the subject of an obligation or a kinship: મારે. */
+export const OBLIGATIVE = 'obligative';
+
+function getAdjective({ verb, predicate, object }: Clause): AdjectivePhrase | undefined {
+  const isLinking = /^(be|feel|get|become)$/.test(verb) && !object;
+  return isLinking && predicate?.type === 'adjective' && !predicate.conjunct
+    ? predicate
+    : undefined;
+}
+
+function hasDummySubject({ subject }: Clause): boolean {
+  return getHead(subject) === 'it' && isPronoun(subject);
+}
+
+/** Replaces an adjective by the verb that `table` lists for it. Its complement becomes the object. */
+function convertAdjectiveToVerb(
+  clause: Clause,
+  table: ReadonlyMap<string, string>,
+): DraftPlan | undefined {
+  const adjective = getAdjective(clause);
+  if (!adjective) return undefined;
+  const { head, complement, intensifiers = [] } = adjective;
+  const keys = [`${head}/${clause.verb}`, isAnimate(clause.subject) ? `${head}/person` : '', head];
+  const notation = keys.map((key) => table.get(key)).find((value) => value !== undefined);
+  if (notation === undefined) return undefined;
+  const gujaratiVerb = parseVerb(notation);
+  const phrase = complement?.type === 'preposition' ? complement : undefined;
+  const object = gujaratiVerb.objectPostposition ? phrase?.object : undefined;
+  const adverbs = intensifiers.map((intensifier) => ({
+    type: 'adverb' as const,
+    head: intensifier === 'so' || intensifier === 'too' ? 'a lot' : intensifier,
+  }));
+  const adjuncts = [...adverbs, ...clause.adjuncts, ...(phrase && !object ? [phrase] : [])];
+  return { ...clause, predicate: undefined, object, adjuncts, gujaratiVerb };
+}
+
+function selectPossessorPostposition({ subject, object }: Clause): string {
+  const head = getHead(object?.type === 'nounCoordination' ? object.items[0] : object);
+  if (!isAnimate(subject) && getNounClass(subject) !== 'group') return 'માં';
+  if (CONDITIONS.has(head) || /ache$|pain$/.test(head)) return 'ને';
+  if (RELATIVES.has(head)) return OBLIGATIVE;
+  return ENGAGEMENTS.has(head) || getNounClass(object) === 'body' ? 'નું' : 'પાસે';
+}
+
+function isTimeOfDay(predicate: Clause['predicate']): predicate is NounPhrase {
+  return predicate?.type === 'noun' && predicate.category === 'clockTime';
+}
+
+export const COPULA_CONSTRUCTIONS: Construction[] = [
+  {
+    example: 'It is hard to say → કહેવું અઘરું છે',
+    rewrite: (clause) => {
+      const { complement, verb, predicate } = clause;
+      if (!hasDummySubject(clause) || !complement) return undefined;
+      const isSubjectClause =
+        verb === 'be' && predicate && complement.type === 'clause' && complement.nonFiniteForm;
+      if (isSubjectClause)
+        return {
+          ...clause,
+          subject: { ...complement, nonFiniteForm: 'gerund' },
+          complement: undefined,
+        };
+      return verb === 'be' && !getFirstClause(complement).nonFiniteForm
+        ? undefined
+        : { ...clause, subject: undefined };
+    },
+  },
+  {
+    example: 'It is hot today → આજે ગરમી છે',
+    rewrite: (clause) => {
+      const isAmbient =
+        hasDummySubject(clause) &&
+        (clause.adjuncts.length > 0 ||
+          !!getAdjective(clause)?.intensifiers ||
+          !/^(hot|warm|cold)$/.test(getHead(clause.predicate)));
+      return isAmbient
+        ? convertAdjectiveToVerb({ ...clause, subject: undefined }, AMBIENT_ADJECTIVES)
+        : undefined;
+    },
+  },
+  {
+    example: 'It is raining → વરસાદ પડી રહ્યો છે',
+    rewrite: (clause) => {
+      const isImpersonal =
+        /^(rain|snow)$/.test(clause.verb) ||
+        (clause.verb === 'take' && getNounClass(clause.object) === 'time') ||
+        (clause.verb === 'be' &&
+          (WEEKDAYS.has(getHead(clause.predicate)) ||
+            /^(time|birthday|holiday|anniversary)$/.test(getHead(clause.predicate))));
+      return hasDummySubject(clause) && isImpersonal
+        ? { ...clause, subject: undefined }
+        : undefined;
+    },
+  },
+  {
+    example: "It is five o'clock → પાંચ વાગ્યા છે",
+    rewrite: (clause) => {
+      const { predicate } = clause;
+      return clause.verb === 'be' &&
+        isTimeOfDay(predicate) &&
+        (hasDummySubject(clause) || getHead(clause.subject) === 'time')
+        ? { ...clause, subject: undefined }
+        : undefined;
+    },
+  },
+  {
+    example: 'How old are you? → તમારી ઉંમર કેટલી છે?',
+    rewrite: (clause) => {
+      const adjective = getAdjective(clause);
+      if (
+        adjective?.head !== 'old' ||
+        adjective.intensifiers?.[0] !== 'how' ||
+        !isAnimate(clause.subject)
+      )
+        return undefined;
+      return { ...clause, predicate: undefined, gujaratiVerb: parseVerb('ઉંમર કેટલી હોવી:i') };
+    },
+  },
+  {
+    example: 'How much is this? → આની કિંમત કેટલી છે?',
+    rewrite: (clause) => {
+      const asksAmount =
+        getHead(clause.predicate ?? clause.object) === 'how much' &&
+        /^(be|cost)$/.test(clause.verb) &&
+        clause.tense === 'present';
+      if (
+        !asksAmount ||
+        /^(fare|fee|price|rent|bill|charge|cost|salary|total|fine|discount)$/.test(
+          getHead(clause.subject),
+        )
+      )
+        return undefined;
+      return {
+        ...clause,
+        predicate: undefined,
+        object: undefined,
+        gujaratiVerb: parseVerb('કિંમત કેટલી હોવી:i'),
+      };
+    },
+  },
+  {
+    example: 'How was the film? → ફિલ્મ કેવી હતી?',
+    rewrite: (clause) => {
+      const how = clause.adjuncts.find((adjunct) => getHead(adjunct) === 'how');
+      if (!how || clause.predicate || !/^(be|feel|look|taste)$/.test(clause.verb)) return undefined;
+      const head = clause.verb === 'be' && isAnimate(clause.subject) ? 'how/person' : 'how/thing';
+      return {
+        ...clause,
+        predicate: { type: 'adjective', head },
+        adjuncts: clause.adjuncts.filter((adjunct) => adjunct !== how),
+      };
+    },
+  },
+  {
+    example: 'I am afraid → મને ડર લાગે છે',
+    rewrite: (clause) => {
+      const plan = convertAdjectiveToVerb(clause, STATE_ADJECTIVES);
+      return plan && { ...plan, isProgressive: false };
+    },
+  },
+  {
+    example: 'I am hungry → મને ભૂખ લાગી છે',
+    rewrite: (clause) => {
+      const plan = convertAdjectiveToVerb(clause, RESULT_ADJECTIVES);
+      return (
+        plan && {
+          ...plan,
+          isPerfect:
+            plan.isPerfect ||
+            (clause.verb === 'be' &&
+              clause.tense !== 'future' &&
+              !clause.modality &&
+              plan.gujaratiVerb?.infinitive !== 'હોવું'),
+        }
+      );
+    },
+  },
+  {
+    example: 'I have a fever → મને તાવ છે',
+    rewrite: (clause) => {
+      const isEating =
+        getNounClass(clause.object) === 'food' &&
+        clause.mood !== 'question' &&
+        (clause.tense !== 'present' || clause.modality || clause.isProgressive || clause.isPerfect);
+      const isMeal = /^(breakfast|lunch|dinner|accident|operation|surgery)$/.test(
+        getHead(clause.object),
+      );
+      if (
+        clause.verb !== 'have' ||
+        !clause.object ||
+        isEating ||
+        isMeal ||
+        clause.mood === 'imperative' ||
+        clause.mood === 'hortative'
+      )
+        return undefined;
+      if (clause.modality === 'ability' || clause.modality === 'permission')
+        return { ...clause, verb: 'get' };
+      return {
+        ...clause,
+        isPerfect: false,
+        gujaratiVerb: parseVerb(`હોવું:d@${selectPossessorPostposition(clause)}`),
+      };
+    },
+  },
+];

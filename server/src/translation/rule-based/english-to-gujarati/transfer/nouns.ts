@@ -1,0 +1,148 @@
+import type { VerbAgreement } from '@/common/gujarati/morphology/features';
+import { DEFAULT_AGREEMENT } from '@/common/gujarati/morphology/features';
+import { PRONOUNS } from '@/common/gujarati/morphology/pronouns';
+import type { Gender, Meaning } from '@/common/lexicon/lexicon-entry';
+import { parseMeanings } from '@/common/lexicon/parse-meanings';
+import type { Nominal, NounPhrase } from '../../clause';
+import { findEntry } from '../../lexicon/lexicon';
+import type { NounClass } from '../../lexicon/translation-entry';
+import { getHead } from '../sentence-tree';
+import { NOMINAL_ADVERBS } from '../tables/adverbs';
+import { MEASURE_NOUNS, NOUN_CLASS_CORRECTIONS, NOUN_SENSES } from '../tables/noun-senses';
+import { ABBREVIATIONS, HONORIFIC_NOUNS, TITLES } from '../tables/noun-kinds';
+import { PERSONAL_PRONOUNS, PRONOUN_MEANINGS } from '../tables/pronouns';
+import { transliterateName } from './transliterate-name';
+
+export interface GujaratiNoun {
+  text: string;
+  gender: Gender;
+  /** The text is already a plural: ચોખા, લોકો. */
+  isPlural: boolean;
+  /** The lexicon lacks the word, so `text` is a transliteration. */
+  isUnknown?: boolean;
+}
+
+function createNoun({ text, gender = 'neuter', isPlural = false }: Meaning): GujaratiNoun {
+  return { text, gender, isPlural };
+}
+
+function parseNoun(notation: string): GujaratiNoun {
+  return createNoun(parseMeanings(notation)[0] ?? { text: notation });
+}
+
+function translateName(phrase: NounPhrase): GujaratiNoun {
+  const { head, modifiers = [] } = phrase;
+  const meaning = findEntry(head, 'name')?.meanings[0];
+  const text =
+    meaning?.text ??
+    ABBREVIATIONS.get(head.toLowerCase().replace('.', '')) ??
+    transliterateName(head);
+  const firstName = getHead(modifiers.find((modifier) => modifier.type === 'noun')) || head;
+  const isFeminine = /^(mrs|ms|miss)\.?$|(a|i|ben)$/.test(firstName);
+  const gender =
+    findEntry(firstName, 'name')?.meanings[0]?.gender ?? (isFeminine ? 'feminine' : 'masculine');
+  return { text, gender, isPlural: meaning?.isPlural ?? false };
+}
+
+function findNounSense(phrase: NounPhrase): string | undefined {
+  const conditions = [
+    ...(phrase.modifiers ?? []).map(getHead),
+    phrase.determiner,
+    phrase.label && 'label',
+    phrase.quantity && 'quantity',
+    phrase.isPlural && 'plural',
+  ];
+  const key = conditions
+    .map((condition) => `${phrase.head}/${condition}`)
+    .find((value) => NOUN_SENSES.has(value));
+  return NOUN_SENSES.get(key ?? phrase.head);
+}
+
+function translateCommonNoun(phrase: NounPhrase): GujaratiNoun {
+  const { head } = phrase;
+  const notation = findNounSense(phrase) ?? ABBREVIATIONS.get(head) ?? NOMINAL_ADVERBS.get(head);
+  if (notation !== undefined) return parseNoun(notation);
+  const meaning = (findEntry(head, 'noun') ?? findEntry(head, 'name'))?.meanings[0];
+  if (meaning) return createNoun(meaning);
+  return { ...createNoun({ text: transliterateName(head) }), isUnknown: head !== '' };
+}
+
+/** Returns the Gujarati word for the head of `phrase`, in its citation form. */
+export function translateHead(phrase: NounPhrase): GujaratiNoun {
+  switch (phrase.category) {
+    case 'pronoun':
+      return parseNoun(PRONOUN_MEANINGS.get(phrase.head) ?? 'જે');
+    case 'name':
+    case 'date':
+      return translateName(phrase);
+    case 'common':
+      return translateCommonNoun(phrase);
+    default:
+      return createNoun({ text: phrase.head });
+  }
+}
+
+export function getNounClass(nominal: Nominal | undefined): NounClass | undefined {
+  if (nominal?.type === 'nounCoordination') return getNounClass(nominal.items[0]);
+  if (nominal?.type !== 'noun') return undefined;
+  const { head, category } = nominal;
+  if (category === 'pronoun') return PERSONAL_PRONOUNS.has(head) ? 'person' : undefined;
+  if (NOUN_CLASS_CORRECTIONS.has(head))
+    return (NOUN_CLASS_CORRECTIONS.get(head) || undefined) as NounClass | undefined;
+  if (category !== 'name') return findEntry(head, 'noun')?.nounClass;
+  const entry = findEntry(head, 'name');
+  if (entry?.nounClass) return entry.nounClass;
+  return entry?.meanings[0]?.gender === 'neuter' || nominal.determiner ? 'location' : 'person';
+}
+
+export function isAnimate(nominal: Nominal | undefined): boolean {
+  const nounClass = getNounClass(nominal);
+  return nounClass === 'person' || nounClass === 'animal';
+}
+
+/** Returns what a measure phrase measures: the tea of "a cup of tea". */
+export function findMeasuredNominal(phrase: NounPhrase): Nominal | undefined {
+  const [first] = phrase.postmodifiers ?? [];
+  const isMeasure =
+    MEASURE_NOUNS.has(phrase.head) &&
+    (phrase.quantity || /^(a|an|half.*|how many)$/.test(phrase.determiner ?? ''));
+  return isMeasure && first?.type === 'preposition' && first.preposition === 'of'
+    ? first.object
+    : undefined;
+}
+
+function isHonorific({ head, modifiers = [] }: NounPhrase): boolean {
+  return (
+    HONORIFIC_NOUNS.has(head) ||
+    modifiers.some((modifier) => TITLES.has(getHead(modifier).replace('.', '')))
+  );
+}
+
+/** The agreement of the words inside the phrase, with its head. */
+export function getHeadAgreement(phrase: NounPhrase): VerbAgreement {
+  const noun = translateHead(phrase);
+  const person =
+    phrase.category === 'pronoun' ? (PRONOUNS.get(noun.text.split(' ')[0] ?? '')?.person ?? 3) : 3;
+  // The plural of respect for a woman is the neuter plural: દાદી આવ્યાં.
+  if (isHonorific(phrase))
+    return { person, isPlural: true, gender: noun.gender === 'feminine' ? 'neuter' : noun.gender };
+  return { person, gender: noun.gender, isPlural: noun.isPlural || phrase.isPlural === true };
+}
+
+/** The agreement that `nominal` imposes on a verb or a predicate. */
+export function getAgreement(nominal: Nominal | undefined): VerbAgreement {
+  if (!nominal || nominal.type === 'clause') return DEFAULT_AGREEMENT;
+  if (nominal.type === 'noun') {
+    const measured = findMeasuredNominal(nominal);
+    return measured ? getAgreement(measured) : getHeadAgreement(nominal);
+  }
+  const agreements = nominal.items.map(getAgreement);
+  const last = agreements.at(-1) ?? DEFAULT_AGREEMENT;
+  if (nominal.conjunction !== 'and' || !isAnimate(nominal)) return last;
+  const person = agreements.some((value) => value.person === 1) ? 1 : last.person;
+  return {
+    person,
+    isPlural: true,
+    gender: agreements.every(({ gender }) => gender === last.gender) ? last.gender : 'neuter',
+  };
+}

@@ -1,0 +1,89 @@
+import type { Nominal, PrepositionalPhrase } from '../../clause';
+import { getHead } from '../sentence-tree';
+import * as kinds from '../tables/noun-kinds';
+import { POSTPOSITIONS } from '../tables/prepositions';
+import { MOTION_VERBS } from '../tables/verb-frames';
+import { VERB_PREPOSITIONS } from '../tables/verb-prepositions';
+import { getNounClass, isAnimate } from './nouns';
+
+/** The postposition that leaves a noun in its plain form. */
+export const NO_POSTPOSITION = '∅';
+
+const KINDS_BY_NOUN: [kind: string, nouns: ReadonlySet<string>][] = [
+  ['day', kinds.WEEKDAYS],
+  ['dayPart', kinds.DAY_PARTS],
+  ['vehicle', kinds.VEHICLES],
+  ['instrument', kinds.INSTRUMENTS],
+  ['destination', kinds.LOCATIVE_DESTINATIONS],
+  ['building', kinds.BUILDINGS],
+  ['side', kinds.SIDES],
+  ['rate', kinds.RATES],
+];
+
+/** Returns the kinds that select a postposition for `nominal`, the most specific first. */
+export function listObjectKinds(nominal: Nominal): string[] {
+  if (nominal.type === 'clause') return ['gerund'];
+  if (nominal.type === 'nounCoordination')
+    return nominal.items.slice(0, 1).flatMap(listObjectKinds);
+  const { category, quantity, determiner = '' } = nominal;
+  if (category === 'clockTime' || category === 'number') return [category];
+  if (category === 'date') return quantity ? ['date'] : ['month'];
+  const head = getHead(nominal);
+  const listedKinds = KINDS_BY_NOUN.filter(([, nouns]) => nouns.has(head)).map(([kind]) => kind);
+  if (
+    kinds.TIME_UNITS.has(head) &&
+    (quantity || nominal.isPlural || /^(a|an|some|half|how)\b/.test(determiner) || head === 'while')
+  )
+    return ['duration'];
+  if (head === 'day') return ['day'];
+  if (isAnimate(nominal)) return ['person'];
+  const nounClass = getNounClass(nominal);
+  if (nounClass === 'time' || kinds.OTHER_TIME_NOUNS.has(head)) return [...listedKinds, 'time'];
+  if (category === 'name') return [...listedKinds, 'place', 'name'];
+  if (listedKinds.length > 0) return listedKinds;
+  return [nounClass === 'location' ? 'place' : (nounClass ?? 'thing')];
+}
+
+function selectGoalPostposition(object: Nominal): string | undefined {
+  const objectKinds = listObjectKinds(object);
+  const isName = object.type === 'noun' && object.category === 'name';
+  if (isName) return NO_POSTPOSITION;
+  if (objectKinds.includes('person')) return 'પાસે';
+  if (objectKinds.includes('destination')) return 'ે';
+  return objectKinds.includes('building') &&
+    !/party|meeting|wedding|class|room|kitchen/.test(getHead(object))
+    ? NO_POSTPOSITION
+    : undefined;
+}
+
+/** A noun phrase that is an adverbial by itself is in the locative if it names a point in time. */
+function selectAdverbialCase(object: Nominal): string {
+  if (object.type !== 'noun' || object.quantity) return NO_POSTPOSITION;
+  const words = [object.determiner, ...(object.modifiers ?? []).map(getHead)];
+  const isDuration = words.some((word) =>
+    /^(all|whole|a|an|a few|many|some|how many)$/.test(word ?? ''),
+  );
+  return isDuration ? NO_POSTPOSITION : 'ે';
+}
+
+/** Returns the postposition of a phrase that modifies `verb`, or no verb. */
+export function selectPostposition(
+  { preposition, object }: PrepositionalPhrase,
+  verb = '',
+): string {
+  if (!object) return '';
+  if (preposition === '') return selectAdverbialCase(object);
+  const objectKinds = listObjectKinds(object);
+  const isTime = objectKinds.some((kind) => /duration|day|date|[tT]ime/.test(kind));
+  const governed = isTime ? undefined : VERB_PREPOSITIONS.get(`${verb} ${preposition}`);
+  if (governed !== undefined && governed !== 'object') return governed;
+  const isGoal =
+    !isTime &&
+    ((preposition === 'to' && MOTION_VERBS.has(verb)) ||
+      (preposition === 'at' && verb === 'arrive'));
+  const goal = isGoal ? selectGoalPostposition(object) : undefined;
+  const key = objectKinds
+    .map((kind) => `${preposition}/${kind}`)
+    .find((value) => POSTPOSITIONS.has(value));
+  return goal ?? POSTPOSITIONS.get(key ?? preposition) ?? preposition;
+}

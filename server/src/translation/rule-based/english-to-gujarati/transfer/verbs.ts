@@ -1,0 +1,138 @@
+import type { Agreement } from '@/common/gujarati/morphology/features';
+import { AGREEMENTS } from '@/common/gujarati/morphology/features';
+import { getAgreementEnding } from '@/common/gujarati/morphology/nominal-inflection';
+import { getVerbStem, INFINITIVE_ENDING } from '@/common/gujarati/morphology/verb-inflection';
+import type { Meaning, Transitivity } from '@/common/lexicon/lexicon-entry';
+import { parseMeanings } from '@/common/lexicon/parse-meanings';
+import type { Clause, Nominal } from '../../clause';
+import { findEntry } from '../../lexicon/lexicon';
+import { getFirstClause, getHead } from '../sentence-tree';
+import { LANGUAGES } from '../tables/noun-kinds';
+import { VERB_SENSES } from '../tables/verb-senses';
+import { getNounClass, isAnimate } from './nouns';
+import { listObjectKinds } from './postpositions';
+import { transliterateName } from './transliterate-name';
+
+export interface GujaratiVerb {
+  /** The words before the inflected one: મદદ in મદદ કરવી. */
+  prefix: string;
+  /** The inflected word, in -વું. */
+  infinitive: string;
+  transitivity: Transitivity;
+  /** The agreement of a noun in `prefix`, where the cited infinitive shows it: કરવી, કરવો. */
+  nounAgreement?: Agreement;
+  objectPostposition?: string;
+  subjectPostposition?: string;
+  isUnknown?: boolean;
+}
+
+/** Light verbs that make a conjunct verb transitive, whatever the English verb is. */
+const TRANSITIVE_LIGHT_VERBS = /^(કરવું|આપવું|લેવું|મારવું|પાડવું|રાખવું|મૂકવું|ખાવું|કાઢવું|નાખવું)$/;
+
+function createVerb(meaning: Meaning, subjectPostposition?: string): GujaratiVerb {
+  const words = meaning.text.split(' ');
+  const citedForm = words.pop() ?? '';
+  const stem = getVerbStem(citedForm);
+  const infinitive = stem + INFINITIVE_ENDING;
+  const nounAgreement =
+    citedForm === infinitive
+      ? undefined
+      : AGREEMENTS.find((agreement) => citedForm === `${stem}વ${getAgreementEnding(agreement)}`);
+  const isTransitive =
+    meaning.transitivity === 'intransitive' && TRANSITIVE_LIGHT_VERBS.test(infinitive);
+  const transitivity = isTransitive ? 'transitive' : (meaning.transitivity ?? 'transitive');
+  return {
+    prefix: words.join(' '),
+    infinitive,
+    transitivity,
+    nounAgreement,
+    objectPostposition: meaning.objectPostposition,
+    subjectPostposition,
+  };
+}
+
+/** Parses a meaning in the notation of `VERB_SENSES`. */
+export function parseVerb(notation: string): GujaratiVerb {
+  const [meaning = '', subjectPostposition] = notation.split('@');
+  return createVerb(parseMeanings(meaning)[0] ?? { text: meaning }, subjectPostposition);
+}
+
+function listNominalConditions(nominal: Nominal | undefined): string[] {
+  if (!nominal) return [];
+  const head = getHead(nominal);
+  const nounClass = getNounClass(nominal);
+  return [
+    head,
+    LANGUAGES.has(head) ? 'language' : '',
+    ...listObjectKinds(nominal),
+    nounClass ?? '',
+  ];
+}
+
+function describeComplement({ complement }: Clause): string {
+  if (!complement) return '';
+  const { nonFiniteForm, mood, adjuncts } = getFirstClause(complement);
+  if (!nonFiniteForm) return 'clause';
+  return mood === 'question' && adjuncts.some((adjunct) => getHead(adjunct) === 'how')
+    ? 'howTo'
+    : nonFiniteForm;
+}
+
+/** Returns what can select a sense of the clause's verb, in order of precedence. */
+function listSenseConditions(clause: Clause): string[] {
+  const { subject, object, predicate, adjuncts } = clause;
+  const hasObject = object !== undefined || clause.complement !== undefined || clause.isPassive;
+  const subjectConditions =
+    subject && !hasObject
+      ? [...listNominalConditions(subject), isAnimate(subject) ? '' : 'thing']
+      : [];
+  return [
+    describeComplement(clause),
+    predicate && (object || clause.isPassive) ? 'resultative' : getHead(predicate),
+    predicate?.type === 'adjective' ? 'adjective' : '',
+    clause.isPassive ? 'passive' : '',
+    getHead(object),
+    ...adjuncts.map((adjunct) => (adjunct.type === 'preposition' ? `+${adjunct.preposition}` : '')),
+    clause.indirectObject ? 'indirectObject' : '',
+    ...listNominalConditions(object ?? (clause.isPassive ? subject : undefined)),
+    ...subjectConditions.map((condition) => `subject:${condition}`),
+    hasObject ? '' : 'intransitive',
+    clause.mood === 'hortative' ? 'imperative' : clause.mood,
+    clause.modality ?? '',
+    clause.nonFiniteForm ? 'nonFinite' : clause.tense,
+    hasObject ? 'transitive' : '',
+  ];
+}
+
+/** Prefers the first meaning whose transitivity fits the clause. */
+function selectMeaning(clause: Clause, meanings: Meaning[]): Meaning | undefined {
+  const [first] = meanings;
+  const needsAgent = clause.mood === 'imperative' || clause.isPassive || clause.nonFiniteForm;
+  const candidates = needsAgent
+    ? meanings.filter(({ transitivity }) => transitivity !== 'dative')
+    : meanings;
+  if (clause.object || clause.isPassive) {
+    const takesObject = ({ text, transitivity, objectPostposition }: Meaning): boolean =>
+      transitivity !== 'intransitive' ||
+      objectPostposition !== undefined ||
+      /(લાવવું|લઈ જવું|ભૂલી જવું|બોલવું|રમવું|શીખવું|ભણવું|સમજવું|જીતવું|જમવું)$/.test(text);
+    return candidates.find(takesObject) ?? first;
+  }
+  const isAgentive = clause.complement || isAnimate(clause.subject) || !clause.subject;
+  const intransitive = candidates
+    .slice(0, isAgentive ? 1 : 3)
+    .find(({ transitivity }) => transitivity === 'intransitive');
+  return intransitive ?? candidates[0] ?? first;
+}
+
+/** Returns the Gujarati verb for the clause. A verb that the lexicon lacks is borrowed with કરવું. */
+export function translateVerb(clause: Clause): GujaratiVerb {
+  const key = listSenseConditions(clause)
+    .map((condition) => `${clause.verb}/${condition}`)
+    .find((value) => VERB_SENSES.has(value));
+  const notation = VERB_SENSES.get(key ?? clause.verb);
+  if (notation !== undefined) return parseVerb(notation);
+  const meaning = selectMeaning(clause, findEntry(clause.verb, 'verb')?.meanings ?? []);
+  if (meaning) return createVerb(meaning);
+  return { ...parseVerb(`${transliterateName(clause.verb)} કરવું:t`), isUnknown: true };
+}
