@@ -1,0 +1,33 @@
+export const VIRAMA = '્';
+export const ANUSVARA = 'ં';
+
+/** The vowel that a consonant carries when neither a vowel sign nor a virama follows it. */
+export const INHERENT_VOWEL = 'અ';
+
+/** Each vowel letter and the sign that replaces it after a consonant. */
+export const VOWEL_SIGNS: Record<string, string> = {
+  અ: '',
+  આ: 'ા',
+  ઇ: 'િ',
+  ઈ: 'ી',
+  ઉ: 'ુ',
+  ઊ: 'ૂ',
+  ઋ: 'ૃ',
+  ઍ: 'ૅ',
+  એ: 'ે',
+  ઐ: 'ૈ',
+  ઑ: 'ૉ',
+  ઓ: 'ો',
+  ઔ: 'ૌ',
+};
+
+export function isConsonant(character: string): boolean {
+  return character >= 'ક' && character <= 'હ';
+}
+
+/** Syllables of a vowel letter, or of consonants and an optional sign, each with an optional mark. */
+const WELL_FORMED_WORD_PATTERN = /^(?:(?:[અ-ઔ]|(?:[ક-હ]્)*[ક-હ][ા-ૌ]?)[ંઃ]?)+્?$/;
+
+export function isWellFormedWord(word: string): boolean {
+  return WELL_FORMED_WORD_PATTERN.test(word) && !/[^ક-હ]્/.test(word);
+}
