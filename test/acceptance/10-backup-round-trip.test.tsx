@@ -19,7 +19,7 @@ test('export, Clear all data and Replace bring back all 6 records', async () => 
 
   services.backupFiles.pickFile.mockResolvedValue(createPickedFile(content));
   await press('Import');
-  expect(screen.getByText('3 history items')).toBeOnTheScreen();
+  expect(await screen.findByText('3 history items')).toBeOnTheScreen();
   await press('Replace');
   await press('Replace my data');
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import type { CollectionName } from '@/src/lib/data/collections';
-import { UserData } from '@/src/lib/data/user-data';
 import { ServicesContext } from '@/src/lib/services/services-context';
 import { createFakeServices } from './fake-services';
+import { startUserData } from './user-data';
 
 /** Advances the fake clock, and lets the promises and renders that it causes finish. */
 export async function advanceTime(durationMs = 50) {
@@ -45,7 +45,5 @@ export async function translateText(text: string) {
 
 /** Returns the records of a collection as a restart would find them. */
 export async function readStored(services, name: CollectionName) {
-  const userData = new UserData(services.keyValueStore, services.createId);
-  await userData.synchronize();
-  return userData.getRecords(name);
+  return (await startUserData(services.keyValueStore)).getRecords(name);
 }
