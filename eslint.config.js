@@ -53,7 +53,16 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // Libraries such as fast-check and sharp document their default export as the API.
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    // Only the app's bundle inlines environment variables.
+    files: ['server/**', 'scripts/**', 'test/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   {
     files: ['**/*.js', '**/*.cjs'],

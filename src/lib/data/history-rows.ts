@@ -1,5 +1,4 @@
 import type { HistoryItem } from './history';
-import { searchRecords } from './record-search';
 
 export type HistoryRow =
   | { type: 'day'; key: string; time: Date }
@@ -15,9 +14,8 @@ export function countDaysAgo(time: Date, currentTime: Date): number {
   return Math.round(elapsedMs / 86_400_000);
 }
 
-/** Returns the items of `history` that match `query`, under one header for each local day. */
-export function createHistoryRows(history: HistoryItem[], query: string): HistoryRow[] {
-  const items = searchRecords(history, query, (item) => `${item.sourceText}\n${item.resultText}`);
+/** Returns `items`, which are newest first, under one header for each local day. */
+export function createHistoryRows(items: HistoryItem[]): HistoryRow[] {
   const rows: HistoryRow[] = [];
   let dayStart = '';
   for (const [index, item] of items.entries()) {

@@ -45,7 +45,7 @@ test('rows are grouped at local midnight', () => {
     new Date(2026, 4, 1, 23, 59),
     new Date(2026, 4, 1, 0, 0),
   ].map((time, index) => createHistoryItem(index, { createdAt: time.toISOString() }));
-  expect(createHistoryRows(history, '')).toMatchObject([
+  expect(createHistoryRows(history)).toMatchObject([
     { type: 'day' },
     { isFirst: true, isLast: true },
     { type: 'day' },

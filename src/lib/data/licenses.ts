@@ -12,7 +12,7 @@ export interface LicenseTable {
 }
 
 export function loadLicenses(): License[] {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Start-up must not load it.
+  // A static import would load the table at start-up.
   const { packages, texts } = require('@/generated/licenses.json') as LicenseTable;
   return packages.map(({ textIndex, ...fields }) => ({ ...fields, text: texts[textIndex] ?? '' }));
 }

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { HistoryItem } from '@/src/lib/data/history';
 import { countDaysAgo, createHistoryRows, type HistoryRow } from '@/src/lib/data/history-rows';
 import { useFormatters } from '@/src/lib/hooks/use-formatters';
+import { useRecordSearch } from '@/src/lib/hooks/use-record-search';
 import { useServices } from '@/src/lib/hooks/use-services';
 import { useSnackbar } from '@/src/lib/hooks/use-snackbar';
 import { useOpenInTranslate } from '@/src/lib/hooks/use-translate-draft';
@@ -37,8 +38,8 @@ export function HistoryList({ history, query }: HistoryListProps): ReactElement 
   const userData = useUserData();
   const showSnackbar = useSnackbar();
   const openInTranslate = useOpenInTranslate();
-  const deferredQuery = useDeferredValue(query);
-  const rows = useMemo(() => createHistoryRows(history, deferredQuery), [history, deferredQuery]);
+  const items = useRecordSearch(history, query);
+  const rows = useMemo(() => createHistoryRows(items), [items]);
 
   function deleteItem(item: HistoryItem): void {
     void userData.update('history', (items) => items.filter(({ id }) => id !== item.id));

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Note, NoteColor } from '@/src/lib/data/notes';
-import { searchRecords } from '@/src/lib/data/record-search';
+import { useRecordSearch } from '@/src/lib/hooks/use-record-search';
 import { LIST_PROPS } from '../card-list';
 import { NoMatchesState } from '../no-matches-state';
 import { useColumnCount } from '@/src/lib/hooks/use-column-count';
@@ -20,11 +20,9 @@ interface NoteGridProps {
 export function NoteGrid({ notes, color, query }: NoteGridProps): ReactElement {
   const { t } = useTranslation();
   const columnCount = useColumnCount();
-  const deferredQuery = useDeferredValue(query);
-  const visibleNotes = useMemo(() => {
-    const notesOfColor = notes.filter((note) => color === null || note.color === color);
-    return searchRecords(notesOfColor, deferredQuery, (note) => `${note.title}\n${note.body}`);
-  }, [notes, color, deferredQuery]);
+  const visibleNotes = useRecordSearch(notes, query).filter(
+    (note) => color === null || note.color === color,
+  );
 
   if (visibleNotes.length === 0) return <NoMatchesState message={t('notes.noMatches')} />;
   return (
