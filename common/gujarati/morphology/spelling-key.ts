@@ -14,6 +14,9 @@ const SPELLING_VARIATIONS: [pattern: RegExp, replacement: string][] = [
   [/ઍ/g, 'એ'],
   // A nasal consonant written as an anusvara: સેન્ટર, સેંટર.
   [/[ઙઞણન]્(?=[ક-ધ])|મ્(?=[પ-ભ])/g, 'ં'],
+  // A doubled consonant: મહત્ત્વ, મહત્વ; બન્ને, બંને.
+  [/ત્ત્વ/g, 'ત્વ'],
+  [/ન્ન/g, 'ંન'],
   // A glide between vowels: વીડિયો, વીડિઓ.
   [/િયો/g, 'િઓ'],
   // A final anusvara: નહીં, નહિ.

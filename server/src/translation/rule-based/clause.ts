@@ -45,6 +45,10 @@ export interface NounPhrase {
   limiter?: string;
   modifiers?: (AdjectivePhrase | NounPhrase)[];
   postmodifiers?: Postmodifier[];
+  /** The phrase modifies another noun: "health" in "health centre". */
+  isModifier?: boolean;
+  /** The phrase is the antecedent, standing in for the relative pronoun inside its clause. */
+  isRelativePronoun?: boolean;
   /** The opening quotation mark, if the phrase is quoted. */
   quotationMark?: string;
 }

@@ -5,6 +5,16 @@ import { isReliableParse } from './confidence';
 import { generateFragment } from './generation/fragments';
 import { parseSentence } from './grammar/parse-sentence';
 
+/** A sentence of this many words is taken to be written prose rather than conversation. */
+const MINIMUM_FORMAL_WORD_COUNT = 14;
+
+const PLAIN_VOWELS: Record<string, string> = { 'ૅ': 'ે', ઍ: 'એ', 'ૉ': 'ો', ઑ: 'ઓ' };
+
+/** Dictionaries mark the open vowels of English loanwords; running text does so only in ડૉ. */
+function simplifyVowels(text: string): string {
+  return text.replace(/[ૅઍઑ]|ૉ(?!\.|ક્ટર)/g, (vowel) => PLAIN_VOWELS[vowel] ?? vowel);
+}
+
 function tidyPunctuation(text: string): string {
   return text
     .replace(/ {2,}/g, ' ')
@@ -25,8 +35,9 @@ export function translateEnglishSentence(sentence: string): Translation {
     if (translation.isApproximate) markApproximate();
     return translation.text;
   };
+  const isFormal = tokens.filter(({ kind }) => kind === 'word').length >= MINIMUM_FORMAL_WORD_COUNT;
   const texts = parses.map(({ value }) =>
-    generateFragment(value, { translateText, markApproximate }),
+    generateFragment(value, { translateText, markApproximate, isFormal }),
   );
-  return { text: tidyPunctuation(texts.join(' ')), isApproximate };
+  return { text: simplifyVowels(tidyPunctuation(texts.join(' '))), isApproximate };
 }

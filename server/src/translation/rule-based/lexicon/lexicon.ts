@@ -1,4 +1,4 @@
-import type { PartOfSpeech } from '@/common/lexicon/lexicon-entry';
+import type { Meaning, PartOfSpeech } from '@/common/lexicon/lexicon-entry';
 import { readGeneratedJson } from './read-generated';
 import type { TranslationEntry } from './translation-entry';
 
@@ -25,13 +25,19 @@ export function findEntry(
   return entries.find((entry) => entry.headword === headword) ?? entries[0];
 }
 
-const VARIABLE_ADJECTIVES = new Set(
-  TRANSLATION_ENTRIES.flatMap(({ meanings }) =>
-    meanings.filter(({ isVariable }) => isVariable).map(({ text }) => text),
-  ),
+function listMeanings(accepts: (meaning: Meaning) => boolean): string[] {
+  return TRANSLATION_ENTRIES.flatMap(({ meanings }) =>
+    meanings.filter(accepts).map(({ text }) => text),
+  );
+}
+
+/** Gujarati nouns in -ું that are not also modifiers: માથું, but not પૂરું. */
+const NOUNS_IN_UN = new Set(
+  listMeanings(({ text, gender }) => gender !== undefined && text.endsWith('ું')),
 );
+for (const text of listMeanings(({ isVariable }) => isVariable === true)) NOUNS_IN_UN.delete(text);
 
 /** Returns whether the Gujarati `word`, in the neuter singular, is a modifier that agrees. */
-export function isVariableAdjective(word: string): boolean {
-  return VARIABLE_ADJECTIVES.has(word);
+export function isVariableModifier(word: string): boolean {
+  return word.endsWith('ું') && !NOUNS_IN_UN.has(word);
 }

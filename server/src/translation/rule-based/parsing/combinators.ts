@@ -19,7 +19,15 @@ export interface ParserInput<Token> {
 
 export type Parser<Token, Value> = (input: ParserInput<Token>, start: number) => Parse<Value>[];
 
-type Parsers<Token, Values> = { [Index in keyof Values]: Parser<Token, Values[Index]> };
+type AnyParser = (input: never, start: number) => Parse<unknown>[];
+
+/** The values that a tuple of parsers produces. */
+export type ValuesOf<Parsers extends AnyParser[]> = {
+  [Index in keyof Parsers]: ReturnType<Parsers[Index]>[number]['value'];
+};
+
+type TokenOf<Parsers extends AnyParser[]> =
+  Parsers[number] extends Parser<infer Token, unknown> ? Token : never;
 
 /** Parses that end at one index compete only if they have the same signature. */
 type GetSignature<Value> = (value: Value) => string | number | boolean | undefined;
@@ -72,18 +80,16 @@ function flatten<Item>(groups: (Item[] | undefined)[]): Item[] {
 }
 
 /** Matches `parsers` in order. `build` returns undefined to reject the combination. */
-export function sequence<Token, Values extends unknown[], Value>(
-  parsers: [...Parsers<Token, Values>] & { 0: Parser<Token, unknown> },
-  build: (...values: Values) => Value | undefined,
-  cost: number | ((...values: Values) => number) = 0,
-): Parser<Token, Value> {
+export function sequence<Parsers extends AnyParser[], Value>(
+  parsers: [...Parsers],
+  build: (...values: ValuesOf<Parsers>) => Value | undefined,
+  cost: number | ((...values: ValuesOf<Parsers>) => number) = 0,
+): Parser<TokenOf<Parsers>, Value> {
   return (input, start) => {
     const parses: Parse<Value>[] = [];
-    const values = [] as unknown[] as Values;
+    const values = [] as unknown[] as ValuesOf<Parsers>;
     const matchFrom = (index: number, end: number, partialCost: number): void => {
-      const parser: Parser<Token, unknown> | undefined = (parsers as Parser<Token, unknown>[])[
-        index
-      ];
+      const parser = parsers[index] as Parser<TokenOf<Parsers>, unknown> | undefined;
       if (parser === undefined) {
         const value = build(...values);
         if (value === undefined) return;

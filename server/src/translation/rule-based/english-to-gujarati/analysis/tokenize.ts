@@ -8,7 +8,7 @@ const TOKEN_PATTERN = new RegExp(
     /(?:[A-Za-z]\.){2,}|\b(?:Mrs?|Ms|Dr|Prof|St|Jr|Rs|etc|vs|Ltd|Inc)\.|\bNo\.(?= ?\d)|\b[A-Z]\.(?= [A-Z])/,
     /km\/h|US\$/,
     /\d+(?:st|nd|rd|th|s)\b/,
-    /[+#]?\d+(?:[.,:/–-]\d+)*(?:%|°[CF]?|[A-Z]\b)?/,
+    /[+#]?\d+(?:[.,:/–-]\d+)*(?:%|°[CFNSEW]?|[A-Z]\b)?/,
     /[\p{L}\p{M}][\p{L}\p{M}\d]*(?:['&-][\p{L}\p{M}\d]+)*(?:(?<=\d)(?:[.,:]\d+)+)?/u,
     /\.{2,}|--|\S/,
   ]
@@ -54,6 +54,16 @@ function createToken(text: string): Token {
   return { kind, text, key, readings: [] };
 }
 
+/** A quotation can continue into the next sentence. Within this one, it ends at the last word. */
+function closeQuotation(tokens: Token[]): Token[] {
+  const lastWord = tokens.findLast(({ kind }) => kind !== 'punctuation');
+  const isOpen =
+    tokens.findLastIndex((token) => token.openingQuote) >
+    tokens.findLastIndex((token) => token.closesQuote);
+  if (lastWord && isOpen) lastWord.closesQuote = true;
+  return tokens;
+}
+
 /** Splits a sentence into tokens, with contractions expanded and quotation marks as token flags. */
 export function tokenize(sentence: string): Token[] {
   const text = sentence
@@ -77,9 +87,9 @@ export function tokenize(sentence: string): Token[] {
     } else {
       isInSingleQuotes = false;
       // A comma inside the closing mark belongs to the outer sentence.
-      const lastQuotedToken = /^[,.]$/.test(previousToken.key) ? tokens.at(-2) : previousToken;
+      const lastQuotedToken = /^[,.?!]$/.test(previousToken.key) ? tokens.at(-2) : previousToken;
       if (lastQuotedToken) lastQuotedToken.closesQuote = true;
     }
   }
-  return tokens;
+  return closeQuotation(tokens);
 }

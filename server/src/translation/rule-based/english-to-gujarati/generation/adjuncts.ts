@@ -16,7 +16,7 @@ import { generateAdverb, inflectPhrase } from './modifiers';
 import { generateBracket, generateNominal } from './nominals';
 
 /** Where an adjunct stands in a Gujarati clause, in this order. */
-export type AdjunctPosition = 'initial' | 'time' | 'middle' | 'preverbal' | 'final';
+export type AdjunctPosition = 'initial' | 'time' | 'middle' | 'preverbal' | 'question' | 'final';
 
 export interface AdjunctHost {
   clause?: Clause;
@@ -41,17 +41,19 @@ export function getAdjunctPosition(adjunct: Adjunct, clause: Clause): AdjunctPos
     }
     case 'adverb':
       if (/^(please|kindly|here is)$/.test(adjunct.head)) return 'initial';
-      if (clause.isExistential && !QUESTION_ADVERBS.has(adjunct.head)) return 'initial';
+      if (QUESTION_ADVERBS.has(adjunct.head)) return 'question';
+      if (clause.isExistential) return 'initial';
       if (/^(here|there)$/.test(adjunct.head) && clause.object) return 'middle';
       return TIME_ADVERBS.has(adjunct.head) ? 'time' : 'preverbal';
     case 'preposition':
+      if (isTimePhrase(adjunct) && clause.isExistential) return 'time';
       if (
         clause.isExistential ||
         /^(because of|due to|according to|despite)$/.test(adjunct.preposition)
       )
         return 'initial';
       if (isTimePhrase(adjunct)) return 'time';
-      return /^(as|into)$/.test(adjunct.preposition) ? 'preverbal' : 'middle';
+      return /^(as|into|like)$/.test(adjunct.preposition) ? 'preverbal' : 'middle';
   }
 }
 
@@ -65,7 +67,7 @@ function generateNonFiniteAdjunct(
   const ending =
     nonFiniteForm === 'infinitive'
       ? host.clause?.verb === 'take'
-        ? 'માં'
+        ? 'while'
         : purposeEnding
       : isPassive
         ? 'attributive'

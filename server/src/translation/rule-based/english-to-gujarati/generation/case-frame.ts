@@ -7,7 +7,7 @@ import { getHead } from '../sentence-tree';
 import { NON_ERGATIVE_VERBS } from '../tables/verb-senses';
 import type { ClausePlan } from '../transfer/clause-plan';
 import { OBLIGATIVE } from '../transfer/copula-constructions';
-import { getAgreement, isAnimate } from '../transfer/nouns';
+import { getAgreement, getNounClass, isAnimate } from '../transfer/nouns';
 
 export interface CaseFrame {
   subjectPostposition: string;
@@ -19,12 +19,6 @@ export interface CaseFrame {
   infinitiveAgreement: VerbAgreement;
   /** What a variable adjective in the verb or the predicate agrees with. */
   predicateAgreement: VerbAgreement;
-}
-
-/** The subject and the object, with a relative pronoun replaced by its antecedent. */
-export interface ResolvedArguments {
-  subject?: Nominal;
-  object?: Nominal;
 }
 
 const DATIVE = 'ને';
@@ -51,7 +45,11 @@ function selectObjectPostposition(plan: ClausePlan, object: Nominal | undefined)
   if (transitivity === 'dative' || plan.indirectObject) return '';
   if (nounAgreement && transitivity === 'transitive')
     return inflectModifier(GENITIVE, nounAgreement);
-  return isAnimate(object) || plan.predicate?.type === 'noun' ? DATIVE : '';
+  return getNounClass(object) === 'person' ||
+    (isAnimate(object) && object?.type === 'noun' && !object.quantity) ||
+    plan.predicate?.type === 'noun'
+    ? DATIVE
+    : '';
 }
 
 /** The agreement of the noun of a conjunct verb where that is the object, or else of the object. */
@@ -66,7 +64,8 @@ function getObjectAgreement(
   return isNeuterConjunct ? DEFAULT_AGREEMENT : getAgreement(object);
 }
 
-function selectPassiveFrame(plan: ClausePlan, { subject, object }: ResolvedArguments): CaseFrame {
+function selectPassiveFrame(plan: ClausePlan): CaseFrame {
+  const { subject, object } = plan;
   const agreement = { ...getObjectAgreement(plan, object ?? subject), person: 3 as const };
   return {
     subjectPostposition:
@@ -100,9 +99,9 @@ function selectSubjectPostposition(
   return isErgative ? ERGATIVE_SUFFIX : '';
 }
 
-export function selectCaseFrame(plan: ClausePlan, resolved: ResolvedArguments): CaseFrame {
-  if (plan.isPassive) return selectPassiveFrame(plan, resolved);
-  const { subject, object } = resolved;
+export function selectCaseFrame(plan: ClausePlan): CaseFrame {
+  if (plan.isPassive) return selectPassiveFrame(plan);
+  const { subject, object } = plan;
   const subjectAgreement =
     !subject && plan.mood === 'imperative'
       ? { person: 2 as const, isPlural: true, gender: 'masculine' as const }

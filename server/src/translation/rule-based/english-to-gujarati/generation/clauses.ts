@@ -1,14 +1,19 @@
 import { inflectModifier } from '@/common/gujarati/morphology/nominal-inflection';
 import type { Clause, Nominal, Sentence } from '../../clause';
-import { isVariableAdjective } from '../../lexicon/lexicon';
-import { getFirstClause, getHead, isPronoun } from '../sentence-tree';
+import { isVariableModifier } from '../../lexicon/lexicon';
+import { getFirstClause, getHead } from '../sentence-tree';
 import { COORDINATORS } from '../tables/conjunctions';
 import { RELATIVE_PRONOUN } from '../tables/pronouns';
 import { BENEFACTIVE_VERBS } from '../tables/verb-frames';
 import { COMPLEMENT_ENDINGS } from '../tables/verb-senses';
 import type { ClausePlan } from '../transfer/clause-plan';
 import { transferClause } from '../transfer/transfer-clause';
-import { generateAdjunct, getAdjunctPosition, type AdjunctPosition } from './adjuncts';
+import {
+  generateAdjunct,
+  getAdjunctPosition,
+  type AdjunctHost,
+  type AdjunctPosition,
+} from './adjuncts';
 import { selectCaseFrame, type CaseFrame } from './case-frame';
 import {
   createScope,
@@ -20,12 +25,16 @@ import {
 import { generateAdjective, inflectPhrase } from './modifiers';
 import { generateNominal } from './nominals';
 import { conjugateVerb, inflectNonFiniteVerb, type VerbGroup } from './verb-group';
+import { selectWordOrder } from './word-order';
 
-function resolveNominal(
+/** Gives a relative pronoun the features of its antecedent, which select senses and agreement. */
+function resolveRelativePronoun(
   nominal: Nominal | undefined,
-  context: GenerationContext,
+  { antecedent }: GenerationContext,
 ): Nominal | undefined {
-  return getHead(nominal) === RELATIVE_PRONOUN ? context.antecedent?.phrase : nominal;
+  return antecedent && getHead(nominal) === RELATIVE_PRONOUN
+    ? { ...antecedent.phrase, isRelativePronoun: true }
+    : nominal;
 }
 
 function generatePredicate(
@@ -35,7 +44,7 @@ function generatePredicate(
 ): string {
   if (!predicate) return '';
   const target = {
-    nominal: resolveNominal(object ?? subject, context),
+    nominal: object ?? subject,
     agreement: frame.predicateAgreement,
     isPredicate: true,
   };
@@ -82,8 +91,27 @@ function inflectPrefix(
       : frame.predicateAgreement;
   return prefix
     .split(' ')
-    .map((word) => (isVariableAdjective(word) ? inflectModifier(word, agreement) : word))
+    .map((word) => (isVariableModifier(word) ? inflectModifier(word, agreement) : word))
     .join(' ');
+}
+
+function isNarrated(
+  plan: ClausePlan,
+  options: ClauseOptions,
+  { isFormal }: GenerationContext,
+): boolean {
+  const isSimplePast =
+    plan.tense === 'past' && !plan.modality && !plan.isProgressive && !options.isSubjunctive;
+  return isFormal && isSimplePast && plan.gujaratiVerb.infinitive !== 'હોવું';
+}
+
+/** શું marks a yes-no question, but not a request or a proposal, nor the second of two questions. */
+function selectSentenceParticle(plan: ClausePlan, options: ClauseOptions): string {
+  if (options.isContinuation) return '';
+  if (plan.mood === 'hortative') return 'ચાલો';
+  const isRequest =
+    plan.modality === 'proposal' || (plan.tense === 'future' && getHead(plan.subject) === 'you');
+  return plan.isYesNoQuestion && !options.isEmbedded && !isRequest ? 'શું' : '';
 }
 
 function generateVerb(
@@ -98,11 +126,30 @@ function generateVerb(
     isNegative: plan.isNegative || context.scope.isNegated,
     agreement: frame.verbAgreement,
     infinitiveAgreement: frame.infinitiveAgreement,
+    isPerfect: plan.isPerfect || isNarrated(plan, options, context),
     isSubjunctive: options.isSubjunctive,
     isCounterfactual: options.isCounterfactual,
   };
   const verb = plan.nonFiniteForm ? inflectNonFiniteVerb(group, options) : conjugateVerb(group);
   return joinWords(inflectPrefix(plan, frame, options), verb);
+}
+
+function generateLeadingAdjuncts(
+  plan: ClausePlan,
+  host: AdjunctHost,
+  context: GenerationContext,
+): string {
+  const texts = (plan.leadingAdjuncts ?? []).map(
+    (adjunct) =>
+      generateAdjunct(adjunct, host, { ...context, isInSubject: true }) +
+      (adjunct.isDetached ? ',' : ''),
+  );
+  return joinWords(...texts);
+}
+
+function selectRecipientPostposition({ verb, object, gujaratiVerb }: ClausePlan): string {
+  if (BENEFACTIVE_VERBS.has(verb) && object && !gujaratiVerb.prefix) return 'માટે';
+  return !object && gujaratiVerb.objectPostposition === 'નો' ? 'નો' : 'ને';
 }
 
 function generateClause(
@@ -118,52 +165,44 @@ function generateClause(
     scope: { ...createScope(), trailingClauses },
   };
   const hasImpliedSubject = !clause.subject && options.impliedSubject !== undefined;
-  const plan = transferClause(
-    hasImpliedSubject ? { ...clause, subject: options.impliedSubject } : clause,
-  );
+  const plan = transferClause({
+    ...clause,
+    subject: resolveRelativePronoun(clause.subject ?? options.impliedSubject, context),
+    object: resolveRelativePronoun(clause.object, context),
+  });
   if (plan.gujaratiVerb.isUnknown) context.markApproximate();
-  const subject = resolveNominal(plan.subject, context);
-  const frame = selectCaseFrame(plan, { subject, object: resolveNominal(plan.object, context) });
+  const { subject } = plan;
+  const frame = selectCaseFrame(plan);
   const host = { clause: plan, subject, agreement: frame.predicateAgreement };
   const generateAdjuncts = (position: AdjunctPosition): string[] =>
     plan.adjuncts
       .filter((adjunct) => getAdjunctPosition(adjunct, plan) === position)
       .map((adjunct) => generateAdjunct(adjunct, host, context, true));
 
-  const subjectContext = { ...context, isInSubject: !plan.isExistential };
-  const recipientPostposition = BENEFACTIVE_VERBS.has(plan.verb)
-    ? 'માટે'
-    : plan.object
-      ? 'ને'
-      : plan.gujaratiVerb.objectPostposition === 'નો'
-        ? 'નો'
-        : 'ને';
-  const beforeVerb = [
-    ...(plan.leadingAdjuncts ?? []).map(
-      (adjunct) =>
-        generateAdjunct(adjunct, host, { ...context, isInSubject: true }) +
-        (adjunct.isDetached && adjunct.type !== 'subordinate' ? ',' : ''),
+  const generateArgument = (
+    nominal: Nominal | undefined,
+    postposition: string,
+    isInSubject = context.isInSubject,
+  ): string => (nominal ? generateNominal(nominal, postposition, { ...context, isInSubject }) : '');
+
+  const constituents = {
+    leading: generateLeadingAdjuncts(plan, host, context),
+    particle: selectSentenceParticle(plan, options),
+    initial: joinWords(...generateAdjuncts('initial')),
+    subject: generateArgument(
+      hasImpliedSubject ? undefined : subject,
+      frame.subjectPostposition,
+      !plan.isExistential,
     ),
-    plan.mood === 'hortative' && 'ચાલો',
-    ...generateAdjuncts('initial'),
-    plan.subject &&
-      !hasImpliedSubject &&
-      generateNominal(plan.subject, frame.subjectPostposition, subjectContext),
-    ...generateAdjuncts('time'),
-    plan.indirectObject && generateNominal(plan.indirectObject, recipientPostposition, context),
-    ...(isPronoun(plan.object) && !isQuestionWord(plan.object)
-      ? [
-          plan.object && generateNominal(plan.object, frame.objectPostposition, context),
-          ...generateAdjuncts('middle').reverse(),
-        ]
-      : [
-          ...generateAdjuncts('middle').reverse(),
-          plan.object && generateNominal(plan.object, frame.objectPostposition, context),
-        ]),
-    generateNonFiniteComplement(plan, context),
-    ...generateAdjuncts('preverbal'),
-    generatePredicate(plan, frame, context),
-  ];
+    time: joinWords(...generateAdjuncts('time')),
+    recipient: generateArgument(plan.indirectObject, selectRecipientPostposition(plan)),
+    middle: joinWords(...generateAdjuncts('middle').reverse()),
+    object: generateArgument(plan.object, frame.objectPostposition),
+    complement: generateNonFiniteComplement(plan, context),
+    preverbal: joinWords(...generateAdjuncts('preverbal'), ...generateAdjuncts('question')),
+    predicate: generatePredicate(plan, frame, context),
+  };
+  const beforeVerb = selectWordOrder(plan).map((name) => constituents[name]);
   const verb = generateVerb(plan, frame, options, context);
   const afterVerb = [generateReportedClause(plan, context), ...generateAdjuncts('final')];
   if (plan.nonFiniteForm) {
@@ -178,10 +217,6 @@ function generateClause(
     ...trailingClauses,
     ...afterVerb,
   );
-}
-
-function isQuestionWord(nominal: Nominal | undefined): boolean {
-  return /^(what|how much|how many|which|something|anything|nothing)/.test(getHead(nominal));
 }
 
 function getLastSubject(sentence: Sentence): Nominal | undefined {
@@ -202,11 +237,17 @@ export function generateSentence(
   const impliedSubject = sharesSubject
     ? (getLastSubject(first) ?? options.impliedSubject)
     : undefined;
-  const link = conjunction.replace(/[a-z][a-z ]*/, (words) => COORDINATORS.get(words) ?? words);
+  const link = conjunction.replace(/[a-z][a-z ]*/, (words) =>
+    context.isFormal && words === 'but' ? 'પરંતુ' : (COORDINATORS.get(words) ?? words),
+  );
   const text = joinWords(
     generateSentence(first, context, options),
     link,
-    generateSentence(second, context, { ...options, impliedSubject }),
+    generateSentence(second, context, {
+      ...options,
+      impliedSubject,
+      isContinuation: getFirstClause(first).mood === getFirstClause(second).mood,
+    }),
   );
   return quote(text, sentence.quotationMark);
 }

@@ -11,6 +11,8 @@ export interface ClauseOptions {
   ending?: NonFiniteEnding;
   /** What an attributive participle agrees with. */
   headAgreement?: Agreement & { isOblique: boolean };
+  /** The clause continues a coordination of clauses in the same mood. */
+  isContinuation?: boolean;
   isSubjunctive?: boolean;
   isCounterfactual?: boolean;
   /** The clause is reported, so that a yes-no question ends in કે નહીં. */
@@ -36,6 +38,8 @@ export interface GenerationContext {
   /** Translates the text inside brackets. */
   translateText: (text: string) => string;
   markApproximate: () => void;
+  /** Written prose, which narrates in the remote past (કહ્યું હતું) and prefers પરંતુ to પણ. */
+  isFormal: boolean;
   scope: ClauseScope;
   /** Inside a relative clause, what the relative pronoun stands for. */
   antecedent?: { phrase: NounPhrase; isRepeated: boolean };

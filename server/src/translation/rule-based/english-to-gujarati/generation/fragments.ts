@@ -50,7 +50,7 @@ function generatePhrase(phrase: Phrase, context: GenerationContext): string {
 /** Generates one fragment. A negative word that found no verb to negate adds નહીં. */
 export function generateFragment(
   fragment: Fragment,
-  services: Pick<GenerationContext, 'translateText' | 'markApproximate'>,
+  services: Pick<GenerationContext, 'translateText' | 'markApproximate' | 'isFormal'>,
 ): string {
   if (fragment.kind === 'setPhrase') return fragment.text;
   const context: GenerationContext = {

@@ -11,7 +11,7 @@ import { ADJECTIVE_PREPOSITIONS, ADJECTIVE_SENSES } from '../tables/adjective-fr
 import { ADVERB_MEANINGS, INTENSIFIERS } from '../tables/adverbs';
 import { COORDINATORS } from '../tables/conjunctions';
 import { NEGATIVE_WORDS } from '../tables/pronouns';
-import { getNounClass } from '../transfer/nouns';
+import { getNounClass, isAnimate } from '../transfer/nouns';
 import { selectPostposition } from '../transfer/postpositions';
 import { transliterateName } from '../transfer/transliterate-name';
 import { joinWords, type GenerationContext } from './context';
@@ -99,7 +99,7 @@ function translateAdjective(
     ...(target.isPredicate ? [`predicate/${nounClass}`, 'predicate'] : []),
     nounClass,
   ];
-  const key = conditions
+  const key = (target.nominal?.type === 'noun' && target.nominal.quantity ? [] : conditions)
     .map((condition) => `${head}/${condition}`)
     .find((value) => ADJECTIVE_SENSES.has(value));
   const text =
@@ -114,6 +114,11 @@ function generateParticiple(
   target: ModifierTarget,
   context: GenerationContext,
 ): string {
+  // An -ing form of a transitive verb names what a thing is for: પીવાનું પાણી.
+  const isPurpose =
+    phrase.participle === 'present' &&
+    !isAnimate(target.nominal) &&
+    findEntry(phrase.head, 'verb')?.meanings[0]?.transitivity === 'transitive';
   return context.generateSentence(
     {
       type: 'clause',
@@ -126,7 +131,7 @@ function generateParticiple(
     },
     context,
     {
-      ending: 'attributive',
+      ending: isPurpose ? inflectPhrase('નું', target) : 'attributive',
       headAgreement: { ...target.agreement, isOblique: target.nominalCase === 'oblique' },
     },
   );
@@ -165,7 +170,8 @@ export function generateAdjective(
         ADJECTIVE_SENSES.get(`${head}/${degree}`) ?? translateAdjective(phrase, target, context),
         target,
       );
-  const marksDegree = degree && !ADJECTIVE_SENSES.has(`${head}/${degree}`);
+  const marksDegree =
+    degree && preposition !== 'than' && !ADJECTIVE_SENSES.has(`${head}/${degree}`);
   return joinWords(
     generateComplement(phrase, target, context),
     generateIntensifiers(phrase, target, context),

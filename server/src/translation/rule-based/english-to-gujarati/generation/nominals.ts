@@ -74,8 +74,12 @@ function selectAttributivePostposition(phrase: NounPhrase, modifier: Preposition
   const isPartitive =
     phrase.category === 'number' ||
     (phrase.category === 'pronoun' && QUANTIFIER_PRONOUNS.has(phrase.head)) ||
-    phrase.head === '';
+    (phrase.head === '' && !phrase.modifiers);
   if (preposition === 'of' && isPartitive) return 'માંથી';
+  const isSuperlative = phrase.modifiers?.some(
+    (word) => word.type === 'adjective' && word.degree === 'superlative',
+  );
+  if (preposition === 'in' && isSuperlative) return GENITIVE;
   return (
     NOUN_PREPOSITIONS.get(`${phrase.head} ${preposition}`) ??
     ATTRIBUTIVE_POSTPOSITIONS.get(preposition) ??
@@ -203,8 +207,11 @@ function generateRelativePronoun(postposition: string, context: GenerationContex
 }
 
 function containsRelativePronoun({ clause }: RelativeClause): boolean {
-  const { subject, object } = getFirstClause(clause);
-  return [subject, object].some((nominal) => getHead(nominal) === RELATIVE_PRONOUN);
+  const { subject, object, adjuncts } = getFirstClause(clause);
+  const stranded = adjuncts.map((adjunct) =>
+    adjunct.type === 'preposition' ? adjunct.object : undefined,
+  );
+  return [subject, object, ...stranded].some((nominal) => getHead(nominal) === RELATIVE_PRONOUN);
 }
 
 function generateWithRelative(
@@ -270,7 +277,8 @@ function generateNounPhrase(
   postposition: string,
   context: GenerationContext,
 ): string {
-  if (phrase.head === RELATIVE_PRONOUN) return generateRelativePronoun(postposition, context);
+  if (phrase.head === RELATIVE_PRONOUN || phrase.isRelativePronoun)
+    return generateRelativePronoun(postposition, context);
   const { limiter, quotationMark } = phrase;
   if (limiter)
     return (LIMITERS.get(limiter) ?? '_').replace('_', () =>
@@ -314,7 +322,9 @@ function generateCoordination(
   if (conjunction === 'but not') return `${others}, પણ ${last} નહીં`;
   return joinWords(
     others,
-    conjunction === 'or' ? 'કે' : (COORDINATORS.get(conjunction) ?? conjunction),
+    conjunction === 'or' && !context.isFormal
+      ? 'કે'
+      : (COORDINATORS.get(conjunction) ?? conjunction),
     last,
   );
 }

@@ -53,6 +53,21 @@ function omitsPluralSuffix(phrase: NounPhrase): boolean {
   );
 }
 
+/** The variable words of a noun of several words agree with its last word: રાતના ભોજન માટે. */
+function inflectInnerModifiers(
+  form: string,
+  phrase: NounPhrase,
+  { gender }: GujaratiNoun,
+  postposition: string,
+): string {
+  const agreement = { gender, isPlural: phrase.isPlural === true };
+  const nominalCase = isDirectCase(postposition) ? 'direct' : 'oblique';
+  const pattern = gender === 'masculine' ? /(\S+(?:ન|ત|ેલ|વાળ))ો(?= )/g : /(\S+)ું(?= )/g;
+  return form.replace(pattern, (_, stem: string) =>
+    inflectModifier(`${stem}ું`, agreement, nominalCase),
+  );
+}
+
 function markNoun(phrase: NounPhrase, noun: GujaratiNoun, postposition: string): string {
   const isLocative = postposition === ERGATIVE_SUFFIX;
   const irregularLocative = isLocative ? IRREGULAR_LOCATIVES.get(noun.text) : undefined;
@@ -65,7 +80,7 @@ function markNoun(phrase: NounPhrase, noun: GujaratiNoun, postposition: string):
     nominalCase: isDirectCase(postposition) ? 'direct' : 'oblique',
     omitsPluralSuffix: omitsPluralSuffix(phrase),
   });
-  return markInvariantWord(form, postposition);
+  return markInvariantWord(inflectInnerModifiers(form, phrase, noun, postposition), postposition);
 }
 
 /** Returns the head of `phrase` with its label and `postposition`. */

@@ -5,7 +5,7 @@ import { parseTable } from '../tables/parse-table';
 import { joinWords } from './context';
 
 const QUANTITY_WORDS = parseTable(
-  'or = કે; to = થી; and a half = સાડા; million = મિલિયન; billion = અબજ; dozen = ડઝન',
+  'more = વધુ; or = કે; to = થી; and a half = સાડા; million = મિલિયન; billion = અબજ; dozen = ડઝન',
 );
 const CLOCK_FRACTIONS = parseTable('half past = સાડા; quarter past = સવા; quarter to = પોણા');
 /** Fractions that have a word of their own. */

@@ -13,6 +13,7 @@ export interface VerbGroup extends VerbFeatures {
   agreement: VerbAgreement;
   /** What an infinitive agrees with: મારે ચા પીવી છે. */
   infinitiveAgreement: VerbAgreement;
+  isResultative?: boolean;
   isSubjunctive?: boolean;
   isCounterfactual?: boolean;
 }
@@ -59,12 +60,15 @@ function conjugateTense(group: VerbGroup): string {
     return group.isPerfect && !group.isCounterfactual
       ? conjugateTense({ ...group, infinitive: 'રહેવું' })
       : conjugateCopula(group);
+  if (group.isProgressive && (tense === 'past' || isNegative || group.isSubjunctive))
+    return joinWords(inflect('imperfective'), conjugateCopula(group));
   if (group.isProgressive)
     return joinWords(
       inflect('connective'),
       inflectVerb('રહેવું', 'perfective', agreement),
       conjugateCopula(group),
     );
+  if (group.isResultative) return joinWords(inflect('resultative'), conjugateCopula(group));
   if (group.isPerfect) return joinWords(inflect('perfective'), conjugateCopula(group));
   if (group.isCounterfactual) return joinWords(isNegative && 'ન', inflect('counterfactual'));
   if (tense === 'past') return joinWords(inflect('perfective'), isNegative && 'નહીં');
@@ -186,7 +190,8 @@ export function inflectNonFiniteVerb(
   if (ending === 'તી વખતે')
     return `${negation}${inflectVerb(infinitive, 'imperfective', { ...DEFAULT_AGREEMENT, gender: 'feminine' })} વખતે`;
   if (ending === 'attributive') {
-    const form = group.isPassive ? 'resultative' : 'imperfective';
+    if (infinitive === COPULA && group.isResultative) return negation;
+    const form = group.isPassive || group.isResultative ? 'resultative' : 'imperfective';
     return (
       negation +
       inflectVerb(

@@ -1,6 +1,8 @@
 import type { Clause, Nominal, Sentence } from '../../clause';
+import { findEntry } from '../../lexicon/lexicon';
 import { defineExtension, extend, optional, sequence } from '../../parsing/combinators';
 import {
+  addAdjunct,
   addLeadingAdjunct,
   createPronoun,
   getFirstClause,
@@ -11,6 +13,8 @@ import {
 } from '../sentence-tree';
 import { COORDINATORS } from '../tables/conjunctions';
 import { OBJECT_PRONOUNS, RELATIVE_PRONOUN } from '../tables/pronouns';
+import { REPORTING_VERBS } from '../tables/verb-frames';
+import { applyAuxiliary } from './auxiliaries';
 import { fillGap, getGapCost } from './gaps';
 import {
   FINITE_PREDICATE,
@@ -20,20 +24,21 @@ import {
   MAIN_CLAUSE,
   NOMINAL,
   NOUN_GROUP,
+  NOUN_PHRASE,
   PARTICIPLE_CLAUSE,
   QUESTION,
   RELATIVE_CLAUSE,
   REPORTED_CLAUSE,
-  rule,
   SENTENCE,
+  SENTENCE_WITH_SPEAKER,
   STATEMENT,
   VERB_PHRASE,
   type EnglishParser,
   type Rule,
   type VerbPhrase,
 } from './symbols';
-import { COMMA, quotable, reading, word } from './terminals';
-import { coordinateClauses } from './verb-rules';
+import { COMMA, lookahead, quotable, reading, word } from './terminals';
+import { coordinateClauses, createVerbPhrase, NOT } from './verb-rules';
 
 const RELATIVE = createPronoun(RELATIVE_PRONOUN);
 const OPTIONAL_COMMA = optional(COMMA);
@@ -64,6 +69,13 @@ export function getSubjectCost(subject: Nominal, verbForms: VerbPhrase['verbForm
   const isSingular = isThirdPersonSingular(subject);
   if (isSingular === undefined || verbForms.includes('past')) return 0;
   return verbForms.includes(isSingular ? 'thirdPerson' : 'present') ? 0 : 3;
+}
+
+/** "Drink boiled water" starts with a verb, although "drink" could be the subject. */
+function isBareVerbHomograph(subject: Nominal): boolean {
+  if (subject.type !== 'noun' || subject.category !== 'common' || subject.isPlural) return false;
+  const isBare = !subject.determiner && !subject.possessor && !subject.modifiers;
+  return isBare && findEntry(subject.head, 'verb') !== undefined;
 }
 
 function getVerbForms(predicate: Sentence): VerbPhrase['verbForms'] {
@@ -99,14 +111,25 @@ function convertToImperative(phrase: VerbPhrase, isNegative = false): Clause | u
   };
 }
 
+function attributeSpeech(
+  speech: Sentence,
+  speaker: Nominal,
+  phrase: VerbPhrase,
+): Clause | undefined {
+  const isReporting =
+    REPORTING_VERBS.has(phrase.verb) &&
+    !phrase.complement &&
+    !phrase.verbForms.includes('presentParticiple');
+  return isReporting ? { ...phrase, subject: speaker, complement: speech } : undefined;
+}
+
 function addRelativeAdverb(adverb: string, clause: Sentence): Sentence {
   return addLeadingAdjunct(clause, { type: 'adverb', head: `relative ${adverb}` });
 }
 
 /** A relative clause between optional commas. A comma makes it non-restrictive. */
 function defineRelative(parser: EnglishParser<Sentence>): Rule {
-  return rule(
-    RELATIVE_CLAUSE,
+  return RELATIVE_CLAUSE.createRule(
     [OPTIONAL_COMMA, parser, OPTIONAL_COMMA],
     (comma, clause, closingComma) =>
       closingComma && !comma
@@ -137,27 +160,25 @@ const COORDINATED_CLAUSE = defineExtension(
 );
 
 export const CLAUSE_RULES: Rule[] = [
-  rule(
-    STATEMENT,
+  STATEMENT.createRule(
     [NOMINAL, FINITE_PREDICATE],
     (subject, predicate) => addSubject(subject, resolveTense(subject, predicate)),
-    (subject, predicate) => getSubjectCost(subject, getVerbForms(predicate)),
+    (subject, predicate) =>
+      getSubjectCost(subject, getVerbForms(predicate)) + (isBareVerbHomograph(subject) ? 1.5 : 0),
   ),
   // "The plan, however, failed"
-  rule(
-    STATEMENT,
+  STATEMENT.createRule(
     [NOMINAL, COMMA, LEADING_ADJUNCT, COMMA, FINITE_PREDICATE],
     (subject, _, adjunct, __, predicate) =>
       addLeadingAdjunct(addSubject(subject, predicate), adjunct),
     1,
   ),
-  rule(
-    STATEMENT,
+  STATEMENT.createRule(
     [word('there'), FINITE_PREDICATE],
     (_, predicate) => (predicate.type === 'clause' ? convertToExistential(predicate) : undefined),
     -0.5,
   ),
-  rule(STATEMENT, [word('here'), FINITE_PREDICATE], (_, predicate) =>
+  STATEMENT.createRule([word('here'), FINITE_PREDICATE], (_, predicate) =>
     predicate.type === 'clause'
       ? convertToExistential({
           ...predicate,
@@ -166,15 +187,18 @@ export const CLAUSE_RULES: Rule[] = [
       : undefined,
   ),
 
-  rule(IMPERATIVE, [VERB_PHRASE], (phrase) => convertToImperative(phrase), 0.8),
-  rule(
-    IMPERATIVE,
+  IMPERATIVE.createRule([VERB_PHRASE], (phrase) => convertToImperative(phrase), 0.8),
+  IMPERATIVE.createRule(
     [word('do not'), VERB_PHRASE],
     (_, phrase) => convertToImperative(phrase, true),
     -0.5,
   ),
-  rule(
-    IMPERATIVE,
+  IMPERATIVE.createRule(
+    [word('do'), VERB_PHRASE],
+    (_, phrase) => convertToImperative(addAdjunct(phrase, { type: 'adverb', head: 'definitely' })),
+    1.5,
+  ),
+  IMPERATIVE.createRule(
     [word('do not'), VERB_PHRASE, word('or', 'and'), VERB_PHRASE],
     (_, first, conjunction, second) => {
       const firstClause = convertToImperative(first, true);
@@ -185,8 +209,7 @@ export const CLAUSE_RULES: Rule[] = [
     },
     (_, __, conjunction) => (conjunction === 'or' ? -0.5 : 1),
   ),
-  rule(
-    IMPERATIVE,
+  IMPERATIVE.createRule(
     [word("let's", 'let us'), optional(word('not')), IMPERATIVE],
     (_, not, sentence) =>
       updateAllClauses(sentence, (clause) => ({
@@ -200,8 +223,15 @@ export const CLAUSE_RULES: Rule[] = [
   include(MAIN_CLAUSE, STATEMENT),
   include(MAIN_CLAUSE, IMPERATIVE),
   include(MAIN_CLAUSE, QUESTION),
-  rule(
-    MAIN_CLAUSE,
+  // "Had I known, I would have come"
+  LEADING_ADJUNCT.createRule(
+    [word('had'), NOMINAL, NOT, VERB_PHRASE, lookahead((next) => next?.key === ',')],
+    (had, subject, not, phrase) => {
+      const clause = applyAuxiliary(had, not !== undefined, phrase);
+      return clause && { type: 'subordinate', conjunction: 'if', clause: { ...clause, subject } };
+    },
+  ),
+  MAIN_CLAUSE.createRule(
     [LEADING_ADJUNCT, optional(word(',', ', then', 'then')), MAIN_CLAUSE],
     (adjunct, comma, sentence) =>
       addLeadingAdjunct(sentence, { ...adjunct, isDetached: comma !== undefined }),
@@ -209,10 +239,25 @@ export const CLAUSE_RULES: Rule[] = [
   ),
   include(SENTENCE, quotable(extend(MAIN_CLAUSE, [COORDINATED_CLAUSE]))),
 
-  rule(REPORTED_CLAUSE, [word('that'), SENTENCE], (_, sentence) =>
+  // '"It is late," she said', '"It is late," said Mina'
+  SENTENCE_WITH_SPEAKER.createRule(
+    [SENTENCE, COMMA, NOUN_PHRASE, VERB_PHRASE],
+    (speech, _, speaker, phrase) => attributeSpeech(speech, speaker, phrase),
+  ),
+  SENTENCE_WITH_SPEAKER.createRule(
+    [SENTENCE, COMMA, word('said', 'says'), NOUN_PHRASE],
+    (speech, _, said, speaker) =>
+      attributeSpeech(
+        speech,
+        speaker,
+        createVerbPhrase('say', [said === 'said' ? 'past' : 'thirdPerson']),
+      ),
+  ),
+
+  REPORTED_CLAUSE.createRule([word('that'), SENTENCE], (_, sentence) =>
     getFirstClause(sentence).mood === 'statement' ? sentence : undefined,
   ),
-  rule(REPORTED_CLAUSE, [word(',', ':'), SENTENCE], (_, sentence) =>
+  REPORTED_CLAUSE.createRule([word(',', ':'), SENTENCE], (_, sentence) =>
     sentence.quotationMark ? sentence : undefined,
   ),
 
@@ -251,8 +296,7 @@ export const CLAUSE_RULES: Rule[] = [
     ),
   ),
   // "the book you gave me"
-  rule(
-    RELATIVE_CLAUSE,
+  RELATIVE_CLAUSE.createRule(
     [STATEMENT],
     (statement) => {
       const clause = fillGap(statement, RELATIVE);
@@ -264,8 +308,7 @@ export const CLAUSE_RULES: Rule[] = [
       (getFirstClause(statement).verb === 'be' ? 3 : 0),
   ),
   // "what he said"
-  rule(
-    NOMINAL,
+  NOMINAL.createRule(
     [word('what', 'whatever'), STATEMENT],
     (_, statement) => {
       const clause = fillGap(statement, RELATIVE);

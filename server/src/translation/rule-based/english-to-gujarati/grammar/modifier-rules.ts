@@ -30,7 +30,6 @@ import {
   PARTICIPLE_CLAUSE,
   PREPOSITIONAL_PHRASE,
   QUANTITY,
-  rule,
   SENTENCE,
   SIMPLE_ADJECTIVE,
   SIMPLE_NOUN_PHRASE,
@@ -41,7 +40,7 @@ import {
 import { BRACKET, lookahead, reading, token, word } from './terminals';
 
 const INTENSIFIER = word(
-  ...[...INTENSIFIERS.keys()].filter((key) => !/^(how|enough|that)$/.test(key)),
+  ...[...INTENSIFIERS.keys()].filter((key) => !/^(how|enough|that|as possible|so that)$/.test(key)),
 );
 const PREPOSITION = reading('preposition', ({ lemma }) => !ENGLISH_POSTPOSITIONS.has(lemma));
 const MANNER_ADVERB = reading('adverb', ({ lemma }) => lemma.endsWith('ly'));
@@ -62,6 +61,14 @@ function createPrepositionalPhrase(preposition: string, object: Nominal): Prepos
 function getObjectCost(preposition: string, object: Nominal): number {
   if (SUBJECT_PRONOUNS.has(getHead(object))) return 5;
   if (object.type === 'clause') return -0.8;
+  // "To" before a bare singular is more often an infinitive.
+  const isBare =
+    object.type === 'noun' &&
+    object.category === 'common' &&
+    !object.isPlural &&
+    !object.determiner &&
+    !object.possessor;
+  if (preposition === 'to' && isBare && !/^(work|school|bed)$/.test(object.head)) return 1;
   return GERUND_PREPOSITIONS.has(preposition) ? Infinity : 0;
 }
 
@@ -89,32 +96,32 @@ function getAdjectiveComplementCost(
 }
 
 export const MODIFIER_RULES: Rule[] = [
-  rule(SIMPLE_ADJECTIVE, [reading('adjective')], ({ lemma, degree }) => ({
+  SIMPLE_ADJECTIVE.createRule([reading('adjective')], ({ lemma, degree }) => ({
     type: 'adjective',
     head: lemma,
     degree,
   })),
-  rule(
-    SIMPLE_ADJECTIVE,
+  SIMPLE_ADJECTIVE.createRule(
     [reading('numeral', ({ lemma }) => /(first|second|third|th)$/.test(lemma))],
     ({ lemma }) => ({ type: 'adjective', head: lemma }),
   ),
-  rule(SIMPLE_ADJECTIVE, [token(({ text }) => /^\d+(st|nd|rd|th)$/.test(text))], ({ text }) => ({
-    type: 'adjective',
-    head: text,
-  })),
-  rule(SIMPLE_ADJECTIVE, [INTENSIFIER, SIMPLE_ADJECTIVE], intensify, (intensifier) =>
+  SIMPLE_ADJECTIVE.createRule(
+    [token(({ text }) => /^\d+(st|nd|rd|th)$/.test(text))],
+    ({ text }) => ({
+      type: 'adjective',
+      head: text,
+    }),
+  ),
+  SIMPLE_ADJECTIVE.createRule([INTENSIFIER, SIMPLE_ADJECTIVE], intensify, (intensifier) =>
     intensifier === 'as' ? 2 : -0.1,
   ),
-  rule(
-    SIMPLE_ADJECTIVE,
+  SIMPLE_ADJECTIVE.createRule(
     [MANNER_ADVERB, SIMPLE_ADJECTIVE],
     ({ lemma }, adjective) => intensify(lemma, adjective),
     0.4,
   ),
   // "ten years old", "two metres long"
-  rule(
-    SIMPLE_ADJECTIVE,
+  SIMPLE_ADJECTIVE.createRule(
     [
       QUANTITY,
       reading('noun'),
@@ -134,14 +141,12 @@ export const MODIFIER_RULES: Rule[] = [
   ),
 
   include(ATTRIBUTIVE_ADJECTIVE, SIMPLE_ADJECTIVE),
-  rule(
-    ATTRIBUTIVE_ADJECTIVE,
+  ATTRIBUTIVE_ADJECTIVE.createRule(
     [SIMPLE_ADJECTIVE, word('and', 'or', 'but'), SIMPLE_ADJECTIVE],
     (first, conjunction, phrase) => ({ ...first, conjunct: { conjunction, phrase } }),
     0.3,
   ),
-  rule(
-    ATTRIBUTIVE_ADJECTIVE,
+  ATTRIBUTIVE_ADJECTIVE.createRule(
     [
       optional(MANNER_ADVERB),
       reading(
@@ -160,17 +165,15 @@ export const MODIFIER_RULES: Rule[] = [
   ),
 
   include(ADJECTIVE_PHRASE, SIMPLE_ADJECTIVE),
-  rule(ADJECTIVE_PHRASE, [SIMPLE_ADJECTIVE, word('enough')], (adjective, enough) =>
+  ADJECTIVE_PHRASE.createRule([SIMPLE_ADJECTIVE, word('enough')], (adjective, enough) =>
     intensify(enough, adjective),
   ),
-  rule(
-    ADJECTIVE_PHRASE,
+  ADJECTIVE_PHRASE.createRule(
     [SIMPLE_ADJECTIVE, PREPOSITIONAL_PHRASE],
     (adjective, complement) => ({ ...adjective, complement }),
     getAdjectiveComplementCost,
   ),
-  rule(
-    ADJECTIVE_PHRASE,
+  ADJECTIVE_PHRASE.createRule(
     [word('as'), SIMPLE_ADJECTIVE, word('as'), NOMINAL],
     (_, adjective, __, object) => ({
       ...adjective,
@@ -178,8 +181,7 @@ export const MODIFIER_RULES: Rule[] = [
     }),
     -1,
   ),
-  rule(
-    ADJECTIVE_PHRASE,
+  ADJECTIVE_PHRASE.createRule(
     [SIMPLE_ADJECTIVE, word('and', 'or', 'but', ',', ', and', ', but'), ADJECTIVE_PHRASE],
     (first, conjunction, phrase) => ({
       ...first,
@@ -188,23 +190,31 @@ export const MODIFIER_RULES: Rule[] = [
     0.4,
   ),
 
-  rule(
-    ADVERB_PHRASE,
+  ADVERB_PHRASE.createRule(
     [reading('adverb', ({ lemma }) => !QUESTION_ADVERBS.has(lemma))],
     ({ lemma, degree }) => ({ type: 'adverb', head: lemma, degree }),
   ),
-  rule(ADVERB_PHRASE, [INTENSIFIER, ADVERB_PHRASE], intensify, (intensifier) =>
+  ADVERB_PHRASE.createRule([INTENSIFIER, ADVERB_PHRASE], intensify, (intensifier) =>
     intensifier === 'as' ? 2 : 0,
   ),
 
-  rule(
-    PREPOSITIONAL_PHRASE,
+  ADVERB_PHRASE.createRule(
+    [word('as'), ADVERB_PHRASE, word('as possible', 'as you can')],
+    (_, adverb) => intensify('as possible', adverb),
+    -2,
+  ),
+  ADJECTIVE_PHRASE.createRule(
+    [word('as'), SIMPLE_ADJECTIVE, word('as possible')],
+    (_, adjective) => intensify('as possible', adjective),
+    -2,
+  ),
+
+  PREPOSITIONAL_PHRASE.createRule(
     [PREPOSITION, NOMINAL],
     ({ lemma }, object) => createPrepositionalPhrase(lemma, object),
     ({ lemma }, object) => getObjectCost(lemma, object),
   ),
-  rule(
-    PREPOSITIONAL_PHRASE,
+  PREPOSITIONAL_PHRASE.createRule(
     [
       word(
         'from',
@@ -229,23 +239,20 @@ export const MODIFIER_RULES: Rule[] = [
         : createPrepositionalPhrase(preposition, { type: 'noun', category: 'common', head }),
     -0.5,
   ),
-  rule(
-    PREPOSITIONAL_PHRASE,
+  PREPOSITIONAL_PHRASE.createRule(
     [SIMPLE_NOUN_PHRASE, word(...ENGLISH_POSTPOSITIONS)],
     (object, postposition) => createPrepositionalPhrase(postposition, object),
     (object, postposition) =>
       TIME_UNITS.has(object.head) || (postposition === 'away' && object.quantity) ? -1 : Infinity,
   ),
 
-  rule(
-    TIME_ADVERBIAL,
+  TIME_ADVERBIAL.createRule(
     [SIMPLE_NOUN_PHRASE],
     (object) => createPrepositionalPhrase('', object),
     getTimeAdverbialCost,
   ),
   // "tomorrow morning"
-  rule(
-    TIME_ADVERBIAL,
+  TIME_ADVERBIAL.createRule(
     [word('tomorrow', 'yesterday', 'today', ...WEEKDAYS), word(...DAY_PARTS)],
     (day, head) =>
       createPrepositionalPhrase('', {
@@ -257,8 +264,7 @@ export const MODIFIER_RULES: Rule[] = [
     -1,
   ),
 
-  rule(
-    SUBORDINATE_CLAUSE,
+  SUBORDINATE_CLAUSE.createRule(
     [reading('conjunction', ({ lemma }) => SUBORDINATORS.has(lemma)), SENTENCE],
     ({ lemma }, clause) => ({ type: 'subordinate', conjunction: lemma, clause }),
     ({ lemma }, clause) =>
@@ -266,8 +272,7 @@ export const MODIFIER_RULES: Rule[] = [
       (getFirstClause(clause).mood === 'statement' ? 0 : 5),
   ),
   // "if possible", "when needed"
-  rule(
-    SUBORDINATE_CLAUSE,
+  SUBORDINATE_CLAUSE.createRule(
     [word('if', 'when', 'unless', 'although', 'though', 'until'), ADJECTIVE_PHRASE],
     (conjunction, predicate) => ({
       type: 'subordinate',
@@ -283,8 +288,7 @@ export const MODIFIER_RULES: Rule[] = [
     }),
     1.5,
   ),
-  rule(
-    SUBORDINATE_CLAUSE,
+  SUBORDINATE_CLAUSE.createRule(
     [word('if', 'when', 'once', 'unless', 'until', 'as'), PARTICIPLE_CLAUSE],
     (conjunction, clause) =>
       clause.isPassive
@@ -292,8 +296,7 @@ export const MODIFIER_RULES: Rule[] = [
         : undefined,
     1,
   ),
-  rule(
-    SUBORDINATE_CLAUSE,
+  SUBORDINATE_CLAUSE.createRule(
     [optional(word('in order', 'so as')), INFINITIVE],
     (_, clause) => ({ type: 'subordinate', conjunction: '', clause }),
     (marker) => (marker ? -1.5 : 1),
@@ -303,13 +306,12 @@ export const MODIFIER_RULES: Rule[] = [
   include(LEADING_ADJUNCT, PREPOSITIONAL_PHRASE, 0.5),
   include(LEADING_ADJUNCT, TIME_ADVERBIAL, 0.6),
   include(LEADING_ADJUNCT, SUBORDINATE_CLAUSE),
-  rule(
-    LEADING_ADJUNCT,
+  LEADING_ADJUNCT.createRule(
     [PARTICIPLE_CLAUSE, lookahead((next) => next?.key === ',')],
     (clause) => ({ type: 'subordinate', conjunction: '', clause }),
     1.5,
   ),
-  rule(LEADING_ADJUNCT, [BRACKET], ({ text }) => ({
+  LEADING_ADJUNCT.createRule([BRACKET], ({ text }) => ({
     type: 'apposition',
     phrase: createLiteral(text),
     isBracketed: true,

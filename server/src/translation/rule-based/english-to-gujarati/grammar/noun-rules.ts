@@ -1,3 +1,4 @@
+import { isUncountableNoun } from '@/common/english/inflect';
 import type {
   AdjectivePhrase,
   Nominal,
@@ -19,6 +20,7 @@ import {
   REPORTING_NOUNS,
 } from '../tables/noun-frames';
 import {
+  ADJECTIVE_PHRASE,
   ATTRIBUTIVE_ADJECTIVE,
   GERUND,
   include,
@@ -30,7 +32,6 @@ import {
   PREPOSITIONAL_PHRASE,
   QUANTITY,
   RELATIVE_CLAUSE,
-  rule,
   SENTENCE,
   SIMPLE_ADJECTIVE,
   SIMPLE_NOUN_PHRASE,
@@ -39,6 +40,7 @@ import {
 import { BOUNDARY, BRACKET, COMMA, quotable, reading, token, word } from './terminals';
 
 const DETERMINER = reading('determiner', ({ lemma }) => !QUESTION_WORDS.has(lemma));
+const QUOTABLE_NOUN_GROUP = quotable(NOUN_GROUP);
 const CONJUNCTION = word('and', 'or', 'as well as', 'nor', '/', 'but not', 'but also');
 const LABEL = token(
   ({ kind, text }) => kind === 'number' || kind === 'literal' || /^[A-HJ-Z]$/.test(text),
@@ -79,9 +81,10 @@ function getDeterminerCost(determiner: string, group: NounPhrase, quantity?: str
   return disagrees ? 3 : 0;
 }
 
-/** A singular noun that WordNet does not class as a mass noun usually has a determiner. */
-function getBareNounCost({ category, isPlural }: NounPhrase): number {
-  return category === 'common' && !isPlural ? 0.6 : 0.1;
+/** A countable noun in the singular usually has a determiner. */
+function getBareNounCost({ category, isPlural, head, label }: NounPhrase): number {
+  if (category !== 'common' || isPlural || label) return 0.1;
+  return isUncountableNoun(head) ? 0.3 : 0.9;
 }
 
 function acceptsPostmodifier(phrase: NounPhrase): boolean {
@@ -150,6 +153,12 @@ const POSTMODIFIERS = [
       }),
     () => 0,
   ),
+  // "a room full of people", "the seats available"
+  defineExtension(
+    ADJECTIVE_PHRASE,
+    (phrase: NounPhrase, adjective) => addModifier(adjective, phrase),
+    (phrase, { complement }) => (acceptsPostmodifier(phrase) ? (complement ? 1.8 : 3.5) : Infinity),
+  ),
   // "time to leave", "something to eat"
   defineExtension(
     INFINITIVE,
@@ -198,71 +207,64 @@ function getCoordinationCost(first: NounPhrase, second: Nominal): number {
 }
 
 export const NOUN_RULES: Rule[] = [
-  rule(NOUN_GROUP, [reading('noun')], createNoun),
-  rule(NOUN_GROUP, [reading('name')], createName),
-  rule(NOUN_GROUP, [token(({ kind }) => kind === 'literal')], ({ text }) => createLiteral(text)),
+  NOUN_GROUP.createRule([reading('noun')], createNoun),
+  NOUN_GROUP.createRule([reading('name')], createName),
+  NOUN_GROUP.createRule([token(({ kind }) => kind === 'literal')], ({ text }) =>
+    createLiteral(text),
+  ),
   // "room 12", "vitamin D"
-  rule(
-    NOUN_GROUP,
+  NOUN_GROUP.createRule(
     [reading('noun'), LABEL],
     (noun, { text }) => addLabel(createNoun(noun), text),
     (noun) => (noun.isPlural ? 3 : 1.2),
   ),
-  rule(
-    NOUN_GROUP,
+  NOUN_GROUP.createRule(
     [reading('name'), LABEL],
     (name, { text }) => addLabel(createName(name), text),
     1.2,
   ),
-  rule(
-    NOUN_GROUP,
+  NOUN_GROUP.createRule(
     [word(...NUMBERED_NOUNS), reading('numeral')],
     (head, { lemma }) => ({ type: 'noun', category: 'common', head, label: lemma }),
     0.5,
   ),
-  rule(NOUN_GROUP, [ATTRIBUTIVE_ADJECTIVE, NOUN_GROUP], addModifier, (_, group) =>
+  NOUN_GROUP.createRule([ATTRIBUTIVE_ADJECTIVE, NOUN_GROUP], addModifier, (_, group) =>
     group.category === 'name' ? 0.8 : 0.2,
   ),
-  rule(
-    NOUN_GROUP,
+  NOUN_GROUP.createRule(
     [ATTRIBUTIVE_ADJECTIVE, COMMA, NOUN_GROUP],
     (adjective, _, group) =>
       group.modifiers?.[0]?.type === 'adjective' ? addModifier(adjective, group) : undefined,
     1,
   ),
-  rule(
-    NOUN_GROUP,
+  NOUN_GROUP.createRule(
     [reading('noun'), NOUN_GROUP],
-    (noun, group) => addModifier(createNoun(noun), group),
+    (noun, group) => addModifier({ ...createNoun(noun), isModifier: true }, group),
     getCompoundCost,
   ),
-  rule(
-    NOUN_GROUP,
+  NOUN_GROUP.createRule(
     [reading('name'), NOUN_GROUP],
     (name, group) => addModifier(createName(name), group),
     (_, group) => (group.category === 'name' && group.modifiers?.[0]?.type !== 'adjective' ? 0 : 1),
   ),
-  rule(
-    NOUN_GROUP,
+  NOUN_GROUP.createRule(
     [token(({ kind }) => kind === 'literal'), NOUN_GROUP],
     ({ text }, group) => addModifier(createLiteral(text), group),
     1,
   ),
   // "a ten minute walk", "the last two days"
-  rule(
-    NOUN_GROUP,
+  NOUN_GROUP.createRule(
     [QUANTITY, reading('noun'), NOUN_GROUP],
     (quantity, unit, group) => addModifier({ ...createNoun(unit), quantity }, group),
     (_, unit) => (unit.isPlural ? 3 : 1.2),
   ),
-  rule(
-    NOUN_GROUP,
+  NOUN_GROUP.createRule(
     [ATTRIBUTIVE_ADJECTIVE, QUANTITY, NOUN_GROUP],
     (adjective, quantity, group) => addModifier(adjective, { ...group, quantity }),
     1,
   ),
   // "the red one"
-  rule(NOUN_GROUP, [SIMPLE_ADJECTIVE, word('one', 'ones')], (adjective, one) => ({
+  NOUN_GROUP.createRule([SIMPLE_ADJECTIVE, word('one', 'ones')], (adjective, one) => ({
     type: 'noun',
     category: 'common',
     head: '',
@@ -270,16 +272,14 @@ export const NOUN_RULES: Rule[] = [
     modifiers: [adjective],
   })),
 
-  rule(SIMPLE_NOUN_PHRASE, [quotable(NOUN_GROUP)], (group) => group, getBareNounCost),
-  rule(
-    SIMPLE_NOUN_PHRASE,
+  SIMPLE_NOUN_PHRASE.createRule([QUOTABLE_NOUN_GROUP], (group) => group, getBareNounCost),
+  SIMPLE_NOUN_PHRASE.createRule(
     [QUANTITY, NOUN_GROUP],
     (quantity, group) => ({ ...group, quantity }),
     (quantity, group) => (group.isPlural || /^(one|1)$/.test(quantity.join()) ? 0 : 0.6),
   ),
-  rule(
-    SIMPLE_NOUN_PHRASE,
-    [DETERMINER, optional(QUANTITY), quotable(NOUN_GROUP)],
+  SIMPLE_NOUN_PHRASE.createRule(
+    [DETERMINER, optional(QUANTITY), QUOTABLE_NOUN_GROUP],
     ({ lemma }, quantity, group) => ({
       ...group,
       determiner: lemma,
@@ -288,8 +288,7 @@ export const NOUN_RULES: Rule[] = [
     ({ lemma }, quantity, group) => getDeterminerCost(lemma, group, quantity),
   ),
   // "all my friends"
-  rule(
-    SIMPLE_NOUN_PHRASE,
+  SIMPLE_NOUN_PHRASE.createRule(
     [word('all', 'all of', 'both'), DETERMINER, NOUN_GROUP],
     (quantifier, { lemma }, group) => ({
       ...addModifier({ type: 'adjective', head: quantifier.replace(' of', '') }, group),
@@ -298,27 +297,23 @@ export const NOUN_RULES: Rule[] = [
     -0.2,
   ),
   // "the poor"
-  rule(
-    SIMPLE_NOUN_PHRASE,
+  SIMPLE_NOUN_PHRASE.createRule(
     [word('the'), SIMPLE_ADJECTIVE],
     (_, adjective) => ({ type: 'noun', category: 'common', head: '', modifiers: [adjective] }),
     (_, { degree }) => (degree ? 1.5 : 3),
   ),
-  rule(
-    SIMPLE_NOUN_PHRASE,
+  SIMPLE_NOUN_PHRASE.createRule(
     [reading('pronoun', ({ lemma }) => !QUESTION_WORDS.has(lemma))],
     ({ lemma }) => createPronoun(lemma),
     ({ lemma }) => (QUANTIFIER_PRONOUNS.has(lemma) ? 1 : 0),
   ),
   // "something cold"
-  rule(
-    SIMPLE_NOUN_PHRASE,
+  SIMPLE_NOUN_PHRASE.createRule(
     [word('something', 'anything', 'nothing'), SIMPLE_ADJECTIVE],
     (head, adjective) => addModifier(adjective, createPronoun(head)),
     0.3,
   ),
-  rule(
-    SIMPLE_NOUN_PHRASE,
+  SIMPLE_NOUN_PHRASE.createRule(
     [word(...POSSESSIVE_PRONOUNS.keys())],
     (pronoun) => ({
       type: 'noun',
@@ -328,8 +323,7 @@ export const NOUN_RULES: Rule[] = [
     }),
     (pronoun) => (/^(his|whose)$/.test(pronoun) ? 3 : -0.5),
   ),
-  rule(
-    SIMPLE_NOUN_PHRASE,
+  SIMPLE_NOUN_PHRASE.createRule(
     [word(...LIMITERS.keys()), SIMPLE_NOUN_PHRASE],
     (limiter, phrase) => (phrase.limiter ? undefined : { ...phrase, limiter }),
     (limiter, phrase) =>
@@ -345,22 +339,19 @@ export const NOUN_RULES: Rule[] = [
     quotable(extend(extend(SIMPLE_NOUN_PHRASE, [POSSESSED_GROUP]), POSTMODIFIERS)),
   ),
 
-  rule(
-    NOUN_LIST,
+  NOUN_LIST.createRule(
     [NOUN_PHRASE, optional(COMMA), CONJUNCTION, NOMINAL],
     (first, _, conjunction, rest) => coordinate(first, conjunction, rest),
     (first, comma, _, rest) => getCoordinationCost(first, rest) + (comma ? 1.2 : 0),
   ),
-  rule(
-    NOUN_LIST,
+  NOUN_LIST.createRule(
     [NOUN_PHRASE, COMMA, NOUN_LIST],
     coordinate,
     (first, _, rest) => getCoordinationCost(first, rest) - 0.5,
   ),
   include(NOMINAL, NOUN_PHRASE),
   include(NOMINAL, NOUN_LIST),
-  rule(
-    NOMINAL,
+  NOMINAL.createRule(
     [word('both', 'either', 'neither', 'not only'), NOUN_LIST],
     (first, list) =>
       first === 'not only' && list.type === 'nounCoordination'
@@ -369,4 +360,6 @@ export const NOUN_RULES: Rule[] = [
     -1,
   ),
   include(NOMINAL, GERUND, 1.3),
+  // "giving or taking a bribe"
+  NOMINAL.createRule([GERUND, word('and', 'or'), GERUND], coordinate, 1.5),
 ];

@@ -10,11 +10,13 @@ import {
 import type { Token } from '../analysis/token';
 import { getFirstClause } from '../sentence-tree';
 import { SET_PHRASES } from '../tables/set-phrases';
+import { AUXILIARY } from './auxiliaries';
 import { CLAUSE_RULES } from './clause-rules';
 import { MODIFIER_RULES } from './modifier-rules';
 import { NOUN_RULES } from './noun-rules';
 import { QUANTITY_RULES } from './quantity-rules';
 import { QUESTION_RULES } from './question-rules';
+import { SIGN_RULES } from './sign-rules';
 import {
   ADJECTIVE_PHRASE,
   EMBEDDED_QUESTION,
@@ -23,9 +25,12 @@ import {
   NOMINAL,
   PARTICIPLE_CLAUSE,
   SENTENCE,
+  SENTENCE_WITH_SPEAKER,
+  VERBLESS_CLAUSE,
   type EnglishParser,
 } from './symbols';
-import { VERB_RULES } from './verb-rules';
+import { COMMA, lookahead, word } from './terminals';
+import { NOT, VERB_RULES } from './verb-rules';
 
 /** A span of a sentence that is translated on its own. */
 export type Fragment =
@@ -39,16 +44,18 @@ const STEPS_PER_TOKEN = 2500;
 /** What each fragment costs, so that one parse of the whole beats several of its parts. */
 const FRAGMENT_COST = 5;
 const MAXIMUM_SET_PHRASE_LENGTH = 8;
+const MAXIMUM_HEADING_LENGTH = 10;
 
-for (const { symbol, parser } of [
+for (const { alternatives, parser } of [
   ...QUANTITY_RULES,
   ...NOUN_RULES,
   ...MODIFIER_RULES,
   ...VERB_RULES,
   ...CLAUSE_RULES,
   ...QUESTION_RULES,
+  ...SIGN_RULES,
 ]) {
-  symbol.alternatives.push(parser);
+  alternatives.push(parser);
 }
 
 function findSetPhrase(phrase: string): string | undefined {
@@ -118,10 +125,37 @@ const PUNCTUATED_SENTENCE: EnglishParser<Sentence> = (input, start) => {
   });
 };
 
+/** Restricts `parser` to short text without final punctuation, such as a sign or a menu line. */
+function inHeading<Value>(parser: EnglishParser<Value>): EnglishParser<Value> {
+  return (input, start) => {
+    const isHeading =
+      input.tokens.length <= MAXIMUM_HEADING_LENGTH &&
+      !/^[.?!]/.test(input.tokens.at(-1)?.key ?? '');
+    return isHeading ? parser(input, start) : [];
+  };
+}
+
+/** "…, isn't it?" asks for agreement. Its negation is not part of the meaning. */
+const TAG_QUESTION = sequence(
+  [
+    COMMA,
+    AUXILIARY,
+    NOT,
+    word('i', 'you', 'he', 'she', 'it', 'we', 'they', 'there'),
+    lookahead((next) => next?.key === '?'),
+  ],
+  (): Fragment => ({ kind: 'setPhrase', text: ', ખરું ને' }),
+);
+
 const FRAGMENT = defineRule<Token, Fragment>(() => [
   SET_PHRASE,
   definePhraseFragment(PUNCTUATED_SENTENCE, 0),
+  definePhraseFragment(SENTENCE_WITH_SPEAKER, 0),
+  definePhraseFragment(inHeading(VERBLESS_CLAUSE), 0),
+  definePhraseFragment(inHeading(NOMINAL), -0.3),
+  definePhraseFragment(inHeading(PARTICIPLE_CLAUSE), 1.5),
   definePhraseFragment(NOMINAL, 1.5),
+  TAG_QUESTION,
   definePhraseFragment(LEADING_ADJUNCT, 1.5),
   definePhraseFragment(ADJECTIVE_PHRASE, 1.8),
   definePhraseFragment(FINITE_PREDICATE, 3),

@@ -22,7 +22,6 @@ import {
   NOUN_GROUP,
   PREPOSITIONAL_PHRASE,
   QUESTION,
-  rule,
   SIMPLE_ADJECTIVE,
   STATEMENT,
   VERB_PHRASE,
@@ -115,19 +114,17 @@ function defineQuestionWordRules(
   body: EnglishParser<Sentence>,
 ): Rule[] {
   return [
-    rule(
-      symbol,
+    symbol.createRule(
       [QUESTION_NOMINAL, body],
       (filler, sentence) => convertToQuestion(fillGap(sentence, filler)),
       (_, sentence) => getGapCost(sentence),
     ),
-    rule(
-      symbol,
+    symbol.createRule(
       [QUESTION_ADJUNCT, body],
       (adjunct, sentence) => convertToQuestion(addQuestionAdjunct(adjunct, sentence)),
       (_, sentence) => (getFirstClause(sentence).adjuncts.some(isStranded) ? -2.5 : 0),
     ),
-    rule(symbol, [QUESTION_ADJECTIVE, body], (predicate, clause) =>
+    symbol.createRule([QUESTION_ADJECTIVE, body], (predicate, clause) =>
       clause.type === 'clause' && clause.verb === 'be' && !clause.predicate
         ? convertToQuestion({ ...clause, predicate })
         : undefined,
@@ -140,8 +137,7 @@ function createCopulaClause(be: string, not: string | undefined): VerbPhrase {
 }
 
 export const QUESTION_RULES: Rule[] = [
-  rule(
-    INVERTED_CLAUSE,
+  INVERTED_CLAUSE.createRule(
     [AUXILIARY, NOT, NOMINAL, NOT, VERB_PHRASE],
     (auxiliary, not, subject, laterNot, phrase): Clause | undefined => {
       const clause = applyAuxiliary(auxiliary, (not ?? laterNot) !== undefined, phrase);
@@ -155,8 +151,7 @@ export const QUESTION_RULES: Rule[] = [
       0.3 +
       getSubjectCost(subject, applyAuxiliary(auxiliary, true, phrase)?.verbForms ?? []),
   ),
-  rule(
-    INVERTED_CLAUSE,
+  INVERTED_CLAUSE.createRule(
     [
       withComplements(
         sequence(
@@ -172,27 +167,24 @@ export const QUESTION_RULES: Rule[] = [
     (clause) => clause,
   ),
   // "Is there a bank?", "How many rooms are there?"
-  rule(
-    INVERTED_CLAUSE,
+  INVERTED_CLAUSE.createRule(
     [withComplements(sequence([FINITE_BE, NOT, word('there')], createCopulaClause))],
     (clause) => convertToExistential(clause),
     -0.5,
   ),
-  rule(INVERTED_CLAUSE, [AUXILIARY, word('there'), VERB_PHRASE], (auxiliary, _, phrase) => {
+  INVERTED_CLAUSE.createRule([AUXILIARY, word('there'), VERB_PHRASE], (auxiliary, _, phrase) => {
     const clause = applyAuxiliary(auxiliary, false, phrase);
     return clause && convertToExistential(clause);
   }),
 
-  rule(
-    QUESTION,
+  QUESTION.createRule(
     [INVERTED_CLAUSE],
     convertToYesNoQuestion,
     ({ verb, predicate, adjuncts, isExistential }) =>
       0.3 + (verb === 'be' && !predicate && !isExistential && adjuncts.length === 0 ? 4 : 0),
   ),
   ...defineQuestionWordRules(QUESTION, INVERTED_CLAUSE),
-  rule(
-    QUESTION,
+  QUESTION.createRule(
     [QUESTION_NOMINAL, FINITE_PREDICATE],
     (subject, predicate) => convertToQuestion(addSubject(subject, predicate)),
     (_, predicate) => (getFirstClause(predicate).predicate?.type === 'noun' ? 1.2 : 0.2),
@@ -200,14 +192,12 @@ export const QUESTION_RULES: Rule[] = [
 
   ...defineQuestionWordRules(EMBEDDED_QUESTION, STATEMENT),
   ...defineQuestionWordRules(EMBEDDED_QUESTION, INFINITIVE),
-  rule(
-    EMBEDDED_QUESTION,
+  EMBEDDED_QUESTION.createRule(
     [QUESTION_NOMINAL, FINITE_PREDICATE],
     (subject, predicate) => convertToQuestion(addSubject(subject, predicate)),
     0.5,
   ),
-  rule(
-    EMBEDDED_QUESTION,
+  EMBEDDED_QUESTION.createRule(
     [word('if', 'whether'), STATEMENT, optional(word('or not'))],
     (_, statement) => convertToYesNoQuestion(statement),
     (conjunction) => (conjunction === 'if' ? 0.6 : 0),

@@ -10,18 +10,27 @@ import type {
   Sentence,
   SubordinateClause,
 } from '../../clause';
-import { defineRule, sequence, type Parser } from '../../parsing/combinators';
+import { defineRule, sequence, type Parser, type ValuesOf } from '../../parsing/combinators';
 import type { Token, VerbForm } from '../analysis/token';
 import { hasGap } from './gaps';
 
 export type EnglishParser<Value> = Parser<Token, Value>;
 
 /** A nonterminal. parse-sentence.ts fills `alternatives` from the rule tables. */
-export type GrammarSymbol<Value> = EnglishParser<Value> & { alternatives: EnglishParser<Value>[] };
+export type GrammarSymbol<Value> = EnglishParser<Value> & {
+  alternatives: EnglishParser<Value>[];
+  /** Rewrites the symbol as `parsers`. `build` returns undefined to reject a match. */
+  createRule: <Parsers extends EnglishParser<unknown>[]>(
+    parsers: [...Parsers],
+    build: (...values: ValuesOf<Parsers>) => Value | undefined,
+    cost?: number | ((...values: ValuesOf<Parsers>) => number),
+  ) => Rule;
+};
 
 export interface Rule {
-  symbol: { alternatives: unknown[] };
-  parser: EnglishParser<unknown>;
+  /** The list that the rule belongs in: that of the symbol which it rewrites. */
+  alternatives: unknown[];
+  parser: unknown;
 }
 
 /** A clause without its subject. `verbForms` are those that its first verb can be. */
@@ -33,27 +42,14 @@ function declareSymbol<Value>(
   getSignature?: (value: Value) => string | number | boolean | undefined,
 ): GrammarSymbol<Value> {
   const alternatives: EnglishParser<Value>[] = [];
+  const createRule: GrammarSymbol<Value>['createRule'] = (parsers, build, cost) => ({
+    alternatives,
+    parser: sequence(parsers, build, cost),
+  });
   return Object.assign(
     defineRule(() => alternatives, getSignature),
-    { alternatives },
+    { alternatives, createRule },
   );
-}
-
-/** A rule that rewrites `symbol` as `parsers`. `build` returns undefined to reject a match. */
-export function rule<Value, Values extends unknown[]>(
-  symbol: GrammarSymbol<Value>,
-  parsers: [...{ [Index in keyof Values]: EnglishParser<Values[Index]> }],
-  build: (...values: Values) => Value | undefined,
-  cost: number | ((...values: Values) => number) = 0,
-): Rule {
-  return {
-    symbol,
-    parser: sequence<Token, Values, Value>(
-      parsers as Parameters<typeof sequence<Token, Values, Value>>[0],
-      build,
-      cost,
-    ),
-  };
 }
 
 /** A rule that makes every match of `parser` a `symbol`. */
@@ -62,7 +58,9 @@ export function include<Value>(
   parser: EnglishParser<NoInfer<Value>>,
   cost = 0,
 ): Rule {
-  return cost === 0 ? { symbol, parser } : rule(symbol, [parser], (value: Value) => value, cost);
+  return cost === 0
+    ? { alternatives: symbol.alternatives, parser }
+    : symbol.createRule([parser], (value: Value) => value, cost);
 }
 
 export function getVerbPhraseSignature(phrase: VerbPhrase): string {
@@ -107,3 +105,7 @@ export const IMPERATIVE = declareSymbol<Sentence>();
 export const MAIN_CLAUSE = declareSymbol<Sentence>();
 export const SENTENCE = declareSymbol<Sentence>();
 export const REPORTED_CLAUSE = declareSymbol<Sentence>();
+/** Speech that is followed by who said it. */
+export const SENTENCE_WITH_SPEAKER = declareSymbol<Sentence>();
+/** A sign or a heading that omits "be". */
+export const VERBLESS_CLAUSE = declareSymbol<Clause>();

@@ -73,7 +73,7 @@ function getNominalCost(phrase: VerbPhrase, nominal: Nominal): number {
 
 function getAdjectiveCost(phrase: VerbPhrase): number {
   if (isClosed(phrase) || phrase.predicate || hasPhraseAdjunct(phrase)) return Infinity;
-  if (phrase.object) return frames.RESULTATIVE_VERBS.has(phrase.verb) ? 0.5 : Infinity;
+  if (phrase.object) return frames.RESULTATIVE_VERBS.has(phrase.verb) ? 0.5 : 4;
   if (frames.LINKING_VERBS.has(phrase.verb)) return phrase.verb === 'be' ? -0.2 : 0;
   return frames.RESULTATIVE_VERBS.has(phrase.verb) ? 1.5 : 4;
 }
@@ -83,7 +83,10 @@ function getAdjunctCost(phrase: VerbPhrase, adjunct: Adjunct): number {
     return Infinity;
   if (isClosed(phrase)) return 2;
   if (adjunct.type !== 'preposition') return ADJUNCT_COST;
-  if (VERB_PREPOSITIONS.has(`${phrase.verb} ${adjunct.preposition}`)) return -0.2;
+  const isAdjacent =
+    !hasPhraseAdjunct(phrase) &&
+    !(adjunct.preposition === 'of' && phrase.object && !isPronoun(phrase.object));
+  if (isAdjacent && VERB_PREPOSITIONS.has(`${phrase.verb} ${adjunct.preposition}`)) return -0.2;
   return adjunct.preposition === 'of' ? 3 : ADJUNCT_COST;
 }
 
@@ -111,8 +114,16 @@ function getReportedClauseCost(phrase: VerbPhrase, isMarked: boolean): number {
   const isReporting = phrase.predicate
     ? frames.REPORTING_ADJECTIVES.has(getHead(phrase.predicate))
     : frames.REPORTING_VERBS.has(phrase.verb) &&
+      !(phrase.isPassive && !isMarked && !frames.ADDRESSING_VERBS.has(phrase.verb)) &&
       (!phrase.object || frames.ADDRESSING_VERBS.has(phrase.verb));
   if (isReporting) return isMarked ? 0 : 0.8;
+  // "so long that I could not finish"
+  if (
+    isMarked &&
+    phrase.predicate?.type === 'adjective' &&
+    phrase.predicate.intensifiers?.includes('so')
+  )
+    return 0;
   return isMarked ? (phrase.object ? 3.5 : 1.5) : Infinity;
 }
 
@@ -183,11 +194,15 @@ export const VERB_COMPLEMENTS: Extension<Token, VerbPhrase>[] = [
   defineExtension(REPORTED_CLAUSE, attachComplement, (phrase) =>
     getReportedClauseCost(phrase, true),
   ),
-  defineExtension(
-    EMBEDDED_QUESTION,
-    attachComplement,
-    (phrase) => getReportedClauseCost(phrase, false) - 1,
-  ),
+  defineExtension(EMBEDDED_QUESTION, attachComplement, (phrase, question) => {
+    // "Tell me if it hurts" is usually a condition.
+    const isCondition =
+      getFirstClause(question).isYesNoQuestion &&
+      !/^(ask|know|wonder|check|see|find out|doubt|decide)$/.test(phrase.verb);
+    return (
+      getReportedClauseCost(phrase, false) + (isCondition || hasPhraseAdjunct(phrase) ? 0.5 : -1)
+    );
+  }),
   defineExtension(SENTENCE, attachComplement, (phrase, sentence) =>
     getFirstClause(sentence).mood === 'statement' ? getReportedClauseCost(phrase, false) : Infinity,
   ),

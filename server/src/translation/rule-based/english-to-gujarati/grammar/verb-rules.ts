@@ -19,7 +19,6 @@ import {
   include,
   INFINITIVE,
   PARTICIPLE_CLAUSE,
-  rule,
   VERB_PHRASE,
   type EnglishParser,
   type Rule,
@@ -130,24 +129,31 @@ const VERB_CONJUNCTION = sequence(
 
 export const VERB_RULES: Rule[] = [
   include(VERB_PHRASE, withComplements(MAIN_VERB)),
-  rule(
-    VERB_PHRASE,
+  VERB_PHRASE.createRule(
     [AUXILIARY, NOT, VERB_PHRASE],
     (auxiliary, not, phrase) => applyAuxiliary(auxiliary, not !== undefined, phrase),
     (auxiliary, not, phrase) =>
       getAuxiliaryCost(auxiliary, phrase) + (auxiliary in DO_FORMS && !not ? 2.5 : -0.3),
   ),
-  rule(VERB_PHRASE, [ADVERB_PHRASE, VERB_PHRASE], addPreverbalAdverb, 0.6),
-  rule(
-    VERB_PHRASE,
+  VERB_PHRASE.createRule(
+    [word(...Object.keys(BE_FORMS)), optional(word('just')), word('about to'), VERB_PHRASE],
+    (be, _, __, phrase) => {
+      const { tense, verbForms } = createVerbPhrase('be', BE_FORMS[be]);
+      return phrase.verbForms.includes('base')
+        ? { ...phrase, tense, verbForms, modality: 'intention' }
+        : undefined;
+    },
+    -1,
+  ),
+  VERB_PHRASE.createRule([ADVERB_PHRASE, VERB_PHRASE], addPreverbalAdverb, 0.6),
+  VERB_PHRASE.createRule(
     [word('all', 'both'), VERB_PHRASE],
     (head, phrase) => addPreverbalAdverb({ type: 'adverb', head }, phrase),
     1.5,
   ),
 
-  rule(FINITE_PREDICATE, [VERB_PHRASE], (phrase) => (isFinite(phrase) ? phrase : undefined)),
-  rule(
-    FINITE_PREDICATE,
+  FINITE_PREDICATE.createRule([VERB_PHRASE], (phrase) => (isFinite(phrase) ? phrase : undefined)),
+  FINITE_PREDICATE.createRule(
     [VERB_PHRASE, VERB_CONJUNCTION, VERB_PHRASE],
     (first, conjunction, second) =>
       isFinite(first)
@@ -155,8 +161,7 @@ export const VERB_RULES: Rule[] = [
         : undefined,
     (first, _, second) => (first.tense === shareAuxiliaries(first, second)?.tense ? 0.7 : 1.8),
   ),
-  rule(
-    FINITE_PREDICATE,
+  FINITE_PREDICATE.createRule(
     [VERB_PHRASE, COMMA, FINITE_PREDICATE],
     (first, comma, rest) =>
       isFinite(first) && rest.type === 'clauseCoordination'
@@ -165,15 +170,14 @@ export const VERB_RULES: Rule[] = [
     1.5,
   ),
 
-  rule(INFINITIVE, [NOT, word('to'), VERB_PHRASE], (not, _, phrase) =>
+  INFINITIVE.createRule([NOT, word('to'), VERB_PHRASE], (not, _, phrase) =>
     convertToNonFinite(
       { ...phrase, isNegative: phrase.isNegative || not !== undefined },
       'base',
       'infinitive',
     ),
   ),
-  rule(
-    INFINITIVE,
+  INFINITIVE.createRule(
     [word('to'), VERB_PHRASE, word('and', 'or'), optional(word('to')), VERB_PHRASE],
     (_, first, conjunction, __, second) => {
       const firstClause = convertToNonFinite(first, 'base', 'infinitive');
@@ -188,16 +192,15 @@ export const VERB_RULES: Rule[] = [
     },
     0.6,
   ),
-  rule(GERUND, [NOT, VERB_PHRASE], (not, phrase) =>
+  GERUND.createRule([NOT, VERB_PHRASE], (not, phrase) =>
     convertToNonFinite(
       { ...phrase, isNegative: phrase.isNegative || not !== undefined },
       'presentParticiple',
       'gerund',
     ),
   ),
-  rule(PARTICIPLE_CLAUSE, [GERUND], (clause) => ({ ...clause, nonFiniteForm: 'participle' })),
-  rule(
-    PARTICIPLE_CLAUSE,
+  PARTICIPLE_CLAUSE.createRule([GERUND], (clause) => ({ ...clause, nonFiniteForm: 'participle' })),
+  PARTICIPLE_CLAUSE.createRule(
     [VERB_PHRASE],
     (phrase) =>
       phrase.verb === 'be' || phrase.verb === 'have' || phrase.isPerfect || phrase.isPassive

@@ -17,6 +17,7 @@ export const ADVERB_MEANINGS = parseTable(`
   where = ક્યાં; when = ક્યારે; why = કેમ; how = કેવી રીતે; how long = કેટલો સમય; how often = કેટલી વાર
   how far = કેટલું દૂર; what time, at what time = કેટલા વાગ્યે; how soon = કેટલી જલદી; since when = ક્યારથી
   here is = આ; all = બધા; both = બંને; very = ખૂબ; relative where = જ્યાં; relative when = જ્યારે; relative why = જેના કારણે
+  these days = આજકાલ; so far = અત્યાર સુધી; for free, free of charge = મફત; quickly = જલદી; again = ફરી; immediately = તરત
 `);
 
 export const QUESTION_ADVERBS = parsePhraseSet(`
@@ -28,6 +29,7 @@ export const INTENSIFIERS = parseTable(`
   a little, a bit, slightly, somewhat = થોડું; extremely, highly = અત્યંત; more = વધુ; most = સૌથી; less = ઓછું
   least = સૌથી ઓછું; almost, nearly = લગભગ; completely, totally, absolutely = સાવ; how = કેટલું; as = એટલું જ
   even = હજી; well = સારી રીતે; enough = પૂરતું; that = એટલું
+  as possible = શક્ય તેટલું; so that = એટલું
 `);
 
 /** Adverbs of time, which precede the other adjuncts. */
@@ -35,7 +37,8 @@ export const TIME_ADVERBS = parsePhraseSet(`
   today, tomorrow, yesterday, tonight, last night, this morning, this evening, this afternoon, every day,
   daily, now, right now, always, never, ever, often, usually, sometimes, still, yet, already, just, also,
   too, as well, either, soon, recently, currently, later, then, no longer, anymore, any more, first,
-  next time, last time, this time, all day, all night, really, probably, even, only, nowadays, finally`);
+  next time, last time, this time, all day, all night, really, probably, even, only, nowadays, finally,
+  these days, so far, again, immediately, reportedly, originally, previously, initially, generally, normally`);
 
 /** Adverbs that can be the object of a preposition: "from here", "since yesterday". */
 export const NOMINAL_ADVERBS = parseTable(`

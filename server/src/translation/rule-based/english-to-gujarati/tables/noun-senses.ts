@@ -1,14 +1,26 @@
 import { parseWordSet } from '@/common/english/word-list';
 import { parseTable } from './parse-table';
 
-/** `noun/condition` applies with that modifier or determiner, or a `label`, `quantity` or `plural`. */
+/** `noun/condition` applies with that modifier or determiner, or where the noun has a
+ * `label`, an `ordinal` or a `quantity`, is `plural`, is itself a `modifier`, or names a `side`. */
 export const NOUN_SENSES = parseTable(`
   time/quantity, time/how many, time/many, time/first, time/second, time/last, time/several, time/a few = વાર:f
   while = વાર:f; person/plural, people = લોકો:mp; person/quantity = વ્યક્તિ:f; man/plural = પુરુષ:m
   class/label, grade/label, standard/label, standard/ordinal = ધોરણ:n; number/label, number/phone = નંબર:m
-  left = ડાબી બાજુ:f; right/the, right/your = જમણી બાજુ:f; way/this, way/same, way/that = રીત:f
+  left = ડાબી બાજુ:f; right/side = જમણી બાજુ:f; way/this, way/same, way/that = રીત:f
   glass/quantity, glass/a = ગ્લાસ:m; cold/a = શરદી:f; foot/quantity = ફૂટ:m; second/quantity = સેકન્ડ:f
   percent = ટકા:mp; degree/quantity = ડિગ્રી:f; piece/quantity = નંગ:n; point/quantity = પોઇન્ટ:m
+  glass/plural = ચશ્માં:np; mark/plural = માર્ક્સ:mp; good/plural = માલ:m; pulse/plural = કઠોળ:n; dish/the = વાસણ:n
+  term/plural = શરત:f; force/plural = દળ:n; ruin/plural = ખંડેર:n; mean/plural = સાધન:n; custom/plural = રિવાજ:m
+  floor/ordinal, floor/ground, floor/top, floor/which, floor/upper, floor/next = માળ:m; floor = ફર્શ:f
+  health/modifier, health/public, health/mental = આરોગ્ય:n; back/modifier = કમર:f; state/modifier = રાજ્ય:n
+  back/the = પાછળનો ભાગ:m; line/long, line/label = લાઇન:f; case/court, case/quantity, case/police = કેસ:m
+  party/political, party/ruling, party/opposition = પક્ષ:m; power/modifier, power/electric = વીજળી:f
+  power/political = સત્તા:f; article/label = કલમ:f; number/your, number/my, number/his, number/her = નંબર:m
+  account/modifier = ખાતું:n; paper/question, paper/exam = પેપર:n; light/the, light/plural = લાઇટ:f
+  change/no, change/any = છૂટા:mp; rest/the = બાકીનો ભાગ:m; fall/the = પતન:n; match/plural = મેચ:f
+  test/blood, test/urine, test/medical = ટેસ્ટ:m; report/blood, report/medical, report/test = રિપોર્ટ:m
+  interest/modifier, interest/simple, interest/compound = વ્યાજ:n; balance/account, balance/bank = બેલેન્સ:n
 `);
 
 /** Nouns that precede what they measure, without a genitive: એક કપ ચા. */

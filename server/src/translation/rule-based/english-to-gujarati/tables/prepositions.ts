@@ -11,7 +11,7 @@ export const POSTPOSITIONS = parseTable(`
   on = પર; on/day, on/dayPart, on/time = ે; on/date = ના રોજ; on/vehicle = માં; on/gerund = પર
   at = પર; at/name = ખાતે; at/building = માં; at/destination, at/dayPart, at/time, at/day, at/rate = ે
   at/clockTime = ∅; at/person = ની સામે; at/gerund = માં
-  to = માં; to/person = ને; to/name = ને; to/clockTime, to/number, to/day, to/date, to/duration = સુધી
+  to = માં; to/person, to/name, to/group = ને; to/place = માં; to/clockTime, to/number, to/day, to/date, to/duration = સુધી
   to/gerund = માટે; to/side = ∅
   from = થી; from/person = પાસેથી; from/building, from/thing = માંથી
   for = માટે; for/duration = સુધી
@@ -40,6 +40,9 @@ export const POSTPOSITIONS = parseTable(`
   compared to, compared with = ની સરખામણીમાં; in terms of = ની દૃષ્ટિએ; regardless of = ને ધ્યાનમાં લીધા વિના
   as = તરીકે; like = ની જેમ; such as = જેવું; unlike = થી વિપરીત; than = કરતાં; per = દીઠ
   while, when = તી વખતે
+  from/name = થી;  by/duration = ∅; on/place, on/building = પર; in/side = ે; to/dayPart = સુધી
+  above/rate, over/number, above/number = થી વધુ; with/event = થી; with/body = થી; on/person = પર; by/body = થી
+  for/amount = માં; above/amount, over/amount = થી વધુ; to/amount = સુધી; from/amount, by/amount = થી
 `);
 
 /** The postposition of a phrase that modifies a noun, where it is not the adverbial one. */

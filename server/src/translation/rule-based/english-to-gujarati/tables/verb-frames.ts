@@ -65,3 +65,8 @@ export const MOTION_VERBS = parsePhraseSet(`
 /** Adjectives with a reported clause: "I am sure he is there". */
 export const REPORTING_ADJECTIVES = parseWordSet(`
   sure glad happy sorry afraid certain clear possible likely true aware important surprised worried`);
+
+/** Verbs whose present passive is a state, not a habit: "the door is locked". */
+export const STATIVE_PASSIVE_VERBS = parseWordSet(`
+  write keep put close lock attach tear break make cover fill connect park print hang tie pack reserve
+  book wash cook surround build hide place fit link divide mark`);

@@ -14,6 +14,7 @@ export const VERB_PREPOSITIONS = parseTable(`
   depend on, rely on, focus on, shout at, click on, work on, throw at, base on = પર
   spend on = પાછળ; think of, think about, hear of, know of, dream of = વિશે; accuse of, consist of = નું
   belong to = નું; reply to, respond to = ને; happen to = ને; apply for, vote for, prepare for, use for = માટે
-  buy for, sell for = માં; leave for = જવા; ask about = વિશે; lead to = તરફ; know as, refer to = તરીકે
+   leave for = જવા; ask about = વિશે; lead to = તરફ; know as, refer to = તરીકે
   say to, give to, send to, show to, explain to, sell to, tell to, pay to, write to, lend to, teach to = ને
+  beware of = થી; leave with = પાસે; charge with = નું; result in = માં; contribute to = માં
 `);

@@ -22,8 +22,8 @@ export const VERB_SENSES = parseTable(`
   remember = યાદ હોવું:d; remember/imperative, remember/nonFinite, remember/advice, remember/future = યાદ રાખવું:t
   understand = સમજાવું:d; understand/nonFinite, understand/imperative, understand/ability, understand/person = સમજવું:t
   mean = અર્થ થવો:i; mean/clause = અર્થ એ હોવો:i; cost = કિંમત હોવી:i; cost/future = ખર્ચ થવો:i; weigh = વજન હોવું:i@નું
-  want = જોઈવું:d; need = જોઈવું:d; need/event, need/help, need/rest, need/person, need/past, require = જરૂર હોવી:d+ની
-  want/infinitive = ઇચ્છવું:t; like/food = ભાવવું:d; love = ખૂબ ગમવું:d; love/person = પ્રેમ કરવો:t+ને
+  want = જોઈવું:d; need = જોઈવું:d; need/help, need/rest, need/person, need/past, require = જરૂર હોવી:d+ની
+  want/infinitive, wish/infinitive = માગવું:t; want/clause = ઇચ્છવું:t; like/food = ભાવવું:d; love = ખૂબ ગમવું:d; love/person = પ્રેમ કરવો:t+ને
   like/desire, prefer = પસંદ કરવું:t; enjoy/intransitive, enjoy/gerund = મજા આવવી:d; mind = વાંધો હોવો:d
   call/person, call/intransitive, call back = ફોન કરવો:t+ને; call/resultative, call/passive = કહેવું:t+ને
   call/doctor, call/police, call/ambulance, call/taxi, call/rickshaw = બોલાવવું:t; call/number = ફોન કરવો:t+પર
@@ -52,9 +52,23 @@ export const VERB_SENSES = parseTable(`
   drop/person = ઉતારવું:t; hold/meeting, hold/election, hold/event = યોજવું:t; pass/exam = પાસ કરવું:t; pass/food = આપવું:t
   answer/transitive = જવાબ આપવો:t+નો; visit = મુલાકાત લેવી:t+ની; visit/person = મળવા જવું:i+ને
   bear/passive = જન્મ થવો:i; locate/passive, situate/passive = આવેલું હોવું:i; kill/passive = માર્યું જવું:i; injure/passive = ઘાયલ થવું:i
-  rain = વરસાદ પડવો:i; snow = બરફ પડવો:i; belong = હોવું:i; contain = હોવું:d@માં; include = સમાવેશ થવો:d+નો@માં
+  rain = વરસાદ પડવો:i; snow = બરફ પડવો:i; belong = હોવું:i; contain = હોવું:d@માં; include = સમાવેશ થવો:d+નો@માં; include/passive = સામેલ હોવું:i
   cause = કારણ બનવું:i+નું; manage/infinitive = સફળ રહેવું:i; fail/infinitive = નિષ્ફળ જવું:i; fail/exam = નાપાસ થવું:i+માં
   help = મદદ કરવી:t+ને; thank = આભાર માનવો:t+નો; order/food = મંગાવવું:t; charge/phone, charge/battery = ચાર્જ કરવું:t
+  leave/job, leave/group, leave/school, leave/country = છોડવું:t; lie/+on, lie/+in, lie/+down = પડ્યું રહેવું:i; lie/subject:thing = આવેલું હોવું:i
+  carry/thing, carry/food, carry/substance = લઈ જવું:i; hold/passive = યોજવું:t; stick/passive = ફસાવું:i; consider/resultative, regard = માનવું:t
+  consider/passive = માનવું:t; name/passive, name/resultative = નામ આપવું:t+ને; follow/thing, follow/rule, follow/instruction = પાલન કરવું:t+નું
+  treat/person, treat/passive = સારવાર કરવી:t+ની; save/file, save/number = સેવ કરવું:t; spend/time = વિતાવવું:t; share = શેર કરવું:t; share/food = વહેંચવું:t
+  remove/shoe, remove/clothes, remove/footwear = ઉતારવું:t; remove = કાઢવું:t; withdraw/money, withdraw/cash, withdraw/rupee = ઉપાડવું:t
+  serve/+as, serve/+in, serve/intransitive = સેવા આપવી:t; raise/price, raise/rent, raise/salary, increase/transitive = વધારવું:t; raise/child = ઉછેરવું:t
+  lead/+to = દોરી જવું:i; lead/transitive = નેતૃત્વ કરવું:t+નું; draw/attention = ખેંચવું:t; pass/law, pass/bill = પસાર કરવું:t; pass/subject:person = પાસ થવું:i
+  release/statement, release/report, release/film, release/album = બહાર પાડવું:t; charge/passive, charge/+with = આરોપ મૂકવો:t+પર; charge/rupee, charge/fee = લેવું:t
+  introduce/thing, introduce/passive = રજૂ કરવું:t; admit/passive = દાખલ કરવું:t; learn/clause = જાણવા મળવું:d; announce/transitive = જાહેરાત કરવી:t+ની
+  seek/infinitive, try/infinitive, attempt = પ્રયાસ કરવો:t+નો; refuse/infinitive = ના પાડવી:t; plan/infinitive = યોજના બનાવવી:t; fix/date, fix/time = નક્કી કરવું:t
+  cover/passive, cover/cost, cover/expense, cover/area = આવરી લેવું:t; set/alarm = મૂકવું:t; miss/intransitive = ખૂટવું:i; die/subject:person = મૃત્યુ પામવું:i
+  feel like = મન થવું:d; turn out = નીકળવું:i; make/sure = ખાતરી કરવી:t; wash/dish = ધોવું:t; break/intransitive = તૂટી જવું:i; run/transitive = ચલાવવું:t
+  close/intransitive = બંધ થવું:i; open/subject:thing = ખૂલવું:i; finish/subject:thing = પૂરું થવું:i; grow/transitive = ઉગાડવું:t; use/passive = ઉપયોગ કરવો:t+નો
+  return/transitive = પરત કરવું:t; keep/intransitive = રહેવું:i; study/transitive = અભ્યાસ કરવો:t+નો; face/transitive = સામનો કરવો:t+નો
 `);
 
 /** How a verb joins its non-finite complement, where that is not the genitive: જવા દો, કરવામાં મદદ. */

@@ -4,14 +4,16 @@ import type { GujaratiVerb } from './verbs';
 /** A clause in which English constructions have been replaced by Gujarati ones. */
 export interface ClausePlan extends Clause {
   gujaratiVerb: GujaratiVerb;
+  /** The state that an action has left: લખેલું છે. */
+  isResultative?: boolean;
 }
 
 /** A clause during transfer. A construction sets `gujaratiVerb` if it determines the verb. */
 export type DraftPlan = Clause & Partial<ClausePlan>;
 
-export interface Construction {
+export interface Construction<Plan = DraftPlan> {
   /** An English example and its translation. */
   example: string;
   /** Returns undefined if the clause is not an instance of the construction. */
-  rewrite: (clause: DraftPlan) => DraftPlan | undefined;
+  rewrite: (clause: Plan) => Plan | undefined;
 }

@@ -49,7 +49,7 @@ export const MODAL_CONSTRUCTIONS: Construction[] = [
   defineModal(
     'I want to go → મારે જવું છે',
     'desire',
-    ({ verb }) => verb === 'want' || verb === 'wish',
+    ({ verb, subject }) => /^(want|wish)$/.test(verb) && /^(i|we|you)$/.test(getHead(subject)),
   ),
   defineModal('I have to go → મારે જવું પડશે', 'obligation', ({ verb }) => verb === 'have'),
   defineModal('I need to go → મારે જવાની જરૂર છે', 'need', ({ verb }) => verb === 'need'),
@@ -60,7 +60,7 @@ export const MODAL_CONSTRUCTIONS: Construction[] = [
       verb === 'go' && isProgressive && !adjuncts.some(({ type }) => type === 'preposition'),
   ),
   defineModal(
-    'I am about to go → હું જવાનો છું',
+    'He is to go → તે જવાનો છે',
     'intention',
     ({ verb, predicate, adjuncts }) =>
       verb === 'be' &&

@@ -34,9 +34,11 @@ function translateName(phrase: NounPhrase): GujaratiNoun {
   const { head, modifiers = [] } = phrase;
   const meaning = findEntry(head, 'name')?.meanings[0];
   const text =
-    meaning?.text ??
-    ABBREVIATIONS.get(head.toLowerCase().replace('.', '')) ??
-    transliterateName(head);
+    head === 'date'
+      ? 'તારીખ'
+      : (meaning?.text ??
+        ABBREVIATIONS.get(head.toLowerCase().replace('.', '')) ??
+        transliterateName(head));
   const firstName = getHead(modifiers.find((modifier) => modifier.type === 'noun')) || head;
   const isFeminine = /^(mrs|ms|miss)\.?$|(a|i|ben)$/.test(firstName);
   const gender =
@@ -49,6 +51,14 @@ function findNounSense(phrase: NounPhrase): string | undefined {
     ...(phrase.modifiers ?? []).map(getHead),
     phrase.determiner,
     phrase.label && 'label',
+    phrase.modifiers?.some(
+      (modifier) =>
+        /(first|second|third|\dst|\dnd|\drd|(\d|four|fif|six|seven|eigh|nin|ten|twelf|teen)th)$/.test(
+          modifier.head,
+        ) && modifier.type === 'adjective',
+    ) && 'ordinal',
+    phrase.isModifier && 'modifier',
+    /^(the|your|my)$/.test(phrase.determiner ?? '') && !phrase.postmodifiers && 'side',
     phrase.quantity && 'quantity',
     phrase.isPlural && 'plural',
   ];

@@ -1,4 +1,5 @@
 import type { Nominal, PrepositionalPhrase } from '../../clause';
+import { findEntry } from '../../lexicon/lexicon';
 import { getHead } from '../sentence-tree';
 import * as kinds from '../tables/noun-kinds';
 import { POSTPOSITIONS } from '../tables/prepositions';
@@ -36,6 +37,10 @@ export function listObjectKinds(nominal: Nominal): string[] {
   )
     return ['duration'];
   if (head === 'day') return ['day'];
+  if (quantity && /^(rupee|dollar|pound|euro|percent|point)$/.test(head)) return ['amount'];
+  // A name that the lexicon lacks can be a place as well as a person.
+  if (category === 'name' && !nominal.modifiers && !findEntry(head, 'name'))
+    return ['name', 'person'];
   if (isAnimate(nominal)) return ['person'];
   const nounClass = getNounClass(nominal);
   if (nounClass === 'time' || kinds.OTHER_TIME_NOUNS.has(head)) return [...listedKinds, 'time'];
@@ -47,7 +52,7 @@ export function listObjectKinds(nominal: Nominal): string[] {
 function selectGoalPostposition(object: Nominal): string | undefined {
   const objectKinds = listObjectKinds(object);
   const isName = object.type === 'noun' && object.category === 'name';
-  if (isName) return NO_POSTPOSITION;
+  if (isName && objectKinds[0] !== 'person') return NO_POSTPOSITION;
   if (objectKinds.includes('person')) return 'પાસે';
   if (objectKinds.includes('destination')) return 'ે';
   return objectKinds.includes('building') &&

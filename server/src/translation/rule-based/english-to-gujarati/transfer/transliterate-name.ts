@@ -31,6 +31,7 @@ function normalizeSpelling(word: string): string {
     .replace(/c(?=[eiy])/g, 's')
     .replace(/(?<=[^aeiou])y(?![aeiou])/g, 'i')
     .replace(/(?<=[^aeiou])i(?=[aou])/g, 'iy')
+    .replace(/(?<=[aeiou].*[^aeiou])e$/, '')
     .replace(/ai$/, 'aaee')
     .replace(/i$/, 'ee')
     .replace(/a$/, 'aa');
@@ -63,12 +64,7 @@ function transliterateWord(word: string): string {
   const isAcronym = word.length === 1 || (/^[A-Z]+$/.test(word) && (word.length <= 3 || !phones));
   if (isAcronym) return [...key].map((letter) => LETTER_NAMES.get(letter)).join('');
   if (phones === undefined || INDIAN_SPELLING_PATTERN.test(key)) return transliterateSpelling(key);
-  // Running text writes the open vowels of English as plain એ and ઓ.
-  return convertPhonesToGujarati(phones, key)
-    .replace(/ૅ/g, 'ે')
-    .replace(/ઍ/g, 'એ')
-    .replace(/ૉ/g, 'ો')
-    .replace(/ઑ/g, 'ઓ');
+  return convertPhonesToGujarati(phones, key);
 }
 
 /** Writes a name, or a word that the lexicon lacks, in Gujarati script. */

@@ -1,0 +1,86 @@
+import type { Clause, Nominal } from '../../clause';
+import { isPronoun } from '../sentence-tree';
+import { QUESTION_WORDS } from '../tables/pronouns';
+import { isAnimate } from '../transfer/nouns';
+
+/** The constituents before the verb, in their neutral order. */
+const NEUTRAL_ORDER = [
+  'leading',
+  'particle',
+  'initial',
+  'subject',
+  'time',
+  'recipient',
+  'middle',
+  'object',
+  'complement',
+  'preverbal',
+  'predicate',
+] as const;
+
+type Constituent = (typeof NEUTRAL_ORDER)[number];
+
+interface Movement {
+  /** An example of the resulting order. */
+  example: string;
+  moves: Constituent;
+  before: Constituent;
+  applies: (clause: Clause) => boolean | undefined;
+}
+
+function isQuestioned(nominal: Nominal | undefined): boolean {
+  return nominal?.type === 'noun' && QUESTION_WORDS.has(nominal.determiner ?? nominal.head);
+}
+
+function isDefinite(nominal: Nominal | undefined): boolean {
+  if (nominal?.type !== 'noun' || isQuestioned(nominal)) return false;
+  if (isPronoun(nominal)) return !/thing/.test(nominal.head);
+  return /^(this|these|that|those|my|your|his|her|our|their)$/.test(nominal.determiner ?? '');
+}
+
+/** What is known comes early, and what is new or asked about stands next to the verb. */
+const MOVEMENTS: Movement[] = [
+  {
+    example: 'આજે દુકાન બંધ છે',
+    moves: 'time',
+    before: 'subject',
+    applies: ({ subject, nonFiniteForm }) =>
+      !nonFiniteForm && !isPronoun(subject) && !isAnimate(subject),
+  },
+  {
+    example: 'આ પત્ર ટેબલ પર મૂકો',
+    moves: 'object',
+    before: 'middle',
+    applies: ({ object, adjuncts }) =>
+      isDefinite(object) && !adjuncts.some(({ type }) => type === 'subordinate'),
+  },
+  {
+    example: 'તમે અહીં શું કરો છો',
+    moves: 'object',
+    before: 'predicate',
+    applies: ({ object }) => isQuestioned(object),
+  },
+  {
+    example: 'આ કોણે લખ્યું',
+    moves: 'subject',
+    before: 'preverbal',
+    applies: ({ subject }) => isPronoun(subject) && isQuestioned(subject),
+  },
+  {
+    example: 'જે મેં વાંચ્યું',
+    moves: 'object',
+    before: 'subject',
+    applies: ({ object }) =>
+      object?.type === 'noun' && object.isRelativePronoun && object.determiner !== 'the',
+  },
+];
+
+export function selectWordOrder(clause: Clause): Constituent[] {
+  return MOVEMENTS.filter(({ applies }) => applies(clause)).reduce<Constituent[]>(
+    (order, { moves, before }) =>
+      order
+        .filter((name) => name !== moves)
+        .flatMap((name) => (name === before ? [moves, name] : [name])),
+    [...NEUTRAL_ORDER],
+  );
+}

@@ -1,0 +1,212 @@
+/** English clauses whose subject, object or adjuncts take other roles in Gujarati. */
+import { getFirstClause, getHead, updateFirstClause } from '../sentence-tree';
+import { ADDRESSING_VERBS } from '../tables/verb-frames';
+import { VERB_PREPOSITIONS } from '../tables/verb-prepositions';
+import type { Construction } from './clause-plan';
+import { getNounClass, isAnimate } from './nouns';
+import { listObjectKinds } from './postpositions';
+import { parseVerb, translateVerb } from './verbs';
+
+export const ARGUMENT_CONSTRUCTIONS: Construction[] = [
+  {
+    example: 'I want you to come → હું ઇચ્છું છું કે તમે આવો',
+    rewrite: (clause) => {
+      const { verb, object, complement } = clause;
+      if (!/^(want|need|expect)$/.test(verb) || !object || !complement) return undefined;
+      const finite = updateFirstClause(complement, (inner) => ({
+        ...inner,
+        subject: object,
+        nonFiniteForm: undefined,
+        modality: 'proposal',
+      }));
+      return {
+        ...clause,
+        object: undefined,
+        complement: finite,
+        gujaratiVerb: translateVerb({
+          ...clause,
+          complement: finite,
+          verb: verb === 'need' ? 'want' : verb,
+        }),
+      };
+    },
+  },
+  {
+    example: 'He is said to be rich → કહેવાય છે કે તે ધનવાન છે',
+    rewrite: (clause) => {
+      const { verb, subject, complement, isPassive } = clause;
+      const isRaising = isPassive
+        ? /^(say|believe|think|report|know|consider)$/.test(verb)
+        : /^(seem|appear)$/.test(verb);
+      if (!isRaising || !complement || !getFirstClause(complement).nonFiniteForm) return undefined;
+      return {
+        ...clause,
+        subject: undefined,
+        complement: updateFirstClause(complement, (inner) => ({
+          ...inner,
+          subject,
+          nonFiniteForm: undefined,
+        })),
+      };
+    },
+  },
+  {
+    example: 'Rain caused the match to stop → વરસાદને કારણે મેચ અટકી',
+    rewrite: (clause) => {
+      const {
+        verb,
+        subject,
+        object,
+        complement,
+        tense,
+        modality,
+        isPerfect,
+        isNegative,
+        leadingAdjuncts = [],
+      } = clause;
+      if (verb !== 'cause' || !subject || !object || clause.isPassive || clause.nonFiniteForm)
+        return undefined;
+      const cause = { type: 'preposition' as const, preposition: 'because of', object: subject };
+      const effect =
+        complement?.type === 'clause'
+          ? complement
+          : { ...clause, verb: 'happen', object: undefined };
+      return {
+        ...effect,
+        subject: object,
+        nonFiniteForm: undefined,
+        tense,
+        modality,
+        isPerfect,
+        isNegative: isNegative || effect.isNegative,
+        leadingAdjuncts: [...leadingAdjuncts, cause],
+      };
+    },
+  },
+  {
+    example: 'Welcome to Surat → સુરતમાં આપનું સ્વાગત છે',
+    rewrite: (clause) =>
+      clause.verb === 'welcome' && clause.mood === 'imperative' && !clause.object
+        ? {
+            ...clause,
+            mood: 'statement',
+            gujaratiVerb: parseVerb('આપનું સ્વાગત હોવું:d'),
+            adjuncts: clause.adjuncts.map((adjunct) =>
+              adjunct.type === 'preposition' ? { ...adjunct, preposition: 'in' } : adjunct,
+            ),
+          }
+        : undefined,
+  },
+  {
+    example: 'Buy milk too → દૂધ પણ ખરીદો',
+    rewrite: (clause) => {
+      const adverb = clause.adjuncts.find((adjunct) =>
+        /^(too|also|as well|either)$/.test(getHead(adjunct)),
+      );
+      const { object } = clause;
+      if (!adverb || object?.type !== 'noun') return undefined;
+      return {
+        ...clause,
+        object: { ...object, limiter: 'also' },
+        adjuncts: clause.adjuncts.filter((adjunct) => adjunct !== adverb),
+      };
+    },
+  },
+  {
+    example: 'Wash your hands → હાથ ધુઓ',
+    rewrite: (clause) => {
+      const { mood, object } = clause;
+      const isOwnBodyPart =
+        mood === 'imperative' &&
+        object?.type === 'noun' &&
+        object.determiner === 'your' &&
+        getNounClass(object) === 'body';
+      return isOwnBodyPart
+        ? { ...clause, object: { ...object, determiner: undefined } }
+        : undefined;
+    },
+  },
+  {
+    example: 'It was so long that I left → તે એટલું લાંબું હતું કે હું નીકળ્યો',
+    rewrite: (clause) => {
+      const { predicate, complement } = clause;
+      const isResult =
+        complement &&
+        predicate?.type === 'adjective' &&
+        predicate.intensifiers?.[0] === 'so' &&
+        !getFirstClause(complement).nonFiniteForm;
+      return isResult
+        ? { ...clause, predicate: { ...predicate, intensifiers: ['so that'] } }
+        : undefined;
+    },
+  },
+  {
+    example: 'We reached Surat → અમે સુરત પહોંચ્યા',
+    rewrite: (clause) =>
+      clause.verb === 'reach' && clause.object
+        ? {
+            ...clause,
+            object: undefined,
+            adjuncts: [
+              { type: 'preposition', preposition: 'to', object: clause.object },
+              ...clause.adjuncts,
+            ],
+          }
+        : undefined,
+  },
+  {
+    example: 'Wait for me → મારી રાહ જુઓ',
+    rewrite: (clause) => {
+      const phrase = clause.adjuncts.find(
+        (adjunct) =>
+          adjunct.type === 'preposition' &&
+          VERB_PREPOSITIONS.get(`${clause.verb} ${adjunct.preposition}`) === 'object' &&
+          !(adjunct.object && listObjectKinds(adjunct.object).includes('duration')),
+      );
+      if (phrase?.type !== 'preposition') return undefined;
+      const withObject = { ...clause, indirectObject: clause.object, object: phrase.object };
+      return {
+        ...withObject,
+        gujaratiVerb: translateVerb({ ...withObject, indirectObject: undefined }),
+        adjuncts: clause.adjuncts.filter((adjunct) => adjunct !== phrase),
+      };
+    },
+  },
+  {
+    example: 'She told me → તેણે મને કહ્યું',
+    rewrite: (clause) => {
+      const { verb, object, complement } = clause;
+      const isAddressee =
+        (ADDRESSING_VERBS.has(verb) && isAnimate(object)) ||
+        (complement && object && !/^(see|hear|watch|find|keep|take)$/.test(verb));
+      if (!isAddressee || clause.indirectObject) return undefined;
+      return {
+        ...clause,
+        gujaratiVerb: clause.gujaratiVerb ?? translateVerb(clause),
+        indirectObject: object,
+        object: undefined,
+      };
+    },
+  },
+  {
+    example: 'I have been waiting for an hour → હું એક કલાકથી રાહ જોઈ રહ્યો છું',
+    rewrite: (clause) => {
+      if (!clause.isPerfect || clause.modality) return undefined;
+      const adjuncts = clause.adjuncts.map((adjunct) =>
+        adjunct.type === 'preposition' &&
+        adjunct.preposition === 'for' &&
+        adjunct.object &&
+        listObjectKinds(adjunct.object).includes('duration')
+          ? { ...adjunct, preposition: 'since' }
+          : adjunct,
+      );
+      const continues = adjuncts.some(
+        (adjunct) =>
+          (adjunct.type === 'preposition' && adjunct.preposition === 'since') ||
+          /^(how long|since when)$/.test(getHead(adjunct)),
+      );
+      const isState = /^(be|have|live|know|work|stay)$/.test(clause.verb) && !clause.isPassive;
+      return { ...clause, adjuncts, isPerfect: !(clause.isProgressive || (continues && isState)) };
+    },
+  },
+];

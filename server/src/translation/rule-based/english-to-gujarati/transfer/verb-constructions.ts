@@ -1,0 +1,123 @@
+/** Changes of voice, aspect and modality that depend on the Gujarati verb. */
+import { inflectVerb } from '@/common/gujarati/morphology/verb-inflection';
+import { getHead } from '../sentence-tree';
+import { STATIVE_PASSIVE_VERBS } from '../tables/verb-frames';
+import type { ClausePlan, Construction } from './clause-plan';
+import type { GujaratiVerb } from './verbs';
+
+function hasAgent({ adjuncts }: ClausePlan): boolean {
+  return adjuncts.some((adjunct) => adjunct.type === 'preposition' && adjunct.preposition === 'by');
+}
+
+function convertToActive(plan: ClausePlan, changes: Partial<GujaratiVerb> = {}): ClausePlan {
+  return {
+    ...plan,
+    isPassive: false,
+    gujaratiVerb: { ...plan.gujaratiVerb, transitivity: 'intransitive', ...changes },
+  };
+}
+
+function hasPassiveVoice({ transitivity, infinitive, prefix }: GujaratiVerb): boolean {
+  return transitivity === 'transitive' || /^(લાવવું|બોલવું|રમવું)$/.test(infinitive) || prefix === 'લઈ';
+}
+
+export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
+  {
+    example: 'He was born here → તેનો જન્મ અહીં થયો',
+    rewrite: (plan) => {
+      if (!plan.isPassive || hasPassiveVoice(plan.gujaratiVerb)) return undefined;
+      // A state in English is the result of an event in Gujarati: "is stuck" → ફસાયો છે.
+      const isState =
+        plan.tense === 'present' &&
+        !plan.modality &&
+        !plan.isProgressive &&
+        /^(જવું|ફસાવું)$/.test(plan.gujaratiVerb.infinitive);
+      return {
+        ...convertToActive(plan),
+        isPerfect: plan.isPerfect || isState,
+        isResultative: plan.nonFiniteForm === 'participle',
+      };
+    },
+  },
+  {
+    example: 'It is written here → તે અહીં લખેલું છે',
+    rewrite: (plan) => {
+      const isSimple =
+        !plan.modality &&
+        !plan.isPerfect &&
+        !plan.isProgressive &&
+        !plan.nonFiniteForm &&
+        plan.tense === 'present';
+      const isState =
+        plan.isPassive &&
+        isSimple &&
+        STATIVE_PASSIVE_VERBS.has(plan.verb) &&
+        !hasAgent(plan) &&
+        !plan.gujaratiVerb.nounAgreement;
+      return isState ? { ...convertToActive(plan), isResultative: true } : undefined;
+    },
+  },
+  {
+    example: 'The flight was cancelled → ફ્લાઇટ રદ થઈ',
+    rewrite: (plan) => {
+      const { prefix, infinitive, objectPostposition, nounAgreement } = plan.gujaratiVerb;
+      const isAdjectival =
+        prefix !== '' && infinitive === 'કરવું' && !objectPostposition && !nounAgreement;
+      const isAgentless =
+        plan.isPassive && !hasAgent(plan) && !plan.object && !plan.nonFiniteForm && !plan.modality;
+      return isAdjectival && isAgentless ? convertToActive(plan, { infinitive: 'થવું' }) : undefined;
+    },
+  },
+  {
+    example: 'I cannot see it → મને તે દેખાતું નથી',
+    rewrite: (plan) => {
+      const { transitivity, infinitive } = plan.gujaratiVerb;
+      if (
+        transitivity !== 'dative' ||
+        (plan.modality !== 'ability' && plan.modality !== 'permission')
+      )
+        return undefined;
+      if (infinitive === 'મળવું' && plan.tense === 'present')
+        return { ...plan, modality: undefined, tense: plan.isNegative ? 'present' : 'future' };
+      return {
+        ...plan,
+        modality: undefined,
+        tense: plan.tense === 'future' && plan.mood === 'question' ? 'present' : plan.tense,
+      };
+    },
+  },
+  {
+    example: 'The bus has already come → બસ આવી ગઈ છે',
+    rewrite: (plan) => {
+      const { prefix, infinitive, transitivity } = plan.gujaratiVerb;
+      const already = plan.adjuncts.find((adjunct) => getHead(adjunct) === 'already');
+      const isCompleted =
+        plan.isPerfect &&
+        !plan.isNegative &&
+        !plan.isPassive &&
+        !plan.isProgressive &&
+        !plan.modality &&
+        !plan.nonFiniteForm;
+      const takesAuxiliary = already
+        ? !/^(જવું|હોવું|લેવું|દેવું|જોઈવું)$/.test(infinitive)
+        : infinitive === 'થવું' && transitivity === 'intransitive';
+      if (
+        !isCompleted ||
+        !takesAuxiliary ||
+        plan.adjuncts.some((adjunct) => /never|ever/.test(getHead(adjunct)))
+      )
+        return undefined;
+      const auxiliary = transitivity === 'transitive' ? 'દેવું' : 'જવું';
+      const gujaratiVerb = {
+        ...plan.gujaratiVerb,
+        prefix: `${prefix} ${inflectVerb(infinitive, 'connective')}`.trim(),
+        infinitive: auxiliary,
+      };
+      return {
+        ...plan,
+        gujaratiVerb,
+        adjuncts: plan.adjuncts.filter((adjunct) => adjunct !== already),
+      };
+    },
+  },
+];
