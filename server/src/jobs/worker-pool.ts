@@ -1,4 +1,3 @@
-import type { Worker } from 'node:worker_threads';
 import { Piscina } from 'piscina';
 import { type JobLimits, JobQueue } from './job-queue';
 
@@ -31,10 +30,6 @@ export class WorkerPool<Task, Result> {
     });
     // Emitted when an idle worker crashes. Piscina replaces the worker, and no task is affected.
     this.pool.on('error', () => {});
-  }
-
-  get threads(): Worker[] {
-    return this.pool.threads;
   }
 
   /** Runs `task` once per worker, without a time limit. Closes the pool if a worker cannot start. */
