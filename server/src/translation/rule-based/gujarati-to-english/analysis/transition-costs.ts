@@ -1,0 +1,128 @@
+import { isNominalWord } from '../phrases';
+import { COPULA } from '../tables/auxiliaries';
+import {
+  DATIVE_POSTPOSITIONS,
+  DEPENDENT_POSTPOSITIONS,
+  VERBAL_POSTPOSITIONS,
+} from '../tables/postpositions';
+import { DATIVE, ERGATIVE, GENITIVE, type Category, type Word } from '../tree';
+
+const IMPOSSIBLE = 8;
+const COORDINATORS = ['and', 'or', 'as well as', 'that', 'such as', 'that is'];
+/** Conjunctions that can follow the subject of their clause. */
+const MOBILE_CONJUNCTIONS = ['જો', 'જ્યારે', 'જ્યાં', 'જ્યાં સુધી', 'જાણે', 'ભલે', 'જ્યારે પણ'];
+/** Conjunctions that are adverbs unless a verb precedes them. */
+const CORRELATIVES = /^(ત્યા|તો$|તે |એ |કે તરત)/;
+
+function is(word: Word, ...categories: Category[]): boolean {
+  return categories.includes(word.category);
+}
+
+function hasForm(word: Word, pattern: RegExp): boolean {
+  return word.forms?.some(({ form }) => pattern.test(form)) ?? false;
+}
+
+function isBoundary(word: Word): boolean {
+  return is(word, 'punctuation', 'conjunction');
+}
+
+function endsClause(word: Word): boolean {
+  return is(word, 'verb', 'negation') && !word.marker;
+}
+
+function canStartNounPhrase(word: Word): boolean {
+  return is(word, 'noun', 'name', 'adjective', 'numeral', 'determiner', 'degree');
+}
+
+function getPostpositionCost(previous: Word, { lemma }: Word): number {
+  if (is(previous, 'verb')) {
+    const isParticiple = hasForm(previous, /^(infinitive|imperfective|prospective)|gentive/);
+    const followsPerfective = /^(પછી|બાદ|વગર|વિના|છતાં|મુજબ|પ્રમાણે|અનુસાર|પહેલા|બદલ)/.test(lemma);
+    const isPerfective = hasForm(previous, /^perfective/) && /ાં?$/.test(previous.text);
+    return isParticiple || (isPerfective && followsPerfective) ? -0.8 : IMPOSSIBLE;
+  }
+  if (VERBAL_POSTPOSITIONS.has(lemma)) return IMPOSSIBLE;
+  if (is(previous, 'postposition')) return lemma === 'થી' || previous.lemma === GENITIVE ? -0.5 : 2;
+  if (is(previous, 'particle')) return previous.lemma === 'જ' ? 0 : IMPOSSIBLE;
+  if (is(previous, 'punctuation', 'conjunction', 'negation', 'degree')) return IMPOSSIBLE;
+  if (previous.marker === GENITIVE) return /^[નએ]/.test(lemma) && lemma.length < 4 ? 2 : -1;
+  if (previous.marker === DATIVE && DATIVE_POSTPOSITIONS.has(lemma)) {
+    return lemma === 'ત્યાં' ? 1 : -1;
+  }
+  if (previous.marker || DEPENDENT_POSTPOSITIONS.has(lemma)) return IMPOSSIBLE;
+  if (is(previous, 'pronoun') && previous.nounClass && previous.text.length > 2) return 2;
+  if (lemma === ERGATIVE) return 0.3;
+  return is(previous, 'adjective', 'adverb', 'determiner') ? 0.6 : -0.6;
+}
+
+function getConjunctionCost(previous: Word, { lemma, english }: Word): number {
+  if (endsClause(previous)) return -0.8;
+  if (CORRELATIVES.test(lemma)) return previous.text === ',' && lemma === 'તો' ? -0.5 : 1.5;
+  if (isBoundary(previous)) return -0.5;
+  return COORDINATORS.includes(english) || MOBILE_CONJUNCTIONS.includes(lemma) ? 0 : 1.5;
+}
+
+/** Returns the cost of `next` after a word whose category restricts what follows it. */
+function getCostAfter(previous: Word, next: Word): number {
+  if (previous.marker === GENITIVE && !is(previous, 'postposition')) {
+    return canStartNounPhrase(next) || is(next, 'postposition') ? 0 : 0.7;
+  }
+  if (previous.marker) return 0;
+  switch (previous.category) {
+    case 'determiner':
+      if (is(next, 'name')) return 0.3;
+      return canStartNounPhrase(next) ? -0.5 : 1;
+    case 'degree':
+      if (/^(about|only|at )/.test(previous.english)) return is(next, 'numeral') ? -0.8 : 1;
+      return is(next, 'adjective', 'adverb', 'degree') && !next.marker ? -0.7 : 2;
+    case 'adjective':
+      if (is(next, 'noun') || next.lemma === COPULA) return -0.3;
+      return is(next, 'pronoun', 'adverb') ? 0.5 : 0;
+    case 'numeral':
+      return is(next, 'noun', 'numeral') ? -0.4 : 0;
+    case 'interjection':
+      return is(next, 'punctuation') ? -0.6 : IMPOSSIBLE;
+    case 'negation':
+      return is(next, 'verb', 'particle') || isBoundary(next) ? -0.4 : 1.5;
+    case 'verb':
+      return getCostAfterVerb(previous, next);
+    case 'name':
+      return is(next, 'name') ? -0.4 : 0;
+    default:
+      return 0;
+  }
+}
+
+function getCostAfterVerb(verb: Word, next: Word): number {
+  if (isBoundary(next) || is(next, 'negation')) return next.text === '' ? -0.2 : -0.8;
+  if (next.lemma === COPULA) return -0.7;
+  if (is(next, 'verb'))
+    return hasForm(verb, /connective|conjunctive|infinitive|imperf|prosp/) ? -0.6 : 1;
+  if (is(next, 'postposition', 'particle') || verb.lemma === COPULA) return 0;
+  const isNonFinite = /conjunctive|infinitive|imperfective|prospective|esultative|gentive/;
+  return hasForm(verb, isNonFinite) ? 0.15 : 1.3;
+}
+
+/** Returns the cost of `next` where its category restricts what precedes it. */
+function getCostBefore(previous: Word, next: Word): number {
+  switch (next.category) {
+    case 'postposition':
+      return getPostpositionCost(previous, next);
+    case 'conjunction':
+      return getConjunctionCost(previous, next);
+    case 'interjection':
+      return is(previous, 'punctuation') ? -0.6 : IMPOSSIBLE;
+    case 'particle':
+      if (isBoundary(previous)) return IMPOSSIBLE;
+      if (next.lemma === DATIVE || next.lemma === 'ખરું') return endsClause(previous) ? -0.5 : 4;
+      if (next.lemma === 'એ') return isNominalWord(previous) && !previous.marker ? -0.5 : 4;
+      return endsClause(previous) && next.lemma !== 'જ' ? 1 : -0.3;
+    default:
+      return 0;
+  }
+}
+
+/** Returns the cost of reading two adjacent words in this way. Negative costs favour the pair. */
+export function getTransitionCost(previous: Word, next: Word): number {
+  return getCostAfter(previous, next) + getCostBefore(previous, next);
+}

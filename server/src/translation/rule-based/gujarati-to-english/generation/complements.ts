@@ -1,0 +1,118 @@
+import { parseWordSet } from '@/common/english/word-list';
+import { parsePhraseSet } from '../../english-to-gujarati/tables/parse-table';
+import { hasCategory, isNominal, isTime } from '../phrases';
+import { OBJECT_PREPOSITIONS } from '../tables/postpositions';
+import { NON_ASSERTIVE_FORMS } from '../tables/pronouns';
+import type { Roles } from '../transfer/roles';
+import { GENITIVE, type Phrase } from '../tree';
+import type { Context } from './context';
+import { convertToAdverb, renderComparedModifier, renderModifier } from './modifiers';
+import { renderNounPhrase, renderPrepositionalPhrase } from './noun-phrases';
+import { joinWords } from './orthography';
+import { getReflexive } from './pronouns';
+
+const DOUBLE_OBJECT_VERBS = parseWordSet(
+  'give tell show send teach ask offer lend pay bring call wish',
+);
+/** Verbs after which an adjective describes the subject or the object. */
+const LINKING_VERBS = parseWordSet(`
+  be become seem remain look feel keep make get find consider stay leave prove sound turn declare`);
+const TIME_ADVERB_PATTERN =
+  /^(today|tomorrow|yesterday|tonight|last |this |now|right now|every day|soon|later|yet|again|so far|these days|earlier|first|for the first)/;
+const PARTICLE_PATTERN = / (up|down|off|on|out|away|back)$/;
+
+export const PREVERBAL_ADVERBS =
+  parsePhraseSet(`always, never, ever, often, usually, sometimes, still,
+  already, just, really, also, definitely, probably, almost, only, mostly, generally, currently,
+  recently, finally, suddenly, actually, certainly, clearly, completely, hardly, rarely, initially`);
+
+function isComparison({ marker }: Phrase): boolean {
+  return marker.startsWith('કરતા');
+}
+
+export function renderAdjunct(phrase: Phrase, context: Context): string {
+  if (phrase.verb) return context.renderEmbeddedClause(phrase, context, false);
+  if (phrase.marker) return renderPrepositionalPhrase(phrase, context);
+  if (isNominal(phrase)) {
+    if (phrase.head.english === 'oneself') return getReflexive(context);
+    const isDuration =
+      isTime(phrase) &&
+      phrase.head.english !== 'time' &&
+      phrase.dependents.some((other) => hasCategory(other, 'numeral'));
+    if (!isTime(phrase)) context.discourse.isApproximate = true;
+    return joinWords(isDuration && 'for', renderNounPhrase(phrase, 'oblique', context));
+  }
+  const { english, category, isGuess } = phrase.head;
+  if (isGuess || category === 'conjunction' || category === 'postposition')
+    context.discourse.isApproximate = true;
+  if (english === 'oneself') return getReflexive(context);
+  const adverb = category === 'adjective' && context.verb ? convertToAdverb(english) : english;
+  const text = (context.isNonAssertive && NON_ASSERTIVE_FORMS.get(adverb)) || adverb;
+  return renderModifier({ ...phrase, head: { ...phrase.head, english: text } });
+}
+
+export function renderPredicate(predicate: Phrase, roles: Roles, context: Context): string {
+  if (predicate.verb)
+    return context.renderEmbeddedClause(
+      predicate,
+      context,
+      predicate.verb.nonFiniteForm === 'perfective',
+    );
+  if (predicate.marker === GENITIVE && hasCategory(predicate, 'pronoun'))
+    return renderNounPhrase(predicate, 'predicate', context);
+  if (predicate.marker) return renderPrepositionalPhrase(predicate, context);
+  if (!hasCategory(predicate, 'adjective'))
+    return renderNounPhrase(predicate, 'predicate', context);
+  if (!LINKING_VERBS.has(roles.verb)) return renderAdjunct(predicate, context);
+  if (predicate.head.isGuess) context.discourse.isApproximate = true;
+  return renderComparedModifier(predicate, roles.adjuncts.some(isComparison));
+}
+
+/** Orders adjuncts: the reverse of the source, with times and then clauses last. */
+function orderAdjuncts(adjuncts: Phrase[]): Phrase[] {
+  const getRank = (phrase: Phrase): number => {
+    if (isComparison(phrase)) return -1;
+    if (phrase.verb) return phrase === adjuncts.at(-1) && !phrase.marker ? 0 : 2;
+    return isTime(phrase) || TIME_ADVERB_PATTERN.test(phrase.head.english) ? 1 : 0;
+  };
+  return [...adjuncts].reverse().sort((first, second) => getRank(first) - getRank(second));
+}
+
+function renderObject(object: Phrase, verb: string, context: Context): string {
+  const isPerson =
+    object.head.marker === 'ને' && !/^(make|use|keep|put|call|consider|take)$/.test(verb);
+  const thirdPersonPronoun = isPerson ? (context.discourse.personPronoun ?? 'he') : 'it';
+  const text = renderNounPhrase(object, 'object', { ...context, thirdPersonPronoun });
+  return joinWords(!object.verb && OBJECT_PREPOSITIONS.get(verb), text);
+}
+
+/** Appends the objects, the predicate and the adjuncts to the conjugated verb `verbText`. */
+export function renderComplements(verbText: string, roles: Roles, context: Context): string {
+  const { verb, object, indirectObject, predicate } = roles;
+  const objectText = object && renderObject(object, verb, context);
+  const recipient =
+    indirectObject &&
+    renderNounPhrase(indirectObject, 'object', {
+      ...context,
+      verb: undefined,
+      thirdPersonPronoun: context.discourse.personPronoun ?? 'he',
+    });
+  const isRecipientFirst =
+    DOUBLE_OBJECT_VERBS.has(verb) &&
+    !roles.features.isPassive &&
+    (hasCategory(indirectObject, 'pronoun') || !/^(give|send|bring|pay)$/.test(verb));
+  const isObjectControlled = object?.verb !== undefined || /^(make|consider|call|name)$/.test(verb);
+  const precedes = isRecipientFirst || isObjectControlled;
+  const particle = hasCategory(object, 'pronoun')
+    ? (PARTICLE_PATTERN.exec(verbText)?.[0] ?? '')
+    : '';
+  return joinWords(
+    verbText.slice(0, verbText.length - particle.length),
+    precedes && recipient,
+    objectText,
+    particle.trim(),
+    predicate && renderPredicate(predicate, roles, context),
+    !precedes && recipient && `to ${recipient}`,
+    ...orderAdjuncts(roles.adjuncts).map((adjunct) => renderAdjunct(adjunct, context)),
+  );
+}

@@ -1,0 +1,133 @@
+import { inflect } from '@/common/english/inflect';
+import { COPULA } from '../tables/auxiliaries';
+import { CLAUSE_CONJUNCTIONS, CLAUSE_PREPOSITIONS, PREPOSITIONS } from '../tables/postpositions';
+import { assignRoles } from '../transfer/assign-roles';
+import type { Roles } from '../transfer/roles';
+import type { Phrase, VerbGroup } from '../tree';
+import { renderComplements } from './complements';
+import type { Context } from './context';
+import { renderFiniteClause } from './finite-clauses';
+import { renderCoordination } from './modifiers';
+import { joinWords } from './orthography';
+import { renderNonFiniteVerb } from './verb-phrases';
+
+/** Verbs and adjectives after which -વામાં is an infinitive: "help to do". */
+const INFINITIVE_GOVERNORS = /^(help|fail|be|take|succeed)$/;
+const GERUND_GOVERNORS =
+  /^(stop|avoid|enjoy|keep|finish|quit|consider|continue|start|like|practi[sc]e)$/;
+
+function renderVerbPhrase(roles: Roles, context: Context, form?: 'presentParticiple'): string {
+  const verb = joinWords(
+    roles.features.isNegative && 'not',
+    renderNonFiniteVerb(roles.verb, roles.features, form),
+  );
+  const { subject, object, adjuncts } = roles;
+  const withSubject =
+    subject && (object ? { adjuncts: [subject, ...adjuncts] } : { object: subject });
+  return renderComplements(verb, { ...roles, ...withSubject }, { ...context, verb: roles.verb });
+}
+
+function renderWithTense(
+  clause: Phrase,
+  roles: Roles,
+  context: Context,
+  omitsSubject: boolean,
+): string {
+  const isPast = roles.features.nonFiniteForm === 'perfective' && clause.head.lemma !== COPULA;
+  const features: VerbGroup = {
+    ...roles.features,
+    tense: isPast ? 'past' : 'present',
+    nonFiniteForm: undefined,
+  };
+  const discourse = {
+    ...context.discourse,
+    subjectPronoun: omitsSubject ? 'it' : context.discourse.subjectPronoun,
+  };
+  const text = renderFiniteClause(
+    clause,
+    { ...roles, features },
+    { omitsSubject },
+    { ...context, discourse },
+  );
+  context.discourse.isApproximate ||= discourse.isApproximate;
+  return text;
+}
+
+/** Renders a participle or an infinitive that modifies a noun. */
+function renderModifyingClause(clause: Phrase, roles: Roles, context: Context): string {
+  const { nonFiniteForm, isProgressive, isPassive, isNegative } = roles.features;
+  if (nonFiniteForm === 'infinitive') {
+    if (clause.head.lemma === COPULA && roles.subject)
+      return `that ${renderWithTense(clause, roles, context, false)}`;
+    return `to ${renderVerbPhrase(roles, context)}`;
+  }
+  if (nonFiniteForm === 'agentive') return `who ${renderWithTense(clause, roles, context, true)}`;
+  if (roles.subject && roles.subject.head.marker)
+    return `that ${renderWithTense(clause, roles, context, false)}`;
+  if (roles.verb === 'have') return renderComplements('with', roles, context);
+  const isPassiveParticiple = isPassive || (nonFiniteForm === 'perfective' && !isProgressive);
+  if (!isPassiveParticiple) return renderVerbPhrase(roles, context, 'presentParticiple');
+  const participle = roles.verb.startsWith('be ')
+    ? roles.verb.slice('be '.length)
+    : inflect(roles.verb, 'pastParticiple');
+  const complements = {
+    ...roles,
+    object: roles.object ?? roles.subject,
+    adjuncts: roles.object && roles.subject ? [roles.subject, ...roles.adjuncts] : roles.adjuncts,
+  };
+  return renderComplements(joinWords(isNegative && 'not', participle), complements, {
+    ...context,
+    verb: roles.verb,
+  });
+}
+
+function selectIntroducer({ marker, verb }: Phrase, governor: string): string {
+  if (marker === 'માં' && INFINITIVE_GOVERNORS.test(governor)) return 'to';
+  if (marker) return CLAUSE_PREPOSITIONS.get(marker) ?? PREPOSITIONS.get(marker) ?? '';
+  switch (verb?.nonFiniteForm) {
+    case 'infinitive':
+      return GERUND_GOVERNORS.test(governor) ? '' : 'to';
+    case 'imperfective':
+      return /^(learn|know|take)$/.test(governor)
+        ? 'to'
+        : /^(see|stop|hear)$/.test(governor)
+          ? ''
+          : 'while';
+    case 'conjunctive':
+      return 'by';
+    case 'gerund':
+      return /^(want|need|like|try|know)$/.test(governor) ? 'to' : '';
+    default:
+      return '';
+  }
+}
+
+function renderSingleClause(clause: Phrase, context: Context, isModifier: boolean): string {
+  if (!clause.verb) return '';
+  const roles = assignRoles(clause, clause.verb, {
+    canOmitSubject: Boolean(clause.verb.nonFiniteForm),
+  });
+  if (!clause.verb.nonFiniteForm) return renderFiniteClause(clause, roles, {}, context);
+  if (isModifier && (!clause.marker || clause.verb.nonFiniteForm === 'infinitive'))
+    return renderModifyingClause(clause, roles, context);
+  if (clause.verb.nonFiniteForm === 'agentive')
+    return `the one ${renderModifyingClause(clause, roles, context)}`;
+  const conjunction = CLAUSE_CONJUNCTIONS.get(clause.marker);
+  if (conjunction && (roles.subject || clause.head.lemma === COPULA)) {
+    return `${conjunction} ${renderWithTense(clause, roles, context, false)}`;
+  }
+  const introducer = selectIntroducer(clause, context.verb ?? '');
+  return joinWords(
+    introducer,
+    renderVerbPhrase(roles, context, introducer === 'to' ? undefined : 'presentParticiple'),
+  );
+}
+
+/** Renders a clause that is part of another clause, or that modifies a noun. */
+export function renderEmbeddedClause(
+  clause: Phrase,
+  context: Context,
+  isModifier: boolean,
+): string {
+  return renderCoordination(clause, (item) => renderSingleClause(item, context, isModifier));
+}

@@ -1,0 +1,261 @@
+import {
+  hasCategory,
+  isNominal,
+  isQuestionPhrase,
+  isRelativePhrase,
+  isTime,
+  removePhrases,
+} from '../phrases';
+import { OBJECT_PREPOSITIONS } from '../tables/postpositions';
+import { NEGATIVE_FORMS } from '../tables/pronouns';
+import type { Roles } from '../transfer/roles';
+import { DATIVE, type Phrase } from '../tree';
+import {
+  PREVERBAL_ADVERBS,
+  renderAdjunct,
+  renderComplements,
+  renderPredicate,
+} from './complements';
+import type { Context } from './context';
+import { renderNounPhrase } from './noun-phrases';
+import { joinWords } from './orthography';
+import { inferSubject, registerSubject, selectThirdPerson } from './subjects';
+import { conjugateVerb, renderNonFiniteVerb } from './verb-phrases';
+
+export interface ClauseStyle {
+  /** A direct question, which inverts subject and operator. */
+  isQuestion?: boolean;
+  /** The clause shares the subject of the clause before it. */
+  omitsSubject?: boolean;
+  isCondition?: boolean;
+}
+
+const LEADING_ADVERB_PATTERN =
+  /^(please|come on|then|perhaps|for example|in addition|meanwhile|as a result|in fact|since then|unfortunately|fortunately|in this way)$/;
+/** A longer clause keeps its opening adjuncts in front. */
+const LONG_CLAUSE_LENGTH = 9;
+
+function countWords(phrase: Phrase): number {
+  return phrase.dependents.reduce((count, dependent) => count + countWords(dependent), 1);
+}
+
+/** Removes the interrogative or relative phrase from `roles`, and returns its English. */
+function extractFrontedPhrase(roles: Roles, context: Context): string | undefined {
+  const isFronted = (phrase?: Phrase): phrase is Phrase =>
+    phrase !== undefined && (isQuestionPhrase(phrase) || isRelativePhrase(phrase));
+  const { subject, object, indirectObject, predicate } = roles;
+  const assertiveContext = { ...context, isNonAssertive: false };
+  if (isFronted(subject)) return undefined;
+  if (isFronted(predicate)) {
+    roles.predicate = undefined;
+    return renderPredicate(predicate, roles, assertiveContext).replace('what kind', 'how');
+  }
+  if (isFronted(object)) {
+    roles.object = undefined;
+    roles.verb = joinWords(roles.verb, OBJECT_PREPOSITIONS.get(roles.verb));
+    return renderNounPhrase(object, 'object', assertiveContext);
+  }
+  const adjunct =
+    roles.adjuncts.find(isFronted) ??
+    (isFronted(indirectObject) ? { ...indirectObject, marker: DATIVE } : undefined);
+  if (!adjunct) return undefined;
+  if (!roles.adjuncts.includes(adjunct)) roles.indirectObject = undefined;
+  roles.adjuncts = removePhrases(roles.adjuncts, adjunct);
+  return renderAdjunct(adjunct, assertiveContext)
+    .replace('from where', 'where')
+    .replace(/^in which$/, 'in which');
+}
+
+function extractAdjuncts(roles: Roles, matches: (phrase: Phrase) => boolean): Phrase[] {
+  const adjuncts = roles.adjuncts.filter(matches);
+  roles.adjuncts = removePhrases(roles.adjuncts, ...adjuncts);
+  return adjuncts;
+}
+
+function extractLeadingAdjuncts(roles: Roles, clause: Phrase, style: ClauseStyle): Phrase[] {
+  const subjectIndex = clause.dependents.findIndex(({ head }) => head === roles.subject?.head);
+  const isLong =
+    countWords(clause) >= LONG_CLAUSE_LENGTH &&
+    !style.isQuestion &&
+    !clause.dependents.some(isRelativePhrase);
+  return extractAdjuncts(roles, (phrase) => {
+    if (isRelativePhrase(phrase) || isQuestionPhrase(phrase)) return false;
+    if (hasCategory(phrase, 'adverb') && LEADING_ADVERB_PATTERN.test(phrase.head.english))
+      return true;
+    const index = clause.dependents.indexOf(phrase);
+    if (index < 0 || (subjectIndex >= 0 && index > subjectIndex)) return false;
+    const isSetting =
+      phrase.verb !== undefined ||
+      isTime(phrase) ||
+      /^(માં|પછી|બાદ|મુજબ|અનુસાર|દરમિયાન|કારણે|છતાં)$/.test(phrase.marker);
+    return Boolean(phrase.hasComma) || (isLong && index === 0 && subjectIndex > 0 && isSetting);
+  });
+}
+
+function refineMood(roles: Roles, style: ClauseStyle): void {
+  const features = (roles.features = { ...roles.features });
+  const hasSubject = roles.subject !== undefined && roles.subject.particle !== 'પણ';
+  if (features.isImperative && (style.isCondition || (hasSubject && style.isQuestion)))
+    features.isImperative = false;
+  const isSecondPerson = features.agreements.every(({ person }) => person === 2);
+  const isPoliteCommand = features.tense === 'future' && isSecondPerson && !roles.subject;
+  if (isPoliteCommand && !style.isQuestion && !style.isCondition && !style.omitsSubject)
+    features.isImperative = true;
+  if (style.isCondition && features.tense === 'future') features.tense = 'present';
+  const hedge = roles.adjuncts.find(({ head }) => head.english === 'perhaps');
+  if (
+    hedge &&
+    features.tense !== 'past' &&
+    !features.modality &&
+    (features.isSubjunctive || features.tense === 'future')
+  ) {
+    features.modality = 'possibility';
+    roles.adjuncts = removePhrases(roles.adjuncts, hedge);
+  }
+  const isFirstPerson =
+    /^(I|we)$/.test(roles.subject?.head.english ?? '') ||
+    features.agreements.every(({ person }) => person === 1);
+  if (features.isSubjunctive && style.isQuestion && isFirstPerson) features.modality ??= 'proposal';
+  if (features.modality === 'ability' && features.tense === 'future' && style.isQuestion)
+    features.tense = 'present';
+}
+
+function isHortative({ features }: Roles, style: ClauseStyle): boolean {
+  const isWe = features.agreements.every(({ person, isPlural }) => person === 1 && isPlural);
+  return Boolean(features.isSubjunctive) && isWe && !style.isQuestion && !style.isCondition;
+}
+
+/** Moves a negation into an indefinite subject: "no one came", "there is no water". */
+function negateSubject(text: string, isExistential: boolean | undefined): string | undefined {
+  const [first = '', ...others] = text.split(' ');
+  const negativeForm = NEGATIVE_FORMS.get(first);
+  if (negativeForm) return joinWords(negativeForm, ...others);
+  return isExistential ? joinWords('no', /^an?$/.test(first) ? '' : first, ...others) : undefined;
+}
+
+function renderPreverbalAdverbs(roles: Roles, context: Context): string[] {
+  const adverbs = extractAdjuncts(
+    roles,
+    ({ head, marker }) =>
+      !marker &&
+      PREVERBAL_ADVERBS.has(head.english) &&
+      !(head.english === 'still' && roles.features.isNegative),
+  ).map((phrase) => renderAdjunct(phrase, { ...context, isNonAssertive: false }));
+  const phrases = [
+    roles.subject,
+    roles.object,
+    roles.indirectObject,
+    roles.predicate,
+    ...roles.adjuncts,
+  ];
+  const hasAdditive = phrases.some((phrase) => /^(પણ|ય|યે)$/.test(phrase?.particle ?? ''));
+  return hasAdditive ? [...adverbs, roles.features.isNegative ? 'even' : 'also'] : adverbs;
+}
+
+function renderCommand(roles: Roles, adverbs: string[], context: Context): string {
+  const verb = renderNonFiniteVerb(roles.verb, roles.features);
+  return joinWords(
+    roles.features.isNegative && 'do not',
+    ...adverbs,
+    renderComplements(verb, roles, context),
+  );
+}
+
+function renderStatement(
+  roles: Roles,
+  adverbs: string[],
+  style: ClauseStyle,
+  context: Context,
+): string {
+  const { subject, isExistential, features } = roles;
+  const subjectContext = {
+    ...context,
+    isNonAssertive: style.isQuestion,
+    thirdPersonPronoun: selectThirdPerson(roles, context),
+  };
+  let subjectText =
+    subject && renderNounPhrase(subject, isExistential ? 'existential' : 'subject', subjectContext);
+  const pronoun = subject
+    ? registerSubject(subject, subjectContext)
+    : style.omitsSubject
+      ? (context.discourse.subjectPronoun ?? 'it')
+      : inferSubject(roles, context, style.isQuestion ?? false);
+  if (!subject && pronoun !== 'it') context.discourse.subjectPronoun = pronoun;
+  const negatedSubject =
+    features.isNegative && subjectText ? negateSubject(subjectText, isExistential) : undefined;
+  subjectText = negatedSubject ?? subjectText ?? (style.omitsSubject ? '' : pronoun);
+  const isNever = features.isNegative && !negatedSubject && adverbs.includes('ever');
+  const hasNot = Boolean(features.isNegative) && !negatedSubject && !isNever;
+  const frontedText = extractFrontedPhrase(roles, context);
+  const isInverted =
+    Boolean(style.isQuestion) && !(subject && isQuestionPhrase(subject)) && subjectText !== '';
+  const { operator, rest } = conjugateVerb(roles.verb, features, pronoun, hasNot || isInverted);
+  const isSubjectFirst = !isExistential || (subject !== undefined && isQuestionPhrase(subject));
+  const leader = isSubjectFirst ? subjectText : 'there';
+  return joinWords(
+    frontedText,
+    ...(isInverted ? [operator, leader] : [leader, operator]),
+    hasNot && 'not',
+    ...adverbs.map((adverb) => (isNever && adverb === 'ever' ? 'never' : adverb)),
+    renderComplements(
+      joinWords(rest, isExistential && (isSubjectFirst ? 'there' : subjectText)),
+      roles,
+      context,
+    ),
+  ).replace(/\bcan not\b/, 'cannot');
+}
+
+/** Turns કરીને clauses into coordinated predicates, which precede the main verb. */
+function renderPriorActions(roles: Roles, style: ClauseStyle): Phrase[] {
+  const { isNegative, modality } = roles.features;
+  if (style.isQuestion || isNegative || modality) return [];
+  return extractAdjuncts(
+    roles,
+    ({ verb }) => Boolean(roles.features.isImperative) && verb?.nonFiniteForm === 'conjunctive',
+  );
+}
+
+/** Renders a finite clause in English word order. */
+export function renderFiniteClause(
+  clause: Phrase,
+  source: Roles,
+  style: ClauseStyle,
+  outer: Context,
+): string {
+  const roles = { ...source };
+  refineMood(roles, style);
+  const isNonAssertive = roles.features.isNegative || style.isQuestion || style.isCondition;
+  const context = {
+    ...outer,
+    verb: roles.verb,
+    isNonAssertive,
+    thirdPersonPronoun: outer.discourse.personPronoun,
+  };
+  if (roles.isUncertain) context.discourse.isApproximate = true;
+  if (roles.isCausative && roles.object) roles.features.catenative ??= undefined;
+  const leadingTexts = extractLeadingAdjuncts(roles, clause, style).map((phrase) => {
+    const isVocative = phrase.hasComma && !phrase.marker && isNominal(phrase) && !phrase.verb;
+    const text = isVocative
+      ? renderNounPhrase(phrase, 'fragment', context)
+      : renderAdjunct(phrase, { ...context, verb: undefined });
+    return /^(please|then|perhaps)$/.test(text) ? text : `${text},`;
+  });
+  const priorActions = renderPriorActions(roles, style).map((action) => {
+    const verb = action.verb && { ...action.verb, nonFiniteForm: undefined, isImperative: true };
+    return `${context.renderEmbeddedClause({ ...action, verb }, context, false)} and`;
+  });
+  const adverbs = renderPreverbalAdverbs(roles, context);
+  if (isHortative(roles, style)) {
+    const opening = leadingTexts.filter((text) => text !== 'come on,');
+    context.discourse.subjectPronoun = 'we';
+    return joinWords(
+      ...opening,
+      "let's",
+      renderCommand(roles, adverbs, context).replace(/^do /, ''),
+    );
+  }
+  if (!roles.features.isImperative)
+    return joinWords(...leadingTexts, renderStatement(roles, adverbs, style, context));
+  context.discourse.subjectPronoun = 'you';
+  return joinWords(...leadingTexts, ...priorActions, renderCommand(roles, adverbs, context));
+}

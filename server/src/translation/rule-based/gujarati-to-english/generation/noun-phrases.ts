@@ -1,0 +1,180 @@
+import { inflect, isUncountableNoun } from '@/common/english/inflect';
+import { getIndefiniteArticle } from '@/common/english/indefinite-article';
+import { hasCategory, isAnimate, isNominalWord, isTime } from '../phrases';
+import { INVARIANT_UNITS, MEASURE_NOUNS, PLURAL_NOUNS, TITLES } from '../tables/noun-classes';
+import { NON_ASSERTIVE_FORMS } from '../tables/pronouns';
+import { GENITIVE, type Phrase } from '../tree';
+import { selectArticle } from './articles';
+import type { Context, Role } from './context';
+import { renderCoordination, renderModifier } from './modifiers';
+import { capitalize, joinWords } from './orthography';
+import { selectPreposition } from './prepositions';
+import { isPlural, renderPronoun } from './pronouns';
+
+interface NounPhraseParts {
+  determiners: string[];
+  premodifiers: string[];
+  postmodifiers: string[];
+}
+
+const PLURAL_DETERMINERS: Record<string, string> = {
+  this: 'these',
+  that: 'those',
+  'how much': 'how many',
+  'so much': 'so many',
+  'too much': 'too many',
+  'a lot of': 'many',
+  less: 'fewer',
+};
+
+function renderDeterminer(determiner: Phrase, noun: Phrase, context: Context): string {
+  const { english } = determiner.head;
+  const isCounted = isPlural(noun) && !isUncountableNoun(noun.head.english);
+  const text = (isCounted && PLURAL_DETERMINERS[english]) || english;
+  if (text === 'such' && !isCounted && !isUncountableNoun(noun.head.english)) return 'such a';
+  return (context.isNonAssertive && NON_ASSERTIVE_FORMS.get(text)) || text;
+}
+
+/** Returns whether English puts `possessor` first, with 's. */
+function takesPossessiveEnding(possessor: Phrase): boolean {
+  if (hasCategory(possessor, 'pronoun')) return true;
+  if (possessor.coordination || possessor.label) return false;
+  if (/^(today|tomorrow|yesterday)$/.test(possessor.head.english)) return true;
+  const isShort = possessor.dependents.every(
+    (other) => !other.verb && (!other.marker || hasCategory(other, 'pronoun')),
+  );
+  return isShort && isAnimate(possessor) && !possessor.head.isPlural;
+}
+
+function renderPossessor(possessor: Phrase, context: Context): string {
+  if (hasCategory(possessor, 'pronoun')) return renderNounPhrase(possessor, 'possessor', context);
+  return `${renderNounPhrase(possessor, 'subject', context)}'s`;
+}
+
+/** Returns whether a genitive names a kind or a material, as in "card machine". */
+function formsCompound(possessor: Phrase, noun: Phrase): boolean {
+  const isBare = possessor.dependents.length === 0 && !possessor.coordination && !possessor.label;
+  if (!isBare || !hasCategory(possessor, 'noun') || possessor.head.isPlural) return false;
+  return !/^(kind|type|part|number|amount|end|use|lack|size|top|beginning|form|group|piece|cause|level|history|result|side|middle|area|rest|cost|price|date|name|quality|colou?r|list)$/.test(
+    noun.head.english,
+  );
+}
+
+function addModifier(
+  parts: NounPhraseParts,
+  modifier: Phrase,
+  noun: Phrase,
+  context: Context,
+): void {
+  if (modifier.verb) {
+    const text = context.renderEmbeddedClause(modifier, context, true);
+    if (text.includes(' ')) parts.postmodifiers.unshift(text);
+    else parts.premodifiers.push(text);
+  } else if (modifier.marker === GENITIVE && takesPossessiveEnding(modifier)) {
+    parts.determiners.push(renderPossessor(modifier, context));
+  } else if (modifier.marker === GENITIVE && formsCompound(modifier, noun)) {
+    parts.premodifiers.push(modifier.head.english);
+  } else if (modifier.marker) {
+    parts.postmodifiers.unshift(
+      renderPrepositionalPhrase(modifier, { ...context, verb: undefined }),
+    );
+  } else if (hasCategory(modifier, 'determiner')) {
+    parts.determiners.push(renderDeterminer(modifier, noun, context));
+  } else if (isNominalWord(modifier.head)) {
+    parts.premodifiers.push(renderCompoundPart(modifier, noun));
+  } else parts.premodifiers.push(renderModifier(modifier));
+}
+
+function renderCompoundPart({ head, label }: Phrase, noun: Phrase): string {
+  if (MEASURE_NOUNS.has(head.english)) {
+    const isCounted = isPlural({ ...noun, head }) && !INVARIANT_UNITS.has(head.english);
+    return `${isCounted ? inflect(head.english, 'plural') : head.english} of`;
+  }
+  const isTitle = hasCategory(noun, 'name') && TITLES.has(head.english.split(' ').at(-1) ?? '');
+  return joinWords(
+    isTitle ? head.english.split(' ').map(capitalize).join(' ') : head.english,
+    label,
+  );
+}
+
+function renderHead(phrase: Phrase, role: Role, context: Context): string {
+  const { english, category } = phrase.head;
+  if (category === 'pronoun') return renderPronoun(phrase, role, context);
+  if (category === 'determiner') return english.replace(/ of$/, '').replace(/^that$/, 'that one');
+  if (category !== 'noun' && category !== 'name') {
+    return renderModifier({
+      ...phrase,
+      label: undefined,
+      coordination: undefined,
+      dependents: phrase.dependents.filter(isPartOfHead(phrase)),
+    });
+  }
+  const isInvariant =
+    PLURAL_NOUNS.has(english) || INVARIANT_UNITS.has(english) || /[^su]s$/.test(english);
+  const isMeasured = phrase.dependents.some(
+    ({ head, marker }) => !marker && MEASURE_NOUNS.has(head.english),
+  );
+  const isInflected = isMeasured
+    ? phrase.head.isPlural
+    : isPlural({ ...phrase, coordination: undefined });
+  return isInflected && !isInvariant ? inflect(english, 'plural') : english;
+}
+
+function isPartOfHead({ head }: Phrase): (dependent: Phrase) => boolean {
+  return (dependent) =>
+    !isNominalWord(head) && !dependent.marker && hasCategory(dependent, 'degree', 'numeral');
+}
+
+function renderSimpleNounPhrase(phrase: Phrase, role: Role, context: Context): string {
+  if (phrase.head.isGuess) context.discourse.isApproximate = true;
+  const parts: NounPhraseParts = { determiners: [], premodifiers: [], postmodifiers: [] };
+  const modifiers = phrase.dependents.filter((dependent) => !isPartOfHead(phrase)(dependent));
+  for (const modifier of modifiers) addModifier(parts, modifier, phrase, context);
+  const numeral = modifiers.find(
+    (modifier) => hasCategory(modifier, 'numeral') && !modifier.marker,
+  );
+  const isIndefinite =
+    numeral?.head.english === 'one' &&
+    parts.premodifiers[0] === 'one' &&
+    !isTime(phrase) &&
+    !numeral.particle;
+  const text = joinWords(
+    ...parts.premodifiers.slice(isIndefinite ? 1 : 0),
+    renderHead(phrase, role, context),
+  );
+  const isDetermined =
+    parts.determiners.length > 0 || (numeral && !/^(first|last|next)/.test(text));
+  const article =
+    isIndefinite && parts.determiners.length === 0
+      ? getIndefiniteArticle(text)
+      : !isDetermined && selectArticle(phrase, text, role, context);
+  const determiners = parts.determiners.sort(
+    (first, second) => Number(/^(all|both)$/.test(second)) - Number(/^(all|both)$/.test(first)),
+  );
+  const relativeClause =
+    phrase.relativeClause && context.renderEmbeddedClause(phrase.relativeClause, context, true);
+  return joinWords(
+    article,
+    ...determiners,
+    text,
+    phrase.label,
+    ...parts.postmodifiers,
+    relativeClause && `, ${relativeClause},`,
+  );
+}
+
+export function renderNounPhrase(phrase: Phrase, role: Role, context: Context): string {
+  if (phrase.verb) return context.renderEmbeddedClause(phrase, context, false);
+  const text = renderCoordination(phrase, (item) => renderSimpleNounPhrase(item, role, context));
+  const isRestricted = phrase.particle === 'જ' && !hasCategory(phrase, 'pronoun') && !phrase.marker;
+  return isRestricted ? `only ${text}` : text;
+}
+
+export function renderPrepositionalPhrase(phrase: Phrase, context: Context): string {
+  const preposition = selectPreposition(phrase, context.verb);
+  const thirdPersonPronoun = /^(સાથે|પાસે|પાસેથી|ને|સામે)$/.test(phrase.marker)
+    ? (context.discourse.personPronoun ?? 'he')
+    : 'it';
+  const text = renderNounPhrase(phrase, 'oblique', { ...context, thirdPersonPronoun });
+  return preposition === 'ago' ? `${text} ago` : joinWords(preposition, text);
+}

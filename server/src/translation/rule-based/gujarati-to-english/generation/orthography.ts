@@ -1,0 +1,20 @@
+export function capitalize(text: string): string {
+  return text.replace(/^(["'“‘(\s]*)(\p{Ll})/u, (_, opening: string, letter: string) => {
+    return opening + letter.toUpperCase();
+  });
+}
+
+/** Joins the words that are present with single spaces. */
+export function joinWords(...words: (string | false | undefined)[]): string {
+  return words.filter(Boolean).join(' ');
+}
+
+/** Removes the spaces and repeated commas that joining leaves around punctuation. */
+export function tidyPunctuation(text: string): string {
+  return text
+    .replace(/\s+/g, ' ')
+    .replace(/ (?=[,.;:?!)](?!\d))/g, '')
+    .replace(/,+(?=[,.;:?!)])|^,|,$/g, '')
+    .replace(/\.\.(?!\.)(?<!\.\.\.)/g, '.')
+    .trim();
+}

@@ -1,0 +1,42 @@
+import { hasCategory, isTime } from '../phrases';
+import { MONTHS, TIME_UNITS } from '../tables/noun-classes';
+import {
+  GOVERNED_PREPOSITIONS,
+  LOCATIVE_PREPOSITIONS,
+  PREPOSITIONS,
+  TIME_PREPOSITIONS,
+} from '../tables/postpositions';
+import { ERGATIVE, type Phrase } from '../tree';
+
+const DEICTIC_PATTERN = /^(this|that|last|next|every|which)$/;
+
+function selectTimePreposition({ head, marker, dependents, label }: Phrase): string | undefined {
+  const hasNumeral = dependents.some((other) => hasCategory(other, 'numeral', 'determiner'));
+  const isDuration = TIME_UNITS.has(head.english) && hasNumeral;
+  if (isDuration && /^(પહેલા|અગાઉ|પૂર્વે)/.test(marker)) return 'ago';
+  if (isDuration && (marker === 'થી' || marker === 'સુધી')) return 'for';
+  const isDeictic = dependents.some((other) => DEICTIC_PATTERN.test(other.head.english));
+  if (marker === ERGATIVE && isDeictic && head.english !== 'time') return '';
+  if (MONTHS.has(head.english) && (marker === ERGATIVE || marker === 'માં')) {
+    return hasNumeral || /^\d\d?$/.test(label ?? '') ? 'on' : 'in';
+  }
+  return marker === ERGATIVE
+    ? (LOCATIVE_PREPOSITIONS.get(head.english) ?? TIME_PREPOSITIONS.get(marker))
+    : TIME_PREPOSITIONS.get(marker);
+}
+
+/** Returns the preposition for the marker of `phrase`. It is empty where English uses none. */
+export function selectPreposition(phrase: Phrase, verb: string | undefined): string {
+  const { head, marker } = phrase;
+  const timePreposition = isTime(phrase) ? selectTimePreposition(phrase) : undefined;
+  if (timePreposition !== undefined) return timePreposition;
+  const governedPreposition = isTime(phrase)
+    ? undefined
+    : GOVERNED_PREPOSITIONS.get(`${verb} ${marker}`);
+  if (head.english === 'home' && governedPreposition === 'to') return '';
+  if (marker === 'સુધી' && !isTime(phrase) && !hasCategory(phrase, 'numeral'))
+    return governedPreposition ?? 'to';
+  const isLocative = marker === ERGATIVE || (marker === 'માં' && !isTime(phrase));
+  const nounPreposition = isLocative ? LOCATIVE_PREPOSITIONS.get(head.english) : undefined;
+  return governedPreposition ?? nounPreposition ?? PREPOSITIONS.get(marker) ?? '';
+}

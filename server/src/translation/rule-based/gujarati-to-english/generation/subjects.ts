@@ -1,0 +1,68 @@
+import { isUncountableNoun } from '@/common/english/inflect';
+import { parseWordSet } from '@/common/english/word-list';
+import { hasCategory, isAnimate } from '../phrases';
+import type { Roles } from '../transfer/roles';
+import type { Phrase } from '../tree';
+import type { Context } from './context';
+import { getPronounFor } from './pronouns';
+
+/** Verbs whose subject તે is more often a thing than a person. */
+const IMPERSONAL_VERBS = parseWordSet(`
+  be become seem look happen include contain mean cost cause depend occur allow provide remain`);
+const HUMAN_ADJECTIVES = parseWordSet(`
+  ill sick pregnant happy sad angry tired hungry busy absent present married unconscious asleep`);
+
+/** Returns "he", "she" or "it" for the subject તે, from agreement and the kind of predicate. */
+export function selectThirdPerson(
+  { verb, features, predicate, subject }: Roles,
+  context: Context,
+): string {
+  const isHumanPredicate =
+    predicate &&
+    (predicate.head.nounClass === 'person' || HUMAN_ADJECTIVES.has(predicate.head.english));
+  const isDirect = subject?.head.marker === '';
+  const genders = new Set(features.agreements.map(({ gender }) => gender));
+  const gender = isDirect && genders.size === 1 ? [...genders][0] : undefined;
+  if (gender === 'neuter') return 'it';
+  if (
+    isDirect &&
+    !isHumanPredicate &&
+    (IMPERSONAL_VERBS.has(verb.split(' ')[0] ?? '') || features.isPassive)
+  )
+    return 'it';
+  if (gender === 'feminine' || (isHumanPredicate && predicate.head.gender === 'feminine'))
+    return 'she';
+  return context.discourse.personPronoun ?? 'he';
+}
+
+/** Returns the pronoun for a subject that the source leaves out. */
+export function inferSubject(
+  { features, verb, object }: Roles,
+  context: Context,
+  isQuestion: boolean,
+): string {
+  const { agreements } = features;
+  if (agreements.every(({ person }) => person === 1)) return agreements[0]?.isPlural ? 'we' : 'I';
+  if (agreements.every(({ person }) => person === 2)) return 'you';
+  if (IMPERSONAL_VERBS.has(verb.split(' ')[0] ?? '') || features.isPassive || verb === 'rain')
+    return 'it';
+  if (verb === 'take' && object?.head.nounClass === 'time') return 'it';
+  if (context.discourse.subjectPronoun) return context.discourse.subjectPronoun;
+  context.discourse.isApproximate = true;
+  if (isQuestion || features.modality === 'obligation' || features.modality === 'advice')
+    return 'you';
+  return features.isPerfective || /^(need|like|know|think|have|feel)$/.test(verb) ? 'I' : 'it';
+}
+
+/** Returns the pronoun with which the verb agrees, and records it for later reference. */
+export function registerSubject(subject: Phrase, context: Context): string {
+  const isMass =
+    hasCategory(subject, 'noun') &&
+    isUncountableNoun(subject.head.english) &&
+    !subject.coordination;
+  const pronoun = isMass ? 'it' : getPronounFor(subject, context);
+  context.discourse.subjectPronoun = pronoun;
+  if ((pronoun === 'he' || pronoun === 'she') && isAnimate(subject))
+    context.discourse.personPronoun = pronoun;
+  return pronoun;
+}

@@ -1,0 +1,89 @@
+import { createSpellingKey } from '@/common/gujarati/morphology/spelling-key';
+import type { Gender, Meaning, PartOfSpeech } from '@/common/lexicon/lexicon-entry';
+import { findEntry, TRANSLATION_ENTRIES } from '../../lexicon/lexicon';
+import type { NounClass, TranslationEntry } from '../../lexicon/translation-entry';
+import { FUNCTION_WORDS } from '../tables/function-words';
+import { NOUN_CLASSES } from '../tables/noun-classes';
+import { PREPOSITIONS } from '../tables/postpositions';
+import { PREFERRED_ADJECTIVES, PREFERRED_NOUNS } from '../tables/preferred-words';
+import type { Category } from '../tree';
+import { scoreMeaning, TABLE_SCORE } from './score-meaning';
+
+/** The best English word for one Gujarati word in one category. */
+export interface Sense {
+  lemma: string;
+  category: Category;
+  english: string;
+  score: number;
+  gender?: Gender;
+  /** The Gujarati word is plural in its citation form. */
+  isPlural?: boolean;
+  nounClass?: NounClass;
+}
+
+const CATEGORIES: Partial<Record<PartOfSpeech, Category>> = {
+  noun: 'noun',
+  name: 'name',
+  adjective: 'adjective',
+  adverb: 'adverb',
+  numeral: 'numeral',
+  interjection: 'interjection',
+};
+
+const sensesByKey = new Map<string, Sense[]>();
+const firstWordKeys = new Set<string>();
+
+/** Ignores the agreement endings of all words but the last: નવું વર્ષ, નવા વર્ષ. */
+function createExpressionKey(text: string): string {
+  return createSpellingKey(text.replaceAll('-', ' ')).replace(/(?<=[^ ]{3})[ાિુો] /g, ' ');
+}
+
+export function getNounClass(english: string): NounClass | undefined {
+  const entry = findEntry(english, 'noun') ?? findEntry(english, 'name');
+  return NOUN_CLASSES.get(english) ?? entry?.nounClass;
+}
+
+function addSense(sense: Sense): void {
+  const key = createExpressionKey(sense.lemma);
+  const senses = sensesByKey.get(key) ?? [];
+  const rival = senses.find(
+    ({ lemma, category }) => lemma === sense.lemma && category === sense.category,
+  );
+  if (!rival) sensesByKey.set(key, [...senses, sense]);
+  else if (sense.score > rival.score) Object.assign(rival, sense);
+  if (key.includes(' ')) firstWordKeys.add(key.slice(0, key.indexOf(' ')));
+}
+
+function addMeaning(entry: TranslationEntry, meaning: Meaning, rank: number): void {
+  const category = CATEGORIES[entry.partOfSpeech];
+  if (!category) return;
+  const { text: lemma, gender, isPlural } = meaning;
+  const nounClass = NOUN_CLASSES.get(entry.headword) ?? entry.nounClass;
+  const score = scoreMeaning(entry, rank);
+  addSense({ lemma, category, english: entry.headword, score, gender, isPlural, nounClass });
+}
+
+function addTable(category: Category, table: ReadonlyMap<string, string>): void {
+  for (const [lemma, english] of table) {
+    const nounClass = category === 'noun' ? getNounClass(english) : undefined;
+    addSense({ lemma, category, english, score: TABLE_SCORE, nounClass });
+  }
+}
+
+for (const entry of TRANSLATION_ENTRIES) {
+  entry.meanings.forEach((meaning, rank) => addMeaning(entry, meaning, rank));
+}
+for (const [category, table] of FUNCTION_WORDS) addTable(category, table);
+addTable('postposition', PREPOSITIONS);
+addTable('noun', PREFERRED_NOUNS);
+addTable('adjective', PREFERRED_ADJECTIVES);
+
+/** Returns the senses of every word that is spelled like `lemma`, apart from verbs. */
+export function findSenses(lemma: string): Sense[] {
+  return sensesByKey.get(createExpressionKey(lemma)) ?? [];
+}
+
+/** Returns whether some multi-word expression starts with `word`. */
+export function startsExpression(word: string): boolean {
+  return firstWordKeys.has(createExpressionKey(`${word} _`).split(' ')[0] ?? '');
+}

@@ -1,0 +1,44 @@
+import type { VerbForm } from '@/common/gujarati/morphology/verb-suffixes';
+import type { VerbGroup } from '../tree';
+
+export const COPULA = 'હોવું';
+/** The defective verb "to be needed", which is also the auxiliary "should". */
+export const NECESSITY_VERB = 'જોઈએ';
+
+export interface AuxiliaryRule {
+  /** The form of the verb before the auxiliary. */
+  form: VerbForm;
+  /** The postposition of that verb. */
+  marker?: string;
+  auxiliaries: string[];
+  features: Partial<VerbGroup>;
+}
+
+/** Second verbs of compounds, which add aspect or direction that English leaves out. */
+export const VECTOR_VERBS = [
+  ...['જવું', 'લેવું', 'દેવું', 'નાખવું', 'નાંખવું', 'આપવું', 'પડવું', 'આવવું', 'ઊઠવું'],
+  ...['મૂકવું', 'રાખવું', 'બેસવું', 'કાઢવું', 'જોવું', 'વળવું', 'પાડવું', 'નીકળવું'],
+];
+
+/** The first rule that matches applies. The copula that sets the tense is not listed here. */
+export const AUXILIARY_RULES: AuxiliaryRule[] = [
+  { form: 'connective', auxiliaries: ['શકવું'], features: { modality: 'ability' } },
+  { form: 'connective', auxiliaries: ['શકાવું'], features: { modality: 'ability', isPassive: true } },
+  { form: 'connective', auxiliaries: ['રહેવું'], features: { isProgressive: true } },
+  { form: 'connective', auxiliaries: ['ચૂકવું'], features: { isPerfect: true } },
+  { form: 'connective', auxiliaries: VECTOR_VERBS, features: {} },
+  { form: 'infinitive', marker: 'માં', auxiliaries: ['આવવું'], features: { isPassive: true } },
+  { form: 'infinitive', auxiliaries: ['પડવું', 'રહેવું'], features: { modality: 'obligation' } },
+  { form: 'infinitive', auxiliaries: [NECESSITY_VERB], features: { modality: 'advice' } },
+  {
+    form: 'infinitive',
+    auxiliaries: ['માગવું', 'માંગવું', 'ઇચ્છવું', 'ચાહવું'],
+    features: { catenative: 'want to' },
+  },
+  { form: 'infinitive', auxiliaries: ['લાગવું', 'માંડવું'], features: { catenative: 'start to' } },
+  { form: 'infinitive', auxiliaries: ['દેવું'], features: { catenative: 'let' } },
+  { form: 'infinitive', auxiliaries: ['મળવું'], features: { catenative: 'get to' } },
+  { form: 'imperfective', auxiliaries: ['રહેવું'], features: { catenative: 'keep' } },
+  { form: 'imperfective', auxiliaries: ['જવું'], features: { isProgressive: true } },
+  { form: 'perfective', auxiliaries: ['કરવું'], features: { catenative: 'keep' } },
+];

@@ -1,0 +1,105 @@
+import { parseTable } from '../../english-to-gujarati/tables/parse-table';
+import type { Category } from '../tree';
+
+const PRONOUNS = parseTable(`
+  કંઈ, કાંઈ, કંઈક, કાંઈક, કશું, કશુંક = something; કંઈ પણ, કંઈપણ, કશું પણ, ગમે તે = anything
+  કોઈક = someone; બધું, બધું જ, બધુંય = everything; બધા, બધાં, સૌ, દરેક જણ, બધા લોકો = everyone
+  એકબીજા, એકમેક = each other; તે લોકો, એ લોકો = they; આ બધું = all this; બીજું કોઈ = someone else
+  બીજું કંઈ, બીજું કશું = something else; જે કંઈ, જે પણ, જે કંઈ પણ = whatever; જે કોઈ = whoever`);
+
+const DETERMINERS = parseTable(`
+  આ = this; તે, એ, પેલું = that; જે = which; કયું, કઈ = which; કોઈ, કોઈક, અમુક, કંઈ = some
+  કોઈ પણ, કોઈપણ, એક પણ, એકેય, ગમે તે = any; દરેક, દર, પ્રત્યેક = every; બંને, બન્ને, બેઉ = both
+  બધું, તમામ, સર્વ = all; કેટલાક, કેટલીક, કેટલુંક, કેટલોક, કેટલાંક = some; કેટલું = how much
+  ઘણું, ઘણું બધું, ઘણા બધા, ઘણી બધી, પુષ્કળ, બહુ, ખૂબ = a lot of; અનેક, કેટલાય = many
+  થોડું, થોડુંક, થોડાક, થોડીક = some; વધુ, વધારે = more; ઓછું = less; પૂરતું = enough
+  આવું, એવું, તેવું = such; કેવું = what kind of; શું, શી, શો = what; આટલું, એટલું, તેટલું = so much
+  આ જ, એ જ, તે જ, એક જ = the same; સૌથી વધુ, સૌથી વધારે = the most; બીજું કોઈ = any other
+  મોટા ભાગનું, મોટાભાગનું = most; વધુ પડતું, વધારે પડતું = too much; હજી એક, વધુ એક = one more
+  હજારો = thousands of; સેંકડો = hundreds of; લાખો = millions of; કરોડો = crores of
+  ડઝનેક = dozens of; અડધું = half`);
+
+/** Words that modify an adjective, an adverb or a numeral. */
+const DEGREE_WORDS = parseTable(`
+  ખૂબ, બહુ, ઘણું, ખૂબ જ, બહુ જ, અતિ = very; અત્યંત, અતિશય = extremely; વધુ, વધારે = more
+  સૌથી, સૌથી વધુ, સૌથી વધારે = most; ઓછું = less; થોડું, જરા, સહેજ, થોડુંક = a little
+  આટલું, એટલું, તેટલું, આટલું બધું = so; કેટલું = how; વધુ પડતું, વધારે પડતું = too
+  એકદમ, તદ્દન, સાવ, બિલકુલ = completely; લગભગ, આશરે, અંદાજે = about; ફક્ત, માત્ર, કેવળ = only
+  ઓછામાં ઓછું = at least; વધુમાં વધુ = at most`);
+
+const ADVERBS = parseTable(`
+  ક્યાં = where; ક્યાંથી = from where; ક્યારે = when; ક્યારથી = since when; કેમ, શા માટે = why
+  કેવી રીતે, કઈ રીતે = how; ક્યાં સુધી, કેટલો સમય = how long; કેટલી વાર = how many times
+  કેટલા વાગ્યે = what time; અહીં, અહીંયા, અહિયાં = here; ત્યાં = there; અહીંથી = from here
+  ત્યાંથી = from there; ક્યાંક, ક્યાંય = somewhere; બધે = everywhere; આજે = today
+  કાલે, આવતીકાલે, આવતી કાલે = tomorrow; ગઈકાલે, ગઈ કાલે = yesterday; આજે રાત્રે, આજ રાત્રે = tonight
+  ગઈકાલે રાત્રે, ગઈ રાત્રે, ગઈ કાલે રાત્રે = last night; આજે સવારે = this morning
+  આજે સાંજે = this evening; આજે બપોરે = this afternoon; પરમ દિવસે = the day after tomorrow
+  કાલે સવારે, આવતીકાલે સવારે = tomorrow morning; કાલે સાંજે, આવતીકાલે સાંજે = tomorrow evening
+  હવે, અત્યારે = now; હમણાં, અત્યારે જ = right now; હમણાં જ = just; હાલમાં, હાલ = currently
+  હજી, હજુ, હજી પણ, હજુ પણ, હજી સુધી, હજુ સુધી = still; અત્યાર સુધી, અત્યાર સુધીમાં = so far
+  ક્યારેય, કદી, કદાપિ, ક્યારેય પણ = ever; ક્યારેક, કોઈ વાર, કેટલીકવાર, કેટલીક વાર = sometimes
+  હંમેશા, હંમેશાં, કાયમ = always; ઘણી વાર, ઘણીવાર, વારંવાર, ઘણી વખત = often
+  રોજ, દરરોજ = every day; ફરી, ફરીથી, ફરી વાર = again; ફરી એક વાર, ફરી એકવાર = once again
+  એક વાર, એકવાર, એક વખત = once; બે વાર, બે વખત = twice; પહેલી વાર, પ્રથમ વખત = for the first time
+  પછી, ત્યારે, ત્યાર પછી, ત્યારપછી, ત્યારબાદ, ત્યાર બાદ = then; પછીથી, બાદમાં, પાછળથી = later
+  ત્યારથી = since then; પહેલાં, પહેલા = first; અગાઉ = earlier; પહેલેથી, પહેલેથી જ = already
+  તરત, તરત જ, તાત્કાલિક = immediately; જલદી, જલ્દી, ટૂંક સમયમાં = soon; ઝડપથી = quickly
+  ધીમે ધીમે, ધીરે ધીરે, ધીમે, ધીરે, ધીમેથી = slowly; કદાચ = perhaps; ખરેખર = really
+  જરૂર, ચોક્કસ, ચોક્કસપણે = definitely; બિલકુલ, જરાય, જરા પણ = at all; ફક્ત, માત્ર = only
+  ખૂબ, બહુ, ઘણું, ખૂબ જ, બહુ જ = a lot; વધુ, વધારે = more; ઓછું = less; થોડું, જરા = a little
+  સૌથી વધુ = the most; વધુ પડતું, વધારે પડતું = too much; લગભગ = almost; અંદર = inside
+  બહાર = outside; ઉપર = up; નીચે = down; આગળ = ahead; પાછળ = behind; સાથે, સાથે મળીને = together
+  નજીક, નજીકમાં, પાસે, આસપાસ = nearby; દૂર = away; પાછું = back; આમ, આ રીતે, આવી રીતે = in this way
+  એમ, તેમ = so; જાતે = oneself; સામાન્ય રીતે = usually; ખાસ કરીને = especially
+  ઉદાહરણ તરીકે, દાખલા તરીકે = for example; આ ઉપરાંત, ઉપરાંત, વધુમાં, વળી = in addition
+  આખરે, છેવટે, અંતે = finally; શરૂઆતમાં = initially; તાજેતરમાં = recently; આજકાલ = these days
+  મોટે ભાગે, મોટાભાગે, મોટા ભાગે = mostly; વગેરે = etc.; સમયસર = on time; બરાબર = properly
+  કૃપા કરીને, મહેરબાની કરીને, કૃપા કરી, મહેરબાની કરી, કૃપયા, પ્લીઝ = please; ભૂલથી = by mistake
+  ડાબે, ડાબી બાજુ, ડાબી તરફ = left; જમણે, જમણી બાજુ, જમણી તરફ = right; સારી રીતે = well
+  ચાલો, ચાલ = come on; આ દરમિયાન, દરમિયાન = meanwhile; પરિણામે = as a result; હકીકતમાં = in fact`);
+
+/** The English is empty where the word only resumes an earlier conjunction. */
+const CONJUNCTIONS = parseTable(`
+  અને, તથા = and; તેમજ, તેમ જ = as well as; અથવા, અથવા તો, યા = or; કે = that
+  પણ, પરંતુ, કિંતુ, બલ્કે = but; તેથી, એટલે, માટે, આથી, તેથી જ, એટલે જ, એટલા માટે = so
+  કારણ કે, કેમ કે, કારણકે, કેમકે = because; જો = if; તો = then; જ્યારે = when; ત્યારે = then
+  જ્યાં = where; ત્યાં = there; જ્યાં સુધી = as long as; ત્યાં સુધી, ત્યાં સુધીમાં = until then
+  જ્યારથી = since; ત્યારથી = since then; જેથી, જેથી કરીને = so that; નહીંતર, નહીં તો, નહિતર = otherwise
+  જોકે, જો કે, તેમ છતાં, છતાં, છતાં પણ, તેમ છતાં પણ = however; તોપણ, તો પણ, તોય = still
+  ભલે = even if; જાણે, જાણે કે = as if; જેમ કે, જેમકે = such as; એટલે કે = that is; જેમ, જેમ જેમ = as
+  જ્યારે પણ = whenever; તે પહેલાં, એ પહેલાં = before that; તે પછી, એ પછી = after that
+  કે તરત, કે તરત જ = immediately; સિવાય કે = unless; કાં તો = either; જેના કારણે, જેને કારણે = due to which`);
+
+const PARTICLES = parseTable('જ = only; પણ, ય = also; તો, ને, ખરું, એ = ; સુધ્ધાં = even');
+
+const NEGATIONS = parseTable('ન, ના, નહીં, નહિ, નહી, મા = not');
+
+/** Greetings and set replies, which stand between punctuation marks. */
+const INTERJECTIONS = parseTable(`
+  હા, હા જી, જી, જી હા = yes; ના, નહીં, ના જી = no; નમસ્તે, નમસ્કાર, હેલો = hello; આવજો = goodbye
+  આભાર, ધન્યવાદ, તમારો આભાર, આપનો આભાર = thank you; માફ કરજો, માફ કરશો, માફ કરો, સોરી = sorry
+  ખૂબ આભાર, ખૂબ ખૂબ આભાર, તમારો ખૂબ આભાર, તમારો ખૂબ ખૂબ આભાર = thank you very much
+  કેમ છો, તમે કેમ છો, તું કેમ છે, કેમ છે = how are you; હું મજામાં છું, મજામાં છું = I am fine
+  ઠીક છે, સારું, ભલે, બરાબર = okay; વાંધો નહીં, કંઈ વાંધો નહીં, કોઈ વાંધો નહીં = no problem
+  સુપ્રભાત, શુભ સવાર = good morning; શુભ રાત્રિ = good night; અરે = oh; વાહ = wow
+  જન્મદિવસની શુભકામનાઓ, જન્મદિવસની શુભેચ્છા, જન્મદિવસ મુબારક = happy birthday
+  સાલ મુબારક, નૂતન વર્ષાભિનંદન = happy new year; ફરી મળીશું = see you again
+  તમને મળીને આનંદ થયો = nice to meet you; સ્વાગત છે, પધારો, ભલે પધાર્યા = welcome`);
+
+const NUMERALS = parseTable(`
+  દોઢ = one and a half; અઢી = two and a half; સાડા = and a half; સવા = and a quarter; પા = a quarter
+  બસો, બસ્સો = two hundred; દોઢસો = one hundred and fifty; અઢીસો = two hundred and fifty`);
+
+/** Closed classes. A word in -ું stands for all its agreement forms. */
+export const FUNCTION_WORDS: [Category, ReadonlyMap<string, string>][] = [
+  ['pronoun', PRONOUNS],
+  ['determiner', DETERMINERS],
+  ['degree', DEGREE_WORDS],
+  ['adverb', ADVERBS],
+  ['conjunction', CONJUNCTIONS],
+  ['particle', PARTICLES],
+  ['negation', NEGATIONS],
+  ['interjection', INTERJECTIONS],
+  ['numeral', NUMERALS],
+];

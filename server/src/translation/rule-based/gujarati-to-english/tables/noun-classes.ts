@@ -1,0 +1,53 @@
+import { parseWordSet } from '@/common/english/word-list';
+import { parsePhraseSet } from '../../english-to-gujarati/tables/parse-table';
+import type { NounClass } from '../../lexicon/translation-entry';
+
+export const MONTHS = parseWordSet(`
+  January February March April May June July August September October November December`);
+
+export const WEEKDAYS = parseWordSet('Monday Tuesday Wednesday Thursday Friday Saturday Sunday');
+
+/** Units of time, which measure a duration after a numeral. */
+export const TIME_UNITS = parseWordSet(
+  'second minute hour day night week month year decade century',
+);
+
+const WORDS_BY_CLASS: [NounClass, Iterable<string>][] = [
+  ['time', [...MONTHS, ...WEEKDAYS, ...TIME_UNITS]],
+  ['time', parseWordSet("time o'clock today tomorrow yesterday morning evening afternoon date")],
+  ['person', parseWordSet('people police man woman child baby sir madam staff person')],
+  ['location', parseWordSet('school college office hospital market station house home shop')],
+];
+
+/** Classes that differ from the commonest sense in WordNet. */
+export const NOUN_CLASSES: ReadonlyMap<string, NounClass> = new Map(
+  WORDS_BY_CLASS.flatMap(([nounClass, words]) =>
+    [...words].map((word): [string, NounClass] => [word, nounClass]),
+  ),
+);
+
+/** Nouns that are plural without a plural ending, or that have no singular. */
+export const PLURAL_NOUNS = parseWordSet(`
+  people police clothes glasses trousers pants scissors goods thanks congratulations cattle`);
+
+/** Nouns that keep their form after a numeral. */
+export const INVARIANT_UNITS = parseWordSet("percent o'clock km kg cm mm ml mg dozen");
+
+/** Nouns that take no article, beyond the uncountable nouns of the shared tables. */
+export const ZERO_ARTICLE_NOUNS = parsePhraseSet(`today, tomorrow, yesterday, o'clock, sir, madam,
+  breakfast, lunch, dinner, mom, dad, mum, grandma, grandpa, god, cricket, football, yoga, time,
+  life, nature, love, death, history, science, society, parking, entry, smoking, pain, diabetes,
+  cancer, asthma, malaria, jaundice, winter, summer, space, treatment, permission, interest`);
+
+/** Relatives, which are the speaker's when they have no determiner. */
+export const KINSHIP_NOUNS = parseWordSet(`
+  mother father brother sister son daughter wife husband uncle aunt grandmother grandfather`);
+
+/** Words before a name that are capitalised and take no article. */
+export const TITLES = parseWordSet(`
+  president minister doctor professor king queen prince general captain saint lord judge senator`);
+
+/** Nouns that measure the noun after them: બે કિલો ચોખા. */
+export const MEASURE_NOUNS = parseWordSet(`
+  kilo kilogram gram litre liter metre meter cup glass bottle plate packet spoon teaspoon bowl box
+  piece pair bag drop ton tonne percent`);

@@ -1,0 +1,72 @@
+import { parseWordSet } from '@/common/english/word-list';
+import { parsePhraseSet, parseTable } from '../../english-to-gujarati/tables/parse-table';
+
+/** The default preposition of each postposition. */
+export const PREPOSITIONS = parseTable(`
+  નું = of; ને = to; એ, ખાતે = at; માં = in; થી, માંથી, પરથી, ઉપરથી, પાસેથી, તરફથી = from
+  વાળું, સાથે, જોડે, વડે = with; પર, ઉપર = on; માટે, બદલ, સારુ, કાજે, અર્થે = for
+  પાસે, નજીક = near; સુધી = until; સુધીમાં, દ્વારા = by; તરફ, પ્રત્યે, ભણી = towards
+  વગર, વિના = without; વિશે, વિષે, અંગે, બાબતે = about; મારફતે, મારફત, થકી, થઈને = through
+  અંદર = inside; બહાર = outside; નીચે, હેઠળ, અંતર્ગત = under; પાછળ = behind; સામે, વિરુદ્ધ = against
+  આગળ, સમક્ષ = in front of; બાજુમાં = next to; વચ્ચે = between; આસપાસ, આજુબાજુ, ફરતે = around
+  પછી, બાદ = after; પહેલાં, પહેલા, અગાઉ, પૂર્વે = before; દરમિયાન, દરમ્યાન, વખતે, સમયે = during
+  કારણે, લીધે = due to; બદલે = instead of; સિવાય = except; ઉપરાંત = in addition to; છતાં = despite
+  મુજબ, અનુસાર, પ્રમાણે, મતે = according to; તરીકે, રૂપે = as; જેમ, જેવું, માફક = like
+  જેટલું = as much as; કરતાં, કરતા = than; સહિત = including; વતી = on behalf of; દીઠ = per
+  પૈકી = among; આધારે = based on; સરખામણીમાં, તુલનામાં = compared to; પાર, આરપાર = across
+  થી દૂર = away from; થી લઈને, થી માંડીને = from; ત્યાં = at the place of`);
+
+/** Postpositions that also follow -ને: વરસાદને કારણે. */
+export const DATIVE_POSTPOSITIONS = parseWordSet('કારણે લીધે બદલે માટે આધારે ત્યાં');
+
+/** Postpositions that are ordinary words unless a genitive or a dative precedes them. */
+export const DEPENDENT_POSTPOSITIONS = parseWordSet(`
+  ત્યાં મતે જેમ આગળ બાજુમાં સરખામણીમાં તુલનામાં આધારે પાર સારુ`);
+
+/** Postpositions that are ordinary words unless a participle precedes them. */
+export const VERBAL_POSTPOSITIONS = parseWordSet('સમયે');
+
+/** Prepositions before a noun of time, where they differ from the default. */
+export const TIME_PREPOSITIONS = parseTable('થી = since; એ = on; આસપાસ = around');
+
+/** The preposition of a noun in -એ or -માં, by its English head. */
+export const LOCATIVE_PREPOSITIONS = parseTable(`
+  morning, evening, afternoon, month, year, way, manner, direction, language, world = in
+  night, o'clock, noon, time, midnight, age, end, price, speed, moment, airport, level, rate = at
+  day, occasion, floor, side, road, bank, farm, page, island, list, phone, television, basis = on`);
+
+/** Rows of `verb postposition`. An empty preposition makes the phrase a direct object. */
+export const GOVERNED_PREPOSITIONS = parseTable(`
+  go માં, go એ, go પર, come માં, come એ, take એ, return એ, return પર, return માં, send એ, move માં = to
+  invite માં, lead તરફ, talk સાથે, speak સાથે, connect સાથે, relate સાથે, belong સાથે, add માં = to
+  transfer માં, shift માં, contribute માં, go સુધી, extend સુધી, walk સુધી, apologize પાસે = to
+  reach એ, reach માં, reach પર, reach સુધી, join માં, enter માં, attend માં, meet સાથે, marry સાથે =
+  ask પાસે, ask પાસેથી, attack પર, affect પર, trust પર, visit માં, leave થી, leave માંથી, avoid થી =
+  include માં, board માં, enjoy માં, climb પર, face સામે, pass માં, help માં =
+  translate માં, convert માં, divide માં, turn માં, change માં, transform માં, fall માં = into
+  look સામે, look તરફ, arrive એ, arrive પર, laugh પર = at; get off થી, get off માંથી =
+  fill થી, cover થી, cut થી, wash થી, write થી, eat થી, clean થી, keep પાસે, agree થી = with
+  pay થી, travel થી, go થી, affect થી, surround થી, cause થી, know થી = by; pass માંથી = through
+  make થી, make માંથી, die થી, fear થી = of; sit સામે, stand સામે, be સામે, park સામે = in front of`);
+
+/** The preposition before the object of an English verb that takes no direct object. */
+export const OBJECT_PREPOSITIONS = parseTable(`
+  wait, look, search, apply, apologize, pray, hope, long, care, prepare oneself = for
+  listen, reply, respond, object, belong, refer, talk, speak, happen, adapt, contribute, appeal = to
+  depend, rely, focus, insist, concentrate, comment = on; laugh, stare, smile, shout, arrive = at
+  think, worry, complain, dream, inquire, enquire = about; agree, deal, cope, compete, comply = with
+  participate, believe, succeed, live = in; suffer, escape, recover, resign = from`);
+
+/** Nouns that take no article after a preposition. */
+export const BARE_LOCATIONS = parsePhraseSet(`home, school, college, work, bed, class, night, noon,
+  midnight, time, lunch, dinner, breakfast, town, rent, sale, cash, hand, foot, example, credit`);
+
+/** How a non-finite clause is introduced: by "to", or by a word before the -ing form. */
+export const CLAUSE_PREPOSITIONS = parseTable(`
+  માટે, ને, એ, અર્થે, સારુ = to; થી = by; વખતે, સમયે, દરમિયાન = while; સાથે = on; કરતાં, કરતા = than
+  જેવું = worth; છતાં = despite`);
+
+/** The conjunction of a non-finite clause that has a subject of its own. */
+export const CLAUSE_CONJUNCTIONS = parseTable(`
+  થી, કારણે, લીધે = because; છતાં = although; પછી, બાદ = after; પહેલાં, પહેલા = before
+  વખતે, સમયે = when; સુધી = until; મુજબ, પ્રમાણે, અનુસાર = as; નું = that`);

@@ -1,0 +1,53 @@
+import { hasCategory, isAnimate, isNominal, isNominalWord, isTime } from '../phrases';
+import { CORRELATIVE_PRONOUNS } from '../tables/pronouns';
+import type { Phrase } from '../tree';
+
+function convertToPronoun(determiner: Phrase): Phrase {
+  const isPersonal = CORRELATIVE_PRONOUNS.has(determiner.head.lemma);
+  const english = isPersonal ? 'he' : determiner.head.english.replace('some', 'someone');
+  const nounClass = isPersonal ? 'person' : undefined;
+  return { ...determiner, head: { ...determiner.head, category: 'pronoun', english, nounClass } };
+}
+
+/** Returns the leading dependents of `phrase` that form a noun phrase by themselves, and the rest. */
+function splitPhrase(phrase: Phrase, needsAgent: boolean): [Phrase, Phrase] | undefined {
+  const { dependents } = phrase;
+  const [first, ...others] = dependents;
+  if (!first || phrase.coordination) return undefined;
+  if (phrase.verb) {
+    const isSubject = !first.marker && !first.verb && isNominal(first) && !isTime(first);
+    if (isSubject && (!needsAgent || isAnimate(first) || others.some(isNominal))) {
+      return [first, { ...phrase, dependents: others }];
+    }
+  } else {
+    const isPersonal =
+      hasCategory(first, 'determiner') && CORRELATIVE_PRONOUNS.has(first.head.lemma);
+    if (isPersonal && !isTime(phrase))
+      return [convertToPronoun(first), { ...phrase, dependents: others }];
+    const index = dependents.findIndex((other) => isNominalWord(other.head) && !other.marker);
+    const noun = dependents[index];
+    const isName =
+      hasCategory(noun, 'name') && hasCategory(dependents[index + 1] ?? phrase, 'name');
+    if (noun && !isName && (!needsAgent || isAnimate(noun))) {
+      const subject = { ...noun, dependents: dependents.slice(0, index) };
+      return [subject, { ...phrase, dependents: dependents.slice(index + 1) }];
+    }
+  }
+  const [subject, rest] = splitPhrase(first, needsAgent) ?? [];
+  if (subject && rest) return [subject, { ...phrase, dependents: [rest, ...others] }];
+  const isDemonstrative =
+    !phrase.verb && first.head.lemma === 'આ' && !needsAgent && !isTime(phrase);
+  return isDemonstrative ? [convertToPronoun(first), { ...phrase, dependents: others }] : undefined;
+}
+
+/**
+ * The parser attaches every word that can modify a noun to that noun. This undoes the first such
+ * attachment for a clause that lacks a subject: તે | પાણી પીએ છે, લિફ્ટ | સમારકામ માટે બંધ છે.
+ */
+export function detachSubject(phrases: Phrase[], needsAgent: boolean): Phrase[] | undefined {
+  for (const [index, phrase] of phrases.entries()) {
+    const parts = splitPhrase(phrase, needsAgent);
+    if (parts) return [...phrases.slice(0, index), ...parts, ...phrases.slice(index + 1)];
+  }
+  return undefined;
+}

@@ -1,0 +1,60 @@
+import type { Translation } from '../../translation-engine';
+import { selectReadings, type Input } from './analysis/select-readings';
+import { tokenize, type Token } from './analysis/tokenize';
+import type { Discourse } from './generation/context';
+import { renderEmbeddedClause } from './generation/embedded-clauses';
+import { capitalize, tidyPunctuation } from './generation/orthography';
+import { renderSegments } from './generation/sentences';
+import { parseSegments } from './grammar/parse-segments';
+import { createWord } from './phrases';
+import { linkSegments } from './transfer/link-segments';
+
+const CLOSING_MARKS: Record<string, string> = {
+  '(': ')',
+  '[': ']',
+  '"': '"',
+  '“': '”',
+  '‘': '’',
+  "'": "'",
+};
+/** Beyond this many words, some attachment is usually wrong. */
+const MAXIMUM_RELIABLE_WORD_COUNT = 14;
+
+/** Replaces each bracketed or quoted span by one word that holds its translation. */
+function translateEnclosedSpans(tokens: Token[], discourse: Discourse): Input[] {
+  const inputs: Input[] = [];
+  for (let index = 0, token = tokens[0]; token; token = tokens[++index]) {
+    const closingMark = CLOSING_MARKS[token.text];
+    const end = closingMark
+      ? tokens.findIndex(({ text }, position) => position > index && text === closingMark)
+      : -1;
+    if (end <= index + 1) {
+      inputs.push(token);
+      continue;
+    }
+    const span = tokens.slice(index + 1, end);
+    const text = translateTokens(span, discourse);
+    const isBracketed = /[([]/.test(token.text);
+    const isSpeech = !isBracketed && (span.length > 5 || /[.?!]/.test(span.at(-1)?.text ?? ''));
+    const english = token.text + (isSpeech ? capitalize(text) : text) + closingMark;
+    inputs.push(
+      createWord(english, isBracketed ? 'parenthesis' : isSpeech ? 'interjection' : 'name'),
+    );
+    index = end;
+  }
+  return inputs;
+}
+
+function translateTokens(tokens: Token[], discourse: Discourse): string {
+  const words = selectReadings(translateEnclosedSpans(tokens, discourse));
+  if (words.length > MAXIMUM_RELIABLE_WORD_COUNT || words.some(({ isGuess }) => isGuess))
+    discourse.isApproximate = true;
+  const segments = linkSegments(parseSegments(words));
+  return tidyPunctuation(renderSegments(segments, { discourse, renderEmbeddedClause }));
+}
+
+export function translateGujaratiSentence(sentence: string): Translation {
+  const discourse: Discourse = { isApproximate: false };
+  const text = capitalize(translateTokens(tokenize(sentence), discourse));
+  return { text, isApproximate: discourse.isApproximate };
+}
