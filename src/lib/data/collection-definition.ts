@@ -38,18 +38,20 @@ export function compareStrings(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
 }
 
-/** Rewrites the offsets `+0530` and `+05` to the `+05:30` form that `Date` parses. */
-function expandOffset(timestamp: string): string {
-  return timestamp.replace(
-    /(T[\d:.]+[+-]\d\d)(\d\d)?$/,
-    (_match, prefix: string, minutes = '00') => `${prefix}:${minutes}`,
-  );
+/** Rewrites a space before the time, and the offsets `+0530` and `+05`, to the form that `Date` parses. */
+function normalizeTimestamp(timestamp: string): string {
+  return timestamp
+    .replace(' ', 'T')
+    .replace(
+      /(T[\d:.]+[+-]\d\d)(\d\d)?$/,
+      (_match, prefix: string, minutes = '00') => `${prefix}:${minutes}`,
+    );
 }
 
 /** An ISO 8601 time with any offset, converted to UTC so that timestamps compare as strings. */
 export const timestampSchema = z
   .string()
-  .overwrite(expandOffset)
+  .overwrite(normalizeTimestamp)
   .pipe(z.iso.datetime({ offset: true }))
   .transform((timestamp) => new Date(timestamp).toISOString());
 

@@ -43,6 +43,7 @@ test.each([
   '2026-01-01T05:30:00+0530',
   '2025-12-31T19:00:00-05',
   '2026-01-01T00:00:00Z',
+  '2026-01-01 00:00:00Z',
 ])('the time %s is read as UTC midnight', async (updatedAt) => {
   const { records } = await read(createBackupJson({ notes: [createNote(1, { updatedAt })] }));
   expect(records.notes[0].updatedAt).toBe('2026-01-01T00:00:00.000Z');
