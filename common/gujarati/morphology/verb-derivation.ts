@@ -25,6 +25,8 @@ export function deriveVerb(infinitive: string, derivation: VerbDerivation): stri
   if (irregularForm !== undefined) return irregularForm;
   const { afterConsonant, afterVowel } = DERIVATION_SUFFIXES[derivation];
   const suffix = endsInConsonant(stem) ? afterConsonant : afterVowel;
+  // A causative of a causative: બનાવવું → બનાવડાવવું.
+  if (derivation === 'causative' && stem.endsWith('ાવ')) return `${stem}ડાવ${INFINITIVE_ENDING}`;
   return shortenStem(stem) + suffix + INFINITIVE_ENDING;
 }
 

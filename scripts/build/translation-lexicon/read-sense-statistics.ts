@@ -15,10 +15,12 @@ const NOUN_CLASSES: Record<string, NounClass> = {
   '05': 'animal',
   '08': 'body',
   '11': 'event',
+  '12': 'condition',
   '13': 'food',
   '14': 'group',
   '15': 'location',
   '18': 'person',
+  '26': 'condition',
   '27': 'substance',
   '28': 'time',
 };

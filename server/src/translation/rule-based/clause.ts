@@ -70,6 +70,8 @@ export interface AdjectivePhrase {
   degree?: 'comparative' | 'superlative';
   /** Adverbs of degree or manner before the head. */
   intensifiers?: string[];
+  /** How much more: "two years" in "two years younger". */
+  measure?: NounPhrase;
   complement?: PrepositionalPhrase | Clause;
   conjunct?: { conjunction: string; phrase: AdjectivePhrase };
 }

@@ -2,7 +2,16 @@ import type { Meaning, PartOfSpeech } from '@/common/lexicon/lexicon-entry';
 
 /** The kind of thing that the commonest sense of a noun denotes. */
 export type NounClass =
-  'person' | 'animal' | 'group' | 'time' | 'location' | 'body' | 'food' | 'substance' | 'event';
+  | 'person'
+  | 'animal'
+  | 'group'
+  | 'time'
+  | 'location'
+  | 'body'
+  | 'food'
+  | 'substance'
+  | 'condition'
+  | 'event';
 
 export interface TranslationEntry {
   headword: string;

@@ -29,7 +29,7 @@ const GRAMMAR_WORDS = parseWordSet(`
   what who why when where while more most very too much about than with my her his up one's`);
 /** Words whose open-class readings are rare beside their grammatical use. */
 const MAINLY_GRAMMAR_WORDS = parseWordSet(
-  'can will over under off out down after before since till near like then only even just but please',
+  'can will over under off out down after before since till near like then only even just but please today tomorrow yesterday tonight',
 );
 
 /** Adverbs of the table that are more often another part of speech. */

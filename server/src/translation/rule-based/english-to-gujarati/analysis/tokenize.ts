@@ -1,5 +1,5 @@
 import { findEntries } from '../../lexicon/lexicon';
-import { parseTable } from '../tables/parse-table';
+import { parseTable } from '../../parse-table';
 import type { Token } from './token';
 
 const TOKEN_PATTERN = new RegExp(

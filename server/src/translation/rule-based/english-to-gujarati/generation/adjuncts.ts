@@ -3,6 +3,7 @@ import type {
   Adjunct,
   Clause,
   Nominal,
+  NounPhrase,
   PrepositionalPhrase,
   SubordinateClause,
 } from '../../clause';
@@ -87,6 +88,9 @@ function generateSubordinateClause(
   const subordinator = SUBORDINATORS.get(adjunct.conjunction);
   if (!subordinator) return generateNonFiniteAdjunct(adjunct, host, context);
   const { pattern, trailingPattern, isSubjunctive, isNegated } = subordinator;
+  // "Do not go until he comes" is "as long as he does not come, do not go".
+  const negates =
+    isNegated || (/^(until|till)$/.test(adjunct.conjunction) && host.clause?.isNegative);
   const isCondition = pattern.includes('તો');
   const isCounterfactual =
     isCondition &&
@@ -97,7 +101,7 @@ function generateSubordinateClause(
     isCondition && host.clause?.tense === 'future' && host.clause.mood === 'statement';
   const clause = updateAllClauses(adjunct.clause, (inner) => ({
     ...inner,
-    isNegative: isNegated ? !inner.isNegative : inner.isNegative,
+    isNegative: negates ? !inner.isNegative : inner.isNegative,
     tense:
       isFutureCondition &&
       inner.tense === 'present' &&
@@ -109,6 +113,23 @@ function generateSubordinateClause(
   }));
   const text = context.generateSentence(clause, context, { isSubjunctive, isCounterfactual });
   return ((isTrailing && trailingPattern) || pattern).replace('_', () => text);
+}
+
+/** "At five", "after 6". */
+function isHour(
+  preposition: string,
+  { category, quantity = [], postmodifiers }: NounPhrase,
+): boolean {
+  const isSmallNumber =
+    /^([1-9]|1[0-2]|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)$/.test(
+      quantity.join(),
+    );
+  return (
+    category === 'number' &&
+    isSmallNumber &&
+    !postmodifiers &&
+    /^(at|after|before|until|till|by)$/.test(preposition)
+  );
 }
 
 function generatePrepositionalPhrase(
@@ -123,8 +144,12 @@ function generatePrepositionalPhrase(
   }
   if (object.type === 'clause' && preposition === 'by')
     return context.generateSentence(object, context, { ending: 'conjunctive' });
-  if (preposition === 'at' && object.type === 'noun' && object.category === 'number') {
-    return generateNominal({ ...object, category: 'clockTime', head: "o'clock" }, 'ે', context);
+  if (object.type === 'noun' && isHour(preposition, object)) {
+    return generatePrepositionalPhrase(
+      { ...phrase, object: { ...object, category: 'clockTime', head: "o'clock" } },
+      host,
+      context,
+    );
   }
   const isPredicative =
     /^(be|look|seem|sound|taste)$/.test(host.clause?.verb ?? '') && !host.clause?.predicate;

@@ -92,7 +92,8 @@ function selectSubjectPostposition(
   // The noun of the conjunct verb is the grammatical subject: તેનો જન્મ થયો.
   if (transitivity === 'intransitive' && nounAgreement)
     return inflectModifier(GENITIVE, nounAgreement);
-  const isAgent = transitivity === 'transitive' || isAnimate(subject);
+  const isAgent =
+    transitivity === 'transitive' || isAnimate(subject) || getNounClass(subject) === 'group';
   if (isAgent && OBLIGATIVE_MODALITIES.includes(plan.modality ?? '')) return OBLIGATIVE;
   const isErgative =
     transitivity === 'transitive' && isPerfective(plan) && !NON_ERGATIVE_VERBS.has(infinitive);

@@ -2,7 +2,6 @@ import { inflectModifier } from '@/common/gujarati/morphology/nominal-inflection
 import type { Clause, Nominal, Sentence } from '../../clause';
 import { isVariableModifier } from '../../lexicon/lexicon';
 import { getFirstClause, getHead } from '../sentence-tree';
-import { COORDINATORS } from '../tables/conjunctions';
 import { RELATIVE_PRONOUN } from '../tables/pronouns';
 import { BENEFACTIVE_VERBS } from '../tables/verb-frames';
 import { COMPLEMENT_ENDINGS } from '../tables/verb-senses';
@@ -60,6 +59,17 @@ function generatePredicate(
 function generateNonFiniteComplement(plan: ClausePlan, context: GenerationContext): string {
   const { complement, verb, gujaratiVerb } = plan;
   if (!complement || !getFirstClause(complement).nonFiniteForm) return '';
+  if (
+    /^(know|teach|learn)$/.test(verb) &&
+    complement.type === 'clause' &&
+    getHead(complement.adjuncts.at(-1)) === 'how'
+  ) {
+    return generateSentence(
+      { ...complement, adjuncts: complement.adjuncts.slice(0, -1) },
+      context,
+      { ending: 'while' },
+    );
+  }
   if (getFirstClause(complement).mood === 'question')
     return joinWords(generateSentence(complement, context, { ending: 'direct' }), 'તે');
   const genitive = inflectModifier(
@@ -131,7 +141,7 @@ function generateVerb(
     isCounterfactual: options.isCounterfactual,
   };
   const verb = plan.nonFiniteForm ? inflectNonFiniteVerb(group, options) : conjugateVerb(group);
-  return joinWords(inflectPrefix(plan, frame, options), verb);
+  return joinWords(inflectPrefix(plan, frame, options), !plan.isVerbless && verb);
 }
 
 function generateLeadingAdjuncts(
@@ -237,9 +247,7 @@ export function generateSentence(
   const impliedSubject = sharesSubject
     ? (getLastSubject(first) ?? options.impliedSubject)
     : undefined;
-  const link = conjunction.replace(/[a-z][a-z ]*/, (words) =>
-    context.isFormal && words === 'but' ? 'પરંતુ' : (COORDINATORS.get(words) ?? words),
-  );
+  const link = conjunction.replace(/[a-z][a-z ]*/, (words) => translateConjunction(words, context));
   const text = joinWords(
     generateSentence(first, context, options),
     link,

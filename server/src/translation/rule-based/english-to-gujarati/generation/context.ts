@@ -1,5 +1,6 @@
 import type { Agreement } from '@/common/gujarati/morphology/features';
 import type { Nominal, NounPhrase, Sentence } from '../../clause';
+import { COORDINATORS, FORMAL_COORDINATORS } from '../tables/conjunctions';
 
 /** The form of a verb that is not finite. Any other string is a postposition after -વા. */
 export type NonFiniteEnding =
@@ -60,4 +61,12 @@ export function joinWords(...words: (string | false | undefined)[]): string {
 
 export function quote(text: string, quotationMark: string | undefined): string {
   return quotationMark ? `${quotationMark}${text}${quotationMark}` : text;
+}
+
+export function translateConjunction(conjunction: string, { isFormal }: GenerationContext): string {
+  return (
+    (isFormal ? FORMAL_COORDINATORS.get(conjunction) : undefined) ??
+    COORDINATORS.get(conjunction) ??
+    conjunction
+  );
 }

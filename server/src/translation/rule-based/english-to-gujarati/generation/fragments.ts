@@ -5,7 +5,7 @@ import type { Token } from '../analysis/token';
 import type { Fragment } from '../grammar/parse-sentence';
 import { getFirstClause } from '../sentence-tree';
 import { COORDINATORS } from '../tables/conjunctions';
-import { parseTable } from '../tables/parse-table';
+import { parseTable } from '../../parse-table';
 import { NEGATIVE_WORDS } from '../tables/pronouns';
 import { transliterateName } from '../transfer/transliterate-name';
 import { generateAdjunct } from './adjuncts';

@@ -9,12 +9,11 @@ import { findEntry } from '../../lexicon/lexicon';
 import { getHead } from '../sentence-tree';
 import { ADJECTIVE_PREPOSITIONS, ADJECTIVE_SENSES } from '../tables/adjective-frames';
 import { ADVERB_MEANINGS, INTENSIFIERS } from '../tables/adverbs';
-import { COORDINATORS } from '../tables/conjunctions';
 import { NEGATIVE_WORDS } from '../tables/pronouns';
 import { getNounClass, isAnimate } from '../transfer/nouns';
 import { selectPostposition } from '../transfer/postpositions';
 import { transliterateName } from '../transfer/transliterate-name';
-import { joinWords, type GenerationContext } from './context';
+import { joinWords, translateConjunction, type GenerationContext } from './context';
 import { translateOrdinal } from './quantities';
 
 /** The noun that a modifier describes, and the form that the modifier takes. */
@@ -147,7 +146,7 @@ function generateComplement(
     complement.preposition === 'as much as'
       ? 'જેટલું'
       : complement.preposition === ''
-        ? head === 'old'
+        ? head === 'old' && isAnimate(target.nominal)
           ? 'નું'
           : ''
         : (ADJECTIVE_PREPOSITIONS.get(`${head} ${complement.preposition}`) ??
@@ -163,7 +162,8 @@ export function generateAdjective(
   const { head, degree, complement, conjunct } = phrase;
   const preposition = complement?.type === 'preposition' ? complement.preposition : undefined;
   // An age is the genitive alone: દસ વર્ષનો.
-  if (head === 'old' && preposition === '') return generateComplement(phrase, target, context);
+  if (head === 'old' && preposition === '' && isAnimate(target.nominal))
+    return generateComplement(phrase, target, context);
   const text = phrase.participle
     ? generateParticiple(phrase, target, context)
     : inflectPhrase(
@@ -174,10 +174,11 @@ export function generateAdjective(
     degree && preposition !== 'than' && !ADJECTIVE_SENSES.has(`${head}/${degree}`);
   return joinWords(
     generateComplement(phrase, target, context),
+    phrase.measure && context.generateNominal(phrase.measure, '', context),
     generateIntensifiers(phrase, target, context),
     marksDegree && DEGREE_WORDS[degree],
     text,
-    conjunct && (COORDINATORS.get(conjunct.conjunction) ?? conjunct.conjunction),
+    conjunct && translateConjunction(conjunct.conjunction, context),
     conjunct && generateAdjective(conjunct.phrase, target, context),
   );
 }

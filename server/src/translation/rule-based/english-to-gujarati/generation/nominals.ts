@@ -8,9 +8,14 @@ import type {
   PrepositionalPhrase,
   RelativeClause,
 } from '../../clause';
-import { createPronoun, getFirstClause, getHead, isPronoun } from '../sentence-tree';
+import {
+  createPronoun,
+  getFirstClause,
+  getHead,
+  isPronoun,
+  updateFirstClause,
+} from '../sentence-tree';
 import { ADVERB_MEANINGS } from '../tables/adverbs';
-import { COORDINATORS } from '../tables/conjunctions';
 import { DETERMINER_MEANINGS, LIMITERS } from '../tables/determiners';
 import { NOUN_PREPOSITIONS } from '../tables/noun-frames';
 import { TIME_MODIFIERS, TITLES } from '../tables/noun-kinds';
@@ -25,7 +30,7 @@ import {
   translateHead,
 } from '../transfer/nouns';
 import { selectPostposition } from '../transfer/postpositions';
-import { joinWords, quote, type GenerationContext } from './context';
+import { joinWords, quote, translateConjunction, type GenerationContext } from './context';
 import { generateAdjective, generateAdverb, inflectPhrase, type ModifierTarget } from './modifiers';
 import { generateHead, isDirectCase, markInvariantWord } from './noun-heads';
 import { generateQuantity } from './quantities';
@@ -224,7 +229,27 @@ function generateWithRelative(
     ...phrase,
     postmodifiers: phrase.postmodifiers?.filter((modifier) => modifier !== relative),
   };
-  const isDefinite = phrase.category === 'pronoun' || context.isInSubject;
+  const isDefinite =
+    phrase.category === 'pronoun' ||
+    context.isInSubject ||
+    (phrase.determiner === 'the' && !context.isFormal);
+  if (
+    isDefinite &&
+    !relative.isNonRestrictive &&
+    getHead(getFirstClause(relative.clause).leadingAdjuncts?.[0]) === 'relative where'
+  ) {
+    const place: PrepositionalPhrase = {
+      type: 'preposition',
+      preposition: 'in',
+      object: createPronoun(RELATIVE_PRONOUN),
+    };
+    const clause = updateFirstClause(relative.clause, (inner) => ({
+      ...inner,
+      leadingAdjuncts: undefined,
+      adjuncts: [...inner.adjuncts, place],
+    }));
+    return generateCorrelative(rest, { ...relative, clause }, postposition, context);
+  }
   if (isDefinite && !relative.isNonRestrictive && containsRelativePronoun(relative)) {
     return generateCorrelative(rest, relative, postposition, context);
   }
@@ -320,13 +345,7 @@ function generateCoordination(
   const [last, others] = [texts.at(-1), texts.slice(0, -1).join(', ')];
   if (conjunction === 'not only') return `ફક્ત ${others} જ નહીં, ${last} પણ`;
   if (conjunction === 'but not') return `${others}, પણ ${last} નહીં`;
-  return joinWords(
-    others,
-    conjunction === 'or' && !context.isFormal
-      ? 'કે'
-      : (COORDINATORS.get(conjunction) ?? conjunction),
-    last,
-  );
+  return joinWords(others, translateConjunction(conjunction, context), last);
 }
 
 /** `postposition` is '' for the direct case. */

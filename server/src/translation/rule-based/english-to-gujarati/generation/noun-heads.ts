@@ -5,7 +5,7 @@ import type { NounPhrase } from '../../clause';
 import { COUNTING_DETERMINERS } from '../tables/determiners';
 import { TIME_UNITS } from '../tables/noun-kinds';
 import { MEASURE_NOUNS } from '../tables/noun-senses';
-import { parseTable } from '../tables/parse-table';
+import { parseTable } from '../../parse-table';
 import { OBLIGATIVE } from '../transfer/copula-constructions';
 import { getNounClass, translateHead, type GujaratiNoun } from '../transfer/nouns';
 import { NO_POSTPOSITION } from '../transfer/postpositions';
@@ -43,8 +43,11 @@ function omitsPluralSuffix(phrase: NounPhrase): boolean {
   if (nounClass === 'person') return false;
   const isCounted =
     phrase.quantity !== undefined || COUNTING_DETERMINERS.has(phrase.determiner ?? '');
+  // A masculine in -ો shows its plural in -ા alone: ફોટા.
+  const hasPluralStem = translateHead(phrase).text.endsWith('ો');
   return (
     isCounted ||
+    hasPluralStem ||
     nounClass === 'food' ||
     nounClass === 'body' ||
     MEASURE_NOUNS.has(phrase.head) ||

@@ -1,7 +1,7 @@
 import type { NounPhrase } from '../../clause';
 import { findEntry } from '../../lexicon/lexicon';
 import { QUANTITY_BOUNDS } from '../tables/determiners';
-import { parseTable } from '../tables/parse-table';
+import { parseTable } from '../../parse-table';
 import { joinWords } from './context';
 
 const QUANTITY_WORDS = parseTable(
@@ -12,8 +12,8 @@ const CLOCK_FRACTIONS = parseTable('half past = સાડા; quarter past = સ
 const FUSED_FRACTIONS = parseTable('સાડા એક = દોઢ; સાડા બે = અઢી');
 const ORDINAL_ENDINGS = parseTable('1 = લું; 2, 3 = જું; 4 = થું; 6 = ઠ્ઠું');
 
-function fuseFractions(text: string): string {
-  return FUSED_FRACTIONS.get(text) ?? text;
+function fuseNumerals(text: string): string {
+  return FUSED_FRACTIONS.get(text) ?? text.replace('બે સો', 'બસો').replace(/ સો(?= |$)/, 'સો');
 }
 
 export function translateNumeral(numeral: string): string {
@@ -24,7 +24,7 @@ export function generateQuantity(quantity: string[]): string {
   const [first = '', ...rest] = quantity;
   const bound = QUANTITY_BOUNDS.get(first);
   if (bound !== undefined) return bound.replace('_', generateQuantity(rest));
-  return fuseFractions(quantity.map(translateNumeral).join(' '));
+  return fuseNumerals(quantity.map(translateNumeral).join(' '));
 }
 
 /** Returns the variable adjective for an ordinal in digits: 21st → 21મું. */
@@ -45,6 +45,6 @@ const HOUR_WORDS = 'twelve one two three four five six seven eight nine ten elev
 export function generateClockTime({ head, quantity = [] }: NounPhrase): string {
   const [hour = ''] = quantity;
   const hourValue = /^\d/.test(hour) ? parseInt(hour, 10) : HOUR_WORDS.indexOf(hour);
-  const time = fuseFractions(joinWords(CLOCK_FRACTIONS.get(head), translateNumeral(hour)));
+  const time = fuseNumerals(joinWords(CLOCK_FRACTIONS.get(head), translateNumeral(hour)));
   return joinWords(getDayPart(hourValue, head), time);
 }

@@ -3,7 +3,7 @@ import { inflectModifier } from '@/common/gujarati/morphology/nominal-inflection
 import { attachPostposition } from '@/common/gujarati/morphology/postpositions';
 import { inflectPresentCopula, inflectVerb } from '@/common/gujarati/morphology/verb-inflection';
 import type { Modality, Mood, Tense, VerbFeatures } from '../../clause';
-import { parseTable } from '../tables/parse-table';
+import { parseTable } from '../../parse-table';
 import { joinWords, type ClauseOptions } from './context';
 
 export interface VerbGroup extends VerbFeatures {

@@ -87,6 +87,8 @@ export function applyAuxiliary(
     ...phrase,
     tense: verbForms.includes('past') ? 'past' : 'present',
     ...auxiliary.features,
+    // "Must have gone" is an inference, not an obligation.
+    ...(spelling === 'must' && phrase.isPerfect && { modality: 'possibility' }),
     verbForms,
     isNegative: isNegative || phrase.isNegative,
   };

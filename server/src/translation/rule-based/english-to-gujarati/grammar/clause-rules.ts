@@ -193,6 +193,19 @@ export const CLAUSE_RULES: Rule[] = [
     (_, phrase) => convertToImperative(phrase, true),
     -0.5,
   ),
+  // "Sorry for the delay"
+  IMPERATIVE.createRule(
+    [word('sorry for', 'sorry about', 'i am sorry for'), NOMINAL],
+    (_, object) =>
+      convertToImperative(
+        addAdjunct(createVerbPhrase('forgive', ['base']), {
+          type: 'preposition',
+          preposition: 'for',
+          object,
+        }),
+      ),
+    -1,
+  ),
   IMPERATIVE.createRule(
     [word('do'), VERB_PHRASE],
     (_, phrase) => convertToImperative(addAdjunct(phrase, { type: 'adverb', head: 'definitely' })),
@@ -307,6 +320,11 @@ export const CLAUSE_RULES: Rule[] = [
       (isPronoun(getFirstClause(statement).subject) ? 1.5 : 3.5) +
       (getFirstClause(statement).verb === 'be' ? 3 : 0),
   ),
+  // "whoever comes first"
+  NOMINAL.createRule([word('whoever'), FINITE_PREDICATE], (_, predicate) => ({
+    ...createPronoun('he'),
+    postmodifiers: [{ type: 'relative', clause: addSubject(RELATIVE, predicate) }],
+  })),
   // "what he said"
   NOMINAL.createRule(
     [word('what', 'whatever'), STATEMENT],

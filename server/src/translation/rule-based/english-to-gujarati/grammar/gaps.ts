@@ -51,7 +51,10 @@ export function getGapCost(sentence: Sentence): number {
   if (complement) return getGapCost(complement);
   if (sentence.object)
     return ADDRESSING_VERBS.has(sentence.verb) || sentence.verb === 'give' ? 0 : 1.5;
-  return sentence.verb === 'be' || acceptsObject(sentence.verb) ? 0 : 3;
+  // In "what is the rate on the loan", the last phrase belongs to the subject.
+  if (sentence.verb === 'be')
+    return 0.6 * sentence.adjuncts.filter(({ type }) => type === 'preposition').length;
+  return acceptsObject(sentence.verb) ? 0 : 3;
 }
 
 /** The cost of a preposition without an object, which is refunded when the gap is filled. */

@@ -23,6 +23,7 @@ import {
   ADJECTIVE_PHRASE,
   ADVERB_PHRASE,
   ATTRIBUTIVE_ADJECTIVE,
+  GERUND,
   include,
   INFINITIVE,
   LEADING_ADJUNCT,
@@ -61,6 +62,7 @@ function createPrepositionalPhrase(preposition: string, object: Nominal): Prepos
 function getObjectCost(preposition: string, object: Nominal): number {
   if (SUBJECT_PRONOUNS.has(getHead(object))) return 5;
   if (object.type === 'clause') return -0.8;
+  if (/^(today|tomorrow|yesterday|tonight)$/.test(getHead(object))) return 2;
   // "To" before a bare singular is more often an infinitive.
   const isBare =
     object.type === 'noun' &&
@@ -165,6 +167,25 @@ export const MODIFIER_RULES: Rule[] = [
   ),
 
   include(ADJECTIVE_PHRASE, SIMPLE_ADJECTIVE),
+  // "two years younger than me"
+  ADJECTIVE_PHRASE.createRule(
+    [QUANTITY, reading('noun'), ADJECTIVE_PHRASE],
+    (quantity, { lemma }, adjective) =>
+      adjective.degree === 'comparative'
+        ? { ...adjective, measure: { type: 'noun', category: 'common', head: lemma, quantity } }
+        : undefined,
+    -0.5,
+  ),
+  // "worth seeing", "used to waiting"
+  ADJECTIVE_PHRASE.createRule(
+    [word('worth', 'used to', 'busy'), GERUND],
+    (head, object) => ({
+      type: 'adjective',
+      head: `${head}/gerund`,
+      complement: createPrepositionalPhrase(head, object),
+    }),
+    -0.5,
+  ),
   ADJECTIVE_PHRASE.createRule([SIMPLE_ADJECTIVE, word('enough')], (adjective, enough) =>
     intensify(enough, adjective),
   ),

@@ -119,7 +119,9 @@ const PUNCTUATED_SENTENCE: EnglishParser<Sentence> = (input, start) => {
           ? 3
           : 1
       : mood === 'question'
-        ? 1.5
+        ? input.tokens.at(-1)?.key === '.'
+          ? 4
+          : 1
         : 0;
     return { ...parse, cost: parse.cost + mismatchCost };
   });
@@ -151,14 +153,14 @@ const FRAGMENT = defineRule<Token, Fragment>(() => [
   SET_PHRASE,
   definePhraseFragment(PUNCTUATED_SENTENCE, 0),
   definePhraseFragment(SENTENCE_WITH_SPEAKER, 0),
-  definePhraseFragment(inHeading(VERBLESS_CLAUSE), 0),
-  definePhraseFragment(inHeading(NOMINAL), -0.3),
+  definePhraseFragment(inHeading(VERBLESS_CLAUSE), -0.7),
+  definePhraseFragment(inHeading(NOMINAL), -1),
   definePhraseFragment(inHeading(PARTICIPLE_CLAUSE), 1.5),
   definePhraseFragment(NOMINAL, 1.5),
   TAG_QUESTION,
   definePhraseFragment(LEADING_ADJUNCT, 1.5),
   definePhraseFragment(ADJECTIVE_PHRASE, 1.8),
-  definePhraseFragment(FINITE_PREDICATE, 3),
+  definePhraseFragment(FINITE_PREDICATE, 3.8),
   definePhraseFragment(PARTICIPLE_CLAUSE, 3),
   definePhraseFragment(EMBEDDED_QUESTION, 3),
 ]);

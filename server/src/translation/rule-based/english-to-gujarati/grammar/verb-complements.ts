@@ -174,6 +174,20 @@ export const VERB_COMPLEMENTS: Extension<Token, VerbPhrase>[] = [
   ...[PREPOSITIONAL_PHRASE, ADVERB_PHRASE, TIME_ADVERBIAL, ...DETACHED_ADJUNCTS].map((parser) =>
     defineExtension<Token, VerbPhrase, Adjunct>(parser, addAdjunct, getAdjunctCost),
   ),
+  // "The fan is off"
+  defineExtension(
+    word('on', 'off'),
+    (phrase: VerbPhrase, head): VerbPhrase => ({
+      ...phrase,
+      predicate: { type: 'adjective', head },
+    }),
+    (phrase) =>
+      /^(be|keep|leave|stay|remain)$/.test(phrase.verb) &&
+      !phrase.predicate &&
+      !hasPhraseAdjunct(phrase)
+        ? 0.8
+        : Infinity,
+  ),
   defineExtension(word(...PARTICLES), attachParticle, getParticleCost),
   defineExtension(INFINITIVE, attachComplement, getInfinitiveCost),
   defineExtension(GERUND, attachComplement, (phrase) => {

@@ -24,7 +24,7 @@ import {
   type Rule,
   type VerbPhrase,
 } from './symbols';
-import { COMMA, reading, word } from './terminals';
+import { COMMA, lookahead, reading, word } from './terminals';
 import { VERB_COMPLEMENTS } from './verb-complements';
 
 export const NOT = optional(word('not'));
@@ -57,6 +57,11 @@ const MAIN_VERB = defineRule<Token, VerbPhrase>(
       [word('have got', 'has got', "'s got")],
       (have) => createVerbPhrase('have', have === 'have got' ? ['present'] : ['thirdPerson']),
       -0.5,
+    ),
+    sequence(
+      [word('thanks'), lookahead((next) => next?.key === 'for')],
+      () => createVerbPhrase('thank', ['base']),
+      -1,
     ),
     // "let me know"
     sequence(

@@ -1,4 +1,4 @@
-import { parseTable } from './parse-table';
+import { parseTable } from '../../parse-table';
 
 /** Adjectives that govern a preposition, with its postposition. */
 export const ADJECTIVE_PREPOSITIONS = parseTable(`
@@ -9,6 +9,7 @@ export const ADJECTIVE_PREPOSITIONS = parseTable(`
   worried about, sure about, sure of, excited about = વિશે; similar to = જેવું; equal to = જેટલું
   married to, related to, connected to, busy at = સાથે; close to = ની નજીક; sorry for, sorry about, grateful for = બદલ
   kind to, rude to, nice to = સાથે; harmful to, important to, useful to, open to, available to = માટે
+  worth/gerund worth = bare; busy/gerund busy = માં
 `);
 
 /** "Be" with one of these is the perfect of a verb: I am hungry → મને ભૂખ લાગી છે. */
@@ -29,6 +30,7 @@ export const STATE_ADJECTIVES = parseTable(`
   better/feel, good/feel, well/feel = સારું લાગવું:d; nauseous, sick/feel = ઊબકા આવવા:d
   born = જન્મ થવો:i; prohibited, forbidden = મનાઈ હોવી:i; allowed, permitted = છૂટ હોવી:i
   banned = પ્રતિબંધ હોવો:i@પર; welcome/person = સ્વાગત હોવું:i@નું
+  used to/gerund = ટેવ હોવી:d+ની
 `);
 
 /** "It is" with one of these is about the weather or the time: it is hot → ગરમી છે. */
@@ -49,4 +51,5 @@ export const ADJECTIVE_SENSES = parseTable(`
   light/predicate, light/food = હલકું; short/person = નીચું; late/predicate = મોડું; sorry = દિલગીર
   strong/food = કડક; heavy/rain, heavy/traffic = ભારે; best = શ્રેષ્ઠ; worst = સૌથી ખરાબ; nearest = સૌથી નજીકનું
   how/person = કેમ; how/thing = કેવું; such = આવું; more = વધુ; due/predicate = બાકી; open/predicate = ખુલ્લું; close/predicate = નજીક; far = દૂર
+  worth/gerund = જેવું; busy/gerund = વ્યસ્ત; off/predicate = બંધ; on/predicate = ચાલુ
 `);

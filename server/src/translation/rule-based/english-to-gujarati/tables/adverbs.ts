@@ -1,4 +1,4 @@
-import { parsePhraseSet, parseTable } from './parse-table';
+import { parsePhraseSet, parseTable } from '../../parse-table';
 
 /** Adverbs whose use in a sentence differs from their first meaning in the lexicon. */
 export const ADVERB_MEANINGS = parseTable(`

@@ -1,9 +1,11 @@
-import { parseTable } from './parse-table';
+import { parseTable } from '../../parse-table';
 
 export const COORDINATORS = parseTable(`
-  and = અને; or = અથવા; but = પણ; so, and so = તેથી; yet = છતાં; nor = કે; then, and then = અને પછી
+  and = અને; or = કે; but = પણ; so, and so = તેથી; yet = છતાં; nor = કે; then, and then = અને પછી
   as well as = તેમજ; but also = પણ; otherwise, or else = નહીંતર; whereas = જ્યારે; however = જોકે
 `);
+
+export const FORMAL_COORDINATORS = parseTable('or = અથવા; but = પરંતુ');
 
 export interface Subordinator {
   /** `_` stands for the clause. */

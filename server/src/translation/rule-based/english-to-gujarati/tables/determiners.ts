@@ -1,5 +1,5 @@
 import { parseWordSet } from '@/common/english/word-list';
-import { parsePhraseSet, parseTable } from './parse-table';
+import { parsePhraseSet, parseTable } from '../../parse-table';
 
 /** A meaning in -ું agrees with its noun. After a slash is the form for a plural noun. */
 export const DETERMINER_MEANINGS = parseTable(`

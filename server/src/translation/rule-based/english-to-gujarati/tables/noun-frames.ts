@@ -1,5 +1,5 @@
 import { parseWordSet } from '@/common/english/word-list';
-import { parseTable } from './parse-table';
+import { parseTable } from '../../parse-table';
 
 /** Nouns that govern a preposition, with its postposition: "ticket to Surat" → સુરતની ટિકિટ. */
 export const NOUN_PREPOSITIONS = parseTable(`

@@ -1,5 +1,5 @@
 import { parseWordSet } from '@/common/english/word-list';
-import { parsePhraseSet, parseTable } from './parse-table';
+import { parsePhraseSet, parseTable } from '../../parse-table';
 
 export const MONTHS = parseWordSet(
   'january february march april may june july august september october november december',
@@ -33,7 +33,7 @@ export const BUILDINGS = parsePhraseSet(`
   museum, mall, store, class, party, meeting, wedding, garden, pharmacy, building, cinema, gym, city`);
 
 export const SIDES = parseWordSet('left right');
-export const RATES = parseWordSet('rate speed price cost level');
+export const RATES = parseWordSet('rate speed price cost level corner');
 
 /** Those whom one has, rather than owns: મારે બે ભાઈ છે. */
 export const RELATIVES = parseWordSet(`
@@ -71,3 +71,8 @@ export const CURRENCIES = parseTable(
 );
 
 export const LANGUAGES = parseWordSet('english gujarati hindi marathi sanskrit french language');
+
+/** Things that English writes "on" and Gujarati writes "in". */
+export const RECORDS = parseWordSet(
+  'list map menu form agenda certificate marksheet bill team farm',
+);

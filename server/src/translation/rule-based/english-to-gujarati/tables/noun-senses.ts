@@ -1,5 +1,5 @@
 import { parseWordSet } from '@/common/english/word-list';
-import { parseTable } from './parse-table';
+import { parseTable } from '../../parse-table';
 
 /** `noun/condition` applies with that modifier or determiner, or where the noun has a
  * `label`, an `ordinal` or a `quantity`, is `plural`, is itself a `modifier`, or names a `side`. */

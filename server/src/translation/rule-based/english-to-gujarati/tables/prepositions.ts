@@ -1,5 +1,5 @@
 import { parseWordSet } from '@/common/english/word-list';
-import { parsePhraseSet, parseTable } from './parse-table';
+import { parsePhraseSet, parseTable } from '../../parse-table';
 
 /**
  * The postposition for each preposition. `preposition/kind` applies to one kind of object (see
@@ -43,6 +43,7 @@ export const POSTPOSITIONS = parseTable(`
   from/name = થી;  by/duration = ∅; on/place, on/building = પર; in/side = ે; to/dayPart = સુધી
   above/rate, over/number, above/number = થી વધુ; with/event = થી; with/body = થી; on/person = પર; by/body = થી
   for/amount = માં; above/amount, over/amount = થી વધુ; to/amount = સુધી; from/amount, by/amount = થી
+  on/record = માં; in/adverbOfPlace = ∅; under/number = થી નીચે; at/event = માં
 `);
 
 /** The postposition of a phrase that modifies a noun, where it is not the adverbial one. */

@@ -1,5 +1,5 @@
 import { parseWordSet } from '@/common/english/word-list';
-import { parsePhraseSet, parseTable } from './parse-table';
+import { parsePhraseSet, parseTable } from '../../parse-table';
 
 /** The Gujarati pronoun, with the gender and number that its verb agrees with. */
 export const PRONOUN_MEANINGS = parseTable(`

@@ -1,4 +1,4 @@
-import { parseTable } from './parse-table';
+import { parseTable } from '../../parse-table';
 
 /** Greetings and formulas whose meaning is not that of their words. The lexicon has further idioms. */
 export const SET_PHRASES = parseTable(`

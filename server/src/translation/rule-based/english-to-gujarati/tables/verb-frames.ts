@@ -1,5 +1,5 @@
 import { parseWordSet } from '@/common/english/word-list';
-import { parsePhraseSet } from './parse-table';
+import { parsePhraseSet } from '../../parse-table';
 
 /** Verbs with two objects: "give me water". */
 export const DITRANSITIVE_VERBS = parseWordSet(`

@@ -1,4 +1,4 @@
-import { parseTable } from './parse-table';
+import { parseTable } from '../../parse-table';
 
 /** Verbs that govern a preposition. `object` makes the noun phrase the Gujarati verb's object. */
 export const VERB_PREPOSITIONS = parseTable(`
@@ -6,7 +6,7 @@ export const VERB_PREPOSITIONS = parseTable(`
   worry about, believe in, laugh at, look after, call for, knock on, knock at, stare at, check for = object
   talk to, speak to, talk with, speak with, agree with, compare to, connect to, marry to, share with = સાથે
   introduce to, play with, fight with, meet with, deal with, associate with, relate to = સાથે
-  thank for, apologize for, apologise for, arrest for, punish for, congratulate on = બદલ
+  thank for, forgive for, apologize for, apologise for, arrest for, punish for, congratulate on = બદલ
   fill with, cover with, cut with, wash with, clean with, suffer from, die of, die from, protect from = થી
   write with, eat with, pay by, pay with, start with, begin with, stop from, prevent from, recover from = થી
   make of, make from, choose from, remove from, take from = માંથી; fall from = પરથી

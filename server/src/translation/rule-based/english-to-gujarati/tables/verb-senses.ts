@@ -1,4 +1,4 @@
-import { parseTable } from './parse-table';
+import { parseTable } from '../../parse-table';
 
 /**
  * Meanings that depend on the clause, in the lexicon's notation, with `@` before a postposition that
@@ -69,6 +69,10 @@ export const VERB_SENSES = parseTable(`
   feel like = મન થવું:d; turn out = નીકળવું:i; make/sure = ખાતરી કરવી:t; wash/dish = ધોવું:t; break/intransitive = તૂટી જવું:i; run/transitive = ચલાવવું:t
   close/intransitive = બંધ થવું:i; open/subject:thing = ખૂલવું:i; finish/subject:thing = પૂરું થવું:i; grow/transitive = ઉગાડવું:t; use/passive = ઉપયોગ કરવો:t+નો
   return/transitive = પરત કરવું:t; keep/intransitive = રહેવું:i; study/transitive = અભ્યાસ કરવો:t+નો; face/transitive = સામનો કરવો:t+નો
+  have/dream = આવવું:d; have/fun = આવવું:d; prohibit/passive, forbid/passive = મનાઈ હોવી:i; ban/passive = પ્રતિબંધ હોવો:i@પર
+  stop/intransitive = રોકાવું:i; change/intransitive = બદલાવું:i; receive/passive = મળવું:i; admit/person = દાખલ કરવું:t
+  transfer/person = બદલી કરવી:t+ની; walk = ચાલવું:i; agree/+with = સંમત હોવું:i
+  spend/intransitive = ખર્ચ કરવો:t; work/subject:person = કામ કરવું:t
 `);
 
 /** How a verb joins its non-finite complement, where that is not the genitive: જવા દો, કરવામાં મદદ. */
@@ -80,7 +84,7 @@ export const COMPLEMENT_ENDINGS = parseTable(`
 
 /** Verbs that take the nominative in the perfective, although they have an object. */
 export const NON_ERGATIVE_VERBS = new Set(
-  'લાવવું બોલવું ભૂલવું સમજવું શીખવું જમવું મળવું ભણવું રમવું જવું આવવું પામવું શકવું ચૂકવું લડવું હારવું કમાવું ચઢવું અડકવું અડવું કરડવું બનવું થવું રહેવું'.split(
+  'લાવવું બોલવું ભૂલવું સમજવું શીખવું જમવું મળવું ભણવું રમવું જવું આવવું પામવું શકવું ચૂકવું લડવું હારવું કમાવું ચઢવું અડકવું અડવું કરડવું બનવું થવું રહેવું લાગવું'.split(
     ' ',
   ),
 );

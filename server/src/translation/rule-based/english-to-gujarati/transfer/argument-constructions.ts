@@ -1,4 +1,5 @@
 /** English clauses whose subject, object or adjuncts take other roles in Gujarati. */
+import { deriveVerb } from '@/common/gujarati/morphology/verb-derivation';
 import { getFirstClause, getHead, updateFirstClause } from '../sentence-tree';
 import { ADDRESSING_VERBS } from '../tables/verb-frames';
 import { VERB_PREPOSITIONS } from '../tables/verb-prepositions';
@@ -98,6 +99,13 @@ export const ARGUMENT_CONSTRUCTIONS: Construction[] = [
         : undefined,
   },
   {
+    example: 'Thank you for the tea → ચા બદલ તમારો આભાર',
+    rewrite: (clause) =>
+      clause.verb === 'thank' && !clause.subject && !clause.nonFiniteForm
+        ? { ...clause, isVerbless: true }
+        : undefined,
+  },
+  {
     example: 'Buy milk too → દૂધ પણ ખરીદો',
     rewrite: (clause) => {
       const adverb = clause.adjuncts.find((adjunct) =>
@@ -138,6 +146,34 @@ export const ARGUMENT_CONSTRUCTIONS: Construction[] = [
       return isResult
         ? { ...clause, predicate: { ...predicate, intensifiers: ['so that'] } }
         : undefined;
+    },
+  },
+  {
+    example: 'Get the shirt washed → શર્ટ ધોવડાવો',
+    rewrite: (clause) => {
+      const { verb, object } = clause;
+      if (!/^(get|have)$/.test(verb) || object?.type !== 'noun' || clause.isPassive)
+        return undefined;
+      const [modifier, ...others] = object.postmodifiers ?? [];
+      const inner = modifier?.type === 'relative' ? getFirstClause(modifier.clause) : undefined;
+      if (
+        inner?.nonFiniteForm !== 'participle' ||
+        !inner.isPassive ||
+        (verb === 'have' && inner.adjuncts.length > 0)
+      )
+        return undefined;
+      const causedVerb = translateVerb({ ...inner, isPassive: false, object });
+      const gujaratiVerb = {
+        ...causedVerb,
+        infinitive: deriveVerb(causedVerb.infinitive, 'causative'),
+      };
+      return {
+        ...clause,
+        verb: inner.verb,
+        gujaratiVerb,
+        object: { ...object, postmodifiers: others },
+        adjuncts: [...inner.adjuncts, ...clause.adjuncts],
+      };
     },
   },
   {

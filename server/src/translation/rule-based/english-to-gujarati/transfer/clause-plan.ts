@@ -4,6 +4,10 @@ import type { GujaratiVerb } from './verbs';
 /** A clause in which English constructions have been replaced by Gujarati ones. */
 export interface ClausePlan extends Clause {
   gujaratiVerb: GujaratiVerb;
+  /** Only the noun of the conjunct verb is written. */
+  isVerbless?: boolean;
+  /** The action starts (વધવા લાગ્યું) or goes on (વધતું રહ્યું). */
+  phase?: 'inceptive' | 'continuative';
   /** The state that an action has left: લખેલું છે. */
   isResultative?: boolean;
 }

@@ -50,7 +50,12 @@ function convertAdjectiveToVerb(
 function selectPossessorPostposition({ subject, object }: Clause): string {
   const head = getHead(object?.type === 'nounCoordination' ? object.items[0] : object);
   if (!isAnimate(subject) && getNounClass(subject) !== 'group') return 'માં';
-  if (CONDITIONS.has(head) || /ache$|pain$/.test(head)) return 'ને';
+  if (
+    CONDITIONS.has(head) ||
+    /ache$|pain$|attack$/.test(head) ||
+    getNounClass(object) === 'condition'
+  )
+    return 'ને';
   if (RELATIVES.has(head)) return OBLIGATIVE;
   return ENGAGEMENTS.has(head) || getNounClass(object) === 'body' ? 'નું' : 'પાસે';
 }
@@ -195,7 +200,7 @@ export const COPULA_CONSTRUCTIONS: Construction[] = [
         getNounClass(clause.object) === 'food' &&
         clause.mood !== 'question' &&
         (clause.tense !== 'present' || clause.modality || clause.isProgressive || clause.isPerfect);
-      const isMeal = /^(breakfast|lunch|dinner|accident|operation|surgery)$/.test(
+      const isMeal = /^(breakfast|lunch|dinner|accident|operation|surgery|dream|fun)$/.test(
         getHead(clause.object),
       );
       if (

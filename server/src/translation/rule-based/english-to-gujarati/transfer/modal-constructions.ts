@@ -2,16 +2,18 @@
 import type { Clause, Modality } from '../../clause';
 import { getHead } from '../sentence-tree';
 import type { Construction, DraftPlan } from './clause-plan';
+import { isAnimate } from './nouns';
 
-/** Replaces the clause's verb by its infinitive complement, or by an infinitive of purpose. */
-function raiseInfinitive(clause: Clause, features: Partial<Clause>): DraftPlan | undefined {
+/** Replaces the clause's verb by its non-finite complement, or by an infinitive of purpose. */
+function raiseComplement(clause: Clause, features: Partial<DraftPlan>): DraftPlan | undefined {
   const purpose = clause.adjuncts.find(
     (adjunct) => adjunct.type === 'subordinate' && adjunct.conjunction === '',
   );
   const inner = clause.complement ?? (purpose?.type === 'subordinate' ? purpose.clause : undefined);
   if (
     inner?.type !== 'clause' ||
-    inner.nonFiniteForm !== 'infinitive' ||
+    !inner.nonFiniteForm ||
+    inner.nonFiniteForm === 'participle' ||
     inner.mood === 'question' ||
     clause.object
   )
@@ -21,6 +23,7 @@ function raiseInfinitive(clause: Clause, features: Partial<Clause>): DraftPlan |
   return {
     ...inner,
     ...{ subject, mood, isYesNoQuestion, tense, nonFiniteForm, leadingAdjuncts, quotationMark },
+    ...(features.phase && { modality: clause.modality, isPerfect: clause.isPerfect }),
     isNegative: clause.isNegative || inner.isNegative,
     adjuncts: [...clause.adjuncts.filter((adjunct) => adjunct !== purpose), ...inner.adjuncts],
     ...features,
@@ -34,7 +37,7 @@ function defineModal(
 ): Construction {
   return {
     example,
-    rewrite: (clause) => (matches(clause) ? raiseInfinitive(clause, { modality }) : undefined),
+    rewrite: (clause) => (matches(clause) ? raiseComplement(clause, { modality }) : undefined),
   };
 }
 
@@ -88,18 +91,18 @@ export const MODAL_CONSTRUCTIONS: Construction[] = [
     example: 'I am unable to go → હું જઈ શકતો નથી',
     rewrite: (clause) =>
       getHead(clause.predicate) === 'unable'
-        ? raiseInfinitive(clause, { modality: 'ability', isNegative: !clause.isNegative })
+        ? raiseComplement(clause, { modality: 'ability', isNegative: !clause.isNegative })
         : undefined,
   },
   {
     example: 'Prices tend to rise → ભાવ વધે છે',
     rewrite: (clause) =>
-      /^(tend|get|happen)$/.test(clause.verb) ? raiseInfinitive(clause, {}) : undefined,
+      /^(tend|get|happen)$/.test(clause.verb) ? raiseComplement(clause, {}) : undefined,
   },
   {
     example: 'Can you help? → તમે મદદ કરી શકશો?',
     rewrite: (clause) => {
-      if (clause.mood !== 'question' || getHead(clause.subject) !== 'you' || clause.isPerfect)
+      if (!clause.isYesNoQuestion || getHead(clause.subject) !== 'you' || clause.isPerfect)
         return undefined;
       if (clause.modality === 'conditional')
         return { ...clause, modality: undefined, tense: 'future' };
@@ -116,6 +119,66 @@ export const MODAL_CONSTRUCTIONS: Construction[] = [
       clause.modality === 'ability' &&
       /^(i|we)$/.test(getHead(clause.subject))
         ? { ...clause, tense: 'present' }
+        : undefined,
+  },
+  {
+    example: 'How do I pay? → હું કેવી રીતે ચૂકવું?',
+    rewrite: (clause) => {
+      const asksForAdvice =
+        clause.mood === 'question' &&
+        getHead(clause.subject) === 'i' &&
+        clause.adjuncts.some((adjunct) => /^(how|where)$/.test(getHead(adjunct)));
+      if (
+        !asksForAdvice ||
+        clause.modality ||
+        clause.tense !== 'present' ||
+        clause.verb === 'be' ||
+        clause.isProgressive ||
+        clause.isPerfect
+      )
+        return undefined;
+      return /^(get|find)$/.test(clause.verb) && clause.object
+        ? { ...clause, tense: 'future' }
+        : { ...clause, modality: 'proposal' };
+    },
+  },
+  {
+    example: 'It could be true → તે સાચું હોઈ શકે છે',
+    rewrite: (clause) => {
+      const isPossibility =
+        clause.modality === 'ability' &&
+        clause.tense === 'past' &&
+        !clause.isNegative &&
+        !clause.isPerfect &&
+        !isAnimate(clause.subject);
+      return isPossibility ? { ...clause, tense: 'present' } : undefined;
+    },
+  },
+  {
+    example: 'It started raining → વરસાદ પડવા લાગ્યો',
+    rewrite: (clause) => {
+      const isUnintended =
+        /^(start|begin)$/.test(clause.verb) &&
+        !isAnimate(clause.subject) &&
+        clause.subject !== undefined;
+      return isUnintended ? raiseComplement(clause, { phase: 'inceptive' }) : undefined;
+    },
+  },
+  {
+    example: 'Prices keep rising → ભાવ વધતા રહે છે',
+    rewrite: (clause) =>
+      /^keep( on)?$/.test(clause.verb)
+        ? raiseComplement(clause, { phase: 'continuative' })
+        : undefined,
+  },
+  {
+    example: 'She is sitting here → તે અહીં બેઠી છે',
+    rewrite: (clause) =>
+      clause.isProgressive &&
+      !clause.nonFiniteForm &&
+      /^(sit|wear|sleep)$/.test(clause.verb) &&
+      !clause.isPerfect
+        ? { ...clause, isProgressive: false, isPerfect: true }
         : undefined,
   },
   {

@@ -1,6 +1,7 @@
 import type { Nominal, PrepositionalPhrase } from '../../clause';
 import { findEntry } from '../../lexicon/lexicon';
 import { getHead } from '../sentence-tree';
+import { NOMINAL_ADVERBS } from '../tables/adverbs';
 import * as kinds from '../tables/noun-kinds';
 import { POSTPOSITIONS } from '../tables/prepositions';
 import { MOTION_VERBS } from '../tables/verb-frames';
@@ -19,6 +20,7 @@ const KINDS_BY_NOUN: [kind: string, nouns: ReadonlySet<string>][] = [
   ['building', kinds.BUILDINGS],
   ['side', kinds.SIDES],
   ['rate', kinds.RATES],
+  ['record', kinds.RECORDS],
 ];
 
 /** Returns the kinds that select a postposition for `nominal`, the most specific first. */
@@ -30,6 +32,8 @@ export function listObjectKinds(nominal: Nominal): string[] {
   if (category === 'clockTime' || category === 'number') return [category];
   if (category === 'date') return quantity ? ['date'] : ['month'];
   const head = getHead(nominal);
+  if (NOMINAL_ADVERBS.has(head))
+    return /^(here|there|where|outside|inside|abroad)$/.test(head) ? ['adverbOfPlace'] : ['time'];
   const listedKinds = KINDS_BY_NOUN.filter(([, nouns]) => nouns.has(head)).map(([kind]) => kind);
   if (
     kinds.TIME_UNITS.has(head) &&

@@ -1,6 +1,6 @@
 import { convertPhonesToGujarati } from '@/common/gujarati/pronunciation';
 import { readGeneratedJson } from '../../lexicon/read-generated';
-import { parseTable } from '../tables/parse-table';
+import { parseTable } from '../../parse-table';
 
 const PHONES_BY_WORD = new Map(
   Object.entries(readGeneratedJson<Record<string, string>>('pronunciations.json')),

@@ -1,12 +1,18 @@
 /** Changes of voice, aspect and modality that depend on the Gujarati verb. */
+import { DEFAULT_AGREEMENT } from '@/common/gujarati/morphology/features';
 import { inflectVerb } from '@/common/gujarati/morphology/verb-inflection';
-import { getHead } from '../sentence-tree';
+import { type PrepositionalPhrase } from '../../clause';
+import { createPronoun, getHead } from '../sentence-tree';
 import { STATIVE_PASSIVE_VERBS } from '../tables/verb-frames';
 import type { ClausePlan, Construction } from './clause-plan';
+import { getAgreement } from './nouns';
 import type { GujaratiVerb } from './verbs';
 
-function hasAgent({ adjuncts }: ClausePlan): boolean {
-  return adjuncts.some((adjunct) => adjunct.type === 'preposition' && adjunct.preposition === 'by');
+function findAgent({ adjuncts }: ClausePlan): PrepositionalPhrase | undefined {
+  return adjuncts.find(
+    (adjunct): adjunct is PrepositionalPhrase =>
+      adjunct.type === 'preposition' && adjunct.preposition === 'by',
+  );
 }
 
 function convertToActive(plan: ClausePlan, changes: Partial<GujaratiVerb> = {}): ClausePlan {
@@ -17,11 +23,36 @@ function convertToActive(plan: ClausePlan, changes: Partial<GujaratiVerb> = {}):
   };
 }
 
+function addAuxiliary(verb: GujaratiVerb, participle: string, auxiliary: string): GujaratiVerb {
+  return { ...verb, prefix: `${verb.prefix} ${participle}`.trim(), infinitive: auxiliary };
+}
+
 function hasPassiveVoice({ transitivity, infinitive, prefix }: GujaratiVerb): boolean {
   return transitivity === 'transitive' || /^(લાવવું|બોલવું|રમવું)$/.test(infinitive) || prefix === 'લઈ';
 }
 
 export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
+  {
+    example: 'He was bitten by a dog → કૂતરો તેને કરડ્યો',
+    rewrite: (plan) => {
+      const agent = findAgent(plan);
+      if (
+        !plan.isPassive ||
+        !agent ||
+        plan.nonFiniteForm ||
+        plan.object ||
+        !(plan.gujaratiVerb.objectPostposition && !hasPassiveVoice(plan.gujaratiVerb))
+      )
+        return undefined;
+      return {
+        ...plan,
+        isPassive: false,
+        subject: agent.object,
+        object: plan.subject,
+        adjuncts: plan.adjuncts.filter((adjunct) => adjunct !== agent),
+      };
+    },
+  },
   {
     example: 'He was born here → તેનો જન્મ અહીં થયો',
     rewrite: (plan) => {
@@ -52,7 +83,7 @@ export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
         plan.isPassive &&
         isSimple &&
         STATIVE_PASSIVE_VERBS.has(plan.verb) &&
-        !hasAgent(plan) &&
+        !findAgent(plan) &&
         !plan.gujaratiVerb.nounAgreement;
       return isState ? { ...convertToActive(plan), isResultative: true } : undefined;
     },
@@ -64,8 +95,31 @@ export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
       const isAdjectival =
         prefix !== '' && infinitive === 'કરવું' && !objectPostposition && !nounAgreement;
       const isAgentless =
-        plan.isPassive && !hasAgent(plan) && !plan.object && !plan.nonFiniteForm && !plan.modality;
+        plan.isPassive && !findAgent(plan) && !plan.object && !plan.nonFiniteForm && !plan.modality;
       return isAdjectival && isAgentless ? convertToActive(plan, { infinitive: 'થવું' }) : undefined;
+    },
+  },
+  {
+    example: 'Prices keep rising → ભાવ વધતા રહે છે',
+    rewrite: (plan) => {
+      const { phase, gujaratiVerb } = plan;
+      if (!phase) return undefined;
+      const agreement =
+        gujaratiVerb.nounAgreement && gujaratiVerb.transitivity !== 'transitive'
+          ? { ...gujaratiVerb.nounAgreement, person: 3 as const }
+          : getAgreement(plan.subject ?? createPronoun('you'));
+      const participle =
+        phase === 'inceptive'
+          ? inflectVerb(gujaratiVerb.infinitive, 'infinitive', DEFAULT_AGREEMENT, 'oblique')
+          : inflectVerb(gujaratiVerb.infinitive, 'imperfective', agreement);
+      return {
+        ...plan,
+        gujaratiVerb: addAuxiliary(
+          gujaratiVerb,
+          participle,
+          phase === 'inceptive' ? 'લાગવું' : 'રહેવું',
+        ),
+      };
     },
   },
   {
@@ -89,7 +143,7 @@ export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
   {
     example: 'The bus has already come → બસ આવી ગઈ છે',
     rewrite: (plan) => {
-      const { prefix, infinitive, transitivity } = plan.gujaratiVerb;
+      const { infinitive, transitivity } = plan.gujaratiVerb;
       const already = plan.adjuncts.find((adjunct) => getHead(adjunct) === 'already');
       const isCompleted =
         plan.isPerfect &&
@@ -108,11 +162,11 @@ export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
       )
         return undefined;
       const auxiliary = transitivity === 'transitive' ? 'દેવું' : 'જવું';
-      const gujaratiVerb = {
-        ...plan.gujaratiVerb,
-        prefix: `${prefix} ${inflectVerb(infinitive, 'connective')}`.trim(),
-        infinitive: auxiliary,
-      };
+      const gujaratiVerb = addAuxiliary(
+        plan.gujaratiVerb,
+        inflectVerb(infinitive, 'connective'),
+        auxiliary,
+      );
       return {
         ...plan,
         gujaratiVerb,

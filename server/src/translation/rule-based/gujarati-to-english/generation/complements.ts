@@ -1,5 +1,5 @@
 import { parseWordSet } from '@/common/english/word-list';
-import { parsePhraseSet } from '../../english-to-gujarati/tables/parse-table';
+import { parsePhraseSet } from '../../parse-table';
 import { hasCategory, isNominal, isTime } from '../phrases';
 import { OBJECT_PREPOSITIONS } from '../tables/postpositions';
 import { NON_ASSERTIVE_FORMS } from '../tables/pronouns';

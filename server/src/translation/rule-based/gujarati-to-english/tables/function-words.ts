@@ -1,4 +1,4 @@
-import { parseTable } from '../../english-to-gujarati/tables/parse-table';
+import { parseTable } from '../../parse-table';
 import type { Category } from '../tree';
 
 const PRONOUNS = parseTable(`

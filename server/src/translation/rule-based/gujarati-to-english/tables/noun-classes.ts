@@ -1,5 +1,5 @@
 import { parseWordSet } from '@/common/english/word-list';
-import { parsePhraseSet } from '../../english-to-gujarati/tables/parse-table';
+import { parsePhraseSet } from '../../parse-table';
 import type { NounClass } from '../../lexicon/translation-entry';
 
 export const MONTHS = parseWordSet(`

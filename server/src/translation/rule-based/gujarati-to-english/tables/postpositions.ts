@@ -1,5 +1,5 @@
 import { parseWordSet } from '@/common/english/word-list';
-import { parsePhraseSet, parseTable } from '../../english-to-gujarati/tables/parse-table';
+import { parsePhraseSet, parseTable } from '../../parse-table';
 
 /** The default preposition of each postposition. */
 export const PREPOSITIONS = parseTable(`

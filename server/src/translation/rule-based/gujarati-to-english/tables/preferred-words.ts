@@ -1,4 +1,4 @@
-import { parseTable } from '../../english-to-gujarati/tables/parse-table';
+import { parseTable } from '../../parse-table';
 
 /** The English for common nouns whose best-ranked headword is not their usual sense. */
 export const PREFERRED_NOUNS = parseTable(`

@@ -1,5 +1,5 @@
 import { parseWordSet, parseWordTable } from '@/common/english/word-list';
-import { parseTable } from '../../english-to-gujarati/tables/parse-table';
+import { parseTable } from '../../parse-table';
 
 /** The default English pronoun. Agreement and context refine the third person. */
 export const PERSONAL_PRONOUNS = parseTable(`

@@ -1,4 +1,4 @@
-import { parseTable } from '../../english-to-gujarati/tables/parse-table';
+import { parseTable } from '../../parse-table';
 
 /**
  * The senses of the commonest verbs, which replace those of the lexicon. The first sense whose frame

@@ -1,4 +1,4 @@
-import { parseTable } from '../../english-to-gujarati/tables/parse-table';
+import { parseTable } from '../../parse-table';
 import type { Category } from '../tree';
 
 export interface FormationRule {
