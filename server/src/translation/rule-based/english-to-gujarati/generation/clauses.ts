@@ -18,6 +18,7 @@ import {
   createScope,
   joinWords,
   quote,
+  translateConjunction,
   type ClauseOptions,
   type GenerationContext,
 } from './context';

@@ -1,10 +1,6 @@
 import { convertPhonesToGujarati } from '@/common/gujarati/pronunciation';
-import { readGeneratedJson } from '../../lexicon/read-generated';
+import { findPhones } from '../../lexicon/pronunciations';
 import { parseTable } from '../../parse-table';
-
-const PHONES_BY_WORD = new Map(
-  Object.entries(readGeneratedJson<Record<string, string>>('pronunciations.json')),
-);
 
 const LETTER_NAMES = parseTable(`
   a=એ; b=બી; c=સી; d=ડી; e=ઈ; f=એફ; g=જી; h=એચ; i=આઈ; j=જે; k=કે; l=એલ; m=એમ; n=એન; o=ઓ; p=પી; q=ક્યૂ
@@ -60,7 +56,7 @@ function transliterateSpelling(word: string): string {
 
 function transliterateWord(word: string): string {
   const key = word.toLowerCase();
-  const phones = PHONES_BY_WORD.get(key)?.replace(/ #.*/, '');
+  const phones = findPhones(key);
   const isAcronym = word.length === 1 || (/^[A-Z]+$/.test(word) && (word.length <= 3 || !phones));
   if (isAcronym) return [...key].map((letter) => LETTER_NAMES.get(letter)).join('');
   if (phones === undefined || INDIAN_SPELLING_PATTERN.test(key)) return transliterateSpelling(key);
