@@ -1,4 +1,12 @@
-import type { Adjunct, Clause, Nominal, NounPhrase, Phrase, Sentence } from '../clause';
+import type {
+  Adjunct,
+  Clause,
+  Nominal,
+  NounPhrase,
+  Phrase,
+  PrepositionalPhrase,
+  Sentence,
+} from '../clause';
 
 export function getFirstClause(sentence: Sentence): Clause {
   return sentence.type === 'clause' ? sentence : getFirstClause(sentence.first);
@@ -51,4 +59,11 @@ export function getHead(phrase: Phrase | undefined): string {
 
 export function isPronoun(nominal: Nominal | undefined): boolean {
   return nominal?.type === 'noun' && nominal.category === 'pronoun';
+}
+
+export function createPrepositionalPhrase(
+  preposition: string,
+  object: Nominal,
+): PrepositionalPhrase {
+  return { type: 'preposition', preposition, object };
 }

@@ -36,16 +36,20 @@ export function createInput<Token>(tokens: Token[], stepLimit: number): ParserIn
   return { tokens, memo: new Map(), remainingSteps: stepLimit };
 }
 
-/** Adds `parse` unless a cheaper rival is present. Of equal rivals, the first stays. */
-function addIfCheapest<Value>(
-  rivals: Parse<Value>[],
-  parse: Parse<Value>,
+/** Adds each parse unless a cheaper rival is present. Of equal rivals, the first stays. */
+function addAllIfCheapest<Value>(
+  parsesByLength: Parse<Value>[][],
+  start: number,
+  parses: Parse<Value>[],
   getSignature?: GetSignature<Value>,
 ): void {
-  const signature = getSignature?.(parse.value);
-  const index = rivals.findIndex((rival) => getSignature?.(rival.value) === signature);
-  if (index < 0) rivals.push(parse);
-  else if (parse.cost < (rivals[index]?.cost ?? 0)) rivals[index] = parse;
+  for (const parse of parses) {
+    const rivals = (parsesByLength[parse.end - start] ??= []);
+    const signature = rivals.length > 0 ? getSignature?.(parse.value) : undefined;
+    const index = rivals.findIndex((rival) => getSignature?.(rival.value) === signature);
+    if (index < 0) rivals.push(parse);
+    else if (parse.cost < (rivals[index]?.cost ?? 0)) rivals[index] = parse;
+  }
 }
 
 /** Defines a memoised choice. `listAlternatives` runs on first use, so rules can be recursive. */
@@ -64,9 +68,7 @@ export function defineRule<Token, Value>(
     parsesByStart[start] = [];
     const parsesByLength: Parse<Value>[][] = [];
     for (const alternative of (alternatives ??= listAlternatives())) {
-      for (const parse of alternative(input, start)) {
-        addIfCheapest((parsesByLength[parse.end - start] ??= []), parse, getSignature);
-      }
+      addAllIfCheapest(parsesByLength, start, alternative(input, start), getSignature);
     }
     return (parsesByStart[start] = flatten(parsesByLength));
   };
@@ -85,25 +87,35 @@ export function sequence<Parsers extends AnyParser[], Value>(
   build: (...values: ValuesOf<Parsers>) => Value | undefined,
   cost: number | ((...values: ValuesOf<Parsers>) => number) = 0,
 ): Parser<TokenOf<Parsers>, Value> {
+  type Token = TokenOf<Parsers>;
+
+  /** Matches the parsers after those that gave `values`, and adds each result to `parses`. */
+  function matchRest(
+    input: ParserInput<Token>,
+    values: unknown[],
+    end: number,
+    partialCost: number,
+    parses: Parse<Value>[],
+  ): void {
+    const parser = parsers[values.length] as Parser<Token, unknown> | undefined;
+    if (parser === undefined) {
+      const value = build(...(values as ValuesOf<Parsers>));
+      if (value === undefined) return;
+      const ruleCost = typeof cost === 'number' ? cost : cost(...(values as ValuesOf<Parsers>));
+      if (ruleCost < Infinity) parses.push({ value, end, cost: partialCost + ruleCost });
+      return;
+    }
+    for (const parse of parser(input, end)) {
+      if (--input.remainingSteps < 0) return;
+      values.push(parse.value);
+      matchRest(input, values, parse.end, partialCost + parse.cost, parses);
+      values.pop();
+    }
+  }
+
   return (input, start) => {
     const parses: Parse<Value>[] = [];
-    const values = [] as unknown[] as ValuesOf<Parsers>;
-    const matchFrom = (index: number, end: number, partialCost: number): void => {
-      const parser = parsers[index] as Parser<TokenOf<Parsers>, unknown> | undefined;
-      if (parser === undefined) {
-        const value = build(...values);
-        if (value === undefined) return;
-        const ruleCost = typeof cost === 'number' ? cost : cost(...values);
-        if (ruleCost < Infinity) parses.push({ value, end, cost: partialCost + ruleCost });
-        return;
-      }
-      for (const parse of parser(input, end)) {
-        if (--input.remainingSteps < 0) return;
-        values[index] = parse.value;
-        matchFrom(index + 1, parse.end, partialCost + parse.cost);
-      }
-    };
-    matchFrom(0, start, 0);
+    matchRest(input, [], start, 0, parses);
     return parses;
   };
 }
@@ -147,15 +159,12 @@ export function extend<Token, Value>(
 ): Parser<Token, Value> {
   return (input, start) => {
     const parsesByLength: Parse<Value>[][] = [];
-    const addParses = (parses: Parse<Value>[]): void => {
-      for (const parse of parses) {
-        addIfCheapest((parsesByLength[parse.end - start] ??= []), parse, getSignature);
-      }
-    };
-    addParses(base(input, start));
+    addAllIfCheapest(parsesByLength, start, base(input, start), getSignature);
     for (let length = 0; length < parsesByLength.length; length++) {
       for (const parse of parsesByLength[length] ?? []) {
-        for (const extension of extensions) addParses(extension.apply(input, parse));
+        for (const extension of extensions) {
+          addAllIfCheapest(parsesByLength, start, extension.apply(input, parse), getSignature);
+        }
       }
     }
     return flatten(parsesByLength);

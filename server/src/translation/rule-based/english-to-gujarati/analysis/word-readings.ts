@@ -82,7 +82,7 @@ function listInflectedReadings(phrase: string, tokenCount: number): WeightedRead
 }
 
 /** Returns the open-class readings of a lower-case word or phrase. The likeliest costs nothing. */
-export function listLexiconReadings(phrase: string, tokenCount: number): Reading[] {
+function weighReadings(phrase: string, tokenCount: number): Reading[] {
   const readings = [
     ...listUninflectedReadings(phrase, tokenCount),
     ...listInflectedReadings(phrase, tokenCount),
@@ -92,6 +92,17 @@ export function listLexiconReadings(phrase: string, tokenCount: number): Reading
     ...reading,
     cost: Math.min(MAXIMUM_COST, PRIOR_WEIGHT * Math.log(highestWeight / weight)),
   }));
+}
+
+/** Holds only phrases that the lexicon knows, so its size is bounded. */
+const READINGS_BY_PHRASE = new Map<string, Reading[]>();
+
+/** A memoised `weighReadings`. */
+export function listLexiconReadings(phrase: string, tokenCount: number): Reading[] {
+  const key = `${tokenCount}${phrase}`;
+  const readings = READINGS_BY_PHRASE.get(key) ?? weighReadings(phrase, tokenCount);
+  if (readings.length > 0) READINGS_BY_PHRASE.set(key, readings);
+  return readings;
 }
 
 /** Guesses the readings of a word that the lexicon lacks from its ending. */

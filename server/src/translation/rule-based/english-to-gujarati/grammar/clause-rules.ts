@@ -4,18 +4,15 @@ import { defineExtension, extend, optional, sequence } from '../../parsing/combi
 import {
   addAdjunct,
   addLeadingAdjunct,
-  createPronoun,
   getFirstClause,
   getHead,
-  isPronoun,
   updateAllClauses,
   updateFirstClause,
 } from '../sentence-tree';
 import { COORDINATORS } from '../tables/conjunctions';
-import { OBJECT_PRONOUNS, RELATIVE_PRONOUN } from '../tables/pronouns';
+import { OBJECT_PRONOUNS } from '../tables/pronouns';
 import { REPORTING_VERBS } from '../tables/verb-frames';
 import { applyAuxiliary } from './auxiliaries';
-import { fillGap, getGapCost } from './gaps';
 import {
   FINITE_PREDICATE,
   IMPERATIVE,
@@ -23,25 +20,18 @@ import {
   LEADING_ADJUNCT,
   MAIN_CLAUSE,
   NOMINAL,
-  NOUN_GROUP,
   NOUN_PHRASE,
-  PARTICIPLE_CLAUSE,
   QUESTION,
-  RELATIVE_CLAUSE,
   REPORTED_CLAUSE,
   SENTENCE,
   SENTENCE_WITH_SPEAKER,
   STATEMENT,
   VERB_PHRASE,
-  type EnglishParser,
   type Rule,
   type VerbPhrase,
 } from './symbols';
 import { COMMA, lookahead, quotable, reading, word } from './terminals';
 import { coordinateClauses, createVerbPhrase, NOT } from './verb-rules';
-
-const RELATIVE = createPronoun(RELATIVE_PRONOUN);
-const OPTIONAL_COMMA = optional(COMMA);
 
 export function addSubject(subject: Nominal, predicate: Sentence): Sentence {
   return updateFirstClause(predicate, (clause) => ({ ...clause, subject }));
@@ -121,22 +111,6 @@ function attributeSpeech(
     !phrase.complement &&
     !phrase.verbForms.includes('presentParticiple');
   return isReporting ? { ...phrase, subject: speaker, complement: speech } : undefined;
-}
-
-function addRelativeAdverb(adverb: string, clause: Sentence): Sentence {
-  return addLeadingAdjunct(clause, { type: 'adverb', head: `relative ${adverb}` });
-}
-
-/** A relative clause between optional commas. A comma makes it non-restrictive. */
-function defineRelative(parser: EnglishParser<Sentence>): Rule {
-  return RELATIVE_CLAUSE.createRule(
-    [OPTIONAL_COMMA, parser, OPTIONAL_COMMA],
-    (comma, clause, closingComma) =>
-      closingComma && !comma
-        ? undefined
-        : { type: 'relative', clause, isNonRestrictive: comma !== undefined },
-    0.3,
-  );
 }
 
 const CLAUSE_LINK = sequence(
@@ -272,66 +246,5 @@ export const CLAUSE_RULES: Rule[] = [
   ),
   REPORTED_CLAUSE.createRule([word(',', ':'), SENTENCE], (_, sentence) =>
     sentence.quotationMark ? sentence : undefined,
-  ),
-
-  defineRelative(
-    sequence([word('who', 'which', 'that'), FINITE_PREDICATE], (_, predicate) =>
-      addSubject(RELATIVE, predicate),
-    ),
-  ),
-  defineRelative(
-    sequence(
-      [word('who', 'whom', 'which', 'that'), STATEMENT],
-      (_, clause) => fillGap(clause, RELATIVE),
-      (_, clause) => getGapCost(clause) + 0.2,
-    ),
-  ),
-  defineRelative(
-    sequence([reading('preposition'), word('which', 'whom'), STATEMENT], ({ lemma }, _, clause) =>
-      addLeadingAdjunct(clause, { type: 'preposition', preposition: lemma, object: RELATIVE }),
-    ),
-  ),
-  defineRelative(
-    sequence([word('where', 'when', 'why'), STATEMENT], addRelativeAdverb, (adverb) =>
-      adverb === 'where' ? 0.3 : 2,
-    ),
-  ),
-  defineRelative(
-    sequence([word('whose'), NOUN_GROUP, FINITE_PREDICATE], (_, group, predicate) =>
-      addSubject({ ...group, determiner: 'relative whose' }, predicate),
-    ),
-  ),
-  defineRelative(
-    sequence(
-      [PARTICIPLE_CLAUSE],
-      (clause) => clause,
-      (clause) => (clause.adjuncts.length > 0 || clause.object || clause.predicate ? 1.2 : 3),
-    ),
-  ),
-  // "the book you gave me"
-  RELATIVE_CLAUSE.createRule(
-    [STATEMENT],
-    (statement) => {
-      const clause = fillGap(statement, RELATIVE);
-      return clause && { type: 'relative', clause };
-    },
-    (statement) =>
-      getGapCost(statement) +
-      (isPronoun(getFirstClause(statement).subject) ? 1.5 : 3.5) +
-      (getFirstClause(statement).verb === 'be' ? 3 : 0),
-  ),
-  // "whoever comes first"
-  NOMINAL.createRule([word('whoever'), FINITE_PREDICATE], (_, predicate) => ({
-    ...createPronoun('he'),
-    postmodifiers: [{ type: 'relative', clause: addSubject(RELATIVE, predicate) }],
-  })),
-  // "what he said"
-  NOMINAL.createRule(
-    [word('what', 'whatever'), STATEMENT],
-    (_, statement) => {
-      const clause = fillGap(statement, RELATIVE);
-      return clause && { ...createPronoun('that'), postmodifiers: [{ type: 'relative', clause }] };
-    },
-    (_, statement) => getGapCost(statement) + 1.5,
   ),
 ];

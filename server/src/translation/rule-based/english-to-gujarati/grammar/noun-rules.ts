@@ -1,43 +1,27 @@
 import { isUncountableNoun } from '@/common/english/inflect';
-import type {
-  AdjectivePhrase,
-  Nominal,
-  NounPhrase,
-  Postmodifier,
-  PrepositionalPhrase,
-} from '../../clause';
+import type { Nominal, NounPhrase } from '../../clause';
 import { findEntry } from '../../lexicon/lexicon';
 import { defineExtension, extend, optional, sequence } from '../../parsing/combinators';
 import type { Reading } from '../analysis/token';
 import { createLiteral, createPronoun, isPronoun } from '../sentence-tree';
 import { LIMITERS, PLURAL_DETERMINERS, SINGULAR_DETERMINERS } from '../tables/determiners';
-import { NOUN_ATTACHMENT_COSTS } from '../tables/prepositions';
 import { POSSESSIVE_PRONOUNS, QUANTIFIER_PRONOUNS, QUESTION_WORDS } from '../tables/pronouns';
+import { NUMBERED_NOUNS } from '../tables/noun-frames';
+import { addModifier, POSTMODIFIERS } from './noun-postmodifiers';
 import {
-  INFINITIVE_NOUNS,
-  NOUN_PREPOSITIONS,
-  NUMBERED_NOUNS,
-  REPORTING_NOUNS,
-} from '../tables/noun-frames';
-import {
-  ADJECTIVE_PHRASE,
   ATTRIBUTIVE_ADJECTIVE,
   GERUND,
   include,
-  INFINITIVE,
   NOMINAL,
   NOUN_GROUP,
   NOUN_LIST,
   NOUN_PHRASE,
-  PREPOSITIONAL_PHRASE,
   QUANTITY,
-  RELATIVE_CLAUSE,
-  SENTENCE,
   SIMPLE_ADJECTIVE,
   SIMPLE_NOUN_PHRASE,
   type Rule,
 } from './symbols';
-import { BOUNDARY, BRACKET, COMMA, quotable, reading, token, word } from './terminals';
+import { COMMA, quotable, reading, token, word } from './terminals';
 
 const DETERMINER = reading('determiner', ({ lemma }) => !QUESTION_WORDS.has(lemma));
 const QUOTABLE_NOUN_GROUP = quotable(NOUN_GROUP);
@@ -52,14 +36,6 @@ function createNoun({ lemma, isPlural }: Reading): NounPhrase {
 
 function createName({ lemma }: Reading): NounPhrase {
   return { type: 'noun', category: 'name', head: lemma };
-}
-
-function addModifier(modifier: AdjectivePhrase | NounPhrase, group: NounPhrase): NounPhrase {
-  return { ...group, modifiers: [modifier, ...(group.modifiers ?? [])] };
-}
-
-function addPostmodifier(phrase: NounPhrase, postmodifier: Postmodifier): NounPhrase {
-  return { ...phrase, postmodifiers: [...(phrase.postmodifiers ?? []), postmodifier] };
 }
 
 function addLabel(phrase: NounPhrase, label: string): NounPhrase {
@@ -86,98 +62,6 @@ function getBareNounCost({ category, isPlural, head, label }: NounPhrase): numbe
   if (category !== 'common' || isPlural || label) return 0.1;
   return isUncountableNoun(head) ? 0.3 : 0.9;
 }
-
-function acceptsPostmodifier(phrase: NounPhrase): boolean {
-  const last = phrase.postmodifiers?.at(-1);
-  if (last?.type === 'relative') return false;
-  return (
-    !isPronoun(phrase) ||
-    QUANTIFIER_PRONOUNS.has(phrase.head) ||
-    /one|body|thing|others/.test(phrase.head)
-  );
-}
-
-function getAttachmentCost(
-  phrase: NounPhrase,
-  { preposition, object }: PrepositionalPhrase,
-): number {
-  if (!acceptsPostmodifier(phrase) || !object) return Infinity;
-  // A phrase attaches to the nearest noun rather than to an earlier one.
-  const distanceCost = phrase.postmodifiers?.length ? 0.2 : 0;
-  if (NOUN_PREPOSITIONS.has(`${phrase.head} ${preposition}`)) return distanceCost;
-  return (
-    (NOUN_ATTACHMENT_COSTS[preposition] ?? 0.9) +
-    distanceCost +
-    (isPronoun(phrase) && preposition !== 'of' ? 1.5 : 0)
-  );
-}
-
-/** An apposition names the same thing, so one of the two phrases is usually a name. */
-function getAppositionCost(phrase: NounPhrase, apposition: NounPhrase): number {
-  if (isPronoun(phrase) || isPronoun(apposition) || !acceptsPostmodifier(phrase)) return Infinity;
-  return phrase.category === 'name' || apposition.category === 'name' ? 2 : 4;
-}
-
-const POSTMODIFIERS = [
-  defineExtension(PREPOSITIONAL_PHRASE, addPostmodifier, getAttachmentCost),
-  defineExtension(RELATIVE_CLAUSE, addPostmodifier, (phrase) =>
-    acceptsPostmodifier(phrase)
-      ? (isPronoun(phrase) ? 1 : 0) + (phrase.postmodifiers?.length ? 0.1 : 0)
-      : Infinity,
-  ),
-  defineExtension(
-    sequence(
-      [COMMA, word('such as', 'including', 'like'), NOMINAL, optional(COMMA)],
-      (_, preposition, object): PrepositionalPhrase => ({
-        type: 'preposition',
-        preposition,
-        object,
-      }),
-    ),
-    addPostmodifier,
-    () => 0.5,
-  ),
-  defineExtension(
-    sequence([COMMA, NOUN_PHRASE, BOUNDARY, optional(COMMA)], (_, phrase) => phrase),
-    (phrase: NounPhrase, apposition) =>
-      addPostmodifier(phrase, { type: 'apposition', phrase: apposition }),
-    getAppositionCost,
-  ),
-  defineExtension(
-    BRACKET,
-    (phrase: NounPhrase, { text }) =>
-      addPostmodifier(phrase, {
-        type: 'apposition',
-        phrase: createLiteral(text),
-        isBracketed: true,
-      }),
-    () => 0,
-  ),
-  // "a room full of people", "the seats available"
-  defineExtension(
-    ADJECTIVE_PHRASE,
-    (phrase: NounPhrase, adjective) => addModifier(adjective, phrase),
-    (phrase, { complement }) => (acceptsPostmodifier(phrase) ? (complement ? 1.8 : 3.5) : Infinity),
-  ),
-  // "time to leave", "something to eat"
-  defineExtension(
-    INFINITIVE,
-    (phrase: NounPhrase, clause) => addPostmodifier(phrase, { type: 'relative', clause }),
-    (phrase) =>
-      INFINITIVE_NOUNS.has(phrase.head) && acceptsPostmodifier(phrase)
-        ? 0
-        : acceptsPostmodifier(phrase)
-          ? 2.5
-          : Infinity,
-  ),
-  // "the fact that he left"
-  defineExtension(
-    sequence([word('that'), SENTENCE], (_, sentence) => sentence),
-    (phrase: NounPhrase, sentence) =>
-      addPostmodifier(phrase, { type: 'apposition', phrase: sentence }),
-    (phrase) => (REPORTING_NOUNS.has(phrase.head) ? 0 : Infinity),
-  ),
-];
 
 const POSSESSED_GROUP = defineExtension(
   sequence([word("'s"), optional(QUANTITY), NOUN_GROUP], (_, quantity, group) => ({

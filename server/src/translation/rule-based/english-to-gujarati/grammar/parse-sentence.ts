@@ -10,12 +10,14 @@ import {
 import type { Token } from '../analysis/token';
 import { getFirstClause } from '../sentence-tree';
 import { SET_PHRASES } from '../tables/set-phrases';
+import { ADJUNCT_RULES } from './adjunct-rules';
 import { AUXILIARY } from './auxiliaries';
 import { CLAUSE_RULES } from './clause-rules';
 import { MODIFIER_RULES } from './modifier-rules';
 import { NOUN_RULES } from './noun-rules';
 import { QUANTITY_RULES } from './quantity-rules';
 import { QUESTION_RULES } from './question-rules';
+import { RELATIVE_RULES } from './relative-rules';
 import { SIGN_RULES } from './sign-rules';
 import {
   ADJECTIVE_PHRASE,
@@ -40,7 +42,7 @@ export type Fragment =
 
 /** Longer sentences are divided, which keeps the time linear in the length. */
 const MAXIMUM_TOKEN_COUNT = 60;
-const STEPS_PER_TOKEN = 2500;
+const STEPS_PER_TOKEN = 1200;
 /** What each fragment costs, so that one parse of the whole beats several of its parts. */
 const FRAGMENT_COST = 5;
 const MAXIMUM_SET_PHRASE_LENGTH = 8;
@@ -51,7 +53,9 @@ for (const { alternatives, parser } of [
   ...NOUN_RULES,
   ...MODIFIER_RULES,
   ...VERB_RULES,
+  ...ADJUNCT_RULES,
   ...CLAUSE_RULES,
+  ...RELATIVE_RULES,
   ...QUESTION_RULES,
   ...SIGN_RULES,
 ]) {
@@ -184,9 +188,19 @@ function divideTokens(tokens: Token[]): Token[][] {
   return [tokens.slice(0, end), ...divideTokens(tokens.slice(end))];
 }
 
+function parsePart(tokens: Token[]): Parse<Fragment>[] {
+  const input = createInput(tokens, STEPS_PER_TOKEN * tokens.length);
+  // A cheap parse of the whole makes it unnecessary to look for fragments at the other tokens.
+  const markIndex = tokens.findIndex(({ kind }) => kind === 'punctuation');
+  const end = markIndex < 0 ? tokens.length : markIndex;
+  const whole = FRAGMENT(input, 0).find(
+    (parse) => parse.end === end && parse.cost < 2 * FRAGMENT_COST - 1,
+  );
+  if (whole && end >= tokens.length - 1) return [whole, ...FRAGMENT_OR_TOKEN(input, end)];
+  return findCheapestCover(input, FRAGMENT_OR_TOKEN);
+}
+
 /** Returns the cheapest series of fragments that covers `tokens`, each with its cost. */
 export function parseSentence(tokens: Token[]): Parse<Fragment>[] {
-  return divideTokens(tokens).flatMap((part) =>
-    findCheapestCover(createInput(part, STEPS_PER_TOKEN * part.length), FRAGMENT_OR_TOKEN),
-  );
+  return divideTokens(tokens).flatMap((part) => parsePart(part));
 }

@@ -1,0 +1,161 @@
+import type { NominalCase } from '@/common/gujarati/morphology/features';
+import type { NounPhrase, Postmodifier, PrepositionalPhrase } from '../../clause';
+import { getFirstClause, getHead } from '../sentence-tree';
+import { ADVERB_MEANINGS } from '../tables/adverbs';
+import { DETERMINER_MEANINGS } from '../tables/determiners';
+import { NOUN_PREPOSITIONS } from '../tables/noun-frames';
+import { TIME_MODIFIERS, TITLES } from '../tables/noun-kinds';
+import { MEASURE_NOUNS } from '../tables/noun-senses';
+import { ATTRIBUTIVE_POSTPOSITIONS } from '../tables/prepositions';
+import { NEGATIVE_WORDS, QUANTIFIER_PRONOUNS } from '../tables/pronouns';
+import {
+  findMeasuredNominal,
+  getHeadAgreement,
+  getNounClass,
+  translateHead,
+} from '../transfer/nouns';
+import { selectPostposition } from '../transfer/postpositions';
+import { joinWords, type GenerationContext } from './context';
+import { generateAdjective, generateAdverb, inflectPhrase, type ModifierTarget } from './modifiers';
+import { generateHead, isDirectCase, markInvariantWord } from './noun-heads';
+import { generateQuantity } from './quantities';
+
+const GENITIVE = 'નું';
+
+function generateDeterminer(phrase: NounPhrase, target: ModifierTarget): string {
+  const { determiner = '' } = phrase;
+  const isTime = getNounClass(phrase) === 'time';
+  if (/^an?$/.test(determiner) && !phrase.quantity) {
+    if (phrase.head === 'while') return 'થોડી';
+    return isTime || MEASURE_NOUNS.has(phrase.head) ? 'એક' : '';
+  }
+  const meaning =
+    (isTime ? TIME_MODIFIERS.get(determiner) : undefined) ??
+    DETERMINER_MEANINGS.get(determiner) ??
+    '';
+  const [singular = '', plural = singular] = meaning.split('/');
+  return inflectPhrase(phrase.isPlural ? plural : singular, target);
+}
+
+/** A noun before another is a genitive, unless the two form a name, a title or a technical term. */
+function generateNounModifier(
+  modifier: NounPhrase,
+  phrase: NounPhrase,
+  target: ModifierTarget,
+  context: GenerationContext,
+): string {
+  if (modifier.category === 'date')
+    return ADVERB_MEANINGS.get(modifier.head) ?? generateHead(modifier, 'ે');
+  const isBare =
+    phrase.category === 'name' || modifier.category === 'literal' || TITLES.has(getHead(modifier));
+  const takesGenitive =
+    modifier.quantity !== undefined ||
+    /^(body|food|substance|time|animal)$/.test(getNounClass(modifier) ?? '') ||
+    /(ો|ું)$/.test(translateHead(modifier).text);
+  return context.generateNominal(
+    modifier,
+    !isBare && takesGenitive ? inflectPhrase(GENITIVE, target) : '',
+    context,
+  );
+}
+
+function selectAttributivePostposition(phrase: NounPhrase, modifier: PrepositionalPhrase): string {
+  const { preposition } = modifier;
+  const isPartitive =
+    phrase.category === 'number' ||
+    (phrase.category === 'pronoun' && QUANTIFIER_PRONOUNS.has(phrase.head)) ||
+    (phrase.head === '' && !phrase.modifiers);
+  if (preposition === 'of' && isPartitive) return 'માંથી';
+  const isSuperlative = phrase.modifiers?.some(
+    (word) => word.type === 'adjective' && word.degree === 'superlative',
+  );
+  if (preposition === 'in' && isSuperlative) return GENITIVE;
+  return (
+    NOUN_PREPOSITIONS.get(`${phrase.head} ${preposition}`) ??
+    ATTRIBUTIVE_POSTPOSITIONS.get(preposition) ??
+    selectPostposition(modifier)
+  );
+}
+
+export function isNonFinite(modifier: Postmodifier): boolean {
+  return (
+    modifier.type === 'relative' && getFirstClause(modifier.clause).nonFiniteForm !== undefined
+  );
+}
+
+/** Returns a postmodifier that precedes its noun in Gujarati, or '' for one that does not. */
+function generatePreposedModifier(
+  modifier: Postmodifier,
+  phrase: NounPhrase,
+  target: ModifierTarget,
+  context: GenerationContext,
+): string {
+  if (modifier.type === 'adverb') return generateAdverb(modifier, context);
+  if (modifier.type === 'preposition') {
+    const postposition = inflectPhrase(selectAttributivePostposition(phrase, modifier), target);
+    return modifier.object ? context.generateNominal(modifier.object, postposition, context) : '';
+  }
+  if (modifier.type !== 'relative' || !isNonFinite(modifier)) return '';
+  const isInfinitive = getFirstClause(modifier.clause).nonFiniteForm === 'infinitive';
+  const ending = !isInfinitive
+    ? 'attributive'
+    : phrase.category === 'pronoun'
+      ? 'માટે'
+      : inflectPhrase(GENITIVE, target);
+  const headAgreement = { ...target.agreement, isOblique: target.nominalCase !== 'direct' };
+  return context.generateSentence(modifier.clause, context, { ending, headAgreement });
+}
+
+function selectCase(phrase: NounPhrase, postposition: string): NominalCase {
+  return isDirectCase(postposition) || (phrase.category === 'pronoun' && phrase.modifiers)
+    ? 'direct'
+    : 'oblique';
+}
+
+/** Generates a phrase without its finite relative clauses and appositions. */
+export function generateCore(
+  phrase: NounPhrase,
+  postposition: string,
+  context: GenerationContext,
+): string {
+  const { possessor, quantity, modifiers = [], postmodifiers = [] } = phrase;
+  const measured = findMeasuredNominal(phrase);
+  if (measured) {
+    const measure = generateCore({ ...phrase, postmodifiers: postmodifiers.slice(1) }, '', context);
+    return joinWords(measure, context.generateNominal(measured, postposition, context));
+  }
+  if (
+    NEGATIVE_WORDS.has(phrase.determiner ?? '') ||
+    (phrase.category === 'pronoun' && NEGATIVE_WORDS.has(phrase.head))
+  )
+    context.scope.isNegated = true;
+  if (translateHead(phrase).isUnknown) context.markApproximate();
+  const target: ModifierTarget = {
+    nominal: phrase,
+    agreement: getHeadAgreement(phrase),
+    nominalCase: selectCase(phrase, postposition),
+  };
+  const preposed = postmodifiers
+    .map((modifier) => generatePreposedModifier(modifier, phrase, target, context))
+    .reverse();
+  const determiner = generateDeterminer(phrase, target);
+  const attributes = modifiers.map((modifier) =>
+    modifier.type === 'adjective'
+      ? generateAdjective(modifier, target, context)
+      : generateNounModifier(modifier, phrase, target, context),
+  );
+  const numerals = quantity && phrase.category !== 'clockTime' ? generateQuantity(quantity) : '';
+  // "The last two days" keeps its order; "two big bags" does too.
+  const numeralsFollow = /^(last|next|first|past|other)$/.test(getHead(modifiers[0]));
+  const before = joinWords(
+    ...preposed,
+    possessor && context.generateNominal(possessor, inflectPhrase(GENITIVE, target), context),
+    determiner,
+    ...(numeralsFollow ? [...attributes, numerals] : [numerals, ...attributes]),
+  );
+  if (phrase.head === '') return markInvariantWord(before, postposition);
+  const head = generateHead(phrase, postposition);
+  return phrase.category === 'pronoun' && modifiers.length > 0
+    ? joinWords(head, before)
+    : joinWords(before, head);
+}
