@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS, settingsCollection } from '@/src/lib/data/settings';
 import type { KeyValueStore, Services } from '@/src/lib/services/services';
+import { createFakePermissions } from './fakes/fake-permissions';
 import { createFakeTranslatorApi } from './fakes/fake-translator-api';
 import { MemoryKeyValueStore } from './fakes/memory-key-value-store';
 import { createSampleData } from './sample-data';
@@ -16,11 +17,17 @@ function createSwitchedStore(data: Switches['data']): KeyValueStore {
 
 /** Returns `services` with a fake in place of each one whose switch is not at its default. */
 export function applySwitches(services: Services, switches: Switches): Services {
-  const { api, network, voices, data } = switches;
+  const { api, network, permissions, voices, data } = switches;
   const switched = { ...services };
   if (api !== 'server') switched.translatorApi = createFakeTranslatorApi(() => api);
   if (network === 'offline')
     switched.connectivity = { ...services.connectivity, isOnline: () => false };
+  if (permissions !== 'device') {
+    switched.permissions = {
+      ...createFakePermissions(permissions === 'denied' ? 'blocked' : permissions),
+      openSettings: services.permissions.openSettings,
+    };
+  }
   if (voices !== 'device') {
     const voiceList = voices === 'english' ? [{ identifier: 'sample', language: 'en-IN' }] : [];
     switched.speechSynthesizer = {

@@ -8,7 +8,7 @@ export const IS_FAKE_API_DEFAULT = process.env.EXPO_PUBLIC_FAKE_API === '1';
 export const SWITCH_VALUES = {
   api: ['server', ...FAKE_API_MODES],
   network: ['device', 'offline'],
-  permissions: ['device', 'denied'],
+  permissions: ['device', 'undetermined', 'denied'],
   voices: ['device', 'english', 'none'],
   data: ['device', 'sample', 'empty', 'full-disk'],
 } as const;

@@ -1,6 +1,8 @@
+import { AudioModule } from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
+import { createDeviceAudioRecorder } from '@/src/lib/services/device/audio-recorder';
 import type { LocalFile } from '@/src/lib/services/http-translator-api';
-import type { BackupFiles, Services } from '@/src/lib/services/services';
+import type { BackupFiles, Services, TemporaryFiles } from '@/src/lib/services/services';
 
 const backupFiles: BackupFiles = {
   async shareFile(fileName, content) {
@@ -20,8 +22,18 @@ const backupFiles: BackupFiles = {
   },
 };
 
+const temporaryFiles: TemporaryFiles = { deleteFile: (uri) => URL.revokeObjectURL(uri) };
+
+/** In the browser, expo-audio exports its recorder under another name. It records WebM. */
+const audioRecorder = createDeviceAudioRecorder(temporaryFiles, (options) => {
+  const { AudioRecorderWeb } = AudioModule as unknown as {
+    AudioRecorderWeb: typeof AudioModule.AudioRecorder;
+  };
+  return new AudioRecorderWeb(options);
+});
+
 /** Stand-ins for the native APIs that the browser preview lacks. */
-export const browserServices: Partial<Services> = { backupFiles };
+export const browserServices: Partial<Services> = { backupFiles, temporaryFiles, audioRecorder };
 
 /** A browser's FormData takes the bytes, where React Native's takes a URI. */
 export async function createBrowserFilePart({ uri, name }: LocalFile): Promise<Blob> {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createFakeTranslatorApi, type FakeApiMode } from '@/dev/fakes/fake-translator-api';
 import { MemoryKeyValueStore } from '@/dev/fakes/memory-key-value-store';
 import type { Collections } from '@/src/lib/data/collections';
+import { createFakeMediaServices } from './fake-media';
 
 function createFakeConnectivity() {
   const listeners = new Set<() => void>();
@@ -41,6 +42,7 @@ export function createFakeServices(collections: Partial<Collections> = {}) {
       stop: jest.fn(async () => {}),
     },
     backupFiles: { shareFile: jest.fn(async () => {}), pickFile: jest.fn(async () => null) },
+    ...createFakeMediaServices(),
     clock: { getCurrentTime: () => new Date() },
     createId: () => randomUUID(),
   };

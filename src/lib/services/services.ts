@@ -1,3 +1,5 @@
+import type { ComponentType, Ref } from 'react';
+import type { ImageEdit, Size } from '../scan/crop-geometry';
 import type { TranslatorApi } from './translator-api';
 
 export interface KeyValueStore {
@@ -56,6 +58,62 @@ export interface BackupFiles {
   pickFile(): Promise<PickedFile | null>;
 }
 
+export type PermissionName = 'microphone' | 'camera' | 'photos';
+/** After `denied` the app may ask again; after `blocked` only the system settings can grant it. */
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'blocked';
+
+export interface Permissions {
+  getStatus(name: PermissionName): Promise<PermissionStatus>;
+  request(name: PermissionName): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+}
+
+export interface Recording {
+  /** `level` is the loudness of the input, from 0 (silence) to 1. */
+  getStatus(): { durationMs: number; level: number };
+  /** Resolves to the URI of a temporary m4a file. If it rejects, no file remains. */
+  stop(): Promise<string>;
+}
+
+export interface AudioRecorder {
+  /** Resolves once the microphone is recording. The previous recording must have stopped. */
+  start(): Promise<Recording>;
+}
+
+export interface CameraHandle {
+  /** Resolves to the URI of a temporary image file. */
+  takePhoto(): Promise<string>;
+}
+
+export interface CameraPreviewProps {
+  ref: Ref<CameraHandle>;
+  isTorchOn: boolean;
+  onReady(): void;
+  onError(): void;
+}
+
+export interface PhotoPicker {
+  /** Resolves to the URI of a temporary copy of the photo, or to null if the user cancels. */
+  pickPhoto(): Promise<string | null>;
+}
+
+export interface ImageFile extends Size {
+  uri: string;
+}
+
+export interface ImageEditor {
+  /**
+   * Applies the EXIF orientation and then `edit`, and writes a temporary JPEG whose long edge is at
+   * most `MAX_IMAGE_EDGE`.
+   */
+  renderJpeg(uri: string, edit: ImageEdit): Promise<ImageFile>;
+}
+
+export interface TemporaryFiles {
+  /** Never throws. */
+  deleteFile(uri: string): void;
+}
+
 export interface Clock {
   getCurrentTime(): Date;
 }
@@ -70,6 +128,12 @@ export interface Services {
   textSharer: TextSharer;
   speechSynthesizer: SpeechSynthesizer;
   backupFiles: BackupFiles;
+  permissions: Permissions;
+  audioRecorder: AudioRecorder;
+  CameraPreview: ComponentType<CameraPreviewProps>;
+  photoPicker: PhotoPicker;
+  imageEditor: ImageEditor;
+  temporaryFiles: TemporaryFiles;
   clock: Clock;
   createId(): string;
 }
