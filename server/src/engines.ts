@@ -1,3 +1,4 @@
+import os from 'node:os';
 import { createOcrEngine, type OcrEngine } from './ocr/ocr-engine';
 import type { Settings } from './settings';
 import type { SpeechRecognizer } from './speech/speech-recognizer';
@@ -12,9 +13,15 @@ export interface Engines {
   speech: SpeechRecognizer | null;
 }
 
+const DEFAULT_WORKER_COUNT = os.availableParallelism() >= 4 ? 2 : 1;
+/** Each neural worker holds its own copy of both models. */
+const DEFAULT_NEURAL_WORKER_COUNT = 1;
+
 function createTranslationEngine(settings: Settings): Promise<TranslationEngine> {
   const { TRANSLATION_MODEL_DIRECTORY: modelDirectory, TRANSLATION_WORKER_COUNT: count } = settings;
-  return modelDirectory ? createNeuralEngine(modelDirectory, count) : createRuleBasedEngine(count);
+  return modelDirectory
+    ? createNeuralEngine(modelDirectory, count ?? DEFAULT_NEURAL_WORKER_COUNT)
+    : createRuleBasedEngine(count ?? DEFAULT_WORKER_COUNT);
 }
 
 function createSpeechRecognizer(modelDirectory: string): Promise<SpeechRecognizer> {
@@ -27,7 +34,7 @@ function createSpeechRecognizer(modelDirectory: string): Promise<SpeechRecognize
 export async function createEngines(settings: Settings): Promise<Engines> {
   const [translation, ocr, speech] = await Promise.all([
     createTranslationEngine(settings),
-    createOcrEngine(settings.OCR_WORKER_COUNT),
+    createOcrEngine(settings.OCR_WORKER_COUNT ?? DEFAULT_WORKER_COUNT),
     settings.SPEECH_MODEL_DIRECTORY
       ? createSpeechRecognizer(settings.SPEECH_MODEL_DIRECTORY)
       : null,

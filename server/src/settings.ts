@@ -1,4 +1,3 @@
-import os from 'node:os';
 import { z } from 'zod';
 
 const ADDRESS_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'] as const;
@@ -7,7 +6,7 @@ const proxyAddressSchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(ADDRESS_RANGE_NAMES)],
   { error: `expected IP addresses, CIDR ranges or ${ADDRESS_RANGE_NAMES.join(', ')}` },
 );
-const workerCountSchema = z.coerce.number().int().min(1).max(64);
+const workerCountSchema = z.coerce.number().int().min(1).max(64).optional();
 
 const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(8787),
@@ -20,8 +19,8 @@ const environmentSchema = z.object({
     .default([]),
   TRANSLATION_MODEL_DIRECTORY: z.string().optional(),
   SPEECH_MODEL_DIRECTORY: z.string().optional(),
-  TRANSLATION_WORKER_COUNT: workerCountSchema.default(1),
-  OCR_WORKER_COUNT: workerCountSchema.default(os.availableParallelism() >= 4 ? 2 : 1),
+  TRANSLATION_WORKER_COUNT: workerCountSchema,
+  OCR_WORKER_COUNT: workerCountSchema,
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'silent']).default('info'),
 });
 

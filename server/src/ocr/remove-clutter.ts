@@ -8,8 +8,9 @@ export interface Box {
 }
 
 const INK_THRESHOLD = 160;
-/** A component with no darker pixel is a stain or a shadow. */
+/** A component with no darker pixel, unless it is a dot, is a stain or a shadow. */
 const FAINT_THRESHOLD = 110;
+const MAX_DOT_AREA = 70;
 const WHITE = 255;
 
 /** Returns the pixel indices of each 4-connected dark component. */
@@ -78,11 +79,12 @@ function selectTextPixels(
   const horizontalGap = Math.max(body.left - right, left - body.right) / bodyHeight;
   const isRule = right - left > bodyHeight * 1.6;
   const isNear = verticalGap <= 0.55 && horizontalGap <= 0.55;
-  const isBullet =
-    isBeside && verticalGap < -0.3 && Math.max(right - left, bottom - top) < bodyHeight * 0.33;
-  return !isRule && !isBullet && isNear && (keepsMarks || (verticalGap < -0.1 && !isBeside))
-    ? component
-    : [];
+  if (isRule || !isNear) return [];
+  const isOnBaseline = verticalGap < 0 && bottom > body.bottom - bodyHeight * 0.15;
+  if (isOnBaseline && right > body.left) return component;
+  const isSmall = Math.max(right - left, bottom - top) < bodyHeight * 0.33;
+  const isBullet = isBeside && isSmall && !isOnBaseline && verticalGap < -0.3;
+  return !isBullet && (keepsMarks || (verticalGap < -0.1 && !isBeside)) ? component : [];
 }
 
 /**
@@ -94,9 +96,16 @@ export function removeClutter(image: GrayImage, body: Box, keepsMarks: boolean):
   const cleanPixels = new Uint8Array(pixels.length).fill(WHITE);
   const offsets = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((column) => row * width + column));
   for (const component of findComponents(image)) {
-    if (component.every((index) => pixels[index]! > FAINT_THRESHOLD)) continue;
+    const darkestValue = component.reduce((value, index) => Math.min(value, pixels[index]!), WHITE);
+    const isDot = component.length <= MAX_DOT_AREA;
+    if (darkestValue > FAINT_THRESHOLD && !isDot) continue;
+    // Blur fades a dot more than a stroke. A lost decimal point would change a number.
+    const gain = isDot ? WHITE / (WHITE - darkestValue) : 1;
     for (const index of selectTextPixels(component, image, body, keepsMarks)) {
-      for (const offset of offsets) cleanPixels[index + offset] = pixels[index + offset] ?? WHITE;
+      for (const offset of offsets) {
+        const darkness = WHITE - (pixels[index + offset] ?? WHITE);
+        cleanPixels[index + offset] = Math.max(0, WHITE - darkness * gain);
+      }
     }
   }
   pixels.set(cleanPixels);

@@ -35,6 +35,13 @@ describe('reads', () => {
     expect(await readText(renderPhoto([{ text, left: 80, top: 60 }]))).toBe(text);
   });
 
+  test('decimal points and full stops in small print', async () => {
+    const text = 'Give 2.5 drops at night.\nThe dose is 0.25 mg.';
+    expect(
+      await readText(renderPhoto([{ text, left: 60, top: 100, size: 20 }], { angle: 2 })),
+    ).toBe(text);
+  });
+
   test('each menu item beside its price', async () => {
     const blocks = [
       { text: 'Lemon Soda\nMango Juice\nCold Coffee', left: 60, top: 150 },

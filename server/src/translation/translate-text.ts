@@ -31,12 +31,12 @@ export async function translateText(
     return fragments.length > 0 ? { text: joinText(fragments), isApproximate: true } : translation;
   });
 
-  const isInOtherScript =
-    segments.some(({ kind }) => kind === 'sentence') &&
+  const hasOnlyUntranslatableWords =
+    /\p{L}/u.test(text.replace(LINK_PATTERN, '')) &&
     !segments.some((segment) => isTranslatable(segment, direction));
   return {
     text: joinText(results),
-    isApproximate: isInOtherScript || results.some((result) => result.isApproximate),
+    isApproximate: hasOnlyUntranslatableWords || results.some((result) => result.isApproximate),
   };
 }
 

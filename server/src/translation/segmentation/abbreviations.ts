@@ -30,11 +30,22 @@ const LETTER_LABEL_PATTERN =
   /\b(?:vitamin|hepatitis|plan|gate|block|ward|wing|type|group|grade|section|option|am|do|did) [A-Z]$/i;
 const DOTTED_ABBREVIATION_PATTERN = /^(?:[a-z]{1,2}\.)+[a-z]{1,3}$|^(?:[ઁ-ૣ]{1,3}\.)+[ઁ-ૣ]{1,4}$/;
 
+function isInitialOrTitle(word: string): boolean {
+  return GUJARATI_INITIALS.has(word) || NON_FINAL_ABBREVIATIONS.has(word);
+}
+
 /** Returns whether the full stop between `textBefore` and `textAfter` belongs to an abbreviation. */
 export function isAbbreviationStop(textBefore: string, textAfter: string): boolean {
   const word = /[\p{L}\p{M}][\p{L}\p{M}.]*$/u.exec(textBefore)?.[0] ?? '';
   const key = word.toLowerCase();
-  if (NON_FINAL_ABBREVIATIONS.has(key) || GUJARATI_INITIALS.has(key)) return true;
+  if (NON_FINAL_ABBREVIATIONS.has(key)) return true;
+  if (GUJARATI_INITIALS.has(key)) {
+    // Several initials are also words (પી, "drink"), so one counts only beside another.
+    const neighbors = [/(\S+)\. \S+$/.exec(textBefore)?.[1], /^([^\s.]+)\./.exec(textAfter)?.[1]];
+    return (
+      textBefore.trim() === word || neighbors.some((neighbor) => isInitialOrTitle(neighbor ?? ''))
+    );
+  }
   if (NUMBER_LABELS.has(key) && /^[\d૦-૯]/.test(textAfter)) return true;
   if (/^(?:[A-Z]\.)*[A-Z]$/.test(word) && !/^[AP]\.M$/.test(word)) {
     return !LETTER_LABEL_PATTERN.test(textBefore);

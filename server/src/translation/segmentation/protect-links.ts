@@ -26,8 +26,10 @@ export function restoreLinks(
   translation: string,
   { linksByPlaceholder }: ProtectedSentence,
 ): string {
-  return translation.replace(
-    PLACEHOLDER_PATTERN,
-    (token) => linksByPlaceholder.get(token) ?? token,
-  );
+  return translation.replace(PLACEHOLDER_PATTERN, (token, index: number) => {
+    const link = linksByPlaceholder.get(token);
+    if (link === undefined) return token;
+    // An attached case ending, as in X1ને, would become part of the address.
+    return /\p{L}/u.test(translation.charAt(index + token.length)) ? `${link} ` : link;
+  });
 }

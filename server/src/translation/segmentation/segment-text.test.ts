@@ -11,6 +11,7 @@ test.each([
   ['Give 2.5 ml. Pay Rs. 1,250.', ['Give 2.5 ml.', 'Pay Rs. 1,250.']],
   ['hello. how are you? fine!', ['hello.', 'how are you?', 'fine!']],
   ['Come here.Sit down?Yes', ['Come here.', 'Sit down?', 'Yes']],
+  ['પાણી પી. પછી સૂઈ જા.', ['પાણી પી.', 'પછી સૂઈ જા.']],
   ['I said no. He left.', ['I said no.', 'He left.']],
   ['Come at 5 p.m. Bring food.', ['Come at 5 p.m.', 'Bring food.']],
   ['Take vitamin C. Rest well.', ['Take vitamin C.', 'Rest well.']],
@@ -34,6 +35,7 @@ test.each([
   '"Where is it?" he asked.',
   'Wait... what happened?',
   'Write to a.b@example.co.in or open report.pdf today.',
+  'આજે ડૉ. પી. શાહ આવશે.',
   'Acme™ is closed.',
   'એમ. કે. ગાંધી ૫ કિ.મી. ચાલ્યા.',
 ])('keeps %j as one sentence', (text) => {
