@@ -1,5 +1,12 @@
-import { PERSONAL_PRONOUNS, QUESTION_WORDS, RELATIVE_PRONOUNS } from './tables/pronouns';
+import {
+  HUMAN_PRONOUNS,
+  PARADIGM_PRONOUNS,
+  PERSONAL_PRONOUNS,
+  QUESTION_WORDS,
+  RELATIVE_PRONOUNS,
+} from './tables/pronouns';
 import type { Category, Phrase, Word } from './tree';
+import { TIME_UNITS } from './tables/noun-classes';
 
 const NOMINAL_CATEGORIES: Category[] = ['noun', 'name', 'pronoun'];
 const ANIMATE_CLASSES = ['person', 'animal', 'group'];
@@ -23,7 +30,7 @@ export function isNominalWord(word: Word | undefined): boolean {
 
 /** Returns whether `phrase` can be a subject or an object, given a suitable marker. */
 export function isNominal(phrase: Phrase): boolean {
-  if (phrase.verb) return phrase.verb.nonFiniteForm === 'gerund';
+  if (phrase.verb) return (phrase.verb.nonFiniteForm ?? 'gerund') === 'gerund';
   return isNominalWord(phrase.head) || hasCategory(phrase, 'numeral', 'determiner');
 }
 
@@ -64,4 +71,23 @@ export function removePhrases(phrases: Phrase[], ...removed: (Phrase | undefined
 
 export function removeMarker(phrase: Phrase): Phrase {
   return { ...phrase, marker: '', isAttributive: false };
+}
+
+/** Returns whether `phrase` measures time: આખી રાત, બે કલાક. */
+export function isDuration(phrase: Phrase): boolean {
+  const isUnit = TIME_UNITS.has(phrase.head.english) || /^(વાર|વખત)$/.test(phrase.head.lemma);
+  return isTime(phrase) && isUnit && phrase.dependents.length > 0;
+}
+
+/** Returns whether `phrase` can be a subject or an object as it stands. */
+export function isArgument(phrase: Phrase): boolean {
+  return !phrase.marker && isNominal(phrase) && !isDuration(phrase);
+}
+
+export function convertToPronoun(determiner: Phrase): Phrase {
+  const { lemma } = determiner.head;
+  const english =
+    PERSONAL_PRONOUNS.get(lemma) ?? PARADIGM_PRONOUNS.get(lemma) ?? determiner.head.english;
+  const nounClass = HUMAN_PRONOUNS.has(english) ? 'person' : undefined;
+  return { ...determiner, head: { ...determiner.head, category: 'pronoun', english, nounClass } };
 }

@@ -20,14 +20,25 @@ const CLOSING_MARKS: Record<string, string> = {
 /** Beyond this many words, some attachment is usually wrong. */
 const MAXIMUM_RELIABLE_WORD_COUNT = 14;
 
+/** Returns the index of the mark that closes the span at `start`, or -1 if it is never closed. */
+function findClosingMark(tokens: Token[], start: number, mark: string): number {
+  const isSymmetric = tokens[start]?.text === mark;
+  if (isSymmetric && tokens[start]?.isAttached) return -1;
+  const end = tokens.findIndex(({ text }, index) => index > start && text === mark);
+  const opensSpan =
+    isSymmetric &&
+    !tokens[end]?.isAttached &&
+    tokens[end + 1]?.isAttached &&
+    tokens[end + 1]?.kind === 'word';
+  return opensSpan ? -1 : end;
+}
+
 /** Replaces each bracketed or quoted span by one word that holds its translation. */
 function translateEnclosedSpans(tokens: Token[], discourse: Discourse): Input[] {
   const inputs: Input[] = [];
   for (let index = 0, token = tokens[0]; token; token = tokens[++index]) {
     const closingMark = CLOSING_MARKS[token.text];
-    const end = closingMark
-      ? tokens.findIndex(({ text }, position) => position > index && text === closingMark)
-      : -1;
+    const end = closingMark ? findClosingMark(tokens, index, closingMark) : -1;
     if (end <= index + 1) {
       inputs.push(token);
       continue;

@@ -56,6 +56,10 @@ export interface Word extends CaseMarking {
   clitic?: string;
   /** The reading comes from sound or word formation, not from the lexicon. */
   isGuess?: boolean;
+  /** The reading is an English word that sounds like `text`. */
+  isLoanword?: boolean;
+  /** The word occurs only in conjunct verbs: શરૂ. */
+  isBound?: boolean;
 }
 
 export type NonFiniteForm =
@@ -69,6 +73,8 @@ export interface VerbGroup extends VerbFeatures {
   isSubjunctive?: boolean;
   /** The form agrees with the object of a transitive verb, whose subject is ergative. */
   isPerfective?: boolean;
+  /** The imperfective past: કરતો હતો. */
+  isHabitual?: boolean;
   /** The second verb of a compound: જવું in લઈ જવું. */
   vector?: string;
   /** An English verb that governs the main verb: "start" for કરવા લાગ્યો. */

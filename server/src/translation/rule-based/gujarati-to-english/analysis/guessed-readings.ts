@@ -13,7 +13,7 @@ import { segmentSuffixes } from './segment-suffixes';
 type Guess = Pick<Word, 'category' | 'english' | 'cost'> & Partial<Word>;
 
 const LOANWORD_COST = 2.7;
-const ACRONYM_COST = 3;
+const ACRONYM_COST = 2.9;
 const DERIVED_WORD_COST = 3.1;
 const COMPOUND_COST = 3.5;
 const NAME_COST = 5;
@@ -50,7 +50,9 @@ function guessLoanword(host: string): Guess[] {
   if (!loanword) return [];
   const cost = LOANWORD_COST + loanword.distance;
   const guess = classifyEnglishWord(loanword.english);
-  return [{ ...guess, cost, isGuess: loanword.distance > 0.5 || host.length < 4 }];
+  return [
+    { ...guess, cost, isLoanword: true, isGuess: loanword.distance > 0.5 || host.length < 4 },
+  ];
 }
 
 function guessAcronym(host: string): Guess[] {
@@ -58,7 +60,7 @@ function guessAcronym(host: string): Guess[] {
   const hasStop = host.includes('.');
   if (letters.join('') !== host.replaceAll('.', '') || (letters.length < 2 && !hasStop)) return [];
   const english = letters.map((letter) => LETTER_NAMES.get(letter) + (hasStop ? '.' : '')).join('');
-  const cost = hasStop ? 0 : ACRONYM_COST - letters.length / 5;
+  const cost = hasStop ? 0 : ACRONYM_COST - letters.length / 4;
   return [{ category: 'name', english, cost, isGuess: false }];
 }
 
@@ -105,7 +107,7 @@ function guessCompound(host: string): Guess[] {
 }
 
 function guessName(host: string): Guess {
-  const english = capitalize(romanizeText(host));
+  const english = capitalize(romanizeText(host.replace(/(?<=[ાુ])ં$/, '')));
   const gender = HONORIFIC_PATTERNS.find(([pattern]) => pattern.test(host))?.[1];
   if (!gender) return { category: 'name', english, cost: NAME_COST };
   return { category: 'name', english, cost: 1, gender, nounClass: 'person', isGuess: false };

@@ -9,10 +9,12 @@ import { createWord } from '../phrases';
 import { HUMAN_PRONOUNS, PARADIGM_PRONOUNS, PERSONAL_PRONOUNS } from '../tables/pronouns';
 import { ERGATIVE, GENITIVE, type Category, type Word } from '../tree';
 import { convertSuffix, type Segmentation } from './segment-suffixes';
+import { KINSHIP_NOUNS } from '../tables/noun-classes';
 
 const PRONOUN_COST = 0.6;
 /** આપ and its forms are more often forms of આપવું. */
 const HONORIFIC_PRONOUN_COST = 2;
+const PREFERRED_WORD_COST = 1.25;
 const INFLECTION_COST = 0.15;
 const SPELLING_VARIANT_COST = 0.9;
 const MARKED_MODIFIER_COST = 1.2;
@@ -43,7 +45,9 @@ export function getSenseCost(score: number): number {
 }
 
 function getLexicalCost({ lemma, score, category, english }: Sense): number {
-  if (score === TABLE_SCORE || category === 'name') return getSenseCost(Math.max(score, 4));
+  if (score === TABLE_SCORE && (category === 'noun' || category === 'adjective'))
+    return PREFERRED_WORD_COST;
+  if (score === TABLE_SCORE || category === 'name') return getSenseCost(Math.max(score, 5));
   const isDescription = lemma.includes(' ') && !english.includes(' ');
   const isGenitive = category === 'adjective' && lemma.endsWith(GENITIVE) && lemma.length > 5;
   return (
@@ -54,7 +58,7 @@ function getLexicalCost({ lemma, score, category, english }: Sense): number {
 }
 
 function createReading(text: string, lemma: string, sense: Sense, part: Segmentation): Word {
-  const { category, english, gender, nounClass, isPlural } = sense;
+  const { category, english, gender, nounClass, isBound } = sense;
   const isVariant = lemma.split(' ').at(-1) !== sense.lemma.split(/[ -]/).at(-1);
   const cost =
     getLexicalCost(sense) +
@@ -63,7 +67,7 @@ function createReading(text: string, lemma: string, sense: Sense, part: Segmenta
     (lemma === part.host ? 0 : INFLECTION_COST);
   const { marker, isAttributive, clitic } = part;
   return createWord(text, category, {
-    ...{ lemma: sense.lemma, english, gender, isPlural, marker, isAttributive, clitic, cost },
+    ...{ lemma: sense.lemma, english, gender, isBound, marker, isAttributive, clitic, cost },
     nounClass: category === 'pronoun' && HUMAN_PRONOUNS.has(english) ? 'person' : nounClass,
   });
 }
@@ -77,8 +81,9 @@ export function listNounReadings(text: string, part: Segmentation): Word[] {
       .map((sense) => {
         const word = createReading(text, noun, sense, part);
         // The form in -ા is a plural in the direct case, and a singular before a postposition.
+        const isHonorific = KINSHIP_NOUNS.has(word.english) && word.english !== 'son';
         const isDirectPlural = isPlural === undefined && !part.marker;
-        word.isPlural = isPlural || isDirectPlural || word.isPlural;
+        word.isPlural = isPlural || (isDirectPlural && !isHonorific);
         return isLocative ? { ...word, marker: ERGATIVE, cost: word.cost + INFLECTION_COST } : word;
       });
   });
@@ -97,6 +102,8 @@ export function listModifierReadings(text: string, part: Segmentation): Word[] {
         const word = createReading(text, lemma, sense, part);
         const isModifier = word.category === 'adjective' || word.category === 'adverb';
         if (part.marker && isModifier) word.cost += MARKED_MODIFIER_COST;
+        // પહેલાં is nearly always "before", not the neuter plural of "first".
+        if (word.category === 'adjective' && text === 'પહેલાં') word.cost += MARKED_MODIFIER_COST;
         return word;
       }),
   );

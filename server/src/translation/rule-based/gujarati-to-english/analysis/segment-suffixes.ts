@@ -35,5 +35,9 @@ export function segmentSuffixes(text: string): Segmentation[] {
   const standardSpelling = text.replace(/(?<=..)(નુ|મા)(થી)?$/, '$1ં$2');
   const variants =
     standardSpelling === text ? [] : listSegmentations(standardSpelling, MISSPELLED_SUFFIX_COST);
-  return [...listSegmentations(text, 0), ...variants];
+  // The ablative can follow the locative: બારીએથી, ઘરેથી.
+  const ablatives = /[ેએ]થી$/.test(text)
+    ? listSegmentations(text.replace(/[ેએ]થી$/, 'થી'), SUFFIX_COST)
+    : [];
+  return [...listSegmentations(text, 0), ...variants, ...ablatives];
 }

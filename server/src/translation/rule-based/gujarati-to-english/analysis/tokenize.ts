@@ -23,7 +23,9 @@ const TOKEN_PATTERN = new RegExp(
 const INNER_HYPHEN_PATTERN = /(?<=[ઁ-ૣ\d])-(?=[ઁ-ૣ])/g;
 
 export function tokenize(sentence: string): Token[] {
-  const text = convertToAsciiDigits(sentence).replace(INNER_HYPHEN_PATTERN, ' ');
+  const text = convertToAsciiDigits(sentence)
+    .replace(INNER_HYPHEN_PATTERN, ' ')
+    .replace(/"+/g, '"');
   return [...text.matchAll(TOKEN_PATTERN)].map((match): Token => {
     const kinds = ['word', 'number', 'literal'] as const;
     const kind = kinds.find((name) => match.groups?.[name]) ?? 'punctuation';

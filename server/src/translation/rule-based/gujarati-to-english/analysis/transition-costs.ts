@@ -6,13 +6,14 @@ import {
   VERBAL_POSTPOSITIONS,
 } from '../tables/postpositions';
 import { DATIVE, ERGATIVE, GENITIVE, type Category, type Word } from '../tree';
+import { CLAUSE_RESUMERS } from '../tables/pronouns';
 
 const IMPOSSIBLE = 8;
 const COORDINATORS = ['and', 'or', 'as well as', 'that', 'such as', 'that is'];
 /** Conjunctions that can follow the subject of their clause. */
 const MOBILE_CONJUNCTIONS = ['જો', 'જ્યારે', 'જ્યાં', 'જ્યાં સુધી', 'જાણે', 'ભલે', 'જ્યારે પણ'];
 /** Conjunctions that are adverbs unless a verb precedes them. */
-const CORRELATIVES = /^(ત્યા|તો$|તે |એ |કે તરત)/;
+const CORRELATIVES = /^(ત્યા|તો$|કે તરત)/;
 
 function is(word: Word, ...categories: Category[]): boolean {
   return categories.includes(word.category);
@@ -27,7 +28,8 @@ function isBoundary(word: Word): boolean {
 }
 
 function endsClause(word: Word): boolean {
-  return is(word, 'verb', 'negation') && !word.marker;
+  const isObliqueInfinitive = hasForm(word, /^infinitive/) && /ા$/.test(word.text);
+  return is(word, 'verb', 'negation') && !word.marker && !isObliqueInfinitive;
 }
 
 function canStartNounPhrase(word: Word): boolean {
@@ -50,13 +52,15 @@ function getPostpositionCost(previous: Word, { lemma }: Word): number {
     return lemma === 'ત્યાં' ? 1 : -1;
   }
   if (previous.marker || DEPENDENT_POSTPOSITIONS.has(lemma)) return IMPOSSIBLE;
-  if (is(previous, 'pronoun') && previous.nounClass && previous.text.length > 2) return 2;
+  if (is(previous, 'pronoun') && previous.nounClass && !/^(તે|એ|બધાં?)$/.test(previous.text))
+    return 3;
   if (lemma === ERGATIVE) return 0.3;
   return is(previous, 'adjective', 'adverb', 'determiner') ? 0.6 : -0.6;
 }
 
 function getConjunctionCost(previous: Word, { lemma, english }: Word): number {
   if (endsClause(previous)) return -0.8;
+  if (is(previous, 'verb')) return 2;
   if (CORRELATIVES.test(lemma)) return previous.text === ',' && lemma === 'તો' ? -0.5 : 1.5;
   if (isBoundary(previous)) return -0.5;
   return COORDINATORS.includes(english) || MOBILE_CONJUNCTIONS.includes(lemma) ? 0 : 1.5;
@@ -94,11 +98,15 @@ function getCostAfter(previous: Word, next: Word): number {
 }
 
 function getCostAfterVerb(verb: Word, next: Word): number {
-  if (isBoundary(next) || is(next, 'negation')) return next.text === '' ? -0.2 : -0.8;
-  if (next.lemma === COPULA) return -0.7;
-  if (is(next, 'verb'))
-    return hasForm(verb, /connective|conjunctive|infinitive|imperf|prosp/) ? -0.6 : 1;
+  const isFinite = hasForm(verb, /^(copula|present|future|perfective|imperative|counterfactual)/);
+  if (is(next, 'negation')) return -0.8;
+  if (isBoundary(next)) return isFinite ? (next.text === '' ? -0.3 : -0.9) : 0.1;
+  if (next.lemma === COPULA) return hasForm(verb, /^(conjunctive|futureImp)/) ? 1 : -0.7;
+  if (is(next, 'verb')) {
+    return hasForm(verb, /connective|conjunctive|infinitive|imperfective|prospective/) ? -0.6 : 1;
+  }
   if (is(next, 'postposition', 'particle') || verb.lemma === COPULA) return 0;
+  if (CLAUSE_RESUMERS.has(next.lemma)) return -0.4;
   const isNonFinite = /conjunctive|infinitive|imperfective|prospective|esultative|gentive/;
   return hasForm(verb, isNonFinite) ? 0.15 : 1.3;
 }
@@ -106,6 +114,9 @@ function getCostAfterVerb(verb: Word, next: Word): number {
 /** Returns the cost of `next` where its category restricts what precedes it. */
 function getCostBefore(previous: Word, next: Word): number {
   switch (next.category) {
+    case 'determiner':
+      // After a comma or કે, જે refers back, and is a pronoun.
+      return next.lemma === 'જે' && /^(,|કે)$/.test(previous.text) ? 1.5 : 0;
     case 'postposition':
       return getPostpositionCost(previous, next);
     case 'conjunction':
@@ -115,7 +126,7 @@ function getCostBefore(previous: Word, next: Word): number {
     case 'particle':
       if (isBoundary(previous)) return IMPOSSIBLE;
       if (next.lemma === DATIVE || next.lemma === 'ખરું') return endsClause(previous) ? -0.5 : 4;
-      if (next.lemma === 'એ') return isNominalWord(previous) && !previous.marker ? -0.5 : 4;
+      if (next.lemma === 'એ') return isNominalWord(previous) && !previous.marker ? -1 : 4;
       return endsClause(previous) && next.lemma !== 'જ' ? 1 : -0.3;
     default:
       return 0;

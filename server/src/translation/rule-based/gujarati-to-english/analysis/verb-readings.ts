@@ -16,10 +16,12 @@ import { DATIVE, ERGATIVE, GENITIVE, type Word } from '../tree';
 import { getSenseCost } from './nominal-readings';
 import type { Segmentation } from './segment-suffixes';
 
-const DERIVATION_COST = 0.6;
-const SPELLING_VARIANT_COST = 0.3;
+const MINIMUM_COST = 1.4;
+const COPULA_COST = 0.6;
+const DERIVATION_COST = 0.9;
+const SPELLING_VARIANT_COST = 0.6;
 /** The bare stem and the counterfactual are rare, and spelled like many nouns. */
-const RARE_FORM_COST = 1.5;
+const RARE_FORM_COST = 1.9;
 const DERIVATIONS: VerbDerivation[] = ['passive', 'causative'];
 
 const NECESSITY_FORMS: [RegExp, VerbReading['form']][] = [
@@ -53,6 +55,10 @@ function findSource(infinitive: string): Pick<Word, 'lemma' | 'derivation'> | un
     const lemma = findDerivationSources(infinitive, derivation).find(isKnownVerb);
     if (lemma) return { lemma, derivation };
   }
+  // A causative of a causative: બનાવડાવવું, પીવડાવવું.
+  const base = infinitive.replace(/(?:વ?ડાવ|ાવ)વું$/, '');
+  const lemma = [`${base}વું`, `${base}વવું`].find((verb) => base !== infinitive && isKnownVerb(verb));
+  if (lemma) return { lemma, derivation: 'causative' };
   return isKnownVerb(infinitive) ? { lemma: infinitive } : undefined;
 }
 
@@ -62,23 +68,30 @@ function isRareForm({ form, agreements }: VerbReading): boolean {
 }
 
 /** કરીને and કરવાનું are verb forms of their own, not a form and a postposition. */
-function acceptsMarker(reading: VerbReading, marker: string): boolean {
+function acceptsMarker(reading: VerbReading, host: string, marker: string): boolean {
   if (!marker) return true;
   if (marker === GENITIVE || marker === ERGATIVE || marker === DATIVE) {
     const isAgentive = /agentive|resultative/i.test(reading.form);
-    return isAgentive || (reading.form === 'infinitive' && marker === DATIVE);
+    const isNominalized = reading.form === (marker === DATIVE ? 'infinitive' : 'perfective');
+    return isAgentive || (isNominalized && marker !== ERGATIVE && /ા$/.test(host));
   }
-  return acceptsPostposition(reading);
+  return acceptsPostposition(reading) && /(ાં?|ર|લ)$/.test(host);
+}
+
+function getLemmaCost(lemma: string): number {
+  if (lemma === COPULA || lemma === NECESSITY_VERB) return COPULA_COST;
+  const bestScore = Math.max(0, ...findVerbSenses(lemma).map(({ score }) => score));
+  return Math.max(MINIMUM_COST, getSenseCost(bestScore));
 }
 
 function listReadingsOfSpelling(text: string, host: string, part: Segmentation): Word[] {
-  const readings = analyzeVerb(host).filter((reading) => acceptsMarker(reading, part.marker));
+  const readings = analyzeVerb(host).filter((reading) => acceptsMarker(reading, host, part.marker));
   return [...new Set(readings.map(({ infinitive }) => infinitive))].flatMap((infinitive) => {
     const source = findSource(infinitive);
-    if (!source) return [];
     const forms = readings.filter((reading) => reading.infinitive === infinitive);
+    if (!source || (source.derivation && forms.every(isRareForm))) return [];
     const cost =
-      getSenseCost(Math.max(0, ...findVerbSenses(source.lemma).map(({ score }) => score))) +
+      getLemmaCost(source.lemma) +
       part.cost +
       (source.derivation ? DERIVATION_COST : 0) +
       (host === part.host ? 0 : SPELLING_VARIANT_COST) +

@@ -34,8 +34,10 @@ function analyzeWord(text: string): Word[] {
   const isCertain = readings.some(
     ({ cost, category }) => cost < DOUBTFUL_COST && category !== 'verb',
   );
-  const isCertainVerb = readings.some(({ cost }) => cost < 1.5);
-  return isCertain || isCertainVerb ? readings : [...readings, ...listGuessedReadings(text)];
+  const isCertainVerb = readings.some(({ cost }) => cost < 1.6);
+  return (isCertain || isCertainVerb) && !text.endsWith('.')
+    ? readings
+    : [...readings, ...listGuessedReadings(text)];
 }
 
 /** Returns every reading of one Gujarati word. There is always at least one. */

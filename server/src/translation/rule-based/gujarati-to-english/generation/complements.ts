@@ -78,6 +78,10 @@ function orderAdjuncts(adjuncts: Phrase[]): Phrase[] {
   return [...adjuncts].reverse().sort((first, second) => getRank(first) - getRank(second));
 }
 
+function renderAdjuncts({ adjuncts }: Roles, context: Context): string[] {
+  return orderAdjuncts(adjuncts).map((adjunct) => renderAdjunct(adjunct, context));
+}
+
 function renderObject(object: Phrase, verb: string, context: Context): string {
   const isPerson =
     object.head.marker === 'ને' && !/^(make|use|keep|put|call|consider|take)$/.test(verb);
@@ -103,6 +107,7 @@ export function renderComplements(verbText: string, roles: Roles, context: Conte
     (hasCategory(indirectObject, 'pronoun') || !/^(give|send|bring|pay)$/.test(verb));
   const isObjectControlled = object?.verb !== undefined || /^(make|consider|call|name)$/.test(verb);
   const precedes = isRecipientFirst || isObjectControlled;
+
   const particle = hasCategory(object, 'pronoun')
     ? (PARTICLE_PATTERN.exec(verbText)?.[0] ?? '')
     : '';
@@ -111,8 +116,9 @@ export function renderComplements(verbText: string, roles: Roles, context: Conte
     precedes && recipient,
     objectText,
     particle.trim(),
+    roles.resultVerb,
     predicate && renderPredicate(predicate, roles, context),
     !precedes && recipient && `to ${recipient}`,
-    ...orderAdjuncts(roles.adjuncts).map((adjunct) => renderAdjunct(adjunct, context)),
+    ...renderAdjuncts(roles, context),
   );
 }

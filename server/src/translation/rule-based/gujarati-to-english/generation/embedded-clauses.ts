@@ -1,15 +1,21 @@
 import { inflect } from '@/common/english/inflect';
 import { COPULA } from '../tables/auxiliaries';
-import { CLAUSE_CONJUNCTIONS, CLAUSE_PREPOSITIONS, PREPOSITIONS } from '../tables/postpositions';
+import {
+  CLAUSE_CONJUNCTIONS,
+  CLAUSE_PREPOSITIONS,
+  FINITE_CONJUNCTIONS,
+  PREPOSITIONS,
+} from '../tables/postpositions';
 import { assignRoles } from '../transfer/assign-roles';
 import type { Roles } from '../transfer/roles';
-import type { Phrase, VerbGroup } from '../tree';
-import { renderComplements } from './complements';
+import { GENITIVE, type Phrase, type VerbGroup } from '../tree';
+import { renderAdjunct, renderComplements } from './complements';
 import type { Context } from './context';
 import { renderFiniteClause } from './finite-clauses';
 import { renderCoordination } from './modifiers';
 import { joinWords } from './orthography';
 import { renderNonFiniteVerb } from './verb-phrases';
+import { isQuestionPhrase, isRelativePhrase, removePhrases } from '../phrases';
 
 /** Verbs and adjectives after which -વામાં is an infinitive: "help to do". */
 const INFINITIVE_GOVERNORS = /^(help|fail|be|take|succeed)$/;
@@ -64,6 +70,10 @@ function renderModifyingClause(clause: Phrase, roles: Roles, context: Context): 
   if (nonFiniteForm === 'agentive') return `who ${renderWithTense(clause, roles, context, true)}`;
   if (roles.subject && roles.subject.head.marker)
     return `that ${renderWithTense(clause, roles, context, false)}`;
+  if (roles.verb === 'happen')
+    return renderComplements('that took place', { ...roles, object: roles.subject }, context)
+      .replace(/^that took place(?= (in|on|at) )/, '')
+      .trim();
   if (roles.verb === 'have') return renderComplements('with', roles, context);
   const isPassiveParticiple = isPassive || (nonFiniteForm === 'perfective' && !isProgressive);
   if (!isPassiveParticiple) return renderVerbPhrase(roles, context, 'presentParticiple');
@@ -88,11 +98,13 @@ function selectIntroducer({ marker, verb }: Phrase, governor: string): string {
     case 'infinitive':
       return GERUND_GOVERNORS.test(governor) ? '' : 'to';
     case 'imperfective':
-      return /^(learn|know|take)$/.test(governor)
+      return /^(learn|know|take|teach)$/.test(governor)
         ? 'to'
-        : /^(see|stop|hear)$/.test(governor)
+        : /^(see|hear)$/.test(governor)
           ? ''
-          : 'while';
+          : /^(stop|prevent)$/.test(governor)
+            ? 'from'
+            : 'while';
     case 'conjunctive':
       return 'by';
     case 'gerund':
@@ -102,12 +114,52 @@ function selectIntroducer({ marker, verb }: Phrase, governor: string): string {
   }
 }
 
+/** Renders a relative clause, or a clause that a pronoun resumed: "before he comes". */
+function renderFiniteDependent(
+  clause: Phrase,
+  roles: Roles,
+  context: Context,
+  isModifier: boolean,
+): string {
+  const discourse = { ...context.discourse };
+  const hasOwnLink = clause.dependents.some(
+    (phrase) => isRelativePhrase(phrase) || isQuestionPhrase(phrase),
+  );
+  const omitsSubject =
+    isModifier &&
+    !roles.subject &&
+    !hasOwnLink &&
+    roles.features.agreements.some(({ person }) => person === 3);
+  if (omitsSubject) discourse.subjectPronoun = 'it';
+  const style = {
+    omitsSubject,
+    isCondition:
+      /^(પહેલા|પછી|બાદ|સુધી)/.test(clause.marker) ||
+      Boolean(roles.features.isImperative && roles.subject && isModifier),
+  };
+  const text = renderFiniteClause(clause, roles, style, { ...context, discourse });
+  context.discourse.isApproximate ||= discourse.isApproximate;
+  if (roles.features.isImperative === undefined)
+    context.discourse.subjectPronoun ??= discourse.subjectPronoun;
+  if (hasOwnLink)
+    return joinWords(
+      !isModifier && clause.marker !== GENITIVE && PREPOSITIONS.get(clause.marker),
+      text,
+    );
+  return joinWords(
+    FINITE_CONJUNCTIONS.get(clause.marker) ?? CLAUSE_CONJUNCTIONS.get(clause.marker) ?? 'that',
+    text,
+  );
+}
+
 function renderSingleClause(clause: Phrase, context: Context, isModifier: boolean): string {
   if (!clause.verb) return '';
   const roles = assignRoles(clause, clause.verb, {
-    canOmitSubject: Boolean(clause.verb.nonFiniteForm),
+    canOmitSubject:
+      Boolean(clause.verb.nonFiniteForm) ||
+      (isModifier && !clause.dependents.some(isRelativePhrase)),
   });
-  if (!clause.verb.nonFiniteForm) return renderFiniteClause(clause, roles, {}, context);
+  if (!clause.verb.nonFiniteForm) return renderFiniteDependent(clause, roles, context, isModifier);
   if (isModifier && (!clause.marker || clause.verb.nonFiniteForm === 'infinitive'))
     return renderModifyingClause(clause, roles, context);
   if (clause.verb.nonFiniteForm === 'agentive')
@@ -115,6 +167,17 @@ function renderSingleClause(clause: Phrase, context: Context, isModifier: boolea
   const conjunction = CLAUSE_CONJUNCTIONS.get(clause.marker);
   if (conjunction && (roles.subject || clause.head.lemma === COPULA)) {
     return `${conjunction} ${renderWithTense(clause, roles, context, false)}`;
+  }
+  const question =
+    roles.adjuncts.find(isQuestionPhrase) ??
+    (roles.object && isQuestionPhrase(roles.object) ? roles.object : undefined);
+  if (question && clause.verb.nonFiniteForm === 'gerund') {
+    const rest = {
+      ...roles,
+      object: roles.object === question ? undefined : roles.object,
+      adjuncts: removePhrases(roles.adjuncts, question),
+    };
+    return `${renderAdjunct(question, context)} to ${renderVerbPhrase(rest, context)}`;
   }
   const introducer = selectIntroducer(clause, context.verb ?? '');
   return joinWords(

@@ -1,5 +1,6 @@
 import {
   hasCategory,
+  isAnimate,
   isNominal,
   isQuestionPhrase,
   isRelativePhrase,
@@ -21,14 +22,7 @@ import { renderNounPhrase } from './noun-phrases';
 import { joinWords } from './orthography';
 import { inferSubject, registerSubject, selectThirdPerson } from './subjects';
 import { conjugateVerb, renderNonFiniteVerb } from './verb-phrases';
-
-export interface ClauseStyle {
-  /** A direct question, which inverts subject and operator. */
-  isQuestion?: boolean;
-  /** The clause shares the subject of the clause before it. */
-  omitsSubject?: boolean;
-  isCondition?: boolean;
-}
+import { isHortative, refineFeatures, type ClauseStyle } from '../transfer/refine-features';
 
 const LEADING_ADVERB_PATTERN =
   /^(please|come on|then|perhaps|for example|in addition|meanwhile|as a result|in fact|since then|unfortunately|fortunately|in this way)$/;
@@ -92,39 +86,6 @@ function extractLeadingAdjuncts(roles: Roles, clause: Phrase, style: ClauseStyle
   });
 }
 
-function refineMood(roles: Roles, style: ClauseStyle): void {
-  const features = (roles.features = { ...roles.features });
-  const hasSubject = roles.subject !== undefined && roles.subject.particle !== 'પણ';
-  if (features.isImperative && (style.isCondition || (hasSubject && style.isQuestion)))
-    features.isImperative = false;
-  const isSecondPerson = features.agreements.every(({ person }) => person === 2);
-  const isPoliteCommand = features.tense === 'future' && isSecondPerson && !roles.subject;
-  if (isPoliteCommand && !style.isQuestion && !style.isCondition && !style.omitsSubject)
-    features.isImperative = true;
-  if (style.isCondition && features.tense === 'future') features.tense = 'present';
-  const hedge = roles.adjuncts.find(({ head }) => head.english === 'perhaps');
-  if (
-    hedge &&
-    features.tense !== 'past' &&
-    !features.modality &&
-    (features.isSubjunctive || features.tense === 'future')
-  ) {
-    features.modality = 'possibility';
-    roles.adjuncts = removePhrases(roles.adjuncts, hedge);
-  }
-  const isFirstPerson =
-    /^(I|we)$/.test(roles.subject?.head.english ?? '') ||
-    features.agreements.every(({ person }) => person === 1);
-  if (features.isSubjunctive && style.isQuestion && isFirstPerson) features.modality ??= 'proposal';
-  if (features.modality === 'ability' && features.tense === 'future' && style.isQuestion)
-    features.tense = 'present';
-}
-
-function isHortative({ features }: Roles, style: ClauseStyle): boolean {
-  const isWe = features.agreements.every(({ person, isPlural }) => person === 1 && isPlural);
-  return Boolean(features.isSubjunctive) && isWe && !style.isQuestion && !style.isCondition;
-}
-
 /** Moves a negation into an indefinite subject: "no one came", "there is no water". */
 function negateSubject(text: string, isExistential: boolean | undefined): string | undefined {
   const [first = '', ...others] = text.split(' ');
@@ -139,7 +100,7 @@ function renderPreverbalAdverbs(roles: Roles, context: Context): string[] {
     ({ head, marker }) =>
       !marker &&
       PREVERBAL_ADVERBS.has(head.english) &&
-      !(head.english === 'still' && roles.features.isNegative),
+      !(head.english === 'still' && roles.features.isNegative && roles.features.isPerfect),
   ).map((phrase) => renderAdjunct(phrase, { ...context, isNonAssertive: false }));
   const phrases = [
     roles.subject,
@@ -205,14 +166,32 @@ function renderStatement(
   ).replace(/\bcan not\b/, 'cannot');
 }
 
-/** Turns કરીને clauses into coordinated predicates, which precede the main verb. */
-function renderPriorActions(roles: Roles, style: ClauseStyle): Phrase[] {
-  const { isNegative, modality } = roles.features;
-  if (style.isQuestion || isNegative || modality) return [];
-  return extractAdjuncts(
+/** Renders કરીને clauses as predicates that precede the main verb and share its tense. */
+function renderPriorActions(roles: Roles, style: ClauseStyle, context: Context): string[] {
+  const { subject, features } = roles;
+  const isCoordinated =
+    features.isImperative ||
+    (subject &&
+      isAnimate(subject) &&
+      !features.modality &&
+      !features.isPassive &&
+      !isRelativePhrase(subject));
+  if (style.isQuestion || features.isNegative || !isCoordinated) return [];
+  const actions = extractAdjuncts(
     roles,
-    ({ verb }) => Boolean(roles.features.isImperative) && verb?.nonFiniteForm === 'conjunctive',
+    ({ verb }) => verb?.nonFiniteForm === 'conjunctive' && !verb.isNegative,
   );
+  return actions.map((action, index) => {
+    const actor = subject && index === 0 ? [{ ...subject, marker: subject.head.marker }] : [];
+    const verb = {
+      ...features,
+      vector: action.verb?.vector,
+      catenative: undefined,
+      isImperative: features.isImperative || index > 0,
+    };
+    const clause = { ...action, dependents: [...actor, ...action.dependents], verb };
+    return `${context.renderEmbeddedClause(clause, context, false)} and`.replace(/^that /, '');
+  });
 }
 
 /** Renders a finite clause in English word order. */
@@ -222,8 +201,7 @@ export function renderFiniteClause(
   style: ClauseStyle,
   outer: Context,
 ): string {
-  const roles = { ...source };
-  refineMood(roles, style);
+  const roles = refineFeatures(source, style);
   const isNonAssertive = roles.features.isNegative || style.isQuestion || style.isCondition;
   const context = {
     ...outer,
@@ -232,7 +210,7 @@ export function renderFiniteClause(
     thirdPersonPronoun: outer.discourse.personPronoun,
   };
   if (roles.isUncertain) context.discourse.isApproximate = true;
-  if (roles.isCausative && roles.object) roles.features.catenative ??= undefined;
+
   const leadingTexts = extractLeadingAdjuncts(roles, clause, style).map((phrase) => {
     const isVocative = phrase.hasComma && !phrase.marker && isNominal(phrase) && !phrase.verb;
     const text = isVocative
@@ -240,10 +218,7 @@ export function renderFiniteClause(
       : renderAdjunct(phrase, { ...context, verb: undefined });
     return /^(please|then|perhaps)$/.test(text) ? text : `${text},`;
   });
-  const priorActions = renderPriorActions(roles, style).map((action) => {
-    const verb = action.verb && { ...action.verb, nonFiniteForm: undefined, isImperative: true };
-    return `${context.renderEmbeddedClause({ ...action, verb }, context, false)} and`;
-  });
+  const priorActions = renderPriorActions(roles, style, context);
   const adverbs = renderPreverbalAdverbs(roles, context);
   if (isHortative(roles, style)) {
     const opening = leadingTexts.filter((text) => text !== 'come on,');
@@ -254,8 +229,18 @@ export function renderFiniteClause(
       renderCommand(roles, adverbs, context).replace(/^do /, ''),
     );
   }
-  if (!roles.features.isImperative)
-    return joinWords(...leadingTexts, renderStatement(roles, adverbs, style, context));
+  if (!roles.features.isImperative) {
+    const isContinued = priorActions.length > 0;
+    const statement = isContinued
+      ? renderStatement(
+          { ...roles, subject: undefined },
+          adverbs,
+          { ...style, omitsSubject: true },
+          context,
+        ).replace(/^(will|have|has) /, '')
+      : renderStatement(roles, adverbs, style, context);
+    return joinWords(...leadingTexts, ...priorActions, statement);
+  }
   context.discourse.subjectPronoun = 'you';
   return joinWords(...leadingTexts, ...priorActions, renderCommand(roles, adverbs, context));
 }

@@ -43,11 +43,25 @@ function takesPossessiveEnding(possessor: Phrase): boolean {
   const isShort = possessor.dependents.every(
     (other) => !other.verb && (!other.marker || hasCategory(other, 'pronoun')),
   );
-  return isShort && isAnimate(possessor) && !possessor.head.isPlural;
+  return (
+    isShort &&
+    isAnimate(possessor) &&
+    !possessor.head.isPlural &&
+    possessor.head.nounClass !== 'animal'
+  );
 }
 
-function renderPossessor(possessor: Phrase, context: Context): string {
-  if (hasCategory(possessor, 'pronoun')) return renderNounPhrase(possessor, 'possessor', context);
+function renderPossessor(possessor: Phrase, noun: Phrase, context: Context): string {
+  if (hasCategory(possessor, 'pronoun')) {
+    const { personPronoun, subjectPronoun } = context.discourse;
+    const belongsToPerson =
+      isAnimate(noun) ||
+      noun.head.nounClass === 'body' ||
+      !subjectPronoun ||
+      /^(I|we|you)$/.test(subjectPronoun);
+    const thirdPersonPronoun = personPronoun ?? (belongsToPerson ? 'he' : 'it');
+    return renderNounPhrase(possessor, 'possessor', { ...context, thirdPersonPronoun });
+  }
   return `${renderNounPhrase(possessor, 'subject', context)}'s`;
 }
 
@@ -68,10 +82,10 @@ function addModifier(
 ): void {
   if (modifier.verb) {
     const text = context.renderEmbeddedClause(modifier, context, true);
-    if (text.includes(' ')) parts.postmodifiers.unshift(text);
+    if (/ |^$/.test(text)) parts.postmodifiers.unshift(text);
     else parts.premodifiers.push(text);
   } else if (modifier.marker === GENITIVE && takesPossessiveEnding(modifier)) {
-    parts.determiners.push(renderPossessor(modifier, context));
+    parts.determiners.push(renderPossessor(modifier, noun, context));
   } else if (modifier.marker === GENITIVE && formsCompound(modifier, noun)) {
     parts.premodifiers.push(modifier.head.english);
   } else if (modifier.marker) {
@@ -160,7 +174,7 @@ function renderSimpleNounPhrase(phrase: Phrase, role: Role, context: Context): s
     phrase.label,
     ...parts.postmodifiers,
     relativeClause && `, ${relativeClause},`,
-  );
+  ).replace(/^an other\b/, 'another');
 }
 
 export function renderNounPhrase(phrase: Phrase, role: Role, context: Context): string {

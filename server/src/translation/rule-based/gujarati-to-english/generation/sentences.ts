@@ -76,7 +76,8 @@ function renderSegment(segments: LinkedSegment[], index: number, context: Contex
   const hasQuestionWord = clause.dependents.some(isQuestionPhrase);
   const isSubordinate =
     SUBORDINATE_PATTERN.test(conjunction) || clause.dependents.some(isRelativePhrase);
-  if (conjunction === 'that' && hasQuestionWord) conjunction = '';
+  if (conjunction === 'that' && (hasQuestionWord || clause.dependents.some(isRelativePhrase)))
+    conjunction = '';
   else if (
     conjunction === 'that' &&
     clause !== source &&
@@ -113,6 +114,9 @@ function renderSegment(segments: LinkedSegment[], index: number, context: Contex
 
 /** Renders the segments of a sentence with their conjunctions and punctuation. */
 export function renderSegments(segments: LinkedSegment[], context: Context): string {
+  // In "if needed, call me", the unnamed person is the hearer.
+  if (segments.some((segment) => getClause(segment)?.verb?.isImperative))
+    context.discourse.subjectPronoun = 'you';
   const texts = segments.map((_, index) => renderSegment(segments, index, context));
   const [first, second] = segments;
   if (

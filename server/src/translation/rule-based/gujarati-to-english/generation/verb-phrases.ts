@@ -14,7 +14,8 @@ export interface VerbPhrase {
 type Link = [verb: string, nextForm?: InflectionKind];
 
 const STATIVE_VERBS = parseWordSet(`
-  be have know want need like love understand believe seem live think belong own remember include`);
+  be have know want need like love understand believe seem live think belong own remember include
+  feel hurt see hear cost hope mean miss`);
 
 /** The verbs of each modality, by tense. */
 const MODALS: Record<Modality, [present: string, past: string, future: string]> = {
@@ -45,7 +46,8 @@ function listLinks(verb: string, features: VerbGroup): Link[] {
   const links = listModalLinks(features);
   const isStative = STATIVE_VERBS.has((catenative ?? verb).split(' ')[0] ?? '');
   if (isPerfect && !modality) links.push(['have', 'pastParticiple']);
-  if (isProgressive && !isStative && !catenative) links.push(['be', 'presentParticiple']);
+  if (isProgressive && !isStative && !catenative && modality !== 'ability')
+    links.push(['be', 'presentParticiple']);
   if (catenative) links.push([catenative, catenative === 'keep' ? 'presentParticiple' : undefined]);
   if (isPassive && !verb.startsWith('be ') && verb !== 'be') links.push(['be', 'pastParticiple']);
   return [...links, [verb]];

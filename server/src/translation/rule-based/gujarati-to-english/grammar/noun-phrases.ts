@@ -23,7 +23,7 @@ function isModifier(phrase: Phrase, noun: Phrase, modifiers: Phrase[]): boolean 
   if (phrase.particle && phrase.particle !== 'જ') return false;
   if (phrase.isAttributive) return true;
   if (phrase.marker || phrase.verb) return false;
-  if (following.isAttributive && !following.verb) return false;
+  if (following !== noun && following.isAttributive && !following.verb) return false;
   if (hasCategory(phrase, 'adjective', 'numeral', 'determiner')) {
     return !hasCategory(following, 'determiner') || hasCategory(phrase, 'determiner');
   }

@@ -1,13 +1,10 @@
+import { convertToPronoun, createPhrase, hasCategory } from '../phrases';
 import {
-  createPhrase,
-  hasCategory,
-  isAnimate,
-  isNominal,
-  isRelativePhrase,
-  isTime,
-} from '../phrases';
-import { COPULA } from '../tables/auxiliaries';
-import { DATIVE, ERGATIVE, GENITIVE, type Phrase, type Segment, type Word } from '../tree';
+  reduceNonFiniteClause,
+  reduceRelativeClause,
+  reduceResumedClause,
+} from './dependent-clauses';
+import { GENITIVE, type Phrase, type Segment, type Word } from '../tree';
 import {
   attachConjuncts,
   attachDegreeWords,
@@ -16,15 +13,18 @@ import {
   startsCompound,
 } from './noun-phrases';
 import { groupVerbs } from './verb-groups';
+import { CLAUSE_RESUMERS } from '../tables/pronouns';
 
 interface ParserState {
   segments: Segment[];
   conjunctions: Word[];
   /** The phrases of the current segment that have no head yet. */
   stack: Phrase[];
+  /** A phrase ahead that a rule has already used. */
+  consumed?: Phrase;
 }
 
-const ATTRIBUTIVE_POSTPOSITIONS = ['જેવું', 'જેટલું', 'વાળું', GENITIVE];
+const ATTRIBUTIVE_POSTPOSITIONS = ['જેવું', 'જેટલું', 'વાળું', 'લગતું', 'સંબંધિત', GENITIVE];
 const COMPARISON_PATTERN = /^(વધુ|વધારે|ઓછું)$/;
 const PHRASE_LEVEL_CONJUNCTIONS = ['and', 'or', 'as well as'];
 
@@ -41,59 +41,32 @@ function closeFragment(state: ParserState): void {
   if (segment && hasComma) segment.punctuation = ',';
 }
 
-/** Returns whether `phrase` belongs to the main clause, not to the non-finite `clause` after it. */
-function belongsToMainClause(phrase: Phrase, clause: Phrase, stack: Phrase[]): boolean {
-  if (phrase.hasComma || hasCategory(phrase, 'conjunction', 'interjection')) return true;
-  if (/^(please|come on)$/.test(phrase.head.english) || isRelativePhrase(phrase)) return true;
-  if (phrase.verb) return phrase.verb.nonFiniteForm === 'conjunctive' && stack.length === 1;
-  if (clause.head.lemma === COPULA) return false;
-  const isFirstNominal = !stack.slice(0, -1).some((other) => isNominal(other) && isAnimate(other));
-  if (phrase.marker === ERGATIVE) {
-    const isAgent = clause.verb?.nonFiniteForm === 'perfective' && clause.isAttributive;
-    return isAnimate(phrase) && !(isAgent && clause.dependents.length === 0);
-  }
-  if (phrase.marker === DATIVE) return isFirstNominal && hasCategory(phrase, 'pronoun');
-  if (phrase.marker) return false;
-  if (hasCategory(phrase, 'adverb')) return stack.length === 1 && clause.dependents.length > 0;
-  if (!isNominal(phrase) || isTime(phrase)) return false;
-  const objectCount = clause.dependents.filter((other) => isNominal(other) && !other.marker).length;
-  if (hasCategory(phrase, 'pronoun')) return isAnimate(phrase) || phrase.head.lemma === 'શું';
-  return (isFirstNominal && isAnimate(phrase)) || objectCount > 1;
+/** A demonstrative that modifies no noun is a pronoun. */
+function convertStrayDeterminers(stack: Phrase[]): void {
+  stack.forEach((phrase, index) => {
+    if (hasCategory(phrase, 'determiner') && /^(તે|એ|આ|કોઈ|જે|શું)$/.test(phrase.head.lemma))
+      stack[index] = convertToPronoun(phrase);
+  });
 }
 
-function reduceNonFiniteClause({ stack }: ParserState, verb: Phrase): void {
-  const clause: Phrase = { ...verb, dependents: [] };
-  for (
-    let top = stack.at(-1);
-    top && !belongsToMainClause(top, clause, stack);
-    top = stack.at(-1)
-  ) {
-    clause.dependents.unshift(top);
-    stack.pop();
-  }
-  stack.push(attachConjuncts(stack, clause));
-}
-
-function reduceFiniteClause(state: ParserState, verb: Phrase): void {
-  // A relative pronoun after a noun starts a clause inside the main clause.
-  const relativeIndex = state.stack.findIndex(isRelativePhrase);
-  const antecedentIndex =
-    relativeIndex - (state.stack[relativeIndex - 1]?.head.lemma === 'કે' ? 2 : 1);
-  const antecedent = state.stack[antecedentIndex];
-  const isEmbedded =
-    antecedent &&
-    hasCategory(antecedent, 'noun', 'name') &&
-    (antecedent.hasComma ||
-      (!antecedent.marker && hasCategory(state.stack[relativeIndex], 'pronoun')));
-  if (!isEmbedded) return closeSegment(state, [{ ...verb, dependents: state.stack }]);
-  antecedent.relativeClause = { ...verb, dependents: state.stack.slice(relativeIndex) };
-  state.stack.length = antecedentIndex + 1;
+function reduceClause(state: ParserState, verb: Phrase, next: Phrase | undefined): void {
+  const { stack, conjunctions } = state;
+  convertStrayDeterminers(stack);
+  const isResumable = !conjunctions.some(({ lemma }) => /^(જો$|જ્યા|જેમ)/.test(lemma));
+  if (verb.verb?.nonFiniteForm) {
+    reduceNonFiniteClause(stack, verb);
+    // કરવું તે: the pronoun only repeats the gerund.
+    if (verb.verb.nonFiniteForm === 'gerund' && /^(તે|એ)$/.test(next?.head.text ?? ''))
+      state.consumed = next;
+  } else if (reduceRelativeClause(stack, verb)) return;
+  else if (isResumable && reduceResumedClause(stack, verb, next)) state.consumed = next;
+  else closeSegment(state, [{ ...verb, dependents: stack }]);
 }
 
 function attachPostposition({ stack }: ParserState, postposition: Phrase): void {
   const top = stack.pop();
   if (!top) return void stack.push(postposition);
-  const { lemma, text, isAttributive } = postposition.head;
+  const { lemma, isAttributive } = postposition.head;
   const isPlural =
     top.head.isPlural && !(/ા$/.test(top.head.text) && top.head.lemma !== top.head.text);
   const marked: Phrase = {
@@ -101,7 +74,7 @@ function attachPostposition({ stack }: ParserState, postposition: Phrase): void 
     head: { ...top.head, isPlural },
     // A second suffix adds only its attributive function: માટે ની.
     marker: lemma === GENITIVE && top.marker ? top.marker : lemma,
-    isAttributive: isAttributive || (ATTRIBUTIVE_POSTPOSITIONS.includes(lemma) && text !== ''),
+    isAttributive: isAttributive || ATTRIBUTIVE_POSTPOSITIONS.includes(lemma),
     particle: top.particle ?? postposition.particle,
   };
   stack.push(marked.coordination ? marked : attachConjuncts(stack, marked));
@@ -159,19 +132,48 @@ function shiftModifier(state: ParserState, phrase: Phrase, next: Phrase | undefi
   }
 }
 
+function shiftPronoun({ stack }: ParserState, pronoun: Phrase): void {
+  const top = stack.at(-1);
+  if (top?.relativeClause && !top.marker && CLAUSE_RESUMERS.has(pronoun.head.lemma)) {
+    // The pronoun resumes the noun before the relative clause, and carries its case.
+    const { marker, isAttributive } = pronoun;
+    Object.assign(top, { marker, isAttributive, hasComma: false });
+  } else if (
+    pronoun.head.lemma === 'પોતે' &&
+    top?.marker === GENITIVE &&
+    pronoun.marker === GENITIVE
+  ) {
+    stack.push(
+      createPhrase({
+        ...pronoun.head,
+        category: 'adjective',
+        english: 'own',
+        marker: '',
+        isAttributive: false,
+      }),
+    );
+  } else if (
+    pronoun.head.english === 'everyone' &&
+    !pronoun.marker &&
+    top?.head.isPlural &&
+    hasCategory(top, 'pronoun')
+  ) {
+    top.label = 'all';
+  } else stack.push(attachConjuncts(stack, pronoun));
+}
+
 function shiftPhrase(state: ParserState, phrase: Phrase, next: Phrase | undefined): void {
   const { stack } = state;
   const top = stack.at(-1);
   switch (phrase.head.category) {
     case 'verb':
-      if (phrase.verb?.nonFiniteForm) return reduceNonFiniteClause(state, phrase);
-      return reduceFiniteClause(state, phrase);
+      return reduceClause(state, phrase, next);
     case 'noun':
     case 'name':
       if (startsCompound(phrase, next)) return void stack.push(phrase);
       return void stack.push(attachConjuncts(stack, attachModifiers(stack, phrase)));
     case 'pronoun':
-      return void stack.push(attachConjuncts(stack, phrase));
+      return shiftPronoun(state, phrase);
     case 'postposition':
       return attachPostposition(state, phrase);
     case 'particle':
@@ -201,7 +203,9 @@ function shiftPhrase(state: ParserState, phrase: Phrase, next: Phrase | undefine
 export function parseSegments(words: Word[]): Segment[] {
   const state: ParserState = { segments: [], conjunctions: [], stack: [] };
   const phrases = groupVerbs(words);
-  phrases.forEach((phrase, index) => shiftPhrase(state, phrase, phrases[index + 1]));
+  phrases.forEach((phrase, index) => {
+    if (phrase !== state.consumed) shiftPhrase(state, phrase, phrases[index + 1]);
+  });
   closeFragment(state);
   return state.segments;
 }

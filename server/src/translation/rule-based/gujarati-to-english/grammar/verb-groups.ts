@@ -4,6 +4,7 @@ import { findVerbSenses } from '../lexicon/verb-index';
 import { createPhrase } from '../phrases';
 import { AUXILIARY_RULES, COPULA, NECESSITY_VERB, VECTOR_VERBS } from '../tables/auxiliaries';
 import type { NonFiniteForm, Phrase, VerbGroup, Word } from '../tree';
+import { CLAUSE_RESUMERS } from '../tables/pronouns';
 
 type Form = VerbReading['form'];
 
@@ -55,6 +56,8 @@ function applyParticiple(group: VerbGroup, verb: Word): boolean {
     ...(['prospective', 'infinitive', 'shortAgentive'] as const),
   );
   if (!reading || verb.marker) return false;
+  // હતી છે is two clauses.
+  if (verb.lemma === COPULA && reading.form === 'perfective') return false;
   restrictAgreement(group, reading);
   if (/^perfective|esultative/.test(reading.form)) {
     group.isPerfective = true;
@@ -74,11 +77,11 @@ function applyCopula(group: VerbGroup, copula: Word, verb: Word): void {
   // The pluperfect is the ordinary narrative past.
   group.isPerfect = false;
   const isHabitual = findForm(verb, 'imperfective') && verb.lemma !== NECESSITY_VERB;
-  if (isHabitual && !group.modality && !group.isPassive) group.isProgressive = true;
+  group.isHabitual = Boolean(isHabitual);
 }
 
 /** Sets the tense and mood of a group whose last verb is finite. */
-function applyFiniteForm(group: VerbGroup, verb: Word, hasPresentNegation: boolean): void {
+function applyFiniteForm(group: VerbGroup, verb: Word): void {
   const reading = findForm(
     verb,
     ...(['copula', 'future', 'futureImperative', 'perfective', 'present', 'imperative'] as const),
@@ -91,12 +94,12 @@ function applyFiniteForm(group: VerbGroup, verb: Word, hasPresentNegation: boole
   else if (form === 'counterfactual') group.modality = 'conditional';
   else if (/^perfective|esultative/.test(form)) {
     group.isPerfective = true;
-    if (hasPresentNegation) group.isPerfect = true;
-    else group.tense = 'past';
+    group.tense = 'past';
   } else if (form === 'imperfective') {
     if (group.isNegative && /ાં?$/.test(verb.text)) group.isImperative = true;
     else group.tense = 'past';
-  } else if (form === 'present' && !isSecondPerson) group.isSubjunctive = !group.modality;
+  } else if (form === 'present' && !isSecondPerson)
+    group.isSubjunctive = !group.modality && verb.lemma !== NECESSITY_VERB;
   else if (form !== 'copula') group.isImperative = !group.modality;
 }
 
@@ -110,10 +113,14 @@ function findNonFiniteForm(verb: Word, next: Word | undefined): [Form, NonFinite
   if (verb.marker || next?.category === 'postposition') return row ?? ['perfective', 'perfective'];
   if (row?.[0] === 'conjunctive' || row?.[1] === 'agentive') return row;
   const isCoordinated = row?.[1] === 'infinitive' && /^(,|અને|અથવા|કે|પણ|જ)$/.test(next?.text ?? '');
-  if (endsClause(next) && !isCoordinated) return undefined;
+  const isResumed =
+    next?.category === 'pronoun' && CLAUSE_RESUMERS.has(next.lemma) && row?.[1] !== 'infinitive';
+  if ((endsClause(next) && !isCoordinated) || isResumed) return undefined;
   if (row) return row;
   const isConnective = findForm(verb, 'connective') && verb.lemma !== COPULA;
-  return isConnective && next?.category !== 'pronoun' ? ['connective', 'conjunctive'] : undefined;
+  return isConnective && !CLAUSE_RESUMERS.has(next?.lemma ?? '')
+    ? ['connective', 'conjunctive']
+    : undefined;
 }
 
 interface GroupMatch {
@@ -147,7 +154,7 @@ function matchVerbGroup(words: Word[], start: number): GroupMatch | undefined {
     else if (!verb) head = verb = word;
     else if (copula) {
       // The generic copula takes another: હોય છે, હોતું નથી, હોવું જોઈએ.
-      if (word.lemma !== COPULA && !applyAuxiliary(group, copula, word)) break;
+      if (copula.marker || (word.lemma !== COPULA && !applyAuxiliary(group, copula, word))) break;
       copula = word;
     } else if (word.lemma === COPULA && applyParticiple(group, verb)) copula = word;
     else if (applyAuxiliary(group, verb, word)) verb = word;
@@ -175,7 +182,7 @@ function finishGroup(
     const isDirect = form === 'infinitive' && !last.marker && !/ાં?$/.test(last.text);
     group.nonFiniteForm = isDirect ? 'gerund' : nonFiniteForm;
   } else if (copula) applyCopula(group, copula, verb);
-  else applyFiniteForm(group, verb, false);
+  else applyFiniteForm(group, verb);
   const isAttributive = last.marker ? last.isAttributive : ATTRIBUTIVE_FORMS.test(form ?? '');
   return { ...createPhrase(head), verb: group, marker: last.marker, isAttributive };
 }

@@ -2,12 +2,14 @@ import { createSpellingKey } from '@/common/gujarati/morphology/spelling-key';
 import type { Gender, Meaning, PartOfSpeech } from '@/common/lexicon/lexicon-entry';
 import { findEntry, TRANSLATION_ENTRIES } from '../../lexicon/lexicon';
 import type { NounClass, TranslationEntry } from '../../lexicon/translation-entry';
-import { FUNCTION_WORDS } from '../tables/function-words';
+import { FUNCTION_WORDS, TRANSLITERATED_WORDS } from '../tables/function-words';
 import { NOUN_CLASSES } from '../tables/noun-classes';
 import { PREPOSITIONS } from '../tables/postpositions';
 import { PREFERRED_ADJECTIVES, PREFERRED_NOUNS } from '../tables/preferred-words';
 import type { Category } from '../tree';
 import { scoreMeaning, TABLE_SCORE } from './score-meaning';
+import { inflect } from '@/common/english/inflect';
+import { listConjunctWords } from './verb-index';
 
 /** The best English word for one Gujarati word in one category. */
 export interface Sense {
@@ -16,9 +18,10 @@ export interface Sense {
   english: string;
   score: number;
   gender?: Gender;
-  /** The Gujarati word is plural in its citation form. */
-  isPlural?: boolean;
+
   nounClass?: NounClass;
+  /** The word is listed only as the first part of a conjunct verb. */
+  isBound?: boolean;
 }
 
 const CATEGORIES: Partial<Record<PartOfSpeech, Category>> = {
@@ -54,13 +57,23 @@ function addSense(sense: Sense): void {
   if (key.includes(' ')) firstWordKeys.add(key.slice(0, key.indexOf(' ')));
 }
 
+/** The lexicon also lists numerals and function words as adjectives, adverbs and nouns. */
+function isCoveredByTables(
+  { headword, partOfSpeech }: TranslationEntry,
+  { text }: Meaning,
+): boolean {
+  if (partOfSpeech === 'numeral' || partOfSpeech === 'name') return false;
+  if (findEntry(headword, 'numeral')) return true;
+  return partOfSpeech !== 'noun' && FUNCTION_WORDS.some(([, table]) => table.has(text));
+}
+
 function addMeaning(entry: TranslationEntry, meaning: Meaning, rank: number): void {
   const category = CATEGORIES[entry.partOfSpeech];
-  if (!category) return;
-  const { text: lemma, gender, isPlural } = meaning;
+  if (!category || isCoveredByTables(entry, meaning)) return;
+  const { text: lemma, gender } = meaning;
   const nounClass = NOUN_CLASSES.get(entry.headword) ?? entry.nounClass;
   const score = scoreMeaning(entry, rank);
-  addSense({ lemma, category, english: entry.headword, score, gender, isPlural, nounClass });
+  addSense({ lemma, category, english: entry.headword, score, gender, nounClass });
 }
 
 function addTable(category: Category, table: ReadonlyMap<string, string>): void {
@@ -75,8 +88,20 @@ for (const entry of TRANSLATION_ENTRIES) {
 }
 for (const [category, table] of FUNCTION_WORDS) addTable(category, table);
 addTable('postposition', PREPOSITIONS);
+addTable('name', TRANSLITERATED_WORDS);
 addTable('noun', PREFERRED_NOUNS);
 addTable('adjective', PREFERRED_ADJECTIVES);
+for (const [lemma, verb] of listConjunctWords()) {
+  if (findSenses(lemma).some(({ isBound }) => !isBound)) continue;
+  const english = inflect(verb.english, 'pastParticiple');
+  addSense({
+    lemma,
+    category: 'adjective',
+    english,
+    score: Math.min(verb.score, 5),
+    isBound: true,
+  });
+}
 
 /** Returns the senses of every word that is spelled like `lemma`, apart from verbs. */
 export function findSenses(lemma: string): Sense[] {

@@ -19,6 +19,8 @@ const sensesByKey = new Map<string, VerbSense[]>();
 /** The verbs that end some entry. A few, such as પામવું, occur in no other position. */
 const finalVerbKeys = new Set<string>();
 
+const conjunctWords: [word: string, sense: VerbSense][] = [];
+
 /** Ignores agreement endings, so that મદદ કરવી and મદદ કરવું have one key. */
 function createVerbKey(expression: string): string {
   return createSpellingKey(getVerbStem(expression)).replace(/(?<=[^ ]{2})[ાિુો] /g, ' ');
@@ -42,6 +44,9 @@ function parseSenses(row: string): VerbSense[] {
 }
 
 function setSenses(expression: string, senses: VerbSense[]): void {
+  const conjunctWord = /^([^ ]+) (?:કરવ|થવ)[^ ]+$/.exec(expression)?.[1];
+  if (conjunctWord)
+    conjunctWords.push(...senses.map((sense): [string, VerbSense] => [conjunctWord, sense]));
   sensesByKey.set(createVerbKey(expression), senses);
   finalVerbKeys.add(createVerbKey(expression.split(' ').at(-1) ?? ''));
 }
@@ -49,6 +54,11 @@ function setSenses(expression: string, senses: VerbSense[]): void {
 /** Returns the senses of a simple, conjunct or compound verb. */
 export function findVerbSenses(expression: string): VerbSense[] {
   return sensesByKey.get(createVerbKey(expression)) ?? [];
+}
+
+/** Returns the words that form a verb with કરવું or થવું, each with a sense of that verb. */
+export function listConjunctWords(): readonly [word: string, sense: VerbSense][] {
+  return conjunctWords;
 }
 
 export function isKnownVerb(infinitive: string): boolean {

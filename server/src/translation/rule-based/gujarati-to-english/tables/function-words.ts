@@ -63,12 +63,12 @@ const ADVERBS = parseTable(`
 const CONJUNCTIONS = parseTable(`
   અને, તથા = and; તેમજ, તેમ જ = as well as; અથવા, અથવા તો, યા = or; કે = that
   પણ, પરંતુ, કિંતુ, બલ્કે = but; તેથી, એટલે, માટે, આથી, તેથી જ, એટલે જ, એટલા માટે = so
-  કારણ કે, કેમ કે, કારણકે, કેમકે = because; જો = if; તો = then; જ્યારે = when; ત્યારે = then
+  કારણ કે, કેમ કે, કારણકે, કેમકે = because; જો = if; તો = then; જ્યારે, જયારે = when; ત્યારે = then
   જ્યાં = where; ત્યાં = there; જ્યાં સુધી = as long as; ત્યાં સુધી, ત્યાં સુધીમાં = until then
   જ્યારથી = since; ત્યારથી = since then; જેથી, જેથી કરીને = so that; નહીંતર, નહીં તો, નહિતર = otherwise
   જોકે, જો કે, તેમ છતાં, છતાં, છતાં પણ, તેમ છતાં પણ = however; તોપણ, તો પણ, તોય = still
   ભલે = even if; જાણે, જાણે કે = as if; જેમ કે, જેમકે = such as; એટલે કે = that is; જેમ, જેમ જેમ = as
-  જ્યારે પણ = whenever; તે પહેલાં, એ પહેલાં = before that; તે પછી, એ પછી = after that
+  જ્યારે પણ = whenever
   કે તરત, કે તરત જ = immediately; સિવાય કે = unless; કાં તો = either; જેના કારણે, જેને કારણે = due to which`);
 
 const PARTICLES = parseTable('જ = only; પણ, ય = also; તો, ને, ખરું, એ = ; સુધ્ધાં = even');
@@ -89,7 +89,8 @@ const INTERJECTIONS = parseTable(`
 
 const NUMERALS = parseTable(`
   દોઢ = one and a half; અઢી = two and a half; સાડા = and a half; સવા = and a quarter; પા = a quarter
-  બસો, બસ્સો = two hundred; દોઢસો = one hundred and fifty; અઢીસો = two hundred and fifty`);
+  બસો, બસ્સો = two hundred; દોઢસો = one hundred and fifty; અઢીસો = two hundred and fifty
+  એક = one`);
 
 /** Closed classes. A word in -ું stands for all its agreement forms. */
 export const FUNCTION_WORDS: [Category, ReadonlyMap<string, string>][] = [
@@ -103,3 +104,8 @@ export const FUNCTION_WORDS: [Category, ReadonlyMap<string, string>][] = [
   ['interjection', INTERJECTIONS],
   ['numeral', NUMERALS],
 ];
+
+/** Titles, and the English function words that occur in transliterated names. */
+export const TRANSLITERATED_WORDS = parseTable(`
+  ડૉ, ડો = Dr.; શ્રી, મિસ્ટર, શ્રીમાન = Mr.; શ્રીમતી, મિસિસ = Mrs.; પ્રો = Prof.; સેન્ટ = St.
+  ઑફ, ઓફ = of; ધ, ધી = the; એન્ડ, ઍન્ડ = and; ફૉર, ફોર = for; ટુ = to; ન્યૂ, ન્યુ = New`);

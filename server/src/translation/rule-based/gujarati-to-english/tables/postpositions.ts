@@ -14,14 +14,15 @@ export const PREPOSITIONS = parseTable(`
   મુજબ, અનુસાર, પ્રમાણે, મતે = according to; તરીકે, રૂપે = as; જેમ, જેવું, માફક = like
   જેટલું = as much as; કરતાં, કરતા = than; સહિત = including; વતી = on behalf of; દીઠ = per
   પૈકી = among; આધારે = based on; સરખામણીમાં, તુલનામાં = compared to; પાર, આરપાર = across
-  થી દૂર = away from; થી લઈને, થી માંડીને = from; ત્યાં = at the place of`);
+  થી દૂર = away from; થી લઈને, થી માંડીને = from; ત્યાં = at the place of
+  રોજ = on; લગતું, સંબંધિત = related to; નિમિત્તે = on the occasion of`);
 
 /** Postpositions that also follow -ને: વરસાદને કારણે. */
-export const DATIVE_POSTPOSITIONS = parseWordSet('કારણે લીધે બદલે માટે આધારે ત્યાં');
+export const DATIVE_POSTPOSITIONS = parseWordSet('કારણે લીધે બદલે માટે આધારે ત્યાં લગતું');
 
 /** Postpositions that are ordinary words unless a genitive or a dative precedes them. */
 export const DEPENDENT_POSTPOSITIONS = parseWordSet(`
-  ત્યાં મતે જેમ આગળ બાજુમાં સરખામણીમાં તુલનામાં આધારે પાર સારુ`);
+  ત્યાં મતે જેમ આગળ બાજુમાં સરખામણીમાં તુલનામાં આધારે પાર સારુ રોજ સંબંધિત`);
 
 /** Postpositions that are ordinary words unless a participle precedes them. */
 export const VERBAL_POSTPOSITIONS = parseWordSet('સમયે');
@@ -70,3 +71,7 @@ export const CLAUSE_PREPOSITIONS = parseTable(`
 export const CLAUSE_CONJUNCTIONS = parseTable(`
   થી, કારણે, લીધે = because; છતાં = although; પછી, બાદ = after; પહેલાં, પહેલા = before
   વખતે, સમયે = when; સુધી = until; મુજબ, પ્રમાણે, અનુસાર = as; નું = that`);
+
+/** The conjunction of a finite clause that તે resumes with this postposition. */
+export const FINITE_CONJUNCTIONS = parseTable(`
+  માટે = so that; કરતાં, કરતા = than; દરમિયાન = while; માં = in that; વિશે = about how; જેવું = like`);

@@ -2,8 +2,70 @@ import { parseTable } from '../../parse-table';
 
 /** The English for common nouns whose best-ranked headword is not their usual sense. */
 export const PREFERRED_NOUNS = parseTable(`
-  વાગ્યું = o'clock; રૂપિયો, રૂ = rupee; પૈસા = money; લોકો = people; ટકા = percent; વાર, વખત = time
-  આજ = today; કાલ, આવતીકાલ = tomorrow; ગઈકાલ = yesterday`);
+  વાગ્યું = o'clock; રૂપિયો, રૂ = rupee; પૈસા, પૈસો = money; લોકો = people; ટકા = percent
+  વાર, વખત, સમય = time; આજ = today; કાલ, આવતીકાલ = tomorrow; ગઈકાલ = yesterday
+  સ્થળ, સ્થાન = place; પ્રકાર = type; રસ્તો = road; ટોળું = crowd; જથ્થો = quantity
+  ઘટાડો = decrease; સ્થિતિ = condition; ખ્યાલ = idea; ક્ષેત્ર = field; પગલું = step; અવાજ = sound
+  સાથી = companion; માર્ગ = route; સાધન = tool; ઉત્પાદન = production; મનુષ્ય, માનવ, માનવી = human
+  વિચાર = idea; પ્રમાણ, માત્રા = amount; કાર્ય = work; તપાસ = investigation; સમજ = understanding
+  વાત = matter; ગોળીબાર = shooting; તકલીફ = trouble; જમીન = land; પગ = leg; ગતિ = speed
+  મગજ = brain; દુઃખ = sorrow; યુક્તિ = trick; પાયો = foundation; વ્યાપ = scope; ભાર = weight
+  શોધ = discovery; દાખલો = certificate; ચિંતા = concern; કાંટો = fork; ક્રમ = order; ડાઘ = stain
+  પદાર્થ = substance; ડબ્બો = box; ગુણ = mark; આનંદ = joy; નોંધ = note; વેપાર = trade
+  જંગલ = forest; વન = forest; પાદરી = priest; શૂન્ય = zero; જોખમ = risk; મેદાન = ground
+  વળાંક = turn; મંજૂરી, છૂટ = permission; નુકસાન = damage; પેટી = box; દળ = force; પક્ષ = party
+  મોઢું, મોં = mouth; ઉપાય = remedy; ગણતરી = calculation; આત્મા = soul; પપ્પા = Dad; મમ્મી = Mom
+  કારખાનું = factory; ઇચ્છા = desire; ભાત = rice; અધિકારી = official; ફોટો = photo; વિદાય = farewell
+  સૂચના = instruction; મુશ્કેલી = difficulty; તક = opportunity; વેપારી = trader; માલિક = owner
+  તરંગ = wave; ચુકાદો = verdict; જાહેરાત = announcement; ગાંઠ = lump; મદદનીશ = assistant
+  ખતરો = threat; શિકાર = prey; શાસન = rule; ભગવાન, ઈશ્વર = God; હિત = interest; વચન = promise
+  આવરણ = cover; ગ્રાહક = customer; પ્રદર્શન = exhibition; વળતર = discount; સમજૂતી = agreement
+  તર્ક = logic; આકર્ષણ = attraction; ભણતર = education; વાયુ = gas; થાંભલો = pole; આગમન = arrival
+  વપરાશ = consumption; મહિલા = woman; લખાણ = text; ગોઠવણી = arrangement; કડી = link
+  દીકરી, પુત્રી = daughter; પેઢી = generation; નિર્માણ, બાંધકામ = construction; ચીડ = irritation
+  દવા = medicine; અધ્યક્ષ = chairman; પ્રવાસ = trip; જાણકારી = knowledge; ગોળી = tablet
+  જાતિ = race; દારૂ = alcohol; છોકરું = child; કામગીરી = performance; સંચાલક = manager; ભય = fear
+  બોલી = dialect; ધાબું = terrace; ગંદકી = dirt; અપમાન = insult; અટકળ = speculation; આંચકો = shock
+  ખરીદી = purchase; વિકલ્પ = option; બુદ્ધિ = intelligence; છત = roof; પીડા = pain; પ્રશંસા = praise
+  સંપત્તિ = wealth; સંમતિ = consent; દુકાન = shop; સિપાઈ = soldier; પરીક્ષા = exam; હાથો = handle
+  રિવાજ = custom; વાસણ = utensil; કાંઠો = bank; ગાળો = period; અવસાન = death; ઉત્પાદક = manufacturer
+  લાભ = benefit; ફાયદો = benefit; બગીચો = garden; બીમારી = illness; ચક્કર = dizziness; પડ = layer
+  પ્રતિબંધ = ban; નિરીક્ષક = inspector; લગ્ન = wedding; ઉત્સાહ = enthusiasm; હત્યા = murder
+  દર્દી = patient; સામાન = luggage; ઘડિયાળ = watch; ખાડો = pit; અભિયાન = campaign; રોકાણ = investment
+  વસાહત = colony; હરીફાઈ = competition; પત્રકાર = journalist; સૈન્ય = army; બેચેની = restlessness
+  પ્રવાહી = liquid; પૂછપરછ = enquiry; ખંડ = continent; મૅચ, મેચ = match; આઝાદી = independence
+  અંક = digit; તળાવ = lake; માલ = goods; છિદ્ર = hole; ખાડી = bay; સુગંધ = fragrance; સભા = meeting
+  ચાર રસ્તા = crossroads; મુસાફરી = journey; વાલી = parent; અપેક્ષા = expectation; પરિસર = premises
+  પગાર = salary; ઘોષણા = declaration; ચાલ = move; પોલીસવાળો = policeman; ઉદાસી = sadness
+  કસોટી = test; હરીફ = competitor; પ્રસારણ = broadcast; પરિવહન = transport; ઉત્સવ = festival
+  ફૂટપાથ = footpath; ગાડું = cart; ફ્લૅટ = flat; ગાડી = car; સલાહકાર = adviser; દંડ = fine
+  દુર્ઘટના = accident; સમાધાન = solution; વાવાઝોડું = storm; મંદી = recession; દવાખાનું = clinic
+  મજૂર = labourer; અવશેષ = remains; વર = groom; સરેરાશ = average; ઘર્ષણ = friction; રેલવે = railway
+  છાલ = peel; વિરોધી = opponent; ચકાસણી = verification; માંસ = meat; પોષણ = nutrition; ટીવી = TV
+  નિરીક્ષણ = observation; અમલ = implementation; કબાટ = cupboard; ઠંડક = coolness; અવધિ = duration
+  પ્રજનન = reproduction; ઉંદર = rat; ભરતી = recruitment; સર્જન = creation; ધન = wealth
+  રચના = structure; સમૂહ = group; સંશોધન = research; ઉપયોગ = use; ક્રિયા = action; રાષ્ટ્ર = nation
+  રાષ્ટ્રપતિ, પ્રમુખ = president; મંત્રી, પ્રધાન = minister; પ્રવાસી = tourist; મુસાફર = passenger
+  વૈજ્ઞાનિક = scientist; અભ્યાસ = study; સભ્ય = member; વિશ્વ = world; પૃથ્વી = Earth; હવા = air
+  ફી = fee; બિલ = bill; રૂમ = room; બસ = bus; ઠંડી = cold; શરદી = cold; ઉધરસ, ખાંસી = cough
+  શાક, શાકભાજી = vegetables; નાસ્તો = breakfast; જમવાનું, ખાવાનું = food; થેલી = bag; વાનગી = dish
+  દાદા = Grandpa; દાદી, બા = Grandma; કાકા, મામા = uncle; કાકી, માસી, મામી = aunt; સાહેબ = sir
+  બપોર = afternoon; રાત, રાત્રિ, રાત્ર = night; અઠવાડિયું = week; તારીખ = date; વરસ = year; વાળ = hair`);
 
 export const PREFERRED_ADJECTIVES = parseTable(`
-  બીજું = other; પહેલું, પ્રથમ = first; ગયું, છેલ્લું, ગત = last; આવતું, આગામી = next; આખું = whole`);
+  બીજું, અન્ય = other; પહેલું, પ્રથમ = first; ગયું, છેલ્લું, ગત = last; આખું = whole
+  આવતું, આગામી, હવે પછીનું, આગલું = next; ચોક્કસ = specific; સામાન્ય = common; મુખ્ય = main
+  નાનું = small; વિશાળ = huge; મોટું = big; સાચું = true; યોગ્ય = suitable; વ્યાપક = widespread
+  સરખું, સમાન = similar; સરસ = nice; સંભવિત = possible; પૂરું = full; ઝડપી = fast; વહેલું = early
+  નોંધપાત્ર = significant; સંપૂર્ણ = complete; સ્થિર = stable; એકમાત્ર = only; પાછલું = previous
+  નજીકનું = nearby; જોરદાર = strong; કડક = strict; સક્ષમ = capable; હાલનું, વર્તમાન = current
+  દૂરનું = distant; અઘરું = difficult; ઉદાસ = sad; જાડું = thick; સરળ = easy; ચાલુ = on
+  બેચેન = restless; અજાણ્યું = unknown; બનાવટી = fake; વાજબી = reasonable; માન્ય = valid
+  બાકી = pending; પાકું = ripe; અયોગ્ય = inappropriate; હળવું = light; બાહ્ય = external
+  સ્વાભાવિક = natural; જીવંત = alive; વૃદ્ધ = elderly; પ્રચલિત = prevalent; વ્યક્તિગત = personal
+  શૈક્ષણિક = educational; દુઃખી = sad; ઝીણું = fine; સ્વસ્થ = healthy; વિશિષ્ટ = specific
+  અસલ = original; મધ્યમ = medium; ઉપરનું = upper; ટકાઉ = durable; ઘાયલ = injured; જૈવિક = biological
+  તીખું = spicy; સંયુક્ત = joint; સગું = own; પુખ્ત = adult; હાનિકારક = harmful; સરકારી = government
+  ઊભું = standing; પ્રતિબંધિત = prohibited; કહેવાતું = so-called; રોજનું = daily; સ્થાયી = permanent
+  મીઠું, ગળ્યું = sweet; પ્રિય, મનપસંદ = favourite; બરાબર, ઠીક = fine; અલગ અલગ, જુદા જુદા = different
+  પોતાનું = own; વધારે, વધુ = high; ઓછું = low; દૂર = far; નજીક = close; મજામાં = fine`);

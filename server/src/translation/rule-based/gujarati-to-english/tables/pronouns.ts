@@ -36,3 +36,6 @@ export const NON_ASSERTIVE_FORMS = parseTable(`
 /** What an indefinite subject becomes when it absorbs the negation. */
 export const NEGATIVE_FORMS = parseTable(`
   someone, anyone = no one; something, anything = nothing; some, any = no`);
+
+/** Words that make the finite clause before them part of the next clause: આવે તે, દેખાય એવો. */
+export const CLAUSE_RESUMERS = parseWordSet('તે એ તેઓ એવું તેવું એમ તેમ');

@@ -2,17 +2,85 @@ import { parseTable } from '../../parse-table';
 
 /**
  * The senses of the commonest verbs, which replace those of the lexicon. The first sense whose frame
- * the clause fills is used. Frames: `t` has an object, `i` has none, `d` has a dative subject,
- * `+postposition` has an object with that postposition, `a` has an adjective, `c` has a clause.
+ * the clause fills is used. Frames: `t` transitive, `i` intransitive, `d` has a dative subject,
+ * `o` has two noun phrases, `a` has an adjective, `c` is followed by a clause, `h` has a human
+ * subject, `p` has a phrase of duration, and `+postposition` has an object with that postposition.
  */
-export const VERB_SENSES = parseTable(`
-  હોવું = be:i; જોઈએ = need:d|need:t; કરવું = make:a|do:t; થવું = become:a|feel:dc|have:d|happen:i
-  બનવું = become:a|become:t|happen:i; રહેવું = remain:a|live:i; જવું = go:i; આવવું = get:d|come:i
-  લાગવું = think:dc|feel:d|seem:c|look:a|take:i; મળવું = get:d|meet:+ને|be available:i
-  પડવું = be:a|have:d|fall:i; આપવું, દેવું = give:t; લેવું = take:t; કહેવું = tell:+ને|say:t
-  જોવું = see:t; રાખવું = keep:t; મૂકવું = put:t; ચાલવું = walk:i; ગમવું, ભાવવું = like:d
-  આવડવું = know:d; સમજાવું = understand:d; દેખાવું = see:d|look:a|appear:i; સંભળાવું = hear:d`);
+const SIMPLE_VERBS = `
+  હોવું = be:i; જોઈએ = need:d; કરવું = make:a|do:t; થવું = feel:dc|become:a|have:d|become:o|happen:i
+  બનવું = become:a|become:o|become:h|happen:i; રહેવું = remain:a|live:h|remain:i; જવું = go:i
+  આવવું = get:d|come:i; લાગવું = take:p|think:dc|feel:d|seem:c|look:a|seem:i
+  મળવું = meet:h+ને|get:d|meet:h+સાથે|meet:h|be available:i; પડવું = be:a|have:d|fall:i; આપવું, દેવું = give:t
+  લેવું = take:t; કહેવું = say:c|tell:+ને|say:t; જોવું = see:t; રાખવું = keep:t; મૂકવું = put:t
+  ચાલવું = last:p|walk:h|work:i; ગમવું, ભાવવું = like:d; આવડવું = know:d; સમજાવું = understand:d
+  દેખાવું = see:d|look:a|appear:i; સંભળાવું = hear:d; જણાવવું = say:c|tell:+ને|state:t
+  દર્શાવવું = show:t; બોલવું = say:c|speak:t; વધવું = increase:i; વધારવું = increase:t
+  ગણવું = consider:a|consider:+ને|count:t; પકડવું = catch:t; ગોઠવવું = arrange:t; પહોંચવું = reach:i
+  માગવું, માંગવું = ask for:t; ઘટવું = decrease:i; ઓળખવું = know:t; દોરવું = draw:t; કમાવું = earn:t
+  સાંભળવું = hear:t; ફાટવું = tear:i; ઊંચકવું = lift:t; યોજવું = hold:t; સર્જવું = create:t
+  ઉપાડવું = pick up:t; ઊગવું = grow:i; વાગવું = get hurt:d|ring:i; મારવું = kill:t; બગાડવું = spoil:t
+  ઉતારવું = take off:t; ઊતરવું = get off:h|come down:i; ઊઠવું = get up:i; ઊપડવું = leave:i
+  ફરવું = go around:i; નીમવું = appoint:t; ભોગવવું = suffer:t; શેકવું = roast:t; કાઢવું = take out:t
+  ઉઠાવવું = raise:t; ભાગવું = run away:i; વિસ્તરવું = extend:i; જાગવું = wake up:i; ચડવું = climb:i
+  જગાડવું = wake up:t; નાહવું, નહાવું = bathe:i; બગડવું = go bad:i; ડરવું = be afraid:i
+  નોંધાવવું = register:t; પતાવવું = finish:t; પાકવું = ripen:i; સમારવું = chop:t; વીતવું = pass:i
+  ચલાવવું = run:t; ભણવું = study:t; નીકળવું = leave:h|come out:i; પાડવું = make:t; રોકાવું = stay:i
+  મગાવવું, મંગાવવું = order:t; થાકવું = get tired:i; ખોવાવું = get lost:i; બેસવું = sit:i
+  ભરવું = fill:t; ફસાવું = get stuck:i; જોડવું = connect:t; નોંધવું = note:t; પામવું = get:t
+  ધરાવવું = have:t; જાણવું = know:t; માનવું = believe:c|consider:a|consider:+ને|believe:t
+  ખૂટવું = run out:i; પતવું = end:i; બચવું = survive:h|remain:i; ફાવવું = be comfortable with:d
+  કહેવાવું = be said:c|be called:i; ગણાવું = be considered:i; ઓળખાવું = be known:i; જન્મવું = be born:i`;
 
-/** Senses that depend on the subject or the object. Rows of `verb noun`, with a noun or its class. */
+const COMPLEX_VERBS = `
+  લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
+  કાપી નાખવું = cut off:t; તોડી નાખવું = break:t; આવી જવું = arrive:i; મરી જવું = die:i
+  પસંદ કરવું = choose:t; પસંદ હોવું, પસંદ આવવું, પસંદ પડવું = like:d; દાખલ કરવું = admit:t
+  દાખલ થવું = enter:i; જાણ કરવું = inform:+ને; જરૂર હોવું, જરૂર પડવું, જરૂરિયાત હોવું = need:d
+  ખબર હોવું, જાણ હોવું = know:d; ખબર પડવું = find out:d; યાદ હોવું, યાદ રહેવું = remember:d
+  યાદ આવવું = miss:d; યાદ રાખવું = remember:t; યાદ કરવું = remember:t; આશા હોવું, આશા રાખવું = hope:d
+  ભૂખ લાગવું = be hungry:d; તરસ લાગવું = be thirsty:d; થાક લાગવું = feel tired:d
+  ઠંડી લાગવું = feel cold:d; ગરમી લાગવું = feel hot:d; ડર લાગવું, બીક લાગવું = be afraid:d
+  ઊંઘ આવવું = sleep:d; ચક્કર આવવું = feel dizzy:d; કંટાળો આવવું = be bored:d; મજા આવવું = enjoy:d
+  ગુસ્સો આવવું, ગુસ્સે થવું = get angry:d; તાવ આવવું = have a fever:d; ઊલટી થવું = vomit:d
+  મોડું થવું, મોડું પડવું = be late:d; ચિંતા કરવું = worry:i; ચિંતા થવું, ચિંતા હોવું = be worried:d
+  આનંદ થવું, ખુશી થવું = be glad:d; દુઃખ થવું = be sorry:d; નવાઈ લાગવું, આશ્ચર્ય થવું = be surprised:d
+  ખાતરી હોવું = be sure:d; રસ હોવું = be interested:d; ઈજા થવું = be injured:d; ઉતાવળ હોવું = be in a hurry:d
+  સમજ પડવું = understand:d; વરસાદ પડવું, વરસાદ આવવું, વરસાદ વરસવું = rain:i; બરફ પડવું = snow:i
+  ભેગું થવું = gather:i; છૂટ આપવું, મંજૂરી આપવું = allow:t; સંપર્ક કરવું = contact:t; ટેકો આપવું = support:t
+  ઊભું થવું = stand up:h|arise:i; ઊભું રાખવું = stop:t; ઊભું રહેવું = stand:h|stop:i; ઊભું કરવું = create:t
+  ઊભું હોવું = be standing:i; પેદા કરવું = produce:t; કામ આવવું, કામ લાગવું = be useful:i
+  ધ્યાનમાં લેવું = consider:t; ધ્યાનમાં રાખવું = keep in mind:t; ભાર મૂકવું = emphasize:+પર|emphasize:t
+  ચાલુ કરવું = turn on:t; ચાલુ થવું = start:i; હાથ ધરવું = conduct:t; વિનંતી કરવું = request:t
+  ધ્યાન આપવું = pay attention:i; ધ્યાન રાખવું, સંભાળ રાખવું, કાળજી રાખવું, કાળજી લેવું = take care:i
+  પાર કરવું = cross:t; મંજૂર કરવું = approve:t; વિરોધ કરવું = oppose:t; મુક્ત કરવું = release:t
+  લાગુ પડવું = apply:i; લાગુ કરવું = apply:t; સંચાલન કરવું = manage:t; દૂર રહેવું = stay away:i
+  આધાર રાખવું = depend:i; સાફ કરવું = clean:t; પ્રતિબંધ મૂકવું = ban:+પર|ban:t; ઇનકાર કરવું = refuse:t
+  સ્થાપના કરવું = establish:t; ભાડે આપવું = rent out:t; એકત્ર કરવું, એકઠું કરવું = collect:t
+  બહાર પાડવું = release:t; બહાર આવવું, બહાર નીકળવું = come out:i; બહાર કાઢવું = take out:t
+  નિર્માણ કરવું = build:t; ખાતરી કરવું = make sure:t; રાજીનામું આપવું = resign:i; ઇસ્ત્રી કરવું = iron:t
+  મહેનત કરવું = work hard:i; પેશાબ કરવું = pass urine:i; મનાઈ હોવું = be prohibited:i
+  પાછું આવવું = come back:i; પાછું જવું = go back:i; પાછું આપવું = return:t; પાછું લેવું = take back:t
+  જોવા મળવું = be found:i; જાણવા મળવું = learn:d; સમાવેશ થવું = be included:i; જન્મ થવું = be born:i
+  મૃત્યુ થવું, મોત થવું, અવસાન થવું, મૃત્યુ પામવું, મોત નીપજવું = die:i; શરૂઆત થવું = begin:i
+  વધારો થવું = increase:i; ઘટાડો થવું = decrease:i; ખર્ચ થવું = cost:t; ખર્ચ કરવું = spend:t
+  ખલાસ થવું = run out:i; પૂરું થવું = end:i; તૈયાર થવું = be ready:i; બેભાન થવું = faint:i
+  બંધ થવું = close:i; વાત થવું = talk:d; ફોન આવવું = get a call:d; ફોટો પાડવું, ફોટો લેવું = take a photo:i
+  કારણ બનવું = cause:t; પ્રદાન કરવું = provide:t; તરફ દોરવું = lead:i; પ્રયાસ કરવું = try:t
+  સારું લાગવું = feel good:d|look good:i; સારું થવું = get better:i`;
+
+export const VERB_SENSES = parseTable(SIMPLE_VERBS + COMPLEX_VERBS);
+
+/** Senses that depend on the object, or else the subject. Rows of `verb noun` or `verb class`. */
 export const COLLOCATIONS = parseTable(`
-  do mistake, do decision, do effort, do noise, do plan, do change, do payment, do progress = make`);
+  do mistake, do decision, do effort, do noise, do plan, do change, do payment, do progress = make
+  do arrangement, do statement, do announcement, do comment, do call, do attempt, do bill = make
+  take decision = make; fill fee, fill tax, fill bill, fill fine, fill rent, fill money = pay
+  fill instalment, fill premium, fill amount = pay; run car, run bus, run vehicle, run truck = drive
+  run taxi, run rickshaw = drive; run bicycle, run cycle, run scooter, run bike, run motorcycle = ride
+  see film, see movie, see TV, see television, see match, see video, see serial = watch
+  hear song, hear music, hear radio = listen; give exam, give test = take; make photo = take
+  close light, close fan, close engine, close gas, close TV, close phone, close tap, close AC = turn off
+  close mobile, close computer, close machine, close mobile phone = switch off; take fee = charge
+  work bus, work train = run; work event, work class, work meeting, work war, work work = go on
+  happen event = take place; know person = know; drink cigarette = smoke; eat medicine = take
+  kill ball, kill horn = hit; pick up money = withdraw; get fever, get cough, get pain = have`);

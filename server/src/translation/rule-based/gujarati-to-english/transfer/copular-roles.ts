@@ -10,10 +10,12 @@ import {
 } from '../phrases';
 import { DATIVE, ERGATIVE, GENITIVE, type Phrase, type VerbGroup } from '../tree';
 import { detachSubject } from './detach-subject';
-import type { Roles } from './roles';
+import { agreesWithSpeechParticipant } from './find-subject';
+import type { ClauseSetting, Roles } from './roles';
 
-const EXISTENTIAL_MARKERS = /^(માં|પર|ઉપર|પાસે|નજીક|નીચે|અંદર|બહાર|વચ્ચે|સામે|પાછળ|આસપાસ)$/;
-const EXISTENTIAL_ADVERBS = /^(here|there|nearby|inside|outside|today|tomorrow|ahead)$/;
+const DEMONSTRATIVE_PATTERN = /^(this|that|which|what|who)$/;
+const PREDICATIVE_ADVERB_PATTERN =
+  /^(here|there|nearby|inside|outside|away|up|down|ahead|behind|on time)$/;
 
 function isDirectNominal(phrase: Phrase): boolean {
   return !phrase.marker && isNominal(phrase);
@@ -24,37 +26,109 @@ function isPredicative(phrase: Phrase): boolean {
   return (hasCategory(phrase, 'adjective') && !phrase.marker) || Boolean(phrase.isAttributive);
 }
 
+function findPossessor({ dependents }: Phrase): Phrase | undefined {
+  return dependents.find((other) => other.marker === GENITIVE && isAnimate(other) && !other.verb);
+}
+
 function isDefinite(phrase: Phrase): boolean {
-  if (hasCategory(phrase, 'name') || isPersonalPronoun(phrase)) return true;
-  const isDemonstrative = ({ head }: Phrase): boolean =>
-    /^(this|that|which|what|who)$/.test(head.english);
-  const isPossessor = (other: Phrase): boolean => other.marker === GENITIVE && isAnimate(other);
+  if (hasCategory(phrase, 'name') || isPersonalPronoun(phrase) || findPossessor(phrase))
+    return true;
+  return [phrase, ...phrase.dependents].some(({ head }) =>
+    DEMONSTRATIVE_PATTERN.test(head.english),
+  );
+}
+
+function isQuantified({ dependents }: Phrase): boolean {
+  return dependents.some(
+    (other) =>
+      hasCategory(other, 'numeral') ||
+      /^(some|any|how much|a lot of|many)$/.test(other.head.english),
+  );
+}
+
+/** Returns whether a phrase after the subject says where or what it is. */
+function isFollowedByPredicate(subject: Phrase, phrases: Phrase[]): boolean {
+  return phrases
+    .slice(phrases.indexOf(subject) + 1)
+    .some(
+      (phrase) =>
+        phrase.marker ||
+        isQuestionPhrase(phrase) ||
+        PREDICATIVE_ADVERB_PATTERN.test(phrase.head.english),
+    );
+}
+
+/** Returns whether the clause has both a subject and something to say about it. */
+function isComplete(phrases: Phrase[]): boolean {
+  const count = phrases.filter((phrase) => isDirectNominal(phrase) || isPredicative(phrase)).length;
+  const nominal = phrases.find(isDirectNominal);
+  if (count > 1 || !nominal) return count > 1 && nominal !== undefined;
   return (
-    isDemonstrative(phrase) ||
-    phrase.dependents.some((other) => isDemonstrative(other) || isPossessor(other))
+    phrases.length > 1 &&
+    !(
+      nominal === phrases[0] &&
+      nominal.dependents[0]?.head.english === 'that' &&
+      !isFollowedByPredicate(nominal, phrases)
+    )
   );
 }
 
-function isQuantified({ dependents, head }: Phrase): boolean {
-  const isQuantifier = (other: Phrase): boolean => hasCategory(other, 'determiner', 'numeral');
-  return dependents.some(isQuantifier) || /^(some|any)/.test(head.english);
+/** મારી પાસે X છે, મને X છે, and તેની કોઈ X છે all become "have". */
+function assignPossession(
+  subject: Phrase,
+  phrases: Phrase[],
+  features: VerbGroup,
+): Roles | undefined {
+  const owner = phrases.find((phrase) => {
+    const isBefore = phrases.indexOf(phrase) < phrases.indexOf(subject) || isQuestionPhrase(phrase);
+    if (phrase.verb || isTime(phrase)) return false;
+    return (
+      phrase.marker === DATIVE ||
+      (isAnimate(phrase) && (phrase.marker === ERGATIVE || (phrase.marker === 'પાસે' && isBefore)))
+    );
+  });
+  const adjuncts = removePhrases(phrases, owner, subject);
+  if (owner)
+    return { verb: 'have', features, subject: removeMarker(owner), object: subject, adjuncts };
+  const possessor =
+    isQuantified(subject) && !isFollowedByPredicate(subject, phrases)
+      ? findPossessor(subject)
+      : undefined;
+  if (!possessor) return undefined;
+  const object = { ...subject, dependents: removePhrases(subject.dependents, possessor) };
+  return { verb: 'have', features, subject: removeMarker(possessor), object, adjuncts };
 }
 
-function isOwner(phrase: Phrase): boolean {
-  return [DATIVE, ERGATIVE, 'પાસે'].includes(phrase.marker) && !phrase.verb && isAnimate(phrase);
-}
-
-function isExistential(subject: Phrase, phrases: Phrase[], features: VerbGroup): boolean {
-  if (isDefinite(subject) || subject.verb) return false;
-  const following = phrases.slice(phrases.indexOf(subject) + 1);
-  if (following.some((phrase) => phrase.marker || isQuestionPhrase(phrase))) return false;
-  const hasSetting = phrases.some(
-    ({ marker, head }) =>
-      EXISTENTIAL_MARKERS.test(marker) || EXISTENTIAL_ADVERBS.test(head.english),
-  );
-  return (
-    hasSetting || isQuantified(subject) || Boolean(features.isNegative) || following.length === 0
-  );
+/** Assigns the only noun phrase of a clause without a predicate: "there is X", "it is X", "X is here". */
+function assignSoleNominal(
+  roles: Roles,
+  nominal: Phrase,
+  phrases: Phrase[],
+  setting: ClauseSetting,
+): Roles {
+  const asPredicate = { ...roles, subject: undefined, predicate: nominal };
+  if (
+    isPersonalPronoun(nominal) ||
+    isFollowedByPredicate(nominal, phrases) ||
+    setting.hasComplement
+  )
+    return roles;
+  if (roles.verb !== 'be') return roles.verb === 'become' ? asPredicate : roles;
+  if (agreesWithSpeechParticipant(roles.features) || isTime(nominal)) return asPredicate;
+  const question = nominal.dependents.find(({ head }) => head.english === 'what');
+  if (question && findPossessor(nominal)) {
+    const subject = { ...nominal, dependents: removePhrases(nominal.dependents, question) };
+    return { ...roles, subject, predicate: question };
+  }
+  if (isQuestionPhrase(nominal) && isDefinite(nominal)) return roles;
+  if (
+    isDefinite(nominal) ||
+    nominal.verb ||
+    (setting.canOmitSubject && phrases.length === 1 && !roles.features.isNegative)
+  ) {
+    return phrases.some(({ marker }) => marker === 'માં' || marker === 'પર') ? roles : asPredicate;
+  }
+  return { ...roles, isExistential: true };
 }
 
 /** Assigns the roles of a clause whose verb is "be", "become" or "seem". */
@@ -62,69 +136,35 @@ export function assignCopularRoles(
   verb: string,
   features: VerbGroup,
   dependents: Phrase[],
-  canOmitSubject: boolean,
+  setting: ClauseSetting,
 ): Roles {
-  const isComplete = (phrases: Phrase[]): boolean => {
-    const count = phrases.filter(
-      (phrase) => isDirectNominal(phrase) || isPredicative(phrase),
-    ).length;
-    const hasOther = phrases.some((phrase) => phrase.marker || hasCategory(phrase, 'adverb'));
-    const last = phrases.at(-1);
-    return (
-      count > 1 ||
-      (count === 1 &&
-        hasOther &&
-        phrases.some(isDirectNominal) &&
-        !(last && isPersonalStart(phrases)))
-    );
-  };
+  const needsSubject =
+    !isComplete(dependents) && !agreesWithSpeechParticipant(features) && !setting.hasComplement;
   const phrases =
-    (!isComplete(dependents) && !canOmitSubject && detachSubject(dependents, false)) || dependents;
+    (needsSubject && detachSubject(dependents, setting.canOmitSubject ?? false)) || dependents;
   const nominals = phrases.filter(isDirectNominal);
-  const arguments_ =
-    nominals.length > 1 && phrases.some(isPredicative)
-      ? nominals.filter((phrase) => !isTime(phrase) || phrase === nominals[0])
-      : nominals;
-  const owner = verb === 'be' ? phrases.find(isOwner) : undefined;
-  let [subject] = arguments_;
-  let predicate =
-    phrases.findLast(isPredicative) ?? (arguments_.length > 1 ? arguments_.at(-1) : undefined);
-  if (
-    owner &&
-    subject &&
-    !predicate &&
-    (owner.marker !== 'પાસે' || phrases.indexOf(owner) < phrases.indexOf(subject))
-  ) {
-    const adjuncts = removePhrases(phrases, owner, subject);
-    return { verb: 'have', features, subject: removeMarker(owner), object: subject, adjuncts };
-  }
-  const isFirstOrSecondPerson = features.agreements.every(({ person }) => person < 3);
-  if (subject && !predicate && !isPersonalPronoun(subject)) {
-    const isPredicate =
-      isFirstOrSecondPerson || verb !== 'be' || (canOmitSubject && phrases.length === 1);
-    if (isPredicate) [subject, predicate] = [undefined, subject];
-  }
-  if (!subject && predicate && owner?.marker === DATIVE) {
-    return {
-      verb,
-      features,
-      subject: removeMarker(owner),
-      predicate,
-      adjuncts: removePhrases(phrases, owner, predicate),
-    };
-  }
-  return {
+  const subject =
+    nominals.find(
+      (phrase) => isPersonalPronoun(phrase) || (!isTime(phrase) && !isQuestionPhrase(phrase)),
+    ) ?? nominals[0];
+  const predicate =
+    phrases.findLast(isPredicative) ?? nominals.findLast((phrase) => phrase !== subject);
+  const roles = {
     verb,
     features,
     subject,
     predicate,
     adjuncts: removePhrases(phrases, subject, predicate),
-    isExistential:
-      verb === 'be' && !predicate && subject && isExistential(subject, phrases, features),
   };
-}
-
-/** Returns whether the clause starts with તે as a determiner of its only noun: તે ડૉક્ટર છે. */
-function isPersonalStart([first]: Phrase[]): boolean {
-  return first !== undefined && !first.marker && first.dependents[0]?.head.english === 'that';
+  if (subject && !predicate) {
+    const possession = verb === 'be' ? assignPossession(subject, phrases, features) : undefined;
+    return possession ?? assignSoleNominal(roles, subject, phrases, setting);
+  }
+  const experiencer = subject ? undefined : phrases.find(({ marker }) => marker === DATIVE);
+  if (!experiencer) return roles;
+  return {
+    ...roles,
+    subject: removeMarker(experiencer),
+    adjuncts: removePhrases(roles.adjuncts, experiencer),
+  };
 }

@@ -1,13 +1,13 @@
-import { hasCategory, isAnimate, isNominal, isNominalWord, isTime } from '../phrases';
+import {
+  convertToPronoun,
+  hasCategory,
+  isAnimate,
+  isNominal,
+  isNominalWord,
+  isTime,
+} from '../phrases';
 import { CORRELATIVE_PRONOUNS } from '../tables/pronouns';
 import type { Phrase } from '../tree';
-
-function convertToPronoun(determiner: Phrase): Phrase {
-  const isPersonal = CORRELATIVE_PRONOUNS.has(determiner.head.lemma);
-  const english = isPersonal ? 'he' : determiner.head.english.replace('some', 'someone');
-  const nounClass = isPersonal ? 'person' : undefined;
-  return { ...determiner, head: { ...determiner.head, category: 'pronoun', english, nounClass } };
-}
 
 /** Returns the leading dependents of `phrase` that form a noun phrase by themselves, and the rest. */
 function splitPhrase(phrase: Phrase, needsAgent: boolean): [Phrase, Phrase] | undefined {
@@ -21,13 +21,16 @@ function splitPhrase(phrase: Phrase, needsAgent: boolean): [Phrase, Phrase] | un
     }
   } else {
     const isPersonal =
-      hasCategory(first, 'determiner') && CORRELATIVE_PRONOUNS.has(first.head.lemma);
-    if (isPersonal && !isTime(phrase))
+      hasCategory(first, 'determiner') &&
+      (CORRELATIVE_PRONOUNS.has(first.head.lemma) ||
+        (needsAgent && /^(કોઈ|જે)$/.test(first.head.lemma)));
+    if (isPersonal && (!isTime(phrase) || others.length > 0))
       return [convertToPronoun(first), { ...phrase, dependents: others }];
     const index = dependents.findIndex((other) => isNominalWord(other.head) && !other.marker);
     const noun = dependents[index];
     const isName =
-      hasCategory(noun, 'name') && hasCategory(dependents[index + 1] ?? phrase, 'name');
+      hasCategory(dependents[index + 1] ?? phrase, 'name') &&
+      (hasCategory(noun, 'name') || noun?.head.nounClass === 'person');
     if (noun && !isName && (!needsAgent || isAnimate(noun))) {
       const subject = { ...noun, dependents: dependents.slice(0, index) };
       return [subject, { ...phrase, dependents: dependents.slice(index + 1) }];

@@ -19,10 +19,7 @@ const CORRELATIVES: Record<string, string> = {
   'ત્યાં સુધી': 'until',
   'ત્યાં સુધીમાં': 'by the time',
   ત્યારથી: 'since',
-  'તે પહેલાં': 'before',
-  'એ પહેલાં': 'before',
-  'તે પછી': 'after',
-  'એ પછી': 'after',
+
   'કે તરત': 'as soon as',
   'કે તરત જ': 'as soon as',
   'તો પણ': 'even if',
@@ -33,8 +30,11 @@ const CORRELATIVES: Record<string, string> = {
 };
 const SUBORDINATOR_PATTERN = /\b(if|when|whenever|where|as long as|since|although)$/;
 
-export function getClause({ phrases: [phrase] }: { phrases: Phrase[] }): Phrase | undefined {
-  return phrase?.verb && !phrase.verb.nonFiniteForm ? phrase : undefined;
+export function getClause({ phrases }: { phrases: Phrase[] }): Phrase | undefined {
+  const [phrase] = phrases;
+  return phrases.length === 1 && phrase?.verb && !phrase.verb.nonFiniteForm && !phrase.marker
+    ? phrase
+    : undefined;
 }
 
 function findResumptivePronoun(clause: Phrase): Phrase | undefined {
@@ -97,11 +97,17 @@ function applyCorrelative(linked: LinkedSegment[], conjunction: string): void {
   const previous = linked.at(-1);
   if (!previous) return;
   previous.punctuation ||= ',';
-  const opening = linked.findLast((segment) => !/^(and|or)$/.test(segment.conjunction));
+  const opening = linked.findLast((segment) => !/^(and|or|that)$/.test(segment.conjunction));
   if (opening && SUBORDINATOR_PATTERN.test(opening.conjunction)) return;
   previous.isPostposed =
     linked.length === 1 && previous.conjunction === '' && conjunction !== 'although';
   previous.conjunction = `${previous.conjunction} ${conjunction}`.trim();
+}
+
+/** Returns whether `segment` is the tag of a yes-no question: કે નહીં, કે કેમ. */
+function isWhetherTag({ conjunctions, phrases }: Segment): boolean {
+  const isTag = phrases.length === 1 && /^(નહી|નહિ|કેમ)/.test(phrases[0]?.head.text ?? '');
+  return isTag && conjunctions[0]?.lemma === 'કે';
 }
 
 /** Resolves correlative pairs such as જો ... તો and જે ... તે, which English expresses with one word. */
@@ -111,6 +117,12 @@ export function linkSegments(segments: Segment[]): LinkedSegment[] {
     const previous = linked.at(-1);
     if (previous && mergeRelativeClause(previous, segment)) continue;
     const conjunctions = [...segment.conjunctions];
+    if (previous && isWhetherTag(segment)) {
+      if (previous.conjunction === 'that') previous.conjunction = 'whether';
+      else segment.punctuation = ` or not${segment.punctuation}`;
+      previous.punctuation = segment.punctuation;
+      continue;
+    }
     const correlative = CORRELATIVES[conjunctions[0]?.lemma ?? ''];
     if (correlative && previous && getClause(previous) && /^,?$/.test(previous.punctuation)) {
       applyCorrelative(linked, correlative);

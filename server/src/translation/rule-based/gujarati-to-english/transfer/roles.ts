@@ -12,7 +12,16 @@ export interface Roles {
   /** In source order. */
   adjuncts: Phrase[];
   isExistential?: boolean;
-  isCausative?: boolean;
+  /** The verb form that follows the object: "washed" in "get it washed", "go" in "let him go". */
+  resultVerb?: string;
   /** The verb or a role is a default, not a match. */
   isUncertain?: boolean;
+}
+
+/** What the neighbours of a clause tell about its roles. */
+export interface ClauseSetting {
+  /** A clause with કે follows, and is the object. */
+  hasComplement?: boolean;
+  /** An earlier clause supplies the subject. */
+  canOmitSubject?: boolean;
 }

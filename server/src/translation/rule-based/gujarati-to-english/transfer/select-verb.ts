@@ -1,9 +1,11 @@
 import { findDerivationSources } from '@/common/gujarati/morphology/verb-derivation';
 import { findEntry } from '../../lexicon/lexicon';
+import { TABLE_SCORE } from '../lexicon/score-meaning';
 import { findVerbSenses, type VerbSense } from '../lexicon/verb-index';
-import { hasCategory, isAnimate, isNominal, isTime, removeMarker, removePhrases } from '../phrases';
+import { hasCategory, isNominalWord, removeMarker, removePhrases } from '../phrases';
 import { COPULA } from '../tables/auxiliaries';
-import { DATIVE, ERGATIVE, GENITIVE, type Phrase, type VerbGroup } from '../tree';
+import { GENITIVE, type Phrase } from '../tree';
+import { selectSense, type FrameEvidence } from './verb-frames';
 
 export interface VerbChoice {
   sense: VerbSense;
@@ -16,148 +18,156 @@ export interface VerbChoice {
   isCausative?: boolean;
 }
 
+type Candidates = Pick<VerbChoice, 'isPassive' | 'isCausative'> & { senses: VerbSense[] };
+
 const ACTIVE_VERB = 'કરવું';
-/** The transitive light verb that each intransitive one is the counterpart of. */
-const TRANSITIVE_COUNTERPARTS: Record<string, string> = { થવું: ACTIVE_VERB, મળવું: 'આપવું' };
-const LIGHT_VERB_PATTERN = /^(કરવું|થવું|હોવું|આપવું|લેવું|લાગવું|પડવું|આવવું|પામવું|રાખવું|પાડવું)$/;
-/** Below this score, a noun and a full verb are a description of a rare English verb. */
-const MINIMUM_PHRASE_SCORE = 2;
-const MINIMUM_LIGHT_VERB_SCORE = -1.5;
-const MISMATCH_PENALTY = 3;
+const LIGHT_VERB_PATTERN = /^(કરવું|થવું|આપવું|લેવું|લાગવું|પડવું|આવવું|પામવું|રાખવું|પાડવું)$/;
+/** Below these scores, an expression is the description of a rare English verb. */
+const MINIMUM_SCORES = { copula: 4, fullVerb: 2, lightVerb: 0.5, boundWord: -Infinity };
+/** An intransitive sense yields to the passive of a transitive one that scores this much more. */
+const PASSIVE_MARGIN = 1.5;
+const SEARCH_DISTANCE = 3;
+const UNKNOWN_SENSE: VerbSense = { english: 'do', frame: 't', score: -Infinity };
 
-function isExperiencer(phrase: Phrase): boolean {
-  const isMarked = phrase.marker === DATIVE || (phrase.marker === ERGATIVE && isAnimate(phrase));
-  return isMarked && !phrase.verb;
+function getBestScore(senses: VerbSense[]): number {
+  return Math.max(-Infinity, ...senses.map(({ score }) => score));
 }
 
-function matchesFrame(
-  sense: VerbSense,
-  phrases: Phrase[],
-  clause: Phrase,
-  hasComplement: boolean,
-): boolean {
-  if (sense.objectMarker && sense.frame === '') {
-    const isMutual = clause.head.lemma === 'મળવું';
-    const directPhrases = phrases.filter((phrase) => !phrase.marker && isNominal(phrase));
-    const hasObject = phrases.some(({ marker }) => marker === sense.objectMarker);
-    return hasObject && (!isMutual || directPhrases.every(isAnimate));
-  }
-  const nominals = phrases.filter((phrase) => isNominal(phrase) && !isTime(phrase));
-  const directCount = nominals.filter(({ marker }) => !marker).length;
-  const hasAgent = nominals.some((phrase) => phrase.marker === ERGATIVE && isAnimate(phrase));
-  return [...sense.frame].every((letter) => {
-    if (letter === 'd') return phrases.some(isExperiencer);
-    if (letter === 'c') return hasComplement;
-    if (letter === 'a') return phrases.some((phrase) => hasCategory(phrase, 'adjective'));
-    if (letter === 't') return clause.head.lemma !== 'બનવું' || directCount > 1 || hasAgent;
-    return true;
-  });
+function getMinimumScore(word: Phrase, verb: string): number {
+  if (word.head.isBound) return MINIMUM_SCORES.boundWord;
+  if (verb === COPULA) return MINIMUM_SCORES.copula;
+  return LIGHT_VERB_PATTERN.test(verb) ? MINIMUM_SCORES.lightVerb : MINIMUM_SCORES.fullVerb;
 }
 
-function selectSense(
-  senses: VerbSense[],
-  phrases: Phrase[],
-  clause: Phrase,
-  hasComplement: boolean,
-): VerbSense | undefined {
-  const getScore = (sense: VerbSense): number =>
-    sense.score - (matchesFrame(sense, phrases, clause, hasComplement) ? 0 : MISMATCH_PENALTY);
-  return senses.reduce<VerbSense | undefined>(
-    (best, sense) => (best && getScore(best) >= getScore(sense) ? best : sense),
-    undefined,
-  );
+/** Makes a verb of a word before કરવું that English can use as one: ડિલીટ કરવું. */
+function convertToVerb({ head, dependents }: Phrase): VerbSense[] {
+  const entry = findEntry(head.english.toLowerCase(), 'verb');
+  if (
+    !entry ||
+    head.isPlural ||
+    head.marker ||
+    dependents.some((other) => hasCategory(other, 'adjective'))
+  )
+    return [];
+  const isVerb = head.category !== 'noun' || entry.taggedCount > 1 || head.isLoanword;
+  return isVerb ? [{ english: entry.headword, frame: 't', score: 1 }] : [];
+}
+
+function listCandidates(word: Phrase, verb: string, isAdjacent: boolean): Candidates {
+  const { head, marker } = word;
+  const text = marker && !head.marker ? `${head.text} ${marker}` : head.text;
+  const findSenses = (lightVerb: string): VerbSense[] => {
+    const senses = findVerbSenses(`${text} ${lightVerb}`);
+    if (senses.length > 0 && getBestScore(senses) >= getMinimumScore(word, lightVerb))
+      return senses;
+    const canConvert =
+      isAdjacent && !word.verb && lightVerb === ACTIVE_VERB && (verb !== 'થવું' || head.isLoanword);
+    return canConvert ? convertToVerb(word) : [];
+  };
+  const senses = findSenses(verb);
+  if (verb === 'કરાવવું' && senses.length === 0)
+    return { senses: findSenses(ACTIVE_VERB), isCausative: true };
+  const counterpart = verb === 'થવું' ? ACTIVE_VERB : findDerivationSources(verb, 'passive')[0];
+  const isPlainAdjective =
+    hasCategory(word, 'adjective') && !head.isBound && /[ોીાું]$/.test(head.text);
+  const activeSenses =
+    counterpart && !isPlainAdjective
+      ? findSenses(counterpart).filter(({ frame }) => frame === 't')
+      : [];
+  const hasOwnSense =
+    getBestScore(senses) >= Math.min(getBestScore(activeSenses), TABLE_SCORE / 4) - PASSIVE_MARGIN;
+  return hasOwnSense ? { senses } : { senses: activeSenses, isPassive: true };
 }
 
 /** Turns the modifiers of a noun that joins the verb into dependents of the clause. */
 function releaseModifiers(noun: Phrase): Pick<VerbChoice, 'phrases' | 'possessor'> {
+  if (!isNominalWord(noun.head) || noun.verb) {
+    const phrases = noun.dependents.map((phrase) =>
+      hasCategory(phrase, 'degree') ? convertToAdverb(phrase) : phrase,
+    );
+    return { phrases };
+  }
   const possessor = noun.dependents.findLast(({ isAttributive, verb, marker }) =>
-    verb ? verb.nonFiniteForm === 'infinitive' : isAttributive && marker === GENITIVE,
+    verb
+      ? verb.nonFiniteForm === 'infinitive' || !verb.nonFiniteForm
+      : isAttributive && marker === GENITIVE,
   );
   const phrases = removePhrases(noun.dependents, possessor).flatMap((phrase): Phrase[] => {
-    const { english, category, lemma } = phrase.head;
-    if (/^(એક|કોઈ)/.test(lemma) && category !== 'noun') return [];
-    const isQuantity = category === 'determiner' && !/^(this|that|all|what|which)$/.test(english);
-    if (category !== 'adjective' && !isQuantity) return [{ ...phrase, isAttributive: false }];
-    const head = {
-      ...phrase.head,
-      english: english.replace(/ of$/, '').replace('some', 'a little'),
-    };
-    return [isQuantity ? { ...phrase, head: { ...head, category: 'adverb' } } : phrase];
+    if (/^(એક|કોઈ.*|એવું)$/.test(phrase.head.lemma)) return [];
+    const isQuantity =
+      hasCategory(phrase, 'determiner') &&
+      !/^(this|that|all|what|which)$/.test(phrase.head.english);
+    if (isQuantity) return [convertToAdverb(phrase)];
+    if (!isNominalWord(phrase.head) || phrase.marker) return [{ ...phrase, isAttributive: false }];
+    return [phrase];
   });
-  return { phrases, possessor: possessor && removeMarker(possessor) };
+  return { phrases: regroupNouns(phrases), possessor: possessor && removeMarker(possessor) };
 }
 
-function listExpressionSenses(
-  words: string,
-  verb: string,
-): Pick<VerbChoice, 'isPassive' | 'isCausative'> & { senses: VerbSense[] } {
-  const senses = findVerbSenses(`${words} ${verb}`);
-  const minimumScore = LIGHT_VERB_PATTERN.test(verb)
-    ? MINIMUM_LIGHT_VERB_SCORE
-    : MINIMUM_PHRASE_SCORE;
-  if (senses.some(({ score }) => score >= minimumScore)) return { senses };
-  const counterpart = TRANSITIVE_COUNTERPARTS[verb] ?? findDerivationSources(verb, 'passive')[0];
-  const activeSenses = counterpart ? findVerbSenses(`${words} ${counterpart}`) : [];
-  if (activeSenses.some(({ score }) => score >= minimumScore) && verb !== 'મળવું') {
-    return { senses: activeSenses, isPassive: true };
-  }
-  if (verb !== 'કરાવવું') return { senses: [] };
-  return { senses: findVerbSenses(`${words} ${ACTIVE_VERB}`), isCausative: true };
+/** Gives the modifiers before the last released noun back to that noun: આ કવિતા | યાદ કરો. */
+function regroupNouns(phrases: Phrase[]): Phrase[] {
+  const index = phrases.findLastIndex((phrase) => isNominalWord(phrase.head) && !phrase.marker);
+  const noun = phrases[index];
+  if (!noun || index === 0) return phrases;
+  return [
+    { ...noun, dependents: [...phrases.slice(0, index), ...noun.dependents] },
+    ...phrases.slice(index + 1),
+  ];
 }
 
-/** Makes a verb of a noun or an adjective before કરવું that English can use as one: ડિલીટ કરવું. */
-function convertToVerb({ head }: Phrase, verb: string): VerbSense[] {
-  if (verb !== ACTIVE_VERB || head.isPlural || head.marker) return [];
-  const entry = findEntry(head.english, 'verb');
-  const isVerb = entry && (head.category !== 'noun' || entry.taggedCount > 1 || head.cost > 2.6);
-  return isVerb ? [{ english: entry.headword, frame: 't', score: 0 }] : [];
+function convertToAdverb(phrase: Phrase): Phrase {
+  const english = phrase.head.english
+    .replace(/^very$/, 'a lot')
+    .replace(/ of$/, '')
+    .replace(/^some$/, 'a little');
+  return { ...phrase, head: { ...phrase.head, category: 'adverb', english } };
 }
 
-function canJoinVerb(phrase: Phrase): boolean {
-  if (phrase.verb) return phrase.dependents.length === 0 || phrase.verb.nonFiniteForm !== 'gerund';
+function canJoinVerb(phrase: Phrase, isAdjacent: boolean): boolean {
+  if (!isAdjacent && (phrase.marker || !(hasCategory(phrase, 'noun') || phrase.head.isBound)))
+    return false;
+  if (phrase.verb) return phrase.verb.nonFiniteForm === 'infinitive';
   const isCounted = phrase.dependents.some(
     (other) => hasCategory(other, 'numeral') && other.head.english !== 'one',
   );
-  return !phrase.coordination && !isCounted && !phrase.label;
+  const hasNoun = phrase.dependents.some((other) => isNominalWord(other.head) && !other.marker);
+  return !phrase.coordination && (!isCounted || hasNoun) && !phrase.label;
 }
 
-function findConjunctVerb(clause: Phrase, hasComplement: boolean): VerbChoice | undefined {
-  const { dependents, head } = clause;
-  for (let index = dependents.length - 1; index >= Math.max(0, dependents.length - 3); index--) {
-    const noun = dependents[index];
-    if (!noun || !canJoinVerb(noun)) continue;
-    const isAdjacent = index === dependents.length - 1;
-    if (!isAdjacent && (noun.marker || !hasCategory(noun, 'noun'))) continue;
-    const words =
-      noun.marker && !noun.head.marker ? `${noun.head.text} ${noun.marker}` : noun.head.text;
-    const { senses, ...voice } = listExpressionSenses(words, head.lemma);
-    const hasAdjective = noun.dependents.some((other) => hasCategory(other, 'adjective'));
-    const isConvertible = isAdjacent && !hasAdjective && !noun.verb;
-    const candidates =
-      senses.length > 0 || !isConvertible ? senses : convertToVerb(noun, head.lemma);
-    const released = noun.verb ? { phrases: noun.dependents } : releaseModifiers(noun);
-    const phrases = dependents.flatMap((phrase) => (phrase === noun ? released.phrases : [phrase]));
-    const sense = selectSense(candidates, phrases, clause, hasComplement);
-    if (!sense || (head.lemma === COPULA && sense.score < 4 && sense.frame !== 'd')) continue;
-    if (hasAdjective && hasCategory(noun, 'noun') && sense.score < 19 && !released.possessor)
-      continue;
-    return { ...released, ...voice, sense, phrases };
-  }
-  return undefined;
+function joinVerb(word: Phrase, verb: string, evidence: FrameEvidence): VerbChoice | undefined {
+  const isAdjacent = word === evidence.phrases.at(-1);
+  if (!canJoinVerb(word, isAdjacent)) return undefined;
+  const { senses, ...voice } = listCandidates(word, verb, isAdjacent);
+  if (senses.length === 0) return undefined;
+  // In "X નો Y Z", where Z joins the verb, the genitive belongs to Y.
+  const nounIndex = word.dependents.findLastIndex(
+    (other) => isNominalWord(other.head) && !other.marker,
+  );
+  const released = releaseModifiers({ ...word, dependents: word.dependents.slice(nounIndex + 1) });
+  const ownPhrases = [
+    ...regroupNouns(word.dependents.slice(0, nounIndex + 1)),
+    ...released.phrases,
+  ];
+  const phrases = evidence.phrases.flatMap((phrase) => (phrase === word ? ownPhrases : [phrase]));
+  const sense = selectSense(senses, { ...evidence, phrases });
+  const hasAdjective =
+    hasCategory(word, 'noun') && released.phrases.some((other) => hasCategory(other, 'adjective'));
+  if (!sense || (hasAdjective && !released.possessor && sense.score < TABLE_SCORE - 1))
+    return undefined;
+  return { ...voice, sense, phrases, possessor: released.possessor };
 }
 
 /** Chooses the English verb of a clause: a conjunct verb, a compound verb, or the simple verb. */
-export function selectVerb(clause: Phrase, group: VerbGroup, hasComplement: boolean): VerbChoice {
-  const { head, dependents: phrases } = clause;
+export function selectVerb({ head }: Phrase, evidence: FrameEvidence): VerbChoice {
+  const { phrases, features } = evidence;
   const isCausative = head.derivation === 'causative';
-  const conjunctVerb = findConjunctVerb(clause, hasComplement);
-  if (conjunctVerb) return { isCausative, ...conjunctVerb };
+  for (const word of phrases.slice(-SEARCH_DISTANCE).reverse()) {
+    const choice = joinVerb(word, head.lemma, evidence);
+    if (choice) return { isCausative, ...choice };
+  }
   const simpleSenses = findVerbSenses(head.lemma);
-  const compoundSenses = group.vector ? findVerbSenses(`${head.text} ${group.vector}`) : [];
-  const getBestScore = (senses: VerbSense[]): number =>
-    Math.max(-Infinity, ...senses.map(({ score }) => score));
+  const compoundSenses = features.vector ? findVerbSenses(`${head.text} ${features.vector}`) : [];
   const prefersCompound = getBestScore(compoundSenses) > getBestScore(simpleSenses) - 1;
-  const senses = prefersCompound ? compoundSenses : simpleSenses;
-  const sense = selectSense(senses, phrases, clause, hasComplement);
-  return { sense: sense ?? { english: 'do', frame: 't', score: -Infinity }, phrases, isCausative };
+  const sense = selectSense(prefersCompound ? compoundSenses : simpleSenses, evidence);
+  return { sense: sense ?? UNKNOWN_SENSE, phrases, isCausative };
 }

@@ -1,0 +1,97 @@
+import { hasCategory, isAnimate, isArgument, isPersonalPronoun, isTime } from '../phrases';
+import { DATIVE, ERGATIVE, type Phrase, type VerbGroup } from '../tree';
+import { detachSubject } from './detach-subject';
+import type { ClauseSetting } from './roles';
+import type { VerbChoice } from './select-verb';
+import { isIntransitive } from './verb-frames';
+
+interface Evidence extends VerbChoice, ClauseSetting {
+  features: VerbGroup;
+}
+
+/** Modalities whose subject is in the ergative or the dative: મારે જવું પડે. */
+const OBLIGATIONS = ['advice', 'obligation', 'desire', 'intention'];
+
+function isObligation({ modality }: VerbGroup): boolean {
+  return OBLIGATIONS.includes(modality ?? '');
+}
+
+/** તે can also be an object. The other personal pronouns cannot, in the direct case. */
+function isSubjectPronoun(phrase: Phrase): boolean {
+  return isArgument(phrase) && isPersonalPronoun(phrase) && phrase.head.english !== 'he';
+}
+
+export function agreesWithSpeechParticipant({ agreements, isImperative }: VerbGroup): boolean {
+  return Boolean(isImperative) || agreements.every(({ person }) => person < 3);
+}
+
+function findMarkedSubject({ phrases, sense, features }: Evidence): Phrase | undefined {
+  const nounPhrases = phrases.filter((phrase) => !phrase.verb && !isTime(phrase));
+  const ergatives = nounPhrases.filter(({ marker }) => marker === ERGATIVE);
+  const dative = nounPhrases.find(({ marker }) => marker === DATIVE);
+  const agent = ergatives.find(isAnimate);
+  const hasArgument = phrases.some(isArgument);
+  if (sense.frame.includes('d')) return dative ?? agent;
+  if (phrases.some(isSubjectPronoun)) return undefined;
+  if (
+    features.isPassive &&
+    dative &&
+    (!hasArgument || /^(give|call|consider|name)$/.test(sense.english))
+  )
+    return dative;
+  if (isObligation(features)) {
+    return agent ?? (features.modality === 'desire' || isIntransitive(sense) ? dative : undefined);
+  }
+  if (features.nonFiniteForm || features.isImperative)
+    return ergatives.find((phrase) => isAnimate(phrase) && !phrase.head.isGuess);
+  if (!features.isPerfective || features.isPassive) return ergatives.find(isPersonalPronoun);
+  if (isIntransitive(sense)) return hasArgument ? ergatives.find(isPersonalPronoun) : agent;
+  return agent ?? ergatives.find(({ head }) => head.nounClass !== 'location') ?? ergatives[0];
+}
+
+/** Returns whether the only direct noun phrase of a clause is its subject and not its object. */
+function isSoleArgumentSubject(phrase: Phrase, evidence: Evidence): boolean {
+  const { features, sense, phrases, possessor, hasComplement } = evidence;
+  if (features.isPassive || isIntransitive(sense)) return true;
+  if (sense.frame.includes('d') || features.nonFiniteForm || phrase.verb) return false;
+  const hasObject = phrases.some(
+    ({ marker, verb }) =>
+      (marker === DATIVE && !isObligation(features)) ||
+      marker === sense.objectMarker ||
+      (verb && !marker && verb.nonFiniteForm !== 'conjunctive'),
+  );
+  if (possessor || hasComplement) return true;
+  if (features.isPerfective || isObligation(features))
+    return isAnimate(phrase) && Boolean(hasObject || hasCategory(phrase, 'pronoun'));
+  return hasObject || isAnimate(phrase);
+}
+
+function findDirectSubject(evidence: Evidence): Phrase | undefined {
+  const candidates = evidence.phrases.filter(isArgument);
+  const [first] = candidates;
+  const pronoun = candidates.find(isSubjectPronoun);
+  if (pronoun || !first) return pronoun;
+  if (agreesWithSpeechParticipant(evidence.features)) return undefined;
+  if (candidates.length === 1) return isSoleArgumentSubject(first, evidence) ? first : undefined;
+  return candidates.find(({ head }) => head.english === 'who') ?? first;
+}
+
+/** Returns the subject, and the dependents, which differ if the subject was split off a phrase. */
+export function findSubject(evidence: Evidence): { subject?: Phrase; phrases: Phrase[] } {
+  const { phrases, features, sense, possessor, canOmitSubject } = evidence;
+  const subject = findMarkedSubject(evidence) ?? findDirectSubject(evidence);
+  const hasNoObject = features.isPassive || isIntransitive(sense);
+  const needsNoSubject =
+    features.nonFiniteForm ||
+    agreesWithSpeechParticipant(features) ||
+    sense.frame.includes('d') ||
+    (hasNoObject
+      ? possessor
+      : features.isPerfective || (isObligation(features) && features.modality !== 'intention'));
+  if (subject || needsNoSubject) return { subject, phrases };
+  const splitPhrases =
+    detachSubject(phrases, true) ?? (canOmitSubject ? undefined : detachSubject(phrases, false));
+  return splitPhrases
+    ? { subject: splitPhrases.find(isArgument), phrases: splitPhrases }
+    : { phrases };
+}

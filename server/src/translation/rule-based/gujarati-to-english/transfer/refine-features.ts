@@ -1,0 +1,116 @@
+import { parseWordSet } from '@/common/english/word-list';
+import { containsWord, isDuration, removePhrases } from '../phrases';
+import type { VerbGroup } from '../tree';
+import type { Roles } from './roles';
+
+export interface ClauseStyle {
+  /** A direct question, which inverts subject and operator. */
+  isQuestion?: boolean;
+  /** The clause shares the subject of the clause before it. */
+  omitsSubject?: boolean;
+  /** The clause follows "if", "when" or a similar conjunction. */
+  isCondition?: boolean;
+}
+
+/** Verbs whose Gujarati simple present usually describes what is going on. */
+const ONGOING_VERBS = parseWordSet(
+  'wait rain snow laugh cry learn look search find try bleed leak',
+);
+/** Verbs that do so with a speaker or a hearer as the subject. */
+const ACTIVITY_VERBS = parseWordSet('go come leave do travel make send talk call bring plan');
+const CURRENT_TIME_PATTERN =
+  /^(now|right now|today|tonight|still|currently|these days|tomorrow|this (morning|evening|afternoon))$/;
+const HABITUAL_PATTERN = /^(always|usually|often|sometimes|ever|every|every day|mostly|generally)$/;
+
+function hasAdjunct({ adjuncts }: Roles, pattern: RegExp): boolean {
+  return adjuncts.some(
+    (phrase) => !phrase.verb && containsWord(phrase, ({ english }) => pattern.test(english)),
+  );
+}
+
+function hasPerson({ features, subject }: Roles, person: 1 | 2): boolean {
+  const pattern = person === 1 ? /^(I|we)$/ : /^you$/;
+  return subject
+    ? pattern.test(subject.head.english)
+    : features.agreements.every((value) => value.person === person);
+}
+
+function isOngoing(roles: Roles, style: ClauseStyle): boolean {
+  const { verb, features } = roles;
+  const isPlain =
+    !features.modality && !features.isPerfect && !features.isSubjunctive && !features.isPassive;
+  if (!isPlain || hasAdjunct(roles, HABITUAL_PATTERN)) return false;
+  if (features.tense === 'past')
+    return (
+      Boolean(features.isHabitual) &&
+      (Boolean(style.isCondition) || ONGOING_VERBS.has(verb) || ACTIVITY_VERBS.has(verb))
+    );
+  if (features.tense !== 'present' || style.isCondition) return false;
+  const isParticipant = hasPerson(roles, 1) || hasPerson(roles, 2);
+  const isBrokenDown = Boolean(features.isNegative) && verb === 'work' && !isParticipant;
+  return (
+    ONGOING_VERBS.has(verb) ||
+    isBrokenDown ||
+    hasAdjunct(roles, CURRENT_TIME_PATTERN) ||
+    (isParticipant && ACTIVITY_VERBS.has(verb))
+  );
+}
+
+/** A present state that began earlier takes the English perfect: સવારથી, બે દિવસથી. */
+function refineAspect(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
+  const { features, adjuncts } = roles;
+  const hasOnset = adjuncts.some(
+    (phrase) =>
+      (phrase.marker === 'થી' && (isDuration(phrase) || phrase.head.nounClass === 'time')) ||
+      phrase.head.lemma === 'ક્યારથી',
+  );
+  const hasEnd = adjuncts.some(({ marker }) => marker === 'સુધી');
+  if (
+    hasOnset &&
+    !hasEnd &&
+    features.tense === 'present' &&
+    !features.modality &&
+    !features.isImperative
+  ) {
+    return { isPerfect: true, isProgressive: !features.isPerfect && !features.isNegative };
+  }
+  return isOngoing(roles, style) ? { isProgressive: true } : {};
+}
+
+function refineMood(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
+  const { features, subject } = roles;
+  const { isQuestion, isCondition, omitsSubject } = style;
+  const isFuture = features.tense === 'future';
+  if (features.isImperative) return { isImperative: !isCondition && !(subject && isQuestion) };
+  if (isFuture && isCondition) return { tense: 'present' };
+  if (isFuture && hasPerson(roles, 2) && !features.modality) {
+    if (!subject && !isQuestion && !omitsSubject) return { isImperative: true };
+  }
+  if (isFuture && isQuestion && features.modality === 'ability') return { tense: 'present' };
+  if (features.isSubjunctive && isQuestion && hasPerson(roles, 1)) return { modality: 'proposal' };
+  return {};
+}
+
+/** Adjusts tense, aspect and mood to English usage, which depends on the rest of the clause. */
+export function refineFeatures(source: Roles, style: ClauseStyle): Roles {
+  const features = {
+    ...source.features,
+    ...refineAspect(source, style),
+    ...refineMood(source, style),
+  };
+  const hedge = source.adjuncts.find(({ head }) => head.english === 'perhaps');
+  const isHedged =
+    hedge && !features.modality && (features.isSubjunctive || features.tense === 'future');
+  if (!isHedged) return { ...source, features };
+  return {
+    ...source,
+    features: { ...features, modality: 'possibility' },
+    adjuncts: removePhrases(source.adjuncts, hedge),
+  };
+}
+
+/** Returns whether the clause proposes a joint action: ચાલો જઈએ. */
+export function isHortative(roles: Roles, style: ClauseStyle): boolean {
+  const isWe = roles.features.agreements.every(({ person, isPlural }) => person === 1 && isPlural);
+  return Boolean(roles.features.isSubjunctive) && isWe && !style.isQuestion && !style.isCondition;
+}
