@@ -1,4 +1,8 @@
 import type { Collections } from '@/src/lib/data/collections';
+import { formatLocalDate } from '@/src/lib/data/local-date';
+import { listCategories } from '@/src/lib/data/vocabulary';
+import { addDays } from '@/src/lib/practice/calendar';
+import { scheduleReview } from '@/src/lib/practice/schedule';
 
 const HISTORY = [
   [0.2, 'text', 'en-gu', 'Where is the station?', 'સ્ટેશન ક્યાં છે?'],
@@ -25,12 +29,56 @@ const NOTES = [
 
 const FAVORITE_HEADWORDS = ['borrow', 'happy', 'journey', 'receipt', 'schedule', 'station'];
 
+/** The learned share of each of the first categories. */
+const LEARNED_RATIOS = [0.6, 0.2, 0.35, 1, 0, 0.1];
+
+/** The answers of each recent day, today first. */
+const ANSWER_COUNTS = [
+  6, 24, 31, 12, 20, 0, 16, 22, 10, 28, 35, 18, 14, 20, 0, 0, 9, 26, 12, 15, 8,
+];
+
 function getTimeHoursAgo(hours: number): string {
   return new Date(Date.now() - hours * 3_600_000).toISOString();
 }
 
+function createLearningData(): Partial<Collections> {
+  const today = formatLocalDate(new Date());
+  const learnedWords = listCategories().flatMap(({ words }, index) =>
+    words.slice(0, Math.round(words.length * (LEARNED_RATIOS[index] ?? 0))),
+  );
+  return {
+    learnProgress: learnedWords.map(({ id }) => ({
+      vocabWordId: id,
+      learned: true,
+      learnedAt: getTimeHoursAgo(500),
+    })),
+    reviews: learnedWords.map((word, index) => {
+      const review = scheduleReview(
+        { word, direction: 'en-gu' },
+        'easy',
+        new Date(getTimeHoursAgo(480)),
+      );
+      const daysAgo = index % 16 === 0 ? 18 : 1;
+      const grade = index % 3 === 0 ? 'easy' : 'knew';
+      const flashcard = {
+        word,
+        review: index % 2 === 0 ? undefined : review,
+        direction: 'gu-en',
+      } as const;
+      return scheduleReview(flashcard, grade, new Date(getTimeHoursAgo(daysAgo * 24)));
+    }),
+    dailyActivity: ANSWER_COUNTS.map((answerCount, daysAgo) => ({
+      date: addDays(today, -daysAgo),
+      learnedCount: answerCount % 11,
+      answerCount,
+      correctCount: Math.round(answerCount * 0.85),
+    })),
+  };
+}
+
 export function createSampleData(): Partial<Collections> {
   return {
+    ...createLearningData(),
     history: HISTORY.map(([hoursAgo, inputMode, direction, sourceText, resultText], index) => ({
       id: `history-${index}`,
       sourceText,

@@ -8,6 +8,8 @@ import { createIdAllocator, findDuplicates, findLockViolations, type IdRecord } 
 export interface LockedDataSet {
   directory: string;
   identityColumns: string[];
+  /** Files of `directory` that hold other kinds of row. */
+  excludedFileNames?: string[];
   lockPath: string;
 }
 
@@ -19,7 +21,21 @@ function defineDataSet(name: string, identityColumns: string[]): LockedDataSet {
   };
 }
 
-export const LOCKED_DATA_SETS = [defineDataSet('lexicon', ['headword', 'part_of_speech'])];
+export const VOCABULARY_DATA_SET: LockedDataSet = {
+  ...defineDataSet('vocabulary', ['english', 'part_of_speech']),
+  excludedFileNames: ['categories.tsv'],
+};
+
+export const LOCKED_DATA_SETS = [
+  defineDataSet('lexicon', ['headword', 'part_of_speech']),
+  VOCABULARY_DATA_SET,
+];
+
+export function listDataFiles({ directory, excludedFileNames = [] }: LockedDataSet): string[] {
+  return listTsvFiles(directory).filter(
+    (filePath) => !excludedFileNames.includes(path.basename(filePath)),
+  );
+}
 
 function getIdentity(row: TsvRow, { identityColumns }: LockedDataSet): string {
   return identityColumns.map((column) => row[column]).join('/');
@@ -27,7 +43,7 @@ function getIdentity(row: TsvRow, { identityColumns }: LockedDataSet): string {
 
 /** Returns the rows that have an id. */
 function readRecords(dataSet: LockedDataSet): IdRecord[] {
-  return listTsvFiles(dataSet.directory)
+  return listDataFiles(dataSet)
     .flatMap(readTsv)
     .filter((row) => row.id !== undefined)
     .map((row) => ({ id: Number(row.id), identity: getIdentity(row, dataSet) }));
@@ -58,7 +74,7 @@ export function assignIds(dataSet: LockedDataSet): void {
   const records = readRecords(dataSet);
   const allocateId = createIdAllocator(records, lock);
   const updatedFiles = new Map<string, string>();
-  for (const filePath of listTsvFiles(dataSet.directory)) {
+  for (const filePath of listDataFiles(dataSet)) {
     const newRecords = readTsv(filePath)
       .filter((row) => row.id === undefined)
       .map((row) => getIdentity(row, dataSet))

@@ -1,9 +1,11 @@
 import type { CollectionDefinition } from './collection-definition';
+import { dailyActivityCollection, type DailyActivity } from './daily-activity';
 import { favoritesCollection, type FavoriteWord } from './favorites';
 import { historyCollection, type HistoryItem } from './history';
 import { learnProgressCollection, type LearnProgress } from './learn-progress';
 import { notesCollection, type Note } from './notes';
 import { recentLookupsCollection, type RecentLookup } from './recent-lookups';
+import { reviewsCollection, type Review } from './reviews';
 import { settingsCollection, type Settings } from './settings';
 
 export interface RecordTypes {
@@ -13,6 +15,8 @@ export interface RecordTypes {
   favorites: FavoriteWord;
   recentLookups: RecentLookup;
   learnProgress: LearnProgress;
+  reviews: Review;
+  dailyActivity: DailyActivity;
 }
 export type CollectionName = keyof RecordTypes;
 export type Collections = { [Name in CollectionName]: RecordTypes[Name][] };
@@ -24,6 +28,8 @@ export const COLLECTIONS: { [Name in CollectionName]: CollectionDefinition<Recor
   favorites: favoritesCollection,
   recentLookups: recentLookupsCollection,
   learnProgress: learnProgressCollection,
+  reviews: reviewsCollection,
+  dailyActivity: dailyActivityCollection,
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];

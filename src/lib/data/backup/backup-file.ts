@@ -7,7 +7,7 @@ export const MAX_BACKUP_BYTES = 100_000_000;
 
 export const REQUIRED_BACKUP_NAMES = ['history', 'notes', 'favorites'] as const;
 /** An import leaves these collections alone if the file lacks them. */
-export const OPTIONAL_BACKUP_NAMES = ['learnProgress'] as const;
+export const OPTIONAL_BACKUP_NAMES = ['learnProgress', 'reviews', 'dailyActivity'] as const;
 export const BACKUP_NAMES = [
   ...REQUIRED_BACKUP_NAMES,
   ...OPTIONAL_BACKUP_NAMES,
