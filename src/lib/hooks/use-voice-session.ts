@@ -11,7 +11,8 @@ import { useSpeech } from './use-speech';
 import { useTemporaryFile } from './use-temporary-file';
 
 export interface VoiceSession {
-  phase: RecordingState['phase'];
+  /** True from the press to the release. */
+  isRecording: boolean;
   /** It changes ten times a second, so only the meter subscribes to it. */
   recordingStore: StoreApi<RecordingState>;
   /** Why the last press gave no recording. The previous result stays. */
@@ -30,7 +31,7 @@ export function useVoiceSession(): VoiceSession {
   const [controller] = useState(() => new RecordingController(audioRecorder, temporaryFiles));
   const phase = useStore(controller.store, (state) => state.phase);
   const [recordingError, setRecordingError] = useState<VoiceSession['recordingError']>(null);
-  const [isTranscriptEmpty, setIsTranscriptEmpty] = useState(false);
+  const [uploadStatus, setUploadStatus] = useState<'idle' | 'pending' | 'empty'>('idle');
   const audioFile = useTemporaryFile();
   const upload = useApiRequest(translatorApi.transcribe);
   const speech = useSpeech();
@@ -53,13 +54,13 @@ export function useVoiceSession(): VoiceSession {
     const uri = audioFile.getUri();
     if (uri === null) return;
     transcript.clear();
-    setIsTranscriptEmpty(false);
+    setUploadStatus('pending');
     const response = await upload.send(uri, { isRetry });
     if (!response) return;
     audioFile.setUri(null);
     const sourceText = response.transcript.trim();
-    if (sourceText === '') setIsTranscriptEmpty(true);
-    else transcript.translate({ sourceText, direction: 'gu-en' });
+    setUploadStatus(sourceText === '' ? 'empty' : 'idle');
+    if (sourceText !== '') transcript.translate({ sourceText, direction: 'gu-en' });
   }
 
   async function record(): Promise<void> {
@@ -76,11 +77,11 @@ export function useVoiceSession(): VoiceSession {
   }
 
   return {
-    phase,
+    isRecording: phase === 'starting' || phase === 'recording',
     recordingStore: controller.store,
     recordingError,
-    isTranscribing: upload.isPending,
-    isTranscriptEmpty,
+    isTranscribing: phase === 'saving' || (uploadStatus === 'pending' && !upload.errorKind),
+    isTranscriptEmpty: uploadStatus === 'empty',
     uploadErrorKind: upload.errorKind,
     transcript,
     startRecording: () => void record(),

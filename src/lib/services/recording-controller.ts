@@ -3,12 +3,12 @@ import { MAX_RECORDING_SECONDS } from '@/common/api/contract';
 import type { AudioRecorder, Recording, TemporaryFiles } from './services';
 
 export const STATUS_INTERVAL_MS = 100;
-export const LEVEL_COUNT = 28;
+const LEVEL_COUNT = 28;
 const MIN_DURATION_MS = 500;
 const MAX_DURATION_MS = MAX_RECORDING_SECONDS * 1000;
 
 export interface RecordingState {
-  phase: 'idle' | 'starting' | 'recording';
+  phase: 'idle' | 'starting' | 'recording' | 'saving';
   durationMs: number;
   /** The last `LEVEL_COUNT` input levels, oldest first. */
   levels: number[];
@@ -44,13 +44,17 @@ export class RecordingController {
 
     const outcome = this.previousOutcome.then(() => this.runRecording(controller.signal));
     this.previousOutcome = outcome;
+    await outcome;
+    if (this.store.getState().phase === 'saving') this.store.setState(IDLE_STATE);
     return outcome;
   }
 
   stop(): void {
-    this.finishRecording?.();
+    if (!this.finishRecording) return;
+    this.finishRecording();
     this.finishRecording = null;
-    this.store.setState(IDLE_STATE);
+    const isLongEnough = this.store.getState().durationMs >= MIN_DURATION_MS;
+    this.store.setState({ ...IDLE_STATE, phase: isLongEnough ? 'saving' : 'idle' });
   }
 
   private async runRecording(stopSignal: AbortSignal): Promise<RecordingOutcome> {

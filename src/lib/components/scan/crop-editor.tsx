@@ -64,7 +64,7 @@ export function CropEditor({ image, edit, bounds, onCropChange }: CropEditorProp
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false} style={{ padding: HANDLE_RADIUS }}>
-        <View className="items-center justify-center" style={size}>
+        <View testID="crop-image" className="items-center justify-center" style={size}>
           <Image
             aria-hidden
             source={{ uri: image.uri }}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { dragEdges } from '@/src/lib/scan/crop-drag';
 import { CROP_EDGES, type Crop, type CropEdge, type Size } from '@/src/lib/scan/crop-geometry';
 import { FrameCorners } from './frame-corners';
 
-const SCRIM_COLOR = 'rgba(0, 0, 0, 0.6)';
+const SCRIM_STYLE = { position: 'absolute', backgroundColor: 'rgba(0, 0, 0, 0.6)' } as const;
 /** The distance of one screen-reader adjustment, as a fraction of the image. */
 const ADJUSTMENT_STEP = 0.05;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -26,13 +26,29 @@ interface CropFrameProps {
   onChange(crop: Crop): void;
 }
 
+type EdgeProps = CropFrameProps & { edge: CropEdge };
+
+function getRegionLayout(region: Crop, size: Size): Size & { left: number; top: number } {
+  'worklet';
+  return {
+    left: region.left * size.width,
+    top: region.top * size.height,
+    width: (region.right - region.left) * size.width,
+    height: (region.bottom - region.top) * size.height,
+  };
+}
+
+/** The four regions cover the image outside `crop`, and do not overlap. */
+function getOutsideRegion(crop: Crop, edge: CropEdge): Crop {
+  'worklet';
+  if (edge === 'top') return { left: 0, right: 1, top: 0, bottom: crop.top };
+  if (edge === 'bottom') return { left: 0, right: 1, top: crop.bottom, bottom: 1 };
+  if (edge === 'left') return { ...crop, left: 0, right: crop.left };
+  return { ...crop, left: crop.right, right: 1 };
+}
+
 /** A screen reader adjusts each edge as a slider. */
-function EdgeHandle({
-  edge,
-  size,
-  crop,
-  onChange,
-}: Omit<CropFrameProps, 'animatedCrop'> & { edge: CropEdge }): ReactElement {
+function EdgeHandle({ edge, size, crop, onChange }: EdgeProps): ReactElement {
   const { t } = useTranslation();
 
   function adjustEdge({ nativeEvent }: AccessibilityActionEvent): void {
@@ -57,37 +73,29 @@ function EdgeHandle({
   );
 }
 
-/** Fills the image: it dims the part outside the crop, and draws the frame with its handles. */
-export function CropFrame({ animatedCrop, ...handleProps }: CropFrameProps): ReactElement {
-  const { width, height } = handleProps.size;
+/** Dims the part of the image beyond `edge`. */
+function EdgeScrim({ edge, size, animatedCrop }: EdgeProps): ReactElement {
+  const regionStyle = useAnimatedStyle(() =>
+    getRegionLayout(getOutsideRegion(animatedCrop.get(), edge), size),
+  );
+  return <Animated.View style={[SCRIM_STYLE, regionStyle]} />;
+}
 
-  const scrimStyle = useAnimatedStyle(() => {
-    const { left, top, right, bottom } = animatedCrop.get();
-    return {
-      borderLeftWidth: left * width,
-      borderTopWidth: top * height,
-      borderRightWidth: (1 - right) * width,
-      borderBottomWidth: (1 - bottom) * height,
-    };
-  });
-  const frameStyle = useAnimatedStyle(() => {
-    const { left, top, right, bottom } = animatedCrop.get();
-    return {
-      left: left * width,
-      top: top * height,
-      width: (right - left) * width,
-      height: (bottom - top) * height,
-    };
-  });
+/** Fills the image: it dims the part outside the crop, and draws the frame with its handles. */
+export function CropFrame(props: CropFrameProps): ReactElement {
+  const { animatedCrop, size } = props;
+  const frameStyle = useAnimatedStyle(() => getRegionLayout(animatedCrop.get(), size));
 
   return (
     <>
-      <Animated.View style={[StyleSheet.absoluteFill, { borderColor: SCRIM_COLOR }, scrimStyle]} />
+      {CROP_EDGES.map((edge) => (
+        <EdgeScrim key={edge} edge={edge} {...props} />
+      ))}
       <Animated.View style={[{ position: 'absolute' }, frameStyle]}>
         <View className="absolute inset-0 border border-text" />
         <FrameCorners />
         {CROP_EDGES.map((edge) => (
-          <EdgeHandle key={edge} edge={edge} {...handleProps} />
+          <EdgeHandle key={edge} edge={edge} {...props} />
         ))}
       </Animated.View>
     </>

@@ -49,8 +49,7 @@ export function PhotoSteps({ session, onEdit }: PhotoStepsProps): ReactElement {
             <IconButton icon="crop" label={t('scan.adjustCrop')} onPress={session.returnToCrop} />
           )}
         </StackHeader>
-        {/* The sheet has its own offline message. */}
-        {!croppedImage && <OfflineBanner message={t('scan.offlineBanner')} />}
+        <OfflineBanner message={t('scan.offlineBanner')} />
         {photo.error && <PhotoErrorBanner error={photo.error} />}
         {renderStep()}
       </Screen>

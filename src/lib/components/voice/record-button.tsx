@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import type { VoiceSession } from '@/src/lib/hooks/use-voice-session';
 import { STATUS_INTERVAL_MS } from '@/src/lib/services/recording-controller';
 import { usePalette } from '@/src/lib/theme/theme-context';
 import { Icon } from '../icon';
-import { Touchable } from '../touchable';
 
 /** A finger that drifts this far off the button keeps recording. */
 const PRESS_RETENTION_OFFSET = 400;
+const HALO_SIZE = 144;
 const MAX_HALO_GROWTH = 0.2;
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
@@ -22,9 +22,9 @@ function Halo({ store }: { store: VoiceSession['recordingStore'] }): ReactElemen
     <Animated.View
       style={{
         position: 'absolute',
-        width: '100%',
-        height: '100%',
-        borderRadius: '50%',
+        width: HALO_SIZE,
+        height: HALO_SIZE,
+        borderRadius: HALO_SIZE / 2,
         backgroundColor: palette['accent-soft'],
         transform: [{ scale }],
         transitionProperty: 'transform',
@@ -34,18 +34,19 @@ function Halo({ store }: { store: VoiceSession['recordingStore'] }): ReactElemen
   );
 }
 
+/** Records while it is held. Its pressed feedback is the change to red. */
 export function RecordButton({ session }: { session: VoiceSession }): ReactElement {
   const { t } = useTranslation();
-  const { phase, recordingStore, startRecording, stopRecording } = session;
-  const isIdle = phase === 'idle';
-  const toggleRecording = isIdle ? startRecording : stopRecording;
+  const { isRecording, recordingStore, startRecording, stopRecording } = session;
+  const toggleRecording = isRecording ? stopRecording : startRecording;
 
   return (
-    <View className="h-36 w-36 items-center justify-center">
+    <View className="items-center justify-center" style={{ width: HALO_SIZE, height: HALO_SIZE }}>
       <Halo store={recordingStore} />
-      <Touchable
-        accessibilityLabel={t(isIdle ? 'voice.record' : 'voice.stopRecording')}
-        accessibilityHint={isIdle ? t('voice.recordHint') : undefined}
+      <Pressable
+        role="button"
+        accessibilityLabel={t(isRecording ? 'voice.stopRecording' : 'voice.record')}
+        accessibilityHint={isRecording ? undefined : t('voice.recordHint')}
         // A screen reader starts and stops by tap: VoiceOver sends the tap, TalkBack the action.
         onAccessibilityTap={toggleRecording}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -54,10 +55,10 @@ export function RecordButton({ session }: { session: VoiceSession }): ReactEleme
         pressRetentionOffset={PRESS_RETENTION_OFFSET}
         onPressIn={startRecording}
         onPressOut={stopRecording}
-        className={`h-28 w-28 items-center justify-center rounded-full ${isIdle ? 'bg-accent' : 'bg-danger'}`}
+        className={`h-28 w-28 items-center justify-center rounded-full ${isRecording ? 'bg-danger' : 'bg-accent'}`}
       >
-        <Icon name="microphone" size={52} color={isIdle ? 'on-accent' : 'surface'} />
-      </Touchable>
+        <Icon name="microphone" size={52} color={isRecording ? 'surface' : 'on-accent'} />
+      </Pressable>
     </View>
   );
 }

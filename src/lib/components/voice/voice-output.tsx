@@ -29,6 +29,13 @@ export function VoiceOutput({ session }: { session: VoiceSession }): ReactElemen
   const { transcript, uploadErrorKind } = session;
   const { source, translation } = transcript;
 
+  if (session.isTranscribing) {
+    return (
+      <TranscriptCard label={t('voice.transcribing')}>
+        <Skeleton label={t('voice.transcribing')} />
+      </TranscriptCard>
+    );
+  }
   if (source) {
     return (
       <>
@@ -44,13 +51,6 @@ export function VoiceOutput({ session }: { session: VoiceSession }): ReactElemen
           onPress={() => openInTranslate(translation ?? source)}
         />
       </>
-    );
-  }
-  if (session.isTranscribing) {
-    return (
-      <TranscriptCard label={t('voice.transcribing')}>
-        <Skeleton label={t('voice.transcribing')} />
-      </TranscriptCard>
     );
   }
   if (uploadErrorKind === 'speech-model-missing') {

@@ -12,9 +12,9 @@ const ERROR_KEYS = { 'too-short': 'voice.tooShort', failed: 'voice.recordingFail
 
 function RecordHint({ session }: { session: VoiceSession }): ReactElement {
   const { t } = useTranslation();
-  const { phase, recordingError } = session;
+  const { isRecording, recordingError } = session;
 
-  if (phase === 'idle' && recordingError) {
+  if (!isRecording && recordingError) {
     return (
       <AppText
         role="alert"
@@ -29,7 +29,7 @@ function RecordHint({ session }: { session: VoiceSession }): ReactElement {
   }
   return (
     <AppText color="muted" className="text-center">
-      {t(phase === 'idle' ? 'voice.holdAndSpeak' : 'voice.releaseToTranslate')}
+      {t(isRecording ? 'voice.releaseToTranslate' : 'voice.holdAndSpeak')}
     </AppText>
   );
 }
@@ -40,10 +40,10 @@ export function VoiceRecorder(): ReactElement {
   return (
     <>
       <ScrollBody>
-        {session.phase === 'idle' ? (
-          <VoiceOutput session={session} />
-        ) : (
+        {session.isRecording ? (
           <RecordingMeter store={session.recordingStore} />
+        ) : (
+          <VoiceOutput session={session} />
         )}
       </ScrollBody>
       {/* The hint is above the button, so that a thumb does not cover it or a wrap move the button. */}

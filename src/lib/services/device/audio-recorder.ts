@@ -23,6 +23,7 @@ type RecorderFactory = (options: RecordingOptions) => NativeRecorder;
 
 /** The native constructor reads the options of its platform from the top level. */
 const createPlatformRecorder: RecorderFactory = ({ ios, android, web: _web, ...commonOptions }) =>
+  // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a namespace.
   new AudioModule.AudioRecorder({ ...commonOptions, ...(Platform.OS === 'ios' ? ios : android) });
 
 function convertDecibelsToLevel(decibels = SILENCE_DECIBELS): number {
