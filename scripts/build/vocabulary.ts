@@ -8,9 +8,10 @@ import { writeGeneratedJson } from '../support/write-generated';
 import { findHomophones } from './vocabulary/find-homophones';
 import { readVocabulary } from './vocabulary/read-vocabulary';
 
-/** Sorting by a hash mixes the categories, in the same order on every build. */
+/** Lists each headword once. Sorting by a hash mixes the categories, the same way on every build. */
 function createDailyWordCycle(words: VocabWord[]): number[] {
-  return words
+  const wordsByHeadword = new Map(words.map((word) => [word.english.toLowerCase(), word]));
+  return [...wordsByHeadword.values()]
     .filter(({ pos }) => pos !== 'numeral')
     .map(({ id }) => ({ id, hash: createHash('sha256').update(String(id)).digest('hex') }))
     .sort((first, second) => compareStrings(first.hash, second.hash))

@@ -1,7 +1,8 @@
 import type { Locator } from 'playwright-core';
+import { QUESTION_COUNT } from '@/src/lib/practice/word-selection';
 import type { Scene, SceneContext } from '../scene';
 
-const SPELLING_QUESTION_COUNT = 10;
+const SPEECH_START_MS = 1000;
 
 function getEnabledButtons({ page }: SceneContext, name: RegExp): Locator {
   return page.getByRole('button', { name, disabled: false });
@@ -9,6 +10,12 @@ function getEnabledButtons({ page }: SceneContext, name: RegExp): Locator {
 
 function getTiles({ page }: SceneContext, side: string): Locator {
   return page.getByTestId(`${side}-column`).getByRole('button');
+}
+
+/** A headless browser has no voice, so playing the word shows a failure that covers the options. */
+async function waitForSpeechFailure({ page, t }: SceneContext): Promise<void> {
+  await page.waitForTimeout(SPEECH_START_MS);
+  await page.getByText(t('common.speechFailed')).waitFor({ state: 'hidden' });
 }
 
 async function enterLetters(context: SceneContext): Promise<void> {
@@ -57,14 +64,16 @@ const scenes: Scene[] = [
       await getTiles(context, 'gujarati').first().click();
     },
   },
-  { name: 'practice-listen', path: '/practice/listen' },
+  { name: 'practice-listen', path: '/practice/listen', prepare: waitForSpeechFailure },
   {
     name: 'practice-listen-answer',
     path: '/practice/listen',
-    prepare: (context) =>
-      getEnabledButtons(context, /[\u0a80-\u0aff]/)
+    async prepare(context) {
+      await waitForSpeechFailure(context);
+      await getEnabledButtons(context, /[\u0a80-\u0aff]/)
         .last()
-        .click(),
+        .click();
+    },
   },
   { name: 'practice-spell', path: '/practice/spell', prepare: enterLetters },
   {
@@ -79,7 +88,7 @@ const scenes: Scene[] = [
     name: 'practice-results',
     path: '/practice/spell',
     async prepare({ t, getControl }) {
-      for (let count = 0; count < SPELLING_QUESTION_COUNT; count += 1) {
+      for (let count = 0; count < QUESTION_COUNT; count += 1) {
         await getControl(t('practice.spell.skip')).click();
         await getControl(t('practice.continue')).click();
       }

@@ -5,8 +5,8 @@ import { shuffleItems, type Random } from './random';
 import { collectQuestions, iterateGameWords } from './word-selection';
 
 const MIN_LETTER_COUNT = 3;
-/** More tiles take more than three rows on a 320 dp screen. */
-const MAX_LETTER_COUNT = 14;
+/** The slots of a longer word do not fit one line on a 320 dp screen. */
+const MAX_LETTER_COUNT = 12;
 
 /** The learner reads the Gujarati meaning of `word` and puts `letters` in order. */
 export interface SpellingQuestion {

@@ -53,6 +53,7 @@ export function CategoryPager({ category }: { category: VocabCategory }): ReactE
   const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
   const pageWidth = useWindowDimensions().width - insets.left - insets.right;
+  const [pageHeight, setPageHeight] = useState<number>();
   const listRef = useRef<FlatList<VocabWord>>(null);
   const [initialIndex] = useState(() =>
     Math.max(
@@ -109,8 +110,9 @@ export function CategoryPager({ category }: { category: VocabCategory }): ReactE
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
+        onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
         data={words}
-        extraData={index}
+        extraData={`${index} ${pageHeight}`}
         initialScrollIndex={initialIndex}
         initialNumToRender={2}
         windowSize={5}
@@ -124,8 +126,8 @@ export function CategoryPager({ category }: { category: VocabCategory }): ReactE
         renderItem={({ item }) => (
           <View
             aria-hidden={item !== currentWord}
-            className="h-full px-5 py-4"
-            style={{ width: pageWidth }}
+            className="px-5 py-4"
+            style={{ width: pageWidth, height: pageHeight }}
           >
             <WordCard word={item} />
           </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { createSpellingKey } from '@/common/gujarati/morphology/spelling-key';
 import type { PracticeWord } from '@/src/lib/practice/deck';
 import { ContentText } from '../app-text';
 import { RomanizedText } from '../romanized-text';
@@ -10,12 +11,16 @@ interface WordPartProps {
 }
 
 export function EnglishWord({ word }: WordPartProps): ReactElement {
+  const { pronunciation, gujarati } = word;
+  // The pronunciation of a loanword would only repeat its meaning.
+  const hasPronunciation =
+    pronunciation !== undefined && createSpellingKey(pronunciation) !== createSpellingKey(gujarati);
   return (
     <View accessible className="items-center">
       <DisplayText text={word.english} scale={2} weight="bold" className="text-center" />
-      {word.pronunciation !== undefined && (
+      {hasPronunciation && (
         <ContentText scale={0.83} color="muted" className="text-center">
-          {word.pronunciation}
+          {pronunciation}
         </ContentText>
       )}
     </View>

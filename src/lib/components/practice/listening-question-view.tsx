@@ -36,7 +36,8 @@ export function ListeningQuestionView({
   return (
     <>
       <QuestionBody prompt={t('practice.listen.prompt')}>
-        <Card className="grow items-center justify-center gap-2">
+        {/* The height limit leaves room for the feedback, so that the options do not move. */}
+        <Card className="max-h-48 grow items-center justify-center gap-2">
           <SpeakButton text={word.english} label={t('practice.listen.replay')} variant="filled" />
           <AppText aria-hidden variant="small" color="muted">
             {t('practice.listen.replay')}

@@ -22,6 +22,7 @@ import { QuestionBody } from './question-body';
 
 /** The slots of a word share the width of a card, so they cannot follow a large system font. */
 const MAX_SLOT_SCALE = 1.1;
+const MAX_LARGE_SLOT_COUNT = 9;
 
 function AnswerSlots({ text, label }: { text: string; label: string }): ReactElement {
   return (
@@ -31,13 +32,17 @@ function AnswerSlots({ text, label }: { text: string; label: string }): ReactEle
       className="flex-row flex-wrap justify-center gap-x-5 gap-y-1"
     >
       {text.split(' ').map((part, partIndex) => (
-        <View key={partIndex} className="max-w-full flex-row gap-0.5">
+        <View key={partIndex} className="max-w-full flex-row gap-1">
           {[...part].map((character, index) => (
             <View
               key={index}
               className={`w-7 shrink items-center border-b-2 ${character === EMPTY_SLOT ? 'border-muted' : 'border-accent'}`}
             >
-              <AppText variant="title" weight="semibold" maxFontSizeMultiplier={MAX_SLOT_SCALE}>
+              <AppText
+                variant={part.length > MAX_LARGE_SLOT_COUNT ? 'heading' : 'title'}
+                weight="semibold"
+                maxFontSizeMultiplier={MAX_SLOT_SCALE}
+              >
                 {character === EMPTY_SLOT ? '\u00a0' : character}
               </AppText>
             </View>

@@ -1,7 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { MemoryKeyValueStore } from '@/dev/fakes/memory-key-value-store';
-import { createFavorite, createHistoryItem, createList, createNote } from '@/test/support/records';
+import { createActivity, createReview } from '@/test/support/learn-records';
+import {
+  createBackupJson,
+  createFavorite,
+  createHistoryItem,
+  createList,
+  createNote,
+} from '@/test/support/records';
 import { getCollections, startUserData } from '@/test/support/user-data';
 import { NOTE_COLORS } from '../notes';
 import { applyBackup } from './apply-backup';
@@ -17,6 +24,7 @@ const id = fc.constantFrom('a', 'b', 'c', 'd', '__proto__');
 const time = fc
   .integer({ min: 0, max: 4 })
   .map((day) => new Date(Date.UTC(2026, 0, day)).toISOString());
+const date = time.map((timestamp) => timestamp.slice(0, 10));
 const collections = fc.record({
   history: fc.array(
     fc.record({
@@ -41,6 +49,29 @@ const collections = fc.record({
   ),
   favorites: fc.array(fc.constantFrom('happy', 'May', 'may', 'give up').map(createFavorite)),
   learnProgress: fc.array(fc.constantFrom(LEARNED, UNLEARNED, { ...LEARNED, vocabWordId: 2 })),
+  reviews: fc.array(
+    fc.record({
+      headword: fc.constantFrom('happy', 'May', 'may'),
+      pos: fc.constantFrom('noun', 'verb'),
+      stability: fc.double({ min: 0.001, max: 36_500, noNaN: true }),
+      difficulty: fc.double({ min: 1, max: 10, noNaN: true }),
+      direction: fc.constantFrom('en-gu', 'gu-en'),
+      reviewedAt: time,
+      reviewDate: date,
+      dueDate: date,
+    }),
+  ),
+  dailyActivity: fc.array(
+    fc
+      .tuple(date, fc.nat(9), fc.nat(9), fc.nat(9))
+      .map(([day, learnedCount, correctCount, missedCount]) =>
+        createActivity(day, {
+          learnedCount,
+          correctCount,
+          answerCount: correctCount + missedCount,
+        }),
+      ),
+  ),
 });
 
 function start(records = {}) {
@@ -113,10 +144,47 @@ test.each([
   expect(learnProgress).toEqual([LEARNED]);
 });
 
-test('Replace leaves learn progress alone if the file has none', async () => {
-  const userData = await start({ learnProgress: [LEARNED] });
+test.each([
+  ['the later review', { reviewedAt: '2026-01-02T00:00:00.000Z', dueDate: '2026-03-01' }],
+  ['the earlier due date of one review', { dueDate: '2026-01-02' }],
+])('%s wins in a Merge, in either order', async (_, fields) => {
+  const [other, expected] = [
+    { reviews: [createReview('happy')] },
+    { reviews: [createReview('happy', fields)] },
+  ];
+  expect((await merge(other, expected)).reviews).toEqual(expected.reviews);
+  expect((await merge(expected, other)).reviews).toEqual(expected.reviews);
+});
+
+test('Merge keeps the larger of each count of a day', async () => {
+  const { dailyActivity } = await merge(
+    { dailyActivity: [createActivity('2026-01-01', { learnedCount: 4, answerCount: 2 })] },
+    { dailyActivity: [createActivity('2026-01-01', { learnedCount: 1, answerCount: 7 })] },
+  );
+  expect(dailyActivity).toEqual([
+    createActivity('2026-01-01', { learnedCount: 4, answerCount: 7 }),
+  ]);
+});
+
+test.each([
+  ['reviews[0].stability', { reviews: [createReview('happy', { stability: 0 })] }],
+  ['reviews[0].dueDate', { reviews: [createReview('happy', { dueDate: '2026-02-30' })] }],
+  [
+    'dailyActivity[0].correctCount',
+    { dailyActivity: [createActivity('2026-01-01', { correctCount: 9 })] },
+  ],
+])('a file with an impossible %s is refused', (fieldPath, records) => {
+  expect(() => parseBackup(Buffer.from(createBackupJson(records)))).toThrow(fieldPath);
+});
+
+test.each([
+  ['learnProgress', LEARNED],
+  ['reviews', createReview('happy')],
+  ['dailyActivity', createActivity('2026-01-01')],
+])('Replace leaves %s alone if the file has none', async (name, record) => {
+  const userData = await start({ [name]: [record] });
   await applyBackup(userData, { history: [], notes: [], favorites: [] }, 'replace');
-  expect(userData.getRecords('learnProgress')).toEqual([LEARNED]);
+  expect(userData.getRecords(name)).toEqual([record]);
 });
 
 test('Merge refuses to overwrite a collection that could not be read', async () => {
