@@ -64,6 +64,8 @@ test('the top half of a photo with EXIF orientation 6 is uploaded upright at 160
 
 test('a camera photo is captured, cropped and sent to OCR', async () => {
   const page = await openApp('/scan');
+  // In the browser, expo-camera reports that it is ready before the video has a frame.
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
   await clickButton(page, 'Capture');
 
   const response = page.waitForResponse((candidate) => candidate.url().endsWith('/ocr'));

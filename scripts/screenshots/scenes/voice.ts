@@ -21,6 +21,7 @@ function createRecordedScene(name: string, switches: Scene['switches']): Scene {
 const scenes: Scene[] = [
   { name: 'voice-permission', path: '/voice', switches: { permissions: 'undetermined' } },
   { name: 'voice-denied', path: '/voice', switches: { permissions: 'denied' } },
+  { name: 'voice-empty', path: '/voice' },
   {
     name: 'voice-too-short',
     path: '/voice',
