@@ -5,7 +5,7 @@ import {
   QUESTION_WORDS,
   RELATIVE_PRONOUNS,
 } from './tables/pronouns';
-import type { Category, Phrase, Word } from './tree';
+import { ERGATIVE, type Category, type Phrase, type Word } from './tree';
 import { TIME_UNITS } from './tables/noun-classes';
 
 const NOMINAL_CATEGORIES: Category[] = ['noun', 'name', 'pronoun'];
@@ -41,7 +41,8 @@ export function isPersonalPronoun({ head }: Phrase): boolean {
 /** Returns whether `phrase` denotes something that acts: a person, an animal or an institution. */
 export function isAnimate({ head }: Phrase): boolean {
   if (head.category === 'pronoun') return head.nounClass === 'person';
-  if (head.category === 'name' && head.nounClass === undefined) return true;
+  if (head.category === 'name' && head.nounClass === undefined)
+    return !/^[A-Z\d]+$/.test(head.english) || head.marker === ERGATIVE;
   return ANIMATE_CLASSES.includes(head.nounClass ?? '');
 }
 
@@ -85,9 +86,14 @@ export function isArgument(phrase: Phrase): boolean {
 }
 
 export function convertToPronoun(determiner: Phrase): Phrase {
-  const { lemma } = determiner.head;
+  const { lemma, text } = determiner.head;
+  const universal =
+    lemma === 'બધું' || lemma === 'દરેક' ? (text === 'બધું' ? 'everything' : 'everyone') : undefined;
   const english =
-    PERSONAL_PRONOUNS.get(lemma) ?? PARADIGM_PRONOUNS.get(lemma) ?? determiner.head.english;
+    PERSONAL_PRONOUNS.get(lemma) ??
+    PARADIGM_PRONOUNS.get(lemma) ??
+    universal ??
+    determiner.head.english;
   const nounClass = HUMAN_PRONOUNS.has(english) ? 'person' : undefined;
   return { ...determiner, head: { ...determiner.head, category: 'pronoun', english, nounClass } };
 }

@@ -75,6 +75,8 @@ export interface VerbGroup extends VerbFeatures {
   isPerfective?: boolean;
   /** The imperfective past: કરતો હતો. */
   isHabitual?: boolean;
+  /** The clause ends in કે નહીં or કે કેમ. */
+  hasAlternative?: boolean;
   /** The second verb of a compound: જવું in લઈ જવું. */
   vector?: string;
   /** An English verb that governs the main verb: "start" for કરવા લાગ્યો. */
@@ -95,6 +97,8 @@ export interface Phrase extends CaseMarking {
   particle?: string;
   /** English text that follows the head: a number, or a parenthesis. */
   label?: string;
+  /** The phrase that an adjective governs. */
+  complement?: Phrase;
   /** A finite relative clause. */
   relativeClause?: Phrase;
   hasComma?: boolean;

@@ -6,18 +6,25 @@ import { capitalize } from '../generation/orthography';
 import { findLoanword } from '../lexicon/loanwords';
 import { findSenses, getNounClass, type Sense } from '../lexicon/reverse-index';
 import { createWord } from '../phrases';
-import { FORMATION_RULES, HONORIFIC_PATTERNS, LETTER_NAMES } from '../tables/word-formation';
-import { ERGATIVE, type Category, type Word } from '../tree';
+import {
+  FORMATION_RULES,
+  HONORIFIC_PATTERNS,
+  LETTER_NAMES,
+  PLACE_NAME_PATTERN,
+} from '../tables/word-formation';
+import type { Category, Word } from '../tree';
 import { segmentSuffixes } from './segment-suffixes';
 
 type Guess = Pick<Word, 'category' | 'english' | 'cost'> & Partial<Word>;
 
 const LOANWORD_COST = 2.7;
+const ERGATIVE_ENDING_COST = 0.6;
 const ACRONYM_COST = 2.9;
 const DERIVED_WORD_COST = 3.1;
 const COMPOUND_COST = 3.5;
 const NAME_COST = 5;
 const MINIMUM_COMPOUND_PART_LENGTH = 3;
+const MINIMUM_COMPOUND_PART_SCORE = 2;
 const MAXIMUM_WORD_LENGTH = 30;
 
 const LETTER_PATTERN = new RegExp(
@@ -48,7 +55,8 @@ function classifyEnglishWord(word: string): Omit<Guess, 'cost'> {
 function guessLoanword(host: string): Guess[] {
   const loanword = findLoanword(host);
   if (!loanword) return [];
-  const cost = LOANWORD_COST + loanword.distance;
+  // A final એ or ે is more often the ergative than a vowel of the loanword.
+  const cost = LOANWORD_COST + loanword.distance + (/[એે]$/.test(host) ? ERGATIVE_ENDING_COST : 0);
   const guess = classifyEnglishWord(loanword.english);
   return [
     { ...guess, cost, isLoanword: true, isGuess: loanword.distance > 0.5 || host.length < 4 },
@@ -92,7 +100,8 @@ function guessCompound(host: string): Guess[] {
   for (let index = MINIMUM_COMPOUND_PART_LENGTH; index <= lastIndex; index++) {
     const modifier = findSense([host.slice(0, index)], 'noun', 'adjective', 'name', 'numeral');
     const head = modifier && findSense([host.slice(index)], 'noun', 'adjective');
-    if (!modifier || !head) continue;
+    if (!modifier || !head || Math.min(modifier.score, head.score) < MINIMUM_COMPOUND_PART_SCORE)
+      continue;
     const cost = COMPOUND_COST + (host.length < 8 ? 0.8 : 0);
     const { category, gender, nounClass } = head;
     guesses.push({
@@ -109,6 +118,14 @@ function guessCompound(host: string): Guess[] {
 function guessName(host: string): Guess {
   const english = capitalize(romanizeText(host.replace(/(?<=[ાુ])ં$/, '')));
   const gender = HONORIFIC_PATTERNS.find(([pattern]) => pattern.test(host))?.[1];
+  if (PLACE_NAME_PATTERN.test(host))
+    return {
+      category: 'name',
+      english,
+      cost: LOANWORD_COST,
+      nounClass: 'location',
+      isGuess: false,
+    };
   if (!gender) return { category: 'name', english, cost: NAME_COST };
   return { category: 'name', english, cost: 1, gender, nounClass: 'person', isGuess: false };
 }
@@ -135,7 +152,7 @@ export function listGuessedReadings(text: string): Word[] {
   return segmentSuffixes(text).flatMap(({ host, cost, clitic, marker, isAttributive }) => {
     if (clitic || host.length < Math.min(text.length, 2)) return [];
     // A name that seems to end in a postposition usually does, if enough of it remains.
-    const isLikelySuffix = host.length >= (marker === ERGATIVE ? 3 : 4) && cost < 1;
+    const isLikelySuffix = host.length >= 3 && cost < 1;
     return guessHost(host).map((guess) => {
       const suffixCost = guess.cost === NAME_COST && isLikelySuffix ? -cost : cost;
       const fields = { isGuess: true, ...guess, lemma: host, marker, isAttributive };

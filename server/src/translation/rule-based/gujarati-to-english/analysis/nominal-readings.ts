@@ -9,12 +9,15 @@ import { createWord } from '../phrases';
 import { HUMAN_PRONOUNS, PARADIGM_PRONOUNS, PERSONAL_PRONOUNS } from '../tables/pronouns';
 import { ERGATIVE, GENITIVE, type Category, type Word } from '../tree';
 import { convertSuffix, type Segmentation } from './segment-suffixes';
-import { KINSHIP_NOUNS } from '../tables/noun-classes';
+import { KINSHIP_NOUNS, PLURAL_NOUNS } from '../tables/noun-classes';
 
 const PRONOUN_COST = 0.6;
 /** આપ and its forms are more often forms of આપવું. */
 const HONORIFIC_PRONOUN_COST = 2;
 const PREFERRED_WORD_COST = 1.25;
+const NAME_COST = 1.7;
+/** A short name is often also a common noun. */
+const SHORT_NAME_COST = 2.15;
 const INFLECTION_COST = 0.15;
 const SPELLING_VARIANT_COST = 0.9;
 const MARKED_MODIFIER_COST = 1.2;
@@ -47,7 +50,8 @@ export function getSenseCost(score: number): number {
 function getLexicalCost({ lemma, score, category, english }: Sense): number {
   if (score === TABLE_SCORE && (category === 'noun' || category === 'adjective'))
     return PREFERRED_WORD_COST;
-  if (score === TABLE_SCORE || category === 'name') return getSenseCost(Math.max(score, 5));
+  if (score === TABLE_SCORE) return getSenseCost(score);
+  if (category === 'name') return lemma.length > 4 ? NAME_COST : SHORT_NAME_COST;
   const isDescription = lemma.includes(' ') && !english.includes(' ');
   const isGenitive = category === 'adjective' && lemma.endsWith(GENITIVE) && lemma.length > 5;
   return (
@@ -83,7 +87,8 @@ export function listNounReadings(text: string, part: Segmentation): Word[] {
         // The form in -ા is a plural in the direct case, and a singular before a postposition.
         const isHonorific = KINSHIP_NOUNS.has(word.english) && word.english !== 'son';
         const isDirectPlural = isPlural === undefined && !part.marker;
-        word.isPlural = isPlural || (isDirectPlural && !isHonorific);
+        word.isPlural =
+          isPlural || (isDirectPlural && !isHonorific) || PLURAL_NOUNS.has(word.english);
         return isLocative ? { ...word, marker: ERGATIVE, cost: word.cost + INFLECTION_COST } : word;
       });
   });

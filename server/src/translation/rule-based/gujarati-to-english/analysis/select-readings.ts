@@ -42,12 +42,19 @@ function listTokenReadings(input: Input, previous: Input | undefined): Word[] {
 function listSpans(inputs: Input[], start: number): Word[][] {
   const [first = BOUNDARY, second] = inputs.slice(start, start + 2);
   const spans = [listTokenReadings(first, inputs[start - 1])];
-  const isOrdinal = ORDINAL_SUFFIX_PATTERN.test(second?.text ?? '') && second?.text !== 'માં';
+  const isOrdinal =
+    ORDINAL_SUFFIX_PATTERN.test(second?.text ?? '') && !/^(થી|માં)$/.test(second?.text ?? '');
   if (/^\d+$/.test(first.text) && isOrdinal) {
     const isYear = first.text.length === 4;
     return isYear ? spans : [[], [createWord(formatOrdinal(first.text), 'adjective')]];
   }
-  if (!isWordToken(first) || !startsExpression(first.text)) return spans;
+  if (!isWordToken(first)) return spans;
+  if (second?.text === first.text) {
+    // A doubled word has the meaning of the single word, unless the pair is listed: રમતાં રમતાં.
+    const readings = listLexicalReadings(`${first.text} ${first.text}`);
+    return [...spans, readings.length > 0 ? readings : listWordReadings(first.text)];
+  }
+  if (!startsExpression(first.text)) return spans;
   let text = first.text;
   for (const input of inputs.slice(start + 1, start + MAXIMUM_EXPRESSION_LENGTH)) {
     if (!isWordToken(input)) break;

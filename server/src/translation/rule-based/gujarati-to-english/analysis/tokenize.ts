@@ -22,8 +22,12 @@ const TOKEN_PATTERN = new RegExp(
 /** A hyphen between Gujarati words joins them like a space. */
 const INNER_HYPHEN_PATTERN = /(?<=[ઁ-ૣ\d])-(?=[ઁ-ૣ])/g;
 
+/** A colon that stands for the visarga: સંભવત:, પુન:. */
+const VISARGA_PATTERN = /(?<=વત|ન્યત|મશ|પુન|મૂળત|અંશત|દુ):/g;
+
 export function tokenize(sentence: string): Token[] {
   const text = convertToAsciiDigits(sentence)
+    .replace(VISARGA_PATTERN, 'ઃ')
     .replace(INNER_HYPHEN_PATTERN, ' ')
     .replace(/"+/g, '"');
   return [...text.matchAll(TOKEN_PATTERN)].map((match): Token => {

@@ -1,12 +1,9 @@
 import { isNominalWord } from '../phrases';
-import { COPULA } from '../tables/auxiliaries';
-import {
-  DATIVE_POSTPOSITIONS,
-  DEPENDENT_POSTPOSITIONS,
-  VERBAL_POSTPOSITIONS,
-} from '../tables/postpositions';
+import { COPULA, findAuxiliaryRule } from '../tables/auxiliaries';
+import { DATIVE_POSTPOSITIONS, DEPENDENT_POSTPOSITIONS } from '../tables/postpositions';
 import { DATIVE, ERGATIVE, GENITIVE, type Category, type Word } from '../tree';
-import { CLAUSE_RESUMERS } from '../tables/pronouns';
+import { CLAUSE_RESUMERS, QUESTION_WORDS } from '../tables/pronouns';
+import { findVerbSenses } from '../lexicon/verb-index';
 
 const IMPOSSIBLE = 8;
 const COORDINATORS = ['and', 'or', 'as well as', 'that', 'such as', 'that is'];
@@ -39,11 +36,13 @@ function canStartNounPhrase(word: Word): boolean {
 function getPostpositionCost(previous: Word, { lemma }: Word): number {
   if (is(previous, 'verb')) {
     const isParticiple = hasForm(previous, /^(infinitive|imperfective|prospective)|gentive/);
-    const followsPerfective = /^(પછી|બાદ|વગર|વિના|છતાં|મુજબ|પ્રમાણે|અનુસાર|પહેલા|બદલ)/.test(lemma);
+    const followsPerfective = /^(પછી|બાદ|વગર|વિના|છતાં|મુજબ|પ્રમાણે|અનુસાર|પહેલા|બદલ|કરતા)/.test(lemma);
     const isPerfective = hasForm(previous, /^perfective/) && /ાં?$/.test(previous.text);
     return isParticiple || (isPerfective && followsPerfective) ? -0.8 : IMPOSSIBLE;
   }
-  if (VERBAL_POSTPOSITIONS.has(lemma)) return IMPOSSIBLE;
+  if (lemma === 'સમયે' && !is(previous, 'noun')) return IMPOSSIBLE;
+  if (lemma.startsWith('કરતા') && findVerbSenses(`${previous.text} કરવું`).length > 0) return 0.4;
+  if (previous.lemma.startsWith('કરતા')) return IMPOSSIBLE;
   if (is(previous, 'postposition')) return lemma === 'થી' || previous.lemma === GENITIVE ? -0.5 : 2;
   if (is(previous, 'particle')) return previous.lemma === 'જ' ? 0 : IMPOSSIBLE;
   if (is(previous, 'punctuation', 'conjunction', 'negation', 'degree')) return IMPOSSIBLE;
@@ -59,7 +58,7 @@ function getPostpositionCost(previous: Word, { lemma }: Word): number {
 }
 
 function getConjunctionCost(previous: Word, { lemma, english }: Word): number {
-  if (endsClause(previous)) return -0.8;
+  if (endsClause(previous)) return lemma === 'માટે' ? 0.6 : -0.8;
   if (is(previous, 'verb')) return 2;
   if (CORRELATIVES.test(lemma)) return previous.text === ',' && lemma === 'તો' ? -0.5 : 1.5;
   if (isBoundary(previous)) return -0.5;
@@ -69,7 +68,8 @@ function getConjunctionCost(previous: Word, { lemma, english }: Word): number {
 /** Returns the cost of `next` after a word whose category restricts what follows it. */
 function getCostAfter(previous: Word, next: Word): number {
   if (previous.marker === GENITIVE && !is(previous, 'postposition')) {
-    return canStartNounPhrase(next) || is(next, 'postposition') ? 0 : 0.7;
+    if (is(next, 'noun')) return -0.2;
+    return canStartNounPhrase(next) || is(next, 'postposition') || next.lemma === COPULA ? 0 : 0.9;
   }
   if (previous.marker) return 0;
   switch (previous.category) {
@@ -78,9 +78,13 @@ function getCostAfter(previous: Word, next: Word): number {
       return canStartNounPhrase(next) ? -0.5 : 1;
     case 'degree':
       if (/^(about|only|at )/.test(previous.english)) return is(next, 'numeral') ? -0.8 : 1;
-      return is(next, 'adjective', 'adverb', 'degree') && !next.marker ? -0.7 : 2;
+      return is(next, 'adjective', 'adverb', 'degree') &&
+        !next.marker &&
+        !QUESTION_WORDS.has(next.lemma)
+        ? -0.7
+        : 2;
     case 'adjective':
-      if (is(next, 'noun') || next.lemma === COPULA) return -0.3;
+      if (is(next, 'noun') || next.lemma === COPULA) return -0.4;
       return is(next, 'pronoun', 'adverb') ? 0.5 : 0;
     case 'numeral':
       return is(next, 'noun', 'numeral') ? -0.4 : 0;
@@ -92,6 +96,9 @@ function getCostAfter(previous: Word, next: Word): number {
       return getCostAfterVerb(previous, next);
     case 'name':
       return is(next, 'name') ? -0.4 : 0;
+    case 'postposition':
+      // સહી કરતાં પહેલાં is "before signing", not a comparison.
+      return previous.lemma.startsWith('કરતા') && next.lemma.startsWith('પહેલા') ? 2 : 0;
     default:
       return 0;
   }
@@ -100,10 +107,21 @@ function getCostAfter(previous: Word, next: Word): number {
 function getCostAfterVerb(verb: Word, next: Word): number {
   const isFinite = hasForm(verb, /^(copula|present|future|perfective|imperative|counterfactual)/);
   if (is(next, 'negation')) return -0.8;
+  if (verb.forms?.[0]?.isNegative && hasForm(next, /erfective|prospective/)) return -1.3;
   if (isBoundary(next)) return isFinite ? (next.text === '' ? -0.3 : -0.9) : 0.1;
-  if (next.lemma === COPULA) return hasForm(verb, /^(conjunctive|futureImp)/) ? 1 : -0.7;
+  if (next.lemma === COPULA) {
+    const isPresent =
+      hasForm(verb, /^present/) && hasForm(next, /^copula/) && !next.forms?.[0]?.isNegative;
+    return isPresent ||
+      hasForm(verb, /erfective|esultative|infinitive|prospective|gentive|copula/) ||
+      verb.lemma === COPULA
+      ? -0.7
+      : 1;
+  }
   if (is(next, 'verb')) {
-    return hasForm(verb, /connective|conjunctive|infinitive|imperfective|prospective/) ? -0.6 : 1;
+    if (findAuxiliaryRule(verb, next)) return -0.7;
+    if (hasForm(verb, /conjunctive|infinitive/) || /વાનું$|તાં$/.test(verb.text)) return -0.3;
+    return hasForm(verb, /connective|imperfective|esultative/) ? 0.4 : 1;
   }
   if (is(next, 'postposition', 'particle') || verb.lemma === COPULA) return 0;
   if (CLAUSE_RESUMERS.has(next.lemma)) return -0.4;
@@ -114,6 +132,10 @@ function getCostAfterVerb(verb: Word, next: Word): number {
 /** Returns the cost of `next` where its category restricts what precedes it. */
 function getCostBefore(previous: Word, next: Word): number {
   switch (next.category) {
+    case 'verb':
+      return !is(previous, 'verb') && findVerbSenses(`${previous.text} ${next.lemma}`).length > 0
+        ? -0.7
+        : 0;
     case 'determiner':
       // After a comma or કે, જે refers back, and is a pronoun.
       return next.lemma === 'જે' && /^(,|કે)$/.test(previous.text) ? 1.5 : 0;

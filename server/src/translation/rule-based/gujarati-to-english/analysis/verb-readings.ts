@@ -52,12 +52,19 @@ function analyzeVerb(host: string): VerbReading[] {
 function findSource(infinitive: string): Pick<Word, 'lemma' | 'derivation'> | undefined {
   if (findVerbSenses(infinitive).length > 0) return { lemma: infinitive };
   for (const derivation of DERIVATIONS) {
-    const lemma = findDerivationSources(infinitive, derivation).find(isKnownVerb);
+    // Writers often leave the stem vowel long: પીરસાવું for પિરસાવું.
+    const unshortened =
+      derivation === 'passive' && /ાવું$/.test(infinitive) ? [infinitive.replace(/ાવું$/, 'વું')] : [];
+    const lemma = [...findDerivationSources(infinitive, derivation), ...unshortened].find(
+      isKnownVerb,
+    );
     if (lemma) return { lemma, derivation };
   }
   // A causative of a causative: બનાવડાવવું, પીવડાવવું.
   const base = infinitive.replace(/(?:વ?ડાવ|ાવ)વું$/, '');
-  const lemma = [`${base}વું`, `${base}વવું`].find((verb) => base !== infinitive && isKnownVerb(verb));
+  const lemma = [`${base}વું`, `${base}વવું`, `${base}ાવવું`].find(
+    (verb) => base !== infinitive && isKnownVerb(verb),
+  );
   if (lemma) return { lemma, derivation: 'causative' };
   return isKnownVerb(infinitive) ? { lemma: infinitive } : undefined;
 }
@@ -90,12 +97,16 @@ function listReadingsOfSpelling(text: string, host: string, part: Segmentation):
     const source = findSource(infinitive);
     const forms = readings.filter((reading) => reading.infinitive === infinitive);
     if (!source || (source.derivation && forms.every(isRareForm))) return [];
+    // બંધાવી is "had built", and hardly the feminine infinitive of બંધાવું.
+    const isPassiveInfinitive =
+      /ાવું$/.test(infinitive) && /ાવ(ી|ો|ું)$/.test(host) && infinitive.length > 5;
     const cost =
       getLemmaCost(source.lemma) +
       part.cost +
       (source.derivation ? DERIVATION_COST : 0) +
       (host === part.host ? 0 : SPELLING_VARIANT_COST) +
-      (forms.every(isRareForm) ? RARE_FORM_COST : 0);
+      (forms.every(isRareForm) ? RARE_FORM_COST : 0) +
+      (isPassiveInfinitive ? DERIVATION_COST : 0);
     const { marker, isAttributive, clitic } = part;
     return [createWord(text, 'verb', { ...source, forms, cost, marker, isAttributive, clitic })];
   });

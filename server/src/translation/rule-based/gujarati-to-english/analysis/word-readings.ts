@@ -14,19 +14,35 @@ const readingsByText = new Map<string, Word[]>();
 
 /** Returns the readings of a word or an expression that the lexicon and the rule tables have. */
 export function listLexicalReadings(text: string): Word[] {
-  return segmentSuffixes(text).flatMap((part) => [
+  const readings = segmentSuffixes(text).flatMap((part) => [
     ...listNounReadings(text, part),
     ...listModifierReadings(text, part),
     ...(text.includes(' ') ? [] : listPronounReadings(text, part)),
     ...(text.includes(' ') ? [] : listVerbReadings(text, part)),
   ]);
+  // A listed word is likelier than a passive or causative that is spelled like it: મનાઈ.
+  const isListed = readings.some(({ lemma, category }) => lemma === text && category !== 'verb');
+  const isFunctionWord = readings.some(({ lemma, cost }) => lemma === text && cost <= 1);
+  return readings
+    .filter(({ derivation }) => !isListed || !derivation)
+    .map((word) =>
+      isFunctionWord && word.category === 'verb' && word.cost > 1
+        ? { ...word, cost: word.cost + 1 }
+        : word,
+    );
 }
 
 /** Reads a case suffix that is written apart from its noun: ભારત નો. */
 function listSuffixReadings(text: string): Word[] {
   if (!SEPARATE_SUFFIX_PATTERN.test(text)) return [];
   const { marker, isAttributive } = convertSuffix(text.replace(/^(નુ|મા)$/, '$1ં'));
-  return [createWord(text, 'postposition', { lemma: marker, isAttributive, cost: 1.2 })];
+  return [
+    createWord(text, 'postposition', {
+      lemma: marker,
+      isAttributive,
+      cost: text === 'મા' ? 2.6 : 1.2,
+    }),
+  ];
 }
 
 function analyzeWord(text: string): Word[] {

@@ -2,7 +2,13 @@ import { getIndefiniteArticle } from '@/common/english/indefinite-article';
 import { isUncountableNoun } from '@/common/english/inflect';
 import { parseWordSet } from '@/common/english/word-list';
 import { hasCategory } from '../phrases';
-import { KINSHIP_NOUNS, ZERO_ARTICLE_NOUNS } from '../tables/noun-classes';
+import { ENGLISH_PRONOUN_FORMS } from '../tables/pronouns';
+import {
+  BODY_PARTS,
+  KINSHIP_NOUNS,
+  RANKED_NOUNS,
+  ZERO_ARTICLE_NOUNS,
+} from '../tables/noun-classes';
 import { BARE_LOCATIONS } from '../tables/postpositions';
 import { GENITIVE, type Phrase } from '../tree';
 import type { Context, Role } from './context';
@@ -16,11 +22,12 @@ const DEFINITE_MODIFIER_PATTERN =
 const DEFINITE_NAME_PATTERN =
   /^(United|US$|USA$|UK$|UN$|U\.S|Soviet|Netherlands|Philippines|Himalayas)|(Ocean|Sea|River|Empire|Union|Islands|Republic)$/;
 
-function hasDefiniteModifier({ dependents }: Phrase): boolean {
+function hasDefiniteModifier({ head, dependents }: Phrase): boolean {
   return dependents.some(
     (modifier) =>
       DEFINITE_MODIFIER_PATTERN.test(modifier.head.english) ||
-      modifier.dependents.some(({ head }) => head.english === 'most'),
+      (modifier.head.lemma === 'બીજું' && RANKED_NOUNS.has(head.english)) ||
+      modifier.dependents.some((degree) => degree.head.english === 'most'),
   );
 }
 
@@ -45,6 +52,15 @@ export function selectArticle(phrase: Phrase, text: string, role: Role, context:
   if (category === 'name') return DEFINITE_NAME_PATTERN.test(text) ? 'the' : '';
   if (category !== 'noun' || role === 'fragment' || /^\d/.test(phrase.label ?? '')) return '';
   const isBare = phrase.dependents.length === 0;
+  if (isBare && /^[A-Z][a-z]+$/.test(english)) return '';
+  if (
+    role !== 'subject' &&
+    BODY_PARTS.has(english) &&
+    !phrase.dependents.some(({ marker }) => marker)
+  ) {
+    const possessive = ENGLISH_PRONOUN_FORMS.get(context.discourse.subjectPronoun ?? '')?.[1];
+    if (possessive && possessive !== 'its') return possessive;
+  }
   if (isBare && KINSHIP_NOUNS.has(english) && role !== 'predicate') return 'my';
   if (isBare && role === 'oblique' && BARE_LOCATIONS.has(english)) return '';
   if (isBare && ZERO_ARTICLE_NOUNS.has(english)) return '';

@@ -1,10 +1,10 @@
 import { parseWordSet } from '@/common/english/word-list';
 import { parsePhraseSet } from '../../parse-table';
-import { hasCategory, isNominal, isTime } from '../phrases';
+import { hasCategory, isAnimate, isNominal, isTime } from '../phrases';
 import { OBJECT_PREPOSITIONS } from '../tables/postpositions';
 import { NON_ASSERTIVE_FORMS } from '../tables/pronouns';
 import type { Roles } from '../transfer/roles';
-import { GENITIVE, type Phrase } from '../tree';
+import { DATIVE, ERGATIVE, GENITIVE, type Phrase } from '../tree';
 import type { Context } from './context';
 import { convertToAdverb, renderComparedModifier, renderModifier } from './modifiers';
 import { renderNounPhrase, renderPrepositionalPhrase } from './noun-phrases';
@@ -12,7 +12,7 @@ import { joinWords } from './orthography';
 import { getReflexive } from './pronouns';
 
 const DOUBLE_OBJECT_VERBS = parseWordSet(
-  'give tell show send teach ask offer lend pay bring call wish',
+  'give tell show send teach ask offer lend pay bring call wish take',
 );
 /** Verbs after which an adjective describes the subject or the object. */
 const LINKING_VERBS = parseWordSet(`
@@ -32,6 +32,9 @@ function isComparison({ marker }: Phrase): boolean {
 
 export function renderAdjunct(phrase: Phrase, context: Context): string {
   if (phrase.verb) return context.renderEmbeddedClause(phrase, context, false);
+  // An agent or a recipient that found no role shows that the verb was misread.
+  const isStranded = (phrase.marker === ERGATIVE || phrase.marker === DATIVE) && isAnimate(phrase);
+  if (isStranded && context.verb) context.discourse.isApproximate = true;
   if (phrase.marker) return renderPrepositionalPhrase(phrase, context);
   if (isNominal(phrase)) {
     if (phrase.head.english === 'oneself') return getReflexive(context);
@@ -48,7 +51,11 @@ export function renderAdjunct(phrase: Phrase, context: Context): string {
   if (english === 'oneself') return getReflexive(context);
   const adverb = category === 'adjective' && context.verb ? convertToAdverb(english) : english;
   const text = (context.isNonAssertive && NON_ASSERTIVE_FORMS.get(adverb)) || adverb;
-  return renderModifier({ ...phrase, head: { ...phrase.head, english: text } });
+  const complement = phrase.complement && renderPrepositionalPhrase(phrase.complement, context);
+  return joinWords(
+    renderModifier({ ...phrase, head: { ...phrase.head, english: text } }),
+    complement,
+  );
 }
 
 export function renderPredicate(predicate: Phrase, roles: Roles, context: Context): string {
@@ -60,12 +67,19 @@ export function renderPredicate(predicate: Phrase, roles: Roles, context: Contex
     );
   if (predicate.marker === GENITIVE && hasCategory(predicate, 'pronoun'))
     return renderNounPhrase(predicate, 'predicate', context);
+  if (predicate.marker === GENITIVE && predicate.head.english === 'year')
+    return `${renderNounPhrase(predicate, 'predicate', context)} old`;
   if (predicate.marker) return renderPrepositionalPhrase(predicate, context);
   if (!hasCategory(predicate, 'adjective'))
     return renderNounPhrase(predicate, 'predicate', context);
   if (!LINKING_VERBS.has(roles.verb)) return renderAdjunct(predicate, context);
   if (predicate.head.isGuess) context.discourse.isApproximate = true;
-  return renderComparedModifier(predicate, roles.adjuncts.some(isComparison));
+  const complement =
+    predicate.complement && renderPrepositionalPhrase(predicate.complement, context);
+  return joinWords(
+    renderComparedModifier(predicate, roles.adjuncts.some(isComparison)),
+    complement,
+  );
 }
 
 /** Orders adjuncts: the reverse of the source, with times and then clauses last. */
@@ -106,7 +120,10 @@ export function renderComplements(verbText: string, roles: Roles, context: Conte
     !roles.features.isPassive &&
     (hasCategory(indirectObject, 'pronoun') || !/^(give|send|bring|pay)$/.test(verb));
   const isObjectControlled = object?.verb !== undefined || /^(make|consider|call|name)$/.test(verb);
-  const precedes = isRecipientFirst || isObjectControlled;
+  const precedes =
+    isRecipientFirst ||
+    isObjectControlled ||
+    (!object && !/^(say|speak|explain|suggest|seem)$/.test(verb));
 
   const particle = hasCategory(object, 'pronoun')
     ? (PARTICLE_PATTERN.exec(verbText)?.[0] ?? '')

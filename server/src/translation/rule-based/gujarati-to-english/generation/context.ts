@@ -18,6 +18,7 @@ export interface Context {
   verb?: string;
   /** The clause is negative, a question or a condition, so "some" becomes "any". */
   isNonAssertive?: boolean;
+  isPerfect?: boolean;
   /** The English for તે in this position. */
   thirdPersonPronoun?: string;
   /** Phrases contain clauses. Passing the function avoids an import cycle. */

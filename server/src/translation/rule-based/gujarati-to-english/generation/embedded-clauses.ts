@@ -77,9 +77,12 @@ function renderModifyingClause(clause: Phrase, roles: Roles, context: Context): 
   if (roles.verb === 'have') return renderComplements('with', roles, context);
   const isPassiveParticiple = isPassive || (nonFiniteForm === 'perfective' && !isProgressive);
   if (!isPassiveParticiple) return renderVerbPhrase(roles, context, 'presentParticiple');
-  const participle = roles.verb.startsWith('be ')
-    ? roles.verb.slice('be '.length)
-    : inflect(roles.verb, 'pastParticiple');
+  const participle =
+    roles.verb === 'become'
+      ? 'made'
+      : roles.verb.startsWith('be ')
+        ? roles.verb.slice('be '.length)
+        : inflect(roles.verb, 'pastParticiple');
   const complements = {
     ...roles,
     object: roles.object ?? roles.subject,
@@ -141,6 +144,7 @@ function renderFiniteDependent(
   context.discourse.isApproximate ||= discourse.isApproximate;
   if (roles.features.isImperative === undefined)
     context.discourse.subjectPronoun ??= discourse.subjectPronoun;
+  if (roles.features.hasAlternative) return `whether ${text}`;
   if (hasOwnLink)
     return joinWords(
       !isModifier && clause.marker !== GENITIVE && PREPOSITIONS.get(clause.marker),

@@ -122,13 +122,23 @@ function renderCommand(roles: Roles, adverbs: string[], context: Context): strin
   );
 }
 
+/** Moves a clause that is the subject of an adjective to the end: "it is safe to travel". */
+function extraposeSubject(roles: Roles): Phrase | undefined {
+  const { subject, predicate } = roles;
+  if (!subject?.verb || !hasCategory(predicate, 'adjective') || roles.verb !== 'be') return subject;
+  const nonFiniteForm = subject.verb.nonFiniteForm && 'infinitive';
+  roles.adjuncts = [...roles.adjuncts, { ...subject, verb: { ...subject.verb, nonFiniteForm } }];
+  return undefined;
+}
+
 function renderStatement(
   roles: Roles,
   adverbs: string[],
   style: ClauseStyle,
   context: Context,
 ): string {
-  const { subject, isExistential, features } = roles;
+  const { isExistential, features } = roles;
+  const subject = extraposeSubject(roles);
   const subjectContext = {
     ...context,
     isNonAssertive: style.isQuestion,
@@ -181,6 +191,8 @@ function renderPriorActions(roles: Roles, style: ClauseStyle, context: Context):
     roles,
     ({ verb }) => verb?.nonFiniteForm === 'conjunctive' && !verb.isNegative,
   );
+  if (subject && actions.length > 0)
+    registerSubject(subject, { ...context, thirdPersonPronoun: selectThirdPerson(roles, context) });
   return actions.map((action, index) => {
     const actor = subject && index === 0 ? [{ ...subject, marker: subject.head.marker }] : [];
     const verb = {
@@ -206,6 +218,7 @@ export function renderFiniteClause(
   const context = {
     ...outer,
     verb: roles.verb,
+    isPerfect: roles.features.isPerfect,
     isNonAssertive,
     thirdPersonPronoun: outer.discourse.personPronoun,
   };

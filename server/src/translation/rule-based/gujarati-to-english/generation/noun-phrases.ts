@@ -1,7 +1,13 @@
 import { inflect, isUncountableNoun } from '@/common/english/inflect';
 import { getIndefiniteArticle } from '@/common/english/indefinite-article';
 import { hasCategory, isAnimate, isNominalWord, isTime } from '../phrases';
-import { INVARIANT_UNITS, MEASURE_NOUNS, PLURAL_NOUNS, TITLES } from '../tables/noun-classes';
+import {
+  INVARIANT_UNITS,
+  MEASURE_NOUNS,
+  PLURAL_NOUNS,
+  RANKED_NOUNS,
+  TITLES,
+} from '../tables/noun-classes';
 import { NON_ASSERTIVE_FORMS } from '../tables/pronouns';
 import { GENITIVE, type Phrase } from '../tree';
 import { selectArticle } from './articles';
@@ -69,6 +75,7 @@ function renderPossessor(possessor: Phrase, noun: Phrase, context: Context): str
 function formsCompound(possessor: Phrase, noun: Phrase): boolean {
   const isBare = possessor.dependents.length === 0 && !possessor.coordination && !possessor.label;
   if (!isBare || !hasCategory(possessor, 'noun') || possessor.head.isPlural) return false;
+  if (noun.dependents.at(-1) !== possessor) return false;
   return !/^(kind|type|part|number|amount|end|use|lack|size|top|beginning|form|group|piece|cause|level|history|result|side|middle|area|rest|cost|price|date|name|quality|colou?r|list)$/.test(
     noun.head.english,
   );
@@ -88,19 +95,37 @@ function addModifier(
     parts.determiners.push(renderPossessor(modifier, noun, context));
   } else if (modifier.marker === GENITIVE && formsCompound(modifier, noun)) {
     parts.premodifiers.push(modifier.head.english);
+  } else if (
+    modifier.marker === GENITIVE &&
+    modifier.head.english === 'year' &&
+    isAnimate(noun) &&
+    hasCategory(modifier.dependents[0], 'numeral')
+  ) {
+    parts.premodifiers.push(`${modifier.dependents.map(renderModifier).join(' ')}-year-old`);
   } else if (modifier.marker) {
     parts.postmodifiers.unshift(
       renderPrepositionalPhrase(modifier, { ...context, verb: undefined }),
     );
+  } else if (modifier.complement) {
+    const complement = renderPrepositionalPhrase(modifier.complement, {
+      ...context,
+      verb: undefined,
+    });
+    parts.postmodifiers.unshift(`${renderModifier(modifier)} ${complement}`);
   } else if (hasCategory(modifier, 'determiner')) {
     parts.determiners.push(renderDeterminer(modifier, noun, context));
   } else if (isNominalWord(modifier.head)) {
     parts.premodifiers.push(renderCompoundPart(modifier, noun));
+  } else if (modifier.head.lemma === 'બીજું' && RANKED_NOUNS.has(noun.head.english)) {
+    parts.premodifiers.push(noun.head.english === 'day' ? 'next' : 'second');
   } else parts.premodifiers.push(renderModifier(modifier));
 }
 
 function renderCompoundPart({ head, label }: Phrase, noun: Phrase): string {
-  if (MEASURE_NOUNS.has(head.english)) {
+  if (
+    MEASURE_NOUNS.has(head.english) &&
+    noun.dependents.some((other) => hasCategory(other, 'numeral', 'determiner'))
+  ) {
     const isCounted = isPlural({ ...noun, head }) && !INVARIANT_UNITS.has(head.english);
     return `${isCounted ? inflect(head.english, 'plural') : head.english} of`;
   }
@@ -174,7 +199,9 @@ function renderSimpleNounPhrase(phrase: Phrase, role: Role, context: Context): s
     phrase.label,
     ...parts.postmodifiers,
     relativeClause && `, ${relativeClause},`,
-  ).replace(/^an other\b/, 'another');
+  )
+    .replace(/^an other\b/, 'another')
+    .replace(/^(?:more|other) (two|three|four|five|\d+) /, '$1 more ');
 }
 
 export function renderNounPhrase(phrase: Phrase, role: Role, context: Context): string {
@@ -185,7 +212,7 @@ export function renderNounPhrase(phrase: Phrase, role: Role, context: Context): 
 }
 
 export function renderPrepositionalPhrase(phrase: Phrase, context: Context): string {
-  const preposition = selectPreposition(phrase, context.verb);
+  const preposition = selectPreposition(phrase, context);
   const thirdPersonPronoun = /^(સાથે|પાસે|પાસેથી|ને|સામે)$/.test(phrase.marker)
     ? (context.discourse.personPronoun ?? 'he')
     : 'it';

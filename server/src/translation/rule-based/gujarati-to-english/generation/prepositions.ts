@@ -7,6 +7,7 @@ import {
   TIME_PREPOSITIONS,
 } from '../tables/postpositions';
 import { ERGATIVE, type Phrase } from '../tree';
+import type { Context } from './context';
 
 const DEICTIC_PATTERN = /^(this|that|last|next|every|which)$/;
 
@@ -16,7 +17,7 @@ function selectTimePreposition({ head, marker, dependents, label }: Phrase): str
   if (isDuration && /^(પહેલા|અગાઉ|પૂર્વે)/.test(marker)) return 'ago';
   if (isDuration && (marker === 'થી' || marker === 'સુધી')) return 'for';
   const isDeictic = dependents.some((other) => DEICTIC_PATTERN.test(other.head.english));
-  if (marker === ERGATIVE && isDeictic && head.english !== 'time') return '';
+  if (marker === ERGATIVE && isDeictic && head.lemma !== 'સમય') return '';
   if (MONTHS.has(head.english) && (marker === ERGATIVE || marker === 'માં')) {
     return hasNumeral || /^\d\d?$/.test(label ?? '') ? 'on' : 'in';
   }
@@ -26,10 +27,11 @@ function selectTimePreposition({ head, marker, dependents, label }: Phrase): str
 }
 
 /** Returns the preposition for the marker of `phrase`. It is empty where English uses none. */
-export function selectPreposition(phrase: Phrase, verb: string | undefined): string {
+export function selectPreposition(phrase: Phrase, { verb, isPerfect }: Context): string {
   const { head, marker } = phrase;
   const timePreposition = isTime(phrase) ? selectTimePreposition(phrase) : undefined;
-  if (timePreposition !== undefined) return timePreposition;
+  if (timePreposition !== undefined)
+    return timePreposition === 'since' && !isPerfect ? 'from' : timePreposition;
   const governedPreposition = isTime(phrase)
     ? undefined
     : GOVERNED_PREPOSITIONS.get(`${verb} ${marker}`);

@@ -10,6 +10,7 @@ const REFLEXIVE_COLUMN = 3;
 
 export function isPlural({ head, dependents, coordination }: Phrase): boolean {
   if (coordination?.conjunction === 'and') return true;
+  if (head.lemma === 'સમય') return false;
   if (head.category === 'numeral') return head.english !== 'one' && !/^\d/.test(head.english);
   return (
     head.category !== 'name' &&
@@ -28,7 +29,10 @@ function isPluralQuantifier({ head, dependents, marker }: Phrase): boolean {
     );
   }
   if (head.category !== 'determiner') return /^(various|several|numerous)$/.test(head.english);
-  return /^(both|many|.*s of)$/.test(head.english) || /^(કેટલા|ઘણા|બધા|તમામ|થોડા)/.test(head.text);
+  return (
+    /^(both|many|.*s of)$/.test(head.english) ||
+    /^(કેટલા|ઘણા|બધા|તમામ|થોડા|આટલા|એટલા)/.test(head.text)
+  );
 }
 
 /** Returns the subject pronoun that can replace `phrase`. */

@@ -40,16 +40,18 @@ function renderFragment(phrases: Phrase[], context: Context): string {
   return groups.map(renderGroup).join(', ');
 }
 
-/** Removes શું where it only marks a yes-no question. */
+function removeLeadingMarker(phrase: Phrase): Phrase {
+  const [first, ...others] = phrase.dependents;
+  if (!first) return phrase;
+  if (first.head.text === 'શું') return { ...phrase, dependents: others };
+  const rest = removeLeadingMarker(first);
+  return rest === first ? phrase : { ...phrase, dependents: [rest, ...others] };
+}
+
+/** Removes શું where it only marks a yes-no question. Returns `clause` itself if it has none. */
 function removeQuestionMarker(clause: Phrase): Phrase {
-  const strip = (phrase: Phrase): Phrase => {
-    const [first, ...others] = phrase.dependents;
-    if (!first) return phrase;
-    return { ...phrase, dependents: first.head.text === 'શું' ? others : [strip(first), ...others] };
-  };
-  const isSoleWord =
-    clause.dependents.length === 1 && clause.dependents[0]?.dependents.length === 0;
-  return isSoleWord ? clause : strip(clause);
+  const [first, second] = clause.dependents;
+  return second || first?.dependents.length ? removeLeadingMarker(clause) : clause;
 }
 
 function renderSegment(segments: LinkedSegment[], index: number, context: Context): string {
@@ -78,11 +80,7 @@ function renderSegment(segments: LinkedSegment[], index: number, context: Contex
     SUBORDINATE_PATTERN.test(conjunction) || clause.dependents.some(isRelativePhrase);
   if (conjunction === 'that' && (hasQuestionWord || clause.dependents.some(isRelativePhrase)))
     conjunction = '';
-  else if (
-    conjunction === 'that' &&
-    clause !== source &&
-    JSON.stringify(clause) !== JSON.stringify(source)
-  )
+  else if (conjunction === 'that' && (source.verb.hasAlternative || clause !== source))
     conjunction = 'whether';
   const canOmitSubject =
     previousClause !== undefined &&

@@ -83,7 +83,7 @@ export function conjugateVerb(
   pronoun: string,
   needsOperator: boolean,
 ): VerbPhrase {
-  const links = listLinks(verb, features);
+  const links = listLinks(verb === 'find' && features.isProgressive ? 'look for' : verb, features);
   const [firstVerb = '', nextForm] = links[0] ?? [];
   const [head = ''] = firstVerb.split(' ');
   const hasOperator =

@@ -27,12 +27,15 @@ function belongsToMainClause(stack: Phrase[], phrase: Phrase, clause: Phrase): b
   if (clause.head.lemma === COPULA) return false;
   const isParticiple = clause.isAttributive && form !== 'infinitive';
   const isFirstAnimate = !stack.slice(0, -1).some((other) => isNominal(other) && isAnimate(other));
+  // The dative before કરવાનું કહ્યું is the one who is told.
+  const isCommanded =
+    Boolean(clause.isAttributive) && form === 'infinitive' && clause.dependents.length > 0;
   if (phrase.marker === ERGATIVE && isAnimate(phrase)) {
     return !(isParticiple && form === 'perfective' && clause.dependents.length === 0);
   }
   if (phrase.marker === DATIVE)
     return (
-      isFirstAnimate &&
+      (isFirstAnimate || isCommanded) &&
       isAnimate(phrase) &&
       (hasCategory(phrase, 'pronoun') || Boolean(isParticiple))
     );

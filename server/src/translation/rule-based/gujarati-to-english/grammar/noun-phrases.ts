@@ -1,18 +1,29 @@
-import { hasCategory, isAnimate, isNominal, isNominalWord, isTime } from '../phrases';
-import { MEASURE_NOUNS, MONTHS } from '../tables/noun-classes';
+import { inflect } from '@/common/english/inflect';
+import { createPhrase, hasCategory, isAnimate, isNominal, isNominalWord, isTime } from '../phrases';
+import { MEASURE_NOUNS, MONTHS, TIME_UNITS } from '../tables/noun-classes';
 import { CORRELATIVE_PRONOUNS } from '../tables/pronouns';
 import { ERGATIVE, GENITIVE, type Phrase } from '../tree';
 
+const MEASURED_PATTERN = /^(old|long|far|away|high|tall|deep|wide|late|early|ahead|behind)$/;
 const COORDINATORS = ['and', 'or', 'as well as'];
 
 /** Returns whether the noun `phrase` is the first part of a compound with the noun `next`. */
 export function startsCompound(phrase: Phrase, next: Phrase | undefined): boolean {
   if (!next || phrase.marker || phrase.particle || phrase.hasComma) return false;
   if (!hasCategory(phrase, 'noun', 'name') || !hasCategory(next, 'noun', 'name')) return false;
+  if (isTime(next) && next.marker === ERGATIVE) return false;
   if (hasCategory(phrase, 'name')) return true;
   if (hasCategory(next, 'name')) return !phrase.head.isPlural && !isTime(next) && !isTime(phrase);
   if (MEASURE_NOUNS.has(phrase.head.english)) return true;
-  if (phrase.head.isPlural || isTime(phrase)) return false;
+  // The first part of a compound has the oblique ending, so a direct form stands alone.
+  if (
+    /[ોું]$/.test(phrase.head.text) &&
+    /(ો|ું)$/.test(phrase.head.lemma) &&
+    phrase.head.gender &&
+    !phrase.head.isLoanword
+  )
+    return false;
+  if ((phrase.head.isPlural && !/ા$/.test(phrase.head.text)) || isTime(phrase)) return false;
   return phrase.head.nounClass !== 'person' || isAnimate(next);
 }
 
@@ -27,7 +38,7 @@ function isModifier(phrase: Phrase, noun: Phrase, modifiers: Phrase[]): boolean 
   if (hasCategory(phrase, 'adjective', 'numeral', 'determiner')) {
     return !hasCategory(following, 'determiner') || hasCategory(phrase, 'determiner');
   }
-  return startsCompound(phrase, following);
+  return phrase.dependents.length === 0 && startsCompound(phrase, following);
 }
 
 /** Moves the modifiers at the top of `stack` into `noun`. */
@@ -40,9 +51,58 @@ export function attachModifiers(stack: Phrase[], noun: Phrase): Phrase {
   return { ...noun, dependents: [...modifiers, ...noun.dependents] };
 }
 
+/** Marks a noun as plural where only its modifier shows the number: મારા પગ, નવાં ઘર. */
+export function inferNumber(noun: Phrase): Phrase {
+  const { head, dependents, marker } = noun;
+  const modifier = dependents.at(-1);
+  if (
+    marker ||
+    !modifier ||
+    modifier.verb ||
+    head.category !== 'noun' ||
+    head.gender === 'feminine'
+  )
+    return noun;
+  const isVariable = modifier.marker === GENITIVE || modifier.head.lemma.endsWith('ું');
+  const ending = head.gender === 'masculine' && !isAnimate(noun) ? /ાં?$/ : /ાં$/;
+  const isPlural =
+    isVariable &&
+    head.gender !== undefined &&
+    ending.test(modifier.head.text) &&
+    !isTime(noun) &&
+    head.nounClass !== 'person' &&
+    (modifier.marker === '' || modifier.head.marker === GENITIVE);
+  return isPlural ? { ...noun, head: { ...head, isPlural } } : noun;
+}
+
+/** Turns a measure before an adjective into a degree word: બે વર્ષ જૂનું, "two years old". */
+function convertMeasure(phrase: Phrase): Phrase | undefined {
+  const [amount, ...others] = phrase.dependents;
+  const isUnit =
+    TIME_UNITS.has(phrase.head.english) ||
+    /met(er|re)$|^(km|inch|foot|mile)$/.test(phrase.head.english);
+  if (!isUnit || !amount || others.length > 0 || !hasCategory(amount, 'numeral', 'determiner'))
+    return undefined;
+  const unit =
+    /^(one|1)$/.test(amount.head.english) || phrase.head.english === 'km'
+      ? phrase.head.english
+      : inflect(phrase.head.english, 'plural');
+  const english = [
+    ...amount.dependents.map(({ head }) => head.english),
+    amount.head.english,
+    unit,
+  ].join(' ');
+  return createPhrase({ ...phrase.head, category: 'degree', english });
+}
+
 /** Moves the degree words at the top of `stack` into a modifier, and adds up numerals. */
 export function attachDegreeWords(stack: Phrase[], modifier: Phrase): Phrase {
   const dependents: Phrase[] = [];
+  const measure =
+    MEASURED_PATTERN.test(modifier.head.english) &&
+    !stack.at(-1)?.marker &&
+    stack.slice(-1).map(convertMeasure)[0];
+  if (measure) stack[stack.length - 1] = measure;
   const takesNumeral = hasCategory(modifier, 'numeral') && !/^\d/.test(modifier.head.english);
   for (let top = stack.at(-1); top && !top.marker && !top.hasComma; top = stack.at(-1)) {
     if (!hasCategory(top, 'degree') && !(takesNumeral && hasCategory(top, 'numeral'))) break;
@@ -50,6 +110,26 @@ export function attachDegreeWords(stack: Phrase[], modifier: Phrase): Phrase {
     stack.pop();
   }
   return { ...modifier, dependents };
+}
+
+/** Moves the phrase that an adjective governs into it: દિલ્હીમાં | આવેલું, "located in Delhi". */
+export function attachComplement(stack: Phrase[], adjective: Phrase): Phrase {
+  const top = stack.at(-1);
+  const isRelational =
+    hasCategory(adjective, 'adjective') &&
+    /(ed|present|available|useful|necessary|suitable|made|known|responsible)$/.test(
+      adjective.head.english,
+    );
+  if (
+    !isRelational ||
+    !top ||
+    top.isAttributive ||
+    top.hasComma ||
+    !/^(માં|પર|સાથે|દ્વારા|થી|માટે|ખાતે)$/.test(top.marker)
+  )
+    return adjective;
+  stack.pop();
+  return { ...adjective, complement: top };
 }
 
 /** Returns whether the number `phrase` identifies the noun before it: રૂમ 12, મે 1969. */
@@ -75,7 +155,8 @@ function canCoordinate(first: Phrase, last: Phrase): boolean {
   if (last.marker === GENITIVE && !first.marker) {
     const hasPossessor = first.dependents.some(({ marker }) => marker === GENITIVE);
     if (hasPossessor || CORRELATIVE_PRONOUNS.has(last.head.lemma)) return false;
-    if (isAnimate(last) !== isAnimate(first)) return false;
+    const areNames = hasCategory(first, 'name') && hasCategory(last, 'name');
+    if (!areNames && isAnimate(last) !== isAnimate(first)) return false;
   }
   return isNominal(first);
 }

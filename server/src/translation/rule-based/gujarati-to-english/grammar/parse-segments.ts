@@ -1,4 +1,4 @@
-import { convertToPronoun, createPhrase, hasCategory } from '../phrases';
+import { convertToPronoun, createPhrase, createWord, hasCategory } from '../phrases';
 import {
   reduceNonFiniteClause,
   reduceRelativeClause,
@@ -6,9 +6,11 @@ import {
 } from './dependent-clauses';
 import { GENITIVE, type Phrase, type Segment, type Word } from '../tree';
 import {
+  attachComplement,
   attachConjuncts,
   attachDegreeWords,
   attachModifiers,
+  inferNumber,
   isLabel,
   startsCompound,
 } from './noun-phrases';
@@ -44,7 +46,7 @@ function closeFragment(state: ParserState): void {
 /** A demonstrative that modifies no noun is a pronoun. */
 function convertStrayDeterminers(stack: Phrase[]): void {
   stack.forEach((phrase, index) => {
-    if (hasCategory(phrase, 'determiner') && /^(તે|એ|આ|કોઈ|જે|શું)$/.test(phrase.head.lemma))
+    if (hasCategory(phrase, 'determiner') && /^(તે|એ|આ|કોઈ|જે|શું|બધું|દરેક)$/.test(phrase.head.lemma))
       stack[index] = convertToPronoun(phrase);
   });
 }
@@ -67,6 +69,10 @@ function attachPostposition({ stack }: ParserState, postposition: Phrase): void 
   const top = stack.pop();
   if (!top) return void stack.push(postposition);
   const { lemma, isAttributive } = postposition.head;
+  if (lemma === 'જેટલું' && hasCategory(top, 'numeral')) {
+    top.dependents.unshift(createPhrase(createWord(lemma, 'degree', { english: 'about' })));
+    return void stack.push(top);
+  }
   const isPlural =
     top.head.isPlural && !(/ા$/.test(top.head.text) && top.head.lemma !== top.head.text);
   const marked: Phrase = {
@@ -101,22 +107,20 @@ function shiftConjunction(state: ParserState, phrase: Phrase): void {
   state.conjunctions.push(phrase.head);
 }
 
-/** Reads "500 થી વધુ" and "10 થી 20" as one numeral. Returns false if `phrase` ends neither. */
+/** Reads "500 થી વધુ" and "10 થી 20" as one quantity. Returns false if `phrase` ends neither. */
 function attachRange({ stack }: ParserState, phrase: Phrase): boolean {
   const top = stack.at(-1);
-  if (!top || !hasCategory(top, 'numeral') || !/^(થી|કરતા)/.test(top.marker)) return false;
-  const isComparison = COMPARISON_PATTERN.test(phrase.head.lemma);
-  if (!isComparison && !hasCategory(phrase, 'numeral')) return false;
-  const word = phrase.head.lemma === 'ઓછું' ? 'less than' : 'more than';
-  const limiter = createPhrase({ ...phrase.head, category: 'degree', english: word });
-  stack[stack.length - 1] = isComparison
-    ? {
-        ...top,
-        marker: phrase.marker,
-        isAttributive: phrase.isAttributive,
-        dependents: [limiter, ...top.dependents],
-      }
-    : { ...phrase, coordination: { conjunction: 'to', items: [top] } };
+  if (!top || !/^(થી|કરતા)/.test(top.marker)) return false;
+  const { marker, isAttributive, head } = phrase;
+  if (hasCategory(top, 'numeral') && hasCategory(phrase, 'numeral')) {
+    stack[stack.length - 1] = { ...phrase, coordination: { conjunction: 'to', items: [top] } };
+    return true;
+  }
+  const numeral = [top, ...top.dependents].find((other) => hasCategory(other, 'numeral'));
+  if (!numeral || !COMPARISON_PATTERN.test(head.lemma)) return false;
+  const english = head.lemma === 'ઓછું' ? 'less than' : 'more than';
+  numeral.dependents.unshift(createPhrase(createWord(head.text, 'degree', { english })));
+  Object.assign(top, { marker, isAttributive });
   return true;
 }
 
@@ -126,10 +130,20 @@ function shiftModifier(state: ParserState, phrase: Phrase, next: Phrase | undefi
   if (top && isLabel(top, phrase, next)) {
     Object.assign(top, { label: phrase.head.english, hasComma: false });
   } else if (!attachRange(state, phrase)) {
-    const modifier = attachDegreeWords(stack, phrase);
+    const graded = attachDegreeWords(stack, phrase);
+    const modifier = hasCategory(next, 'noun', 'name', 'adjective')
+      ? attachComplement(stack, graded)
+      : graded;
     const isHead = modifier.marker && !hasCategory(modifier, 'adverb');
     stack.push(attachConjuncts(stack, isHead ? attachModifiers(stack, modifier) : modifier));
   }
+}
+
+function shiftNoun({ stack }: ParserState, noun: Phrase, next: Phrase | undefined): void {
+  const phrase = attachModifiers(stack, noun);
+  stack.push(
+    attachConjuncts(stack, hasCategory(next, 'postposition') ? phrase : inferNumber(phrase)),
+  );
 }
 
 function shiftPronoun({ stack }: ParserState, pronoun: Phrase): void {
@@ -170,8 +184,8 @@ function shiftPhrase(state: ParserState, phrase: Phrase, next: Phrase | undefine
       return reduceClause(state, phrase, next);
     case 'noun':
     case 'name':
-      if (startsCompound(phrase, next)) return void stack.push(phrase);
-      return void stack.push(attachConjuncts(stack, attachModifiers(stack, phrase)));
+      if (startsCompound(phrase, next) && top?.head.lemma !== 'જે') return void stack.push(phrase);
+      return shiftNoun(state, phrase, next);
     case 'pronoun':
       return shiftPronoun(state, phrase);
     case 'postposition':

@@ -2,7 +2,7 @@ import type { VerbReading } from '@/common/gujarati/morphology/analyze-verb';
 import { VERB_AGREEMENTS } from '@/common/gujarati/morphology/features';
 import { findVerbSenses } from '../lexicon/verb-index';
 import { createPhrase } from '../phrases';
-import { AUXILIARY_RULES, COPULA, NECESSITY_VERB, VECTOR_VERBS } from '../tables/auxiliaries';
+import { COPULA, findAuxiliaryRule, NECESSITY_VERB, VECTOR_VERBS } from '../tables/auxiliaries';
 import type { NonFiniteForm, Phrase, VerbGroup, Word } from '../tree';
 import { CLAUSE_RESUMERS } from '../tables/pronouns';
 
@@ -31,14 +31,7 @@ function restrictAgreement(group: VerbGroup, reading: VerbReading | undefined): 
 
 /** Applies the auxiliary `next` to `group`. Returns false if it does not continue the group. */
 function applyAuxiliary(group: VerbGroup, verb: Word, next: Word): boolean {
-  const auxiliary = next.forms?.[0]?.infinitive ?? '';
-  const rule = AUXILIARY_RULES.find(
-    ({ form, marker = '', auxiliaries }) =>
-      verb.marker === marker &&
-      findForm(verb, form) &&
-      (auxiliaries.includes(auxiliary) ||
-        (form === 'connective' && auxiliaries.includes(next.lemma))),
-  );
+  const rule = findAuxiliaryRule(verb, next);
   const isListedCompound =
     findForm(verb, 'connective') && findVerbSenses(`${verb.text} ${next.lemma}`).length > 0;
   if (!rule && !isListedCompound) return false;
@@ -140,16 +133,29 @@ function matchVerbGroup(words: Word[], start: number): GroupMatch | undefined {
   let verb: Word | undefined;
   let copula: Word | undefined;
   let negativeCopula: Word | undefined;
+  let hasFutureNegation = false;
   let end = start;
   for (let word = words[end]; word; word = words[++end]) {
     const next = words[end + 1];
     if (word.category === 'particle' && verb && next?.category === 'verb') continue;
+    if (
+      verb &&
+      !copula &&
+      /^(તેમ|એમ)$/.test(word.text) &&
+      next?.lemma === COPULA &&
+      findForm(verb, 'present')
+    ) {
+      // પોસાય તેમ નથી, "cannot afford".
+      group.modality = 'ability';
+      continue;
+    }
     const isFinalNegation = word.category === 'negation' && verb && !verb.marker;
     const isInnerNegation = isPreverbalNegation(word, next) && !copula;
     if (isInnerNegation && verb && next && !continuesGroup(verb, next)) break;
     if (isFinalNegation || isInnerNegation) {
       group.isNegative = true;
       if (word.category === 'verb') negativeCopula = word;
+      else hasFutureNegation = /^નહ/.test(word.text);
     } else if (word.category !== 'verb') break;
     else if (!verb) head = verb = word;
     else if (copula) {
@@ -163,7 +169,23 @@ function matchVerbGroup(words: Word[], start: number): GroupMatch | undefined {
   }
   if (!head || !verb) return undefined;
   if (!copula && negativeCopula && applyParticiple(group, verb)) copula = negativeCopula;
-  return { phrase: finishGroup(group, { head, verb, copula }, words[end]), end };
+  if (
+    words[end]?.text === 'કે' &&
+    /^(નહીં?|નહિ|કેમ)$/.test(words[end + 1]?.text ?? '') &&
+    !isContentWord(words[end + 2])
+  ) {
+    group.hasAlternative = true;
+    end += 2;
+  }
+  const phrase = finishGroup(group, { head, verb, copula }, words[end]);
+  // નહીં with the subjunctive negates the future: નહીં આપે.
+  if (group.isSubjunctive && hasFutureNegation)
+    Object.assign(group, { tense: 'future', isSubjunctive: false });
+  return { phrase, end };
+}
+
+function isContentWord(word: Word | undefined): boolean {
+  return !endsClause(word) && !CLAUSE_RESUMERS.has(word?.lemma ?? '');
 }
 
 function continuesGroup(verb: Word, next: Word): boolean {

@@ -1,6 +1,7 @@
 import { createSpellingKey } from '@/common/gujarati/morphology/spelling-key';
 import { readGeneratedJson } from '../../lexicon/read-generated';
 import { createSoundKey, foldConsonant } from './sound-key';
+import { findEntry } from '../../lexicon/lexicon';
 
 export interface Loanword {
   english: string;
@@ -18,6 +19,8 @@ const SIMILAR_VOWELS = ['ાે', 'ાો', 'િે', 'ુો', 'િય', 'ે�
 const VOWEL_PATTERN = /[ા-ૌય]/;
 const DISTANCE_PER_LETTER = 0.17;
 const FREQUENCY_WEIGHT = 0.05;
+/** Most borrowed words are nouns and names. */
+const NOUN_BONUS = 0.25;
 
 function normalizeSound(word: string): string {
   return createSpellingKey(word)
@@ -61,14 +64,15 @@ function computeEditDistance(first: string, second: string): number {
 /** Returns the English word or name that sounds like `word`. Of close matches, the commoner wins. */
 export function findLoanword(word: string): Loanword | undefined {
   const sound = normalizeSound(word);
-  const maximumDistance = DISTANCE_PER_LETTER * (sound.length - 2);
+  const maximumDistance = DISTANCE_PER_LETTER * (sound.length - 2) + 0.1;
   let best: Loanword | undefined;
   let bestRank = Infinity;
   for (const row of ROWS_BY_KEY.get(createSoundKey(word))?.split(',') ?? []) {
     const [english = '', expectedSpelling = '', count] = row.split(' ');
     if (Math.abs(expectedSpelling.length - word.length) > 3) continue;
     const distance = computeEditDistance(sound, normalizeSound(expectedSpelling));
-    const rank = distance - FREQUENCY_WEIGHT * Math.log(Number(count));
+    const isNoun = /^[A-Z]/.test(english) || (findEntry(english, 'noun')?.taggedCount ?? 0) > 0;
+    const rank = distance - FREQUENCY_WEIGHT * Math.log(Number(count)) - (isNoun ? NOUN_BONUS : 0);
     if (distance > maximumDistance || !(rank < bestRank)) continue;
     best = { english, distance };
     bestRank = rank;

@@ -10,6 +10,8 @@ import type { Category } from '../tree';
 import { scoreMeaning, TABLE_SCORE } from './score-meaning';
 import { inflect } from '@/common/english/inflect';
 import { listConjunctWords } from './verb-index';
+import { findLoanword } from './loanwords';
+import { romanizeText } from '@/common/gujarati/script/romanize';
 
 /** The best English word for one Gujarati word in one category. */
 export interface Sense {
@@ -33,6 +35,12 @@ const CATEGORIES: Partial<Record<PartOfSpeech, Category>> = {
   interjection: 'interjection',
 };
 
+/** સેવાઓ is the plural of સેવા more often than it is a headword of its own. */
+const INFLECTED_MEANING_PENALTY = 6;
+
+/** Such a meaning describes its headword: ત્રણ નકલ for "triplicate". */
+const NUMERAL_PATTERN = /^(એક|બે|ત્રણ|ચાર|પાંચ|દસ|સો) /;
+
 const sensesByKey = new Map<string, Sense[]>();
 const firstWordKeys = new Set<string>();
 
@@ -46,6 +54,22 @@ export function getNounClass(english: string): NounClass | undefined {
   return NOUN_CLASSES.get(english) ?? entry?.nounClass;
 }
 
+/** The English word that a loanword comes from outranks its synonyms: ફ્રિજ is "fridge". */
+function outranks(sense: Sense, rival: Sense): boolean {
+  if (sense.category === 'name' && sense.score < TABLE_SCORE) {
+    // Of two names, the one that starts like the Gujarati wins: મુંબઈ is Mumbai, not Bombay.
+    const start = romanizeText(sense.lemma).slice(0, 2);
+    const [isAlike, isRivalAlike] = [sense, rival].map(({ english }) =>
+      english.toLowerCase().startsWith(start),
+    );
+    if (isAlike !== isRivalAlike) return isAlike ?? false;
+  }
+  if (sense.score === TABLE_SCORE || sense.category !== 'noun') return sense.score > rival.score;
+  const source = findLoanword(sense.lemma)?.english.toLowerCase();
+  if (source === rival.english.toLowerCase()) return false;
+  return source === sense.english.toLowerCase() || sense.score > rival.score;
+}
+
 function addSense(sense: Sense): void {
   const key = createExpressionKey(sense.lemma);
   const senses = sensesByKey.get(key) ?? [];
@@ -53,7 +77,8 @@ function addSense(sense: Sense): void {
     ({ lemma, category }) => lemma === sense.lemma && category === sense.category,
   );
   if (!rival) sensesByKey.set(key, [...senses, sense]);
-  else if (sense.score > rival.score) Object.assign(rival, sense);
+  else if (outranks(sense, rival))
+    Object.assign(rival, sense, { score: Math.max(sense.score, rival.score) });
   if (key.includes(' ')) firstWordKeys.add(key.slice(0, key.indexOf(' ')));
 }
 
@@ -63,7 +88,9 @@ function isCoveredByTables(
   { text }: Meaning,
 ): boolean {
   if (partOfSpeech === 'numeral' || partOfSpeech === 'name') return false;
-  if (findEntry(headword, 'numeral')) return true;
+  // A negation must reach the verb group, so no expression may contain one.
+  if (findEntry(headword, 'numeral') || /(^| )(ન|નથી|નહીં)( |$)/.test(text)) return true;
+  if (partOfSpeech === 'noun' && NUMERAL_PATTERN.test(text) && !headword.includes(' ')) return true;
   return partOfSpeech !== 'noun' && FUNCTION_WORDS.some(([, table]) => table.has(text));
 }
 
@@ -72,7 +99,8 @@ function addMeaning(entry: TranslationEntry, meaning: Meaning, rank: number): vo
   if (!category || isCoveredByTables(entry, meaning)) return;
   const { text: lemma, gender } = meaning;
   const nounClass = NOUN_CLASSES.get(entry.headword) ?? entry.nounClass;
-  const score = scoreMeaning(entry, rank);
+  const isInflected = meaning.isPlural && /[ઓો]$/.test(lemma);
+  const score = scoreMeaning(entry, rank) - (isInflected ? INFLECTED_MEANING_PENALTY : 0);
   addSense({ lemma, category, english: entry.headword, score, gender, nounClass });
 }
 

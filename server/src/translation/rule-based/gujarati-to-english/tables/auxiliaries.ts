@@ -1,5 +1,5 @@
 import type { VerbForm } from '@/common/gujarati/morphology/verb-suffixes';
-import type { VerbGroup } from '../tree';
+import type { VerbGroup, Word } from '../tree';
 
 export const COPULA = 'હોવું';
 /** The defective verb "to be needed", which is also the auxiliary "should". */
@@ -21,7 +21,7 @@ export const VECTOR_VERBS = [
 ];
 
 /** The first rule that matches applies. The copula that sets the tense is not listed here. */
-export const AUXILIARY_RULES: AuxiliaryRule[] = [
+const AUXILIARY_RULES: AuxiliaryRule[] = [
   { form: 'connective', auxiliaries: ['શકવું'], features: { modality: 'ability' } },
   { form: 'connective', auxiliaries: ['શકાવું'], features: { modality: 'ability', isPassive: true } },
   { form: 'connective', auxiliaries: ['રહેવું'], features: { isProgressive: true } },
@@ -42,3 +42,16 @@ export const AUXILIARY_RULES: AuxiliaryRule[] = [
   { form: 'imperfective', auxiliaries: ['જવું'], features: { isProgressive: true } },
   { form: 'perfective', auxiliaries: ['કરવું'], features: { catenative: 'keep' } },
 ];
+
+/** Returns the rule by which the verb `next` is an auxiliary of `verb`. */
+export function findAuxiliaryRule(verb: Word, next: Word): AuxiliaryRule | undefined {
+  const [infinitive = '', lemma = ''] = [next.forms?.[0]?.infinitive, next.lemma].map((verb) =>
+    verb?.replace(/^ચુક/, 'ચૂક').replace(/^ઈચ્છ/, 'ઇચ્છ').replace(/^મુક/, 'મૂક'),
+  );
+  return AUXILIARY_RULES.find(
+    ({ form, marker = '', auxiliaries }) =>
+      verb.marker === marker &&
+      verb.forms?.some((reading) => reading.form === form) &&
+      (auxiliaries.includes(infinitive) || (form === 'connective' && auxiliaries.includes(lemma))),
+  );
+}

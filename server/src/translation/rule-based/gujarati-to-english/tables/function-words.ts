@@ -2,14 +2,14 @@ import { parseTable } from '../../parse-table';
 import type { Category } from '../tree';
 
 const PRONOUNS = parseTable(`
-  કંઈ, કાંઈ, કંઈક, કાંઈક, કશું, કશુંક = something; કંઈ પણ, કંઈપણ, કશું પણ, ગમે તે = anything
-  કોઈક = someone; બધું, બધું જ, બધુંય = everything; બધા, બધાં, સૌ, દરેક જણ, બધા લોકો = everyone
+  કંઈ, કંઇ, કાંઈ, કંઈક, કાંઈક, કશું, કશુંક = something; કંઈ પણ, કંઈપણ, કશું પણ, ગમે તે = anything
+  કોઈક = someone; બધું, બધું જ, બધુંય = everything; બધા, બધાં, સૌ, સહુ, દરેક જણ, બધા લોકો = everyone
   એકબીજા, એકમેક = each other; તે લોકો, એ લોકો = they; આ બધું = all this; બીજું કોઈ = someone else
   બીજું કંઈ, બીજું કશું = something else; જે કંઈ, જે પણ, જે કંઈ પણ = whatever; જે કોઈ = whoever`);
 
 const DETERMINERS = parseTable(`
-  આ = this; તે, એ, પેલું = that; જે = which; કયું, કઈ = which; કોઈ, કોઈક, અમુક, કંઈ = some
-  કોઈ પણ, કોઈપણ, એક પણ, એકેય, ગમે તે = any; દરેક, દર, પ્રત્યેક = every; બંને, બન્ને, બેઉ = both
+  આ = this; તે, એ, પેલું = that; જે = which; કયું, કઈ, કઇ = which; કોઈ, કોઈક, અમુક, કંઈ = some
+  કોઈ પણ, કોઈપણ, એક પણ, એકેય, ગમે તે = any; દરેક, દર, પ્રત્યેક = every; પ્રતિ = per; બંને, બન્ને, બેઉ = both
   બધું, તમામ, સર્વ = all; કેટલાક, કેટલીક, કેટલુંક, કેટલોક, કેટલાંક = some; કેટલું = how much
   ઘણું, ઘણું બધું, ઘણા બધા, ઘણી બધી, પુષ્કળ, બહુ, ખૂબ = a lot of; અનેક, કેટલાય = many
   થોડું, થોડુંક, થોડાક, થોડીક = some; વધુ, વધારે = more; ઓછું = less; પૂરતું = enough
@@ -21,7 +21,7 @@ const DETERMINERS = parseTable(`
 
 /** Words that modify an adjective, an adverb or a numeral. */
 const DEGREE_WORDS = parseTable(`
-  ખૂબ, બહુ, ઘણું, ખૂબ જ, બહુ જ, અતિ = very; અત્યંત, અતિશય = extremely; વધુ, વધારે = more
+  ખૂબ, ખુબ, બહુ, ઘણું, ખૂબ જ, બહુ જ, અતિ = very; અત્યંત, અતિશય = extremely; વધુ, વધારે = more
   સૌથી, સૌથી વધુ, સૌથી વધારે = most; ઓછું = less; થોડું, જરા, સહેજ, થોડુંક = a little
   આટલું, એટલું, તેટલું, આટલું બધું = so; કેટલું = how; વધુ પડતું, વધારે પડતું = too
   એકદમ, તદ્દન, સાવ, બિલકુલ = completely; લગભગ, આશરે, અંદાજે = about; ફક્ત, માત્ર, કેવળ = only
@@ -57,7 +57,13 @@ const ADVERBS = parseTable(`
   મોટે ભાગે, મોટાભાગે, મોટા ભાગે = mostly; વગેરે = etc.; સમયસર = on time; બરાબર = properly
   કૃપા કરીને, મહેરબાની કરીને, કૃપા કરી, મહેરબાની કરી, કૃપયા, પ્લીઝ = please; ભૂલથી = by mistake
   ડાબે, ડાબી બાજુ, ડાબી તરફ = left; જમણે, જમણી બાજુ, જમણી તરફ = right; સારી રીતે = well
-  ચાલો, ચાલ = come on; આ દરમિયાન, દરમિયાન = meanwhile; પરિણામે = as a result; હકીકતમાં = in fact`);
+  ચાલો, ચાલ = come on; આ દરમિયાન, દરમિયાન = meanwhile; પરિણામે = as a result; હકીકતમાં = in fact
+  તુરંત = immediately; થોડીવાર, થોડી વાર = for a while; અત્રે = here; સામાન્યતઃ = generally
+  મોટેભાગે = mostly; તદુપરાંત = moreover; વિશ્વભરમાં, દુનિયાભરમાં = around the world; ખુદ, સ્વયં = oneself
+  આસાનીથી = easily; વાસ્તવમાં = actually; મુખ્યત્વે = mainly; અત્યારથી = already; હવેથી = from now on
+  ક્રમશ = respectively; બીજી બાજુ, બીજી તરફ = on the other hand; એ જ રીતે, તેવી જ રીતે = similarly
+   સાથે જ = also; મોટેથી = aloud; જોરથી = loudly; વહેલી તકે = as soon as possible
+  અગાઉથી = in advance`);
 
 /** The English is empty where the word only resumes an earlier conjunction. */
 const CONJUNCTIONS = parseTable(`
@@ -67,13 +73,13 @@ const CONJUNCTIONS = parseTable(`
   જ્યાં = where; ત્યાં = there; જ્યાં સુધી = as long as; ત્યાં સુધી, ત્યાં સુધીમાં = until then
   જ્યારથી = since; ત્યારથી = since then; જેથી, જેથી કરીને = so that; નહીંતર, નહીં તો, નહિતર = otherwise
   જોકે, જો કે, તેમ છતાં, છતાં, છતાં પણ, તેમ છતાં પણ = however; તોપણ, તો પણ, તોય = still
-  ભલે = even if; જાણે, જાણે કે = as if; જેમ કે, જેમકે = such as; એટલે કે = that is; જેમ, જેમ જેમ = as
+  ભલે = even if; જાણે, જાણે કે = as if; જેમ કે, જેમકે = such as; એટલે કે, એટલેકે = that is; જેમ, જેમ જેમ = as
   જ્યારે પણ = whenever
   કે તરત, કે તરત જ = immediately; સિવાય કે = unless; કાં તો = either; જેના કારણે, જેને કારણે = due to which`);
 
 const PARTICLES = parseTable('જ = only; પણ, ય = also; તો, ને, ખરું, એ = ; સુધ્ધાં = even');
 
-const NEGATIONS = parseTable('ન, ના, નહીં, નહિ, નહી, મા = not');
+const NEGATIONS = parseTable('ન, ના, નહીં, નહિ, નહી = not');
 
 /** Greetings and set replies, which stand between punctuation marks. */
 const INTERJECTIONS = parseTable(`
@@ -85,7 +91,8 @@ const INTERJECTIONS = parseTable(`
   સુપ્રભાત, શુભ સવાર = good morning; શુભ રાત્રિ = good night; અરે = oh; વાહ = wow
   જન્મદિવસની શુભકામનાઓ, જન્મદિવસની શુભેચ્છા, જન્મદિવસ મુબારક = happy birthday
   સાલ મુબારક, નૂતન વર્ષાભિનંદન = happy new year; ફરી મળીશું = see you again
-  તમને મળીને આનંદ થયો = nice to meet you; સ્વાગત છે, પધારો, ભલે પધાર્યા = welcome`);
+  તમને મળીને આનંદ થયો = nice to meet you; સ્વાગત છે, પધારો, ભલે પધાર્યા = welcome
+  ખબર નહીં, કોને ખબર = I do not know`);
 
 const NUMERALS = parseTable(`
   દોઢ = one and a half; અઢી = two and a half; સાડા = and a half; સવા = and a quarter; પા = a quarter
@@ -105,7 +112,8 @@ export const FUNCTION_WORDS: [Category, ReadonlyMap<string, string>][] = [
   ['numeral', NUMERALS],
 ];
 
-/** Titles, and the English function words that occur in transliterated names. */
+/** Titles, names that have several English forms, and the English function words that occur in transliterated names. */
 export const TRANSLITERATED_WORDS = parseTable(`
-  ડૉ, ડો = Dr.; શ્રી, મિસ્ટર, શ્રીમાન = Mr.; શ્રીમતી, મિસિસ = Mrs.; પ્રો = Prof.; સેન્ટ = St.
-  ઑફ, ઓફ = of; ધ, ધી = the; એન્ડ, ઍન્ડ = and; ફૉર, ફોર = for; ટુ = to; ન્યૂ, ન્યુ = New`);
+  ડૉ, ડો = Dr.; શ્રી, મિ, મિસ્ટર, શ્રીમાન = Mr.; શ્રીમતી, મિસિસ = Mrs.; પ્રો = Prof.; સેન્ટ = St.
+  ઑફ, ઓફ = of; ધ, ધી = the; એન્ડ, ઍન્ડ = and; ફૉર, ફોર = for; ટુ = to; ન્યૂ, ન્યુ = New
+  ભારત = India; ભારતીય = Indian; અંગ્રેજી = English; અમેરિકા = America; ગાંધીજી = Gandhiji`);

@@ -15,6 +15,8 @@ export const TIME_UNITS = parseWordSet(
 const WORDS_BY_CLASS: [NounClass, Iterable<string>][] = [
   ['time', [...MONTHS, ...WEEKDAYS, ...TIME_UNITS]],
   ['time', parseWordSet("time o'clock today tomorrow yesterday morning evening afternoon date")],
+  ['event', parseWordSet('meeting class exam match party wedding conference')],
+  ['group', parseWordSet('court company government team bank university')],
   ['person', parseWordSet('people police man woman child baby sir madam staff person')],
   ['location', parseWordSet('school college office hospital market station house home shop')],
 ];
@@ -28,7 +30,8 @@ export const NOUN_CLASSES: ReadonlyMap<string, NounClass> = new Map(
 
 /** Nouns that are plural without a plural ending, or that have no singular. */
 export const PLURAL_NOUNS = parseWordSet(`
-  people police clothes glasses trousers pants scissors goods thanks congratulations cattle`);
+  people police clothes glasses trousers pants scissors goods thanks congratulations cattle
+  shoes grapes vegetables parents remains premises slippers stairs`);
 
 /** Nouns that keep their form after a numeral. */
 export const INVARIANT_UNITS = parseWordSet("percent o'clock km kg cm mm ml mg dozen");
@@ -51,3 +54,11 @@ export const TITLES = parseWordSet(`
 export const MEASURE_NOUNS = parseWordSet(`
   kilo kilogram gram litre liter metre meter cup glass bottle plate packet spoon teaspoon bowl box
   piece pair bag drop ton tonne percent`);
+
+/** Parts of the body, which belong to the subject when they have no determiner. */
+export const BODY_PARTS = parseWordSet(`
+  hand head leg foot eye ear mouth nose arm knee chest throat tooth finger neck face tongue hair back`);
+
+/** Nouns that come in a series, before which બીજું is "second" and not "other". */
+export const RANKED_NOUNS = parseWordSet(`
+  floor chapter day year century rank order round stage grade class half number world`);

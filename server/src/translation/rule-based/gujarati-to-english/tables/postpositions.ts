@@ -9,23 +9,22 @@ export const PREPOSITIONS = parseTable(`
   વગર, વિના = without; વિશે, વિષે, અંગે, બાબતે = about; મારફતે, મારફત, થકી, થઈને = through
   અંદર = inside; બહાર = outside; નીચે, હેઠળ, અંતર્ગત = under; પાછળ = behind; સામે, વિરુદ્ધ = against
   આગળ, સમક્ષ = in front of; બાજુમાં = next to; વચ્ચે = between; આસપાસ, આજુબાજુ, ફરતે = around
-  પછી, બાદ = after; પહેલાં, પહેલા, અગાઉ, પૂર્વે = before; દરમિયાન, દરમ્યાન, વખતે, સમયે = during
+  પછી, બાદ = after; પહેલાં, પહેલા, અગાઉ, પૂર્વે = before; દરમિયાન, દરમ્યાન, વખતે = during; સમયે = at the time of
   કારણે, લીધે = due to; બદલે = instead of; સિવાય = except; ઉપરાંત = in addition to; છતાં = despite
   મુજબ, અનુસાર, પ્રમાણે, મતે = according to; તરીકે, રૂપે = as; જેમ, જેવું, માફક = like
   જેટલું = as much as; કરતાં, કરતા = than; સહિત = including; વતી = on behalf of; દીઠ = per
   પૈકી = among; આધારે = based on; સરખામણીમાં, તુલનામાં = compared to; પાર, આરપાર = across
   થી દૂર = away from; થી લઈને, થી માંડીને = from; ત્યાં = at the place of
-  રોજ = on; લગતું, સંબંધિત = related to; નિમિત્તે = on the occasion of`);
+  રોજ = on; લગતું, સંબંધિત = related to; નિમિત્તે = on the occasion of
+  જણાવ્યા અનુસાર, જણાવ્યા મુજબ, જણાવ્યા પ્રમાણે, કહેવા મુજબ, કહેવા પ્રમાણે = according to
+  સંદર્ભમાં, સંબંધમાં = in relation to; મદદથી = with the help of; રૂપમાં, સ્વરૂપે = in the form of; ભાગરૂપે = as part of`);
 
 /** Postpositions that also follow -ને: વરસાદને કારણે. */
 export const DATIVE_POSTPOSITIONS = parseWordSet('કારણે લીધે બદલે માટે આધારે ત્યાં લગતું');
 
 /** Postpositions that are ordinary words unless a genitive or a dative precedes them. */
 export const DEPENDENT_POSTPOSITIONS = parseWordSet(`
-  ત્યાં મતે જેમ આગળ બાજુમાં સરખામણીમાં તુલનામાં આધારે પાર સારુ રોજ સંબંધિત`);
-
-/** Postpositions that are ordinary words unless a participle precedes them. */
-export const VERBAL_POSTPOSITIONS = parseWordSet('સમયે');
+  ત્યાં મતે જેમ આગળ બાજુમાં સરખામણીમાં તુલનામાં આધારે પાર સારુ રોજ સંબંધિત સંદર્ભમાં સંબંધમાં મદદથી રૂપમાં`);
 
 /** Prepositions before a noun of time, where they differ from the default. */
 export const TIME_PREPOSITIONS = parseTable('થી = since; એ = on; આસપાસ = around');
@@ -48,14 +47,16 @@ export const GOVERNED_PREPOSITIONS = parseTable(`
   look સામે, look તરફ, arrive એ, arrive પર, laugh પર = at; get off થી, get off માંથી =
   fill થી, cover થી, cut થી, wash થી, write થી, eat થી, clean થી, keep પાસે, agree થી = with
   pay થી, travel થી, go થી, affect થી, surround થી, cause થી, know થી = by; pass માંથી = through
-  make થી, make માંથી, die થી, fear થી = of; sit સામે, stand સામે, be સામે, park સામે = in front of`);
+  make થી, make માંથી, die થી, fear થી = of; sit સામે, stand સામે, be સામે, park સામે = in front of
+  talk નું = about`);
 
 /** The preposition before the object of an English verb that takes no direct object. */
 export const OBJECT_PREPOSITIONS = parseTable(`
   wait, look, search, apply, apologize, pray, hope, long, care, prepare oneself = for
   listen, reply, respond, object, belong, refer, talk, speak, happen, adapt, contribute, appeal = to
   depend, rely, focus, insist, concentrate, comment = on; laugh, stare, smile, shout, arrive = at
-  think, worry, complain, dream, inquire, enquire = about; agree, deal, cope, compete, comply = with
+  take care, be afraid, take a photo = of; pay attention = to; be interested = in
+  think, worry, be worried, complain, dream, inquire, enquire = about; agree, deal, cope, compete, comply = with
   participate, believe, succeed, live = in; suffer, escape, recover, resign = from`);
 
 /** Nouns that take no article after a preposition. */

@@ -50,7 +50,42 @@ export const PREFERRED_NOUNS = parseTable(`
   ફી = fee; બિલ = bill; રૂમ = room; બસ = bus; ઠંડી = cold; શરદી = cold; ઉધરસ, ખાંસી = cough
   શાક, શાકભાજી = vegetables; નાસ્તો = breakfast; જમવાનું, ખાવાનું = food; થેલી = bag; વાનગી = dish
   દાદા = Grandpa; દાદી, બા = Grandma; કાકા, મામા = uncle; કાકી, માસી, મામી = aunt; સાહેબ = sir
-  બપોર = afternoon; રાત, રાત્રિ, રાત્ર = night; અઠવાડિયું = week; તારીખ = date; વરસ = year; વાળ = hair`);
+  બપોર = afternoon; રાત, રાત્રિ, રાત્ર = night; અઠવાડિયું = week; તારીખ = date; વરસ = year; વાળ = hair
+  તાલુકો = taluka; સમાવેશ = inclusion; કાળ = period; જુવાર = jowar; દાળ = dal; દહીં = curd
+  ગોળ = jaggery; બેટા = dear; આરોપી = accused; દર્શન = darshan; સ્વાગત = welcome; રિક્ષા = rickshaw
+  સાડી = saree; ગ્રંથ = book; કિલ્લો = fort; વ્યવસ્થા = arrangement; વિભાગ = department
+  બેઠક = meeting; આદેશ = order; કોશિશ = attempt; મહેનત = hard work; જાણ = knowledge; રૂપ = form
+  પ્રારંભ = start; જીવ = life; વ્યવહાર = transaction; યાર = friend; અધિનિયમ = act; અધ્યાપક = professor
+  અનુભૂતિ = feeling; અનુયાયી = follower; અન્યાય = injustice; અવગણના = neglect; અવસ્થા = state
+  આગ્રહ = insistence; આજ્ઞા = order; આળસ = laziness; આંતરડું = intestine; ઇલાજ, ઉપચાર = treatment
+  ઉચ્ચાર = pronunciation; ઉછેર = upbringing; ઉત્પત્તિ = origin; ઉદ્ઘાટન = inauguration
+  ઊલટી = vomiting; એલચી = cardamom; ઓળખાણ = acquaintance; કથન = statement; કમી = shortage
+  કષ્ટ = hardship; કામદાર = worker; કામકાજ = work; કિનારો = coast; કોથમીર = coriander; કોથળી = bag
+  ક્રોધ, રોષ = anger; ગધેડો = donkey; ગર્ભ = foetus; રીંગણ = brinjal; લિંગ = gender; વખાણ = praise
+  લોકશાહી = democracy; વડીલ = elder; વતન = hometown; વરાળ = steam; વહુ = daughter-in-law
+  વાંસ = bamboo; વિદ્વાન = scholar; વ્યસન = addiction; શરબત = sherbet; શેરડી = sugarcane
+  સભ્યતા = civilization; સમાનતા = equality; સંપ્રદાય = sect; સંશોધક = researcher; સાળો = brother-in-law
+  સૂર્યાસ્ત = sunset; સ્વચ્છતા = cleanliness; સ્વતંત્રતા = independence; હદ = limit; હાનિ = harm
+  હીરો = diamond; હૈયું = heart; કોલ, કૉલ = call; નિષેધ = prohibition; પ્રસૂતિ = delivery; બર્થ = berth
+  સહકર્મી = colleague; પ્રશ્નપત્ર = question paper; આડઅસર = side effect; ઘેન = drowsiness
+  મલમ = ointment; હોડકું = boat; સગું = relative; પગારવધારો = pay rise; ખીલી = nail; પાટો = bandage
+  હપ્તો = instalment; ફકરો = paragraph; હસ્તકલા = handicraft; કચરાપેટી = dustbin; કફ = phlegm
+  દસ્તાવેજ = document; ઓળખપત્ર = identity card; જંતુનાશક = pesticide; માતાપિતા, મમ્મી પપ્પા = parents
+  ભાઈબહેન, ભાઈ બહેન = sibling; નોકરિયાત = employee; અર્થવ્યવસ્થા = economy; ગઠબંધન = alliance
+  જણ, જન = person; પદ = post; દેહ, કાયા = body; દ્વાર = gate; નારી = woman; નિધન, મરણ = death
+  દ્રશ્ય = scene; દ્રષ્ટિ = vision; દુષ્કાળ = drought; નિરાકરણ = solution; નિર્દેશક = director
+  પંક્તિ = line; પાડોશી = neighbour; પ્રણાલી = system; મઝા = fun; મરજી = wish; માંગણી = demand
+  મુસીબત = trouble; રોજગારી = employment; વાંચન = reading; વ્યાપાર = trade; સદસ્ય = member
+  સમજણ = understanding; સમારોહ = ceremony; સ્ત્રોત = source; હક્ક = right; આયોગ = commission
+  અધ્યયન = study; કહાની = story; તટ = coast; યાત્રા = journey; વિદેશ = foreign country; મહોત્સવ = festival
+  વડાપ્રધાન, પ્રધાનમંત્રી, પ્રધાન મંત્રી = prime minister; મુખ્યમંત્રી = chief minister; મુખ્યમથક = headquarters
+  મહત્વ, મહત્ત્વ = importance; શુભકામના = best wishes; છાંયડો = shade; અસુવિધા = inconvenience
+  કિમી = km; સેમી = cm; કિગ્રા = kg; મિલી = ml; ડબ્બી = container; હોટલ = hotel; દાન = donation
+  વારો = turn; વાંક = fault; મન = mind; રજા = leave; કમર = back
+  મગર = crocodile; મીઠાઈ = sweet; દૂધવાળો = milkman; દુકાનવાળો = shopkeeper; રિક્ષાવાળો = rickshaw driver
+  ખાતું = account; મકાન = building; પેન્ટ = trousers; કરવેરો = tax; મનાઈ = prohibition
+  બૂટ = shoes; દ્રાક્ષ = grapes; છોકરો = boy; શાહી = ink; હોસ્ટેલ, છાત્રાલય = hostel; દોરો = thread
+  એપ = app; કતાર = queue; રોટલી = roti; પાનું = page; સાસુ સસરા = in-laws; ભાગ = part; દોડ = race`);
 
 export const PREFERRED_ADJECTIVES = parseTable(`
   બીજું, અન્ય = other; પહેલું, પ્રથમ = first; ગયું, છેલ્લું, ગત = last; આખું = whole
@@ -68,4 +103,16 @@ export const PREFERRED_ADJECTIVES = parseTable(`
   તીખું = spicy; સંયુક્ત = joint; સગું = own; પુખ્ત = adult; હાનિકારક = harmful; સરકારી = government
   ઊભું = standing; પ્રતિબંધિત = prohibited; કહેવાતું = so-called; રોજનું = daily; સ્થાયી = permanent
   મીઠું, ગળ્યું = sweet; પ્રિય, મનપસંદ = favourite; બરાબર, ઠીક = fine; અલગ અલગ, જુદા જુદા = different
-  પોતાનું = own; વધારે, વધુ = high; ઓછું = low; દૂર = far; નજીક = close; મજામાં = fine`);
+  પોતાનું = own; વધારે, વધુ = high; ઓછું = low; દૂર = far; નજીક = close; મજામાં = fine
+  મહત્વનું, મહત્ત્વનું, મહત્વપૂર્ણ, મહત્ત્વપૂર્ણ, અગત્યનું = important; તાકીદનું = urgent; નક્કી = fixed
+  પૂર્ણ = complete; રદ = cancelled; મંજૂર = approved; દાખલ = admitted; ખાટું = sour; ખલાસ = finished
+  સુખદ = pleasant; સુપ્રસિદ્ધ, વિખ્યાત, મશહૂર, જાણીતું = famous; વિપરીત = opposite; વફાદાર = loyal
+  લાયક = eligible; વધારાનું = additional; સંમત, સહમત = in agreement; વરસાદી = rainy; વાસી = stale
+  એકમાર્ગી = one-way; કિંમતી = valuable; આસાન = easy; આઝાદ = free; ઉપરોક્ત = above; ઉપસ્થિત = present
+  ગ્રામ્ય = rural; વન્ય = wild; વિભિન્ન = various; વ્યવસાયિક = professional; વ્યાપારી = commercial
+  શામેલ, સમાવિષ્ટ = included; સમસ્ત = entire; સંભવ = possible; અધિક = more; અદભુત = wonderful
+  સંરક્ષિત = protected; નિર્મિત = made; આયાતી = imported; સુતરાઉ = cotton; બાકીનું = remaining
+  જોવાલાયક = worth seeing; સારું = good; વિનામૂલ્યે = free; સામેલ = included; ગાયબ = missing
+  વર્ષીય = year-old; ભેગું = together; નાપાસ = unsuccessful; દોષી, દોષિત = guilty
+  પૂરતું = enough; બહારનું = outside; સાવધાન = careful; બાજુનું = adjacent
+  નીચેનું = lower; પાછળનું = back; સામેનું = opposite; શુદ્ધ = pure; સીધું = straight; લીલું = green`);

@@ -24,7 +24,7 @@ export const RELATIVE_PRONOUNS = parseWordSet('જે જેઓ');
 export const CORRELATIVE_PRONOUNS = parseWordSet('તે એ તેઓ એઓ');
 
 export const QUESTION_WORDS: ReadonlySet<string> = new Set([
-  ...parseWordSet('શું કોણ કયું કેટલું કેવું ક્યાં ક્યારે કેમ ક્યાંથી ક્યારથી શાનું કેટલામું'),
+  ...parseWordSet('શું કોણ કયું કઈ કઇ કેટલું કેવું ક્યાં ક્યારે કેમ ક્યાંથી ક્યારથી શાનું કેટલામું'),
   ...['કેવી રીતે', 'કઈ રીતે', 'શા માટે', 'ક્યાં સુધી', 'કેટલી વાર', 'કેટલા વાગ્યે', 'કેટલો સમય'],
 ]);
 

@@ -8,7 +8,7 @@ import { parseTable } from '../../parse-table';
  */
 const SIMPLE_VERBS = `
   હોવું = be:i; જોઈએ = need:d; કરવું = make:a|do:t; થવું = feel:dc|become:a|have:d|become:o|happen:i
-  બનવું = become:a|become:o|become:h|happen:i; રહેવું = remain:a|live:h|remain:i; જવું = go:i
+  બનવું = become:a|become:o|become:h|happen:i; રહેવું = remain:a|live:h|stay:i; જવું = go:i
   આવવું = get:d|come:i; લાગવું = take:p|think:dc|feel:d|seem:c|look:a|seem:i
   મળવું = meet:h+ને|get:d|meet:h+સાથે|meet:h|be available:i; પડવું = be:a|have:d|fall:i; આપવું, દેવું = give:t
   લેવું = take:t; કહેવું = say:c|tell:+ને|say:t; જોવું = see:t; રાખવું = keep:t; મૂકવું = put:t
@@ -29,7 +29,11 @@ const SIMPLE_VERBS = `
   ભરવું = fill:t; ફસાવું = get stuck:i; જોડવું = connect:t; નોંધવું = note:t; પામવું = get:t
   ધરાવવું = have:t; જાણવું = know:t; માનવું = believe:c|consider:a|consider:+ને|believe:t
   ખૂટવું = run out:i; પતવું = end:i; બચવું = survive:h|remain:i; ફાવવું = be comfortable with:d
-  કહેવાવું = be said:c|be called:i; ગણાવું = be considered:i; ઓળખાવું = be known:i; જન્મવું = be born:i`;
+  કહેવાવું = be said:c|be called:i; ગણાવું = be considered:i; ઓળખાવું = be known:i; જન્મવું = be born:i
+  છૂટવું = be released:i; ચડાવવું = put on:t; ઠેરવવું = find:t; ઠરવું = be found:i; મટવું = heal:i
+  ભરાવવું = fill:t; કઢાવવું = obtain:t; ધબકવું = beat:i; ચગાવવું = fly:t; હાંફવું = pant:i; ઘૂસવું = enter:i
+  પલળવું = get wet:i; ગભરાવું = panic:i; પધારવું = come:i; ચૂંટવું = elect:t; કરાવવું = get:t
+  શોધવું = find:t; વાવવું = plant:t; દુખવું = hurt:i; વગાડવું = play:t; કરડવું = bite:t`;
 
 const COMPLEX_VERBS = `
   લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
@@ -66,7 +70,9 @@ const COMPLEX_VERBS = `
   ખલાસ થવું = run out:i; પૂરું થવું = end:i; તૈયાર થવું = be ready:i; બેભાન થવું = faint:i
   બંધ થવું = close:i; વાત થવું = talk:d; ફોન આવવું = get a call:d; ફોટો પાડવું, ફોટો લેવું = take a photo:i
   કારણ બનવું = cause:t; પ્રદાન કરવું = provide:t; તરફ દોરવું = lead:i; પ્રયાસ કરવું = try:t
-  સારું લાગવું = feel good:d|look good:i; સારું થવું = get better:i`;
+  સારું લાગવું = feel good:d|look good:i; સારું થવું = get better:i
+  વાત કરવું = talk:i; નિર્ણય લેવું = decide:c|take a decision:i; મજાક કરવું = joke:i
+  જમા કરવું, જમા કરાવવું = deposit:t; ભાવતાલ કરવું = bargain:i; હાજર રહેવું = be present:i; માફ કરવું = forgive:t`;
 
 export const VERB_SENSES = parseTable(SIMPLE_VERBS + COMPLEX_VERBS);
 
@@ -83,4 +89,7 @@ export const COLLOCATIONS = parseTable(`
   close mobile, close computer, close machine, close mobile phone = switch off; take fee = charge
   work bus, work train = run; work event, work class, work meeting, work war, work work = go on
   happen event = take place; know person = know; drink cigarette = smoke; eat medicine = take
-  kill ball, kill horn = hit; pick up money = withdraw; get fever, get cough, get pain = have`);
+  kill ball, kill horn = hit; pick up money = withdraw; get fever, get cough, get pain = have
+  play bell = ring; fill form = fill in; see dictionary = look; take off person = drop; take out copy = make
+  deposit bill, deposit form, deposit project, deposit report, deposit application = submit
+  go bad car, go bad bus, go bad machine, go bad vehicle, go bad lift = break down; keep person = look after`);

@@ -65,3 +65,6 @@ export const HONORIFIC_PATTERNS = [
   [/..(ભાઈ|લાલ|કુમાર|સિંહ)$/, 'masculine'],
   [/..(બેન|બહેન)$/, 'feminine'],
 ] as const;
+
+/** Endings of the names of towns. */
+export const PLACE_NAME_PATTERN = /...(પુર|નગર|ગઢ|ાબાદ|કોટ|ધામ)$/;

@@ -1,4 +1,11 @@
-import { hasCategory, isArgument, isDuration, removeMarker, removePhrases } from '../phrases';
+import {
+  hasCategory,
+  isArgument,
+  isDuration,
+  isTime,
+  removeMarker,
+  removePhrases,
+} from '../phrases';
 import { COLLOCATIONS } from '../tables/verb-senses';
 import { DATIVE, ERGATIVE, GENITIVE, type Phrase, type VerbGroup } from '../tree';
 import { assignCopularRoles } from './copular-roles';
@@ -7,6 +14,7 @@ import type { ClauseSetting, Roles } from './roles';
 import { selectVerb, type VerbChoice } from './select-verb';
 import { isIntransitive } from './verb-frames';
 import { inflect } from '@/common/english/inflect';
+import { detachObject } from './detach-subject';
 
 const COPULAR_VERBS = ['be', 'become', 'seem', 'remain', 'look'];
 const DURATION_VERB_PATTERN = /^(take|spend|need|last|give)$/;
@@ -49,6 +57,7 @@ function promoteObject(roles: Roles, { sense }: VerbChoice, setting: ClauseSetti
   const { subject, object, features } = roles;
   if (subject || !object || object.verb || agreesWithSpeechParticipant(features)) return roles;
   const promoted = { ...roles, subject: object, object: undefined };
+  if (sense.frame === 'p') return roles;
   if (features.isPassive || isIntransitive(sense)) return promoted;
   const hasImpliedAgent =
     setting.canOmitSubject || sense.frame.includes('d') || features.modality === 'desire';
@@ -81,10 +90,19 @@ function convertToPermission(roles: Roles, dative: Phrase | undefined): Roles {
 function assignVerbalRoles(choice: VerbChoice, features: VerbGroup, setting: ClauseSetting): Roles {
   const { sense, possessor, isCausative } = choice;
   const { subject, phrases: allPhrases } = findSubject({ ...choice, ...setting, features });
-  const phrases = removePhrases(allPhrases, subject);
+  const otherPhrases = removePhrases(allPhrases, subject);
+  const lacksObject =
+    /^[td]$/.test(sense.frame) &&
+    !features.isPassive &&
+    !possessor &&
+    !setting.hasComplement &&
+    choice.isSimple &&
+    !otherPhrases.some((phrase) => isArgument(phrase) || (phrase.verb && !phrase.marker));
+  const phrases = (lacksObject && detachObject(otherPhrases)) || otherPhrases;
   const dative = phrases.find(({ marker, verb }) => marker === DATIVE && !verb);
   const object = findObject(choice, phrases, dative);
-  const indirectObject = dative === object || isIntransitive(sense) ? undefined : dative;
+  const indirectObject =
+    dative === object || (isIntransitive(sense) && sense.frame !== 'p') ? undefined : dative;
   const predicate = phrases.findLast(
     (phrase) => hasCategory(phrase, 'adjective') && !phrase.marker,
   );
@@ -108,6 +126,18 @@ function assignVerbalRoles(choice: VerbChoice, features: VerbGroup, setting: Cla
     setting,
   );
   const verb = selectCollocation(roles);
+  const cause =
+    verb === 'happen' && subject
+      ? roles.adjuncts.find((phrase) => phrase.marker === 'થી' && !isTime(phrase))
+      : undefined;
+  if (cause)
+    return {
+      ...roles,
+      verb: 'cause',
+      subject: removeMarker(cause),
+      object: roles.subject,
+      adjuncts: removePhrases(roles.adjuncts, cause),
+    };
   if (features.catenative === 'let') return convertToPermission({ ...roles, verb }, dative);
   if (!isCausative || !roles.object) return { ...roles, verb };
   return { ...roles, verb: 'get', resultVerb: inflect(verb, 'pastParticiple') };
@@ -133,7 +163,7 @@ export function assignRoles(clause: Phrase, group: VerbGroup, setting: ClauseSet
     COPULAR_VERBS.includes(english) &&
     group.catenative !== 'let' &&
     frame !== 'd' &&
-    choice.phrases === phrases
+    choice.isSimple
   ) {
     return assignCopularRoles(english, features, phrases, setting);
   }

@@ -12,10 +12,15 @@ import { DATIVE, ERGATIVE, GENITIVE, type Phrase, type VerbGroup } from '../tree
 import { detachSubject } from './detach-subject';
 import { agreesWithSpeechParticipant } from './find-subject';
 import type { ClauseSetting, Roles } from './roles';
+import { parseWordSet } from '@/common/english/word-list';
 
 const DEMONSTRATIVE_PATTERN = /^(this|that|which|what|who)$/;
 const PREDICATIVE_ADVERB_PATTERN =
   /^(here|there|nearby|inside|outside|away|up|down|ahead|behind|on time)$/;
+
+const GRADED_ADJECTIVES = parseWordSet(
+  'big small good bad long short high low cheap expensive old new',
+);
 
 function isDirectNominal(phrase: Phrase): boolean {
   return !phrase.marker && isNominal(phrase);
@@ -27,7 +32,12 @@ function isPredicative(phrase: Phrase): boolean {
 }
 
 function findPossessor({ dependents }: Phrase): Phrase | undefined {
-  return dependents.find((other) => other.marker === GENITIVE && isAnimate(other) && !other.verb);
+  return dependents.find(
+    (other) =>
+      other.marker === GENITIVE &&
+      isAnimate(other) &&
+      (hasCategory(other, 'pronoun') || other.head.nounClass === 'person'),
+  );
 }
 
 function isDefinite(phrase: Phrase): boolean {
@@ -42,7 +52,7 @@ function isQuantified({ dependents }: Phrase): boolean {
   return dependents.some(
     (other) =>
       hasCategory(other, 'numeral') ||
-      /^(some|any|how much|a lot of|many)$/.test(other.head.english),
+      /^(some|any|any other|how much|a lot of|many)$/.test(other.head.english),
   );
 }
 
@@ -131,6 +141,18 @@ function assignSoleNominal(
   return { ...roles, isExistential: true };
 }
 
+/** -થી before an adjective of size or quality is "than": મારાથી નાનો. */
+function markComparison(phrases: Phrase[]): Phrase[] {
+  const isGraded = phrases.some(
+    ({ head }) => head.category === 'adjective' && GRADED_ADJECTIVES.has(head.english),
+  );
+  return phrases.map((phrase) =>
+    isGraded && phrase.marker === 'થી' && !isTime(phrase) && !phrase.verb
+      ? { ...phrase, marker: 'કરતાં' }
+      : phrase,
+  );
+}
+
 /** Assigns the roles of a clause whose verb is "be", "become" or "seem". */
 export function assignCopularRoles(
   verb: string,
@@ -140,8 +162,9 @@ export function assignCopularRoles(
 ): Roles {
   const needsSubject =
     !isComplete(dependents) && !agreesWithSpeechParticipant(features) && !setting.hasComplement;
-  const phrases =
-    (needsSubject && detachSubject(dependents, setting.canOmitSubject ?? false)) || dependents;
+  const phrases = markComparison(
+    (needsSubject && detachSubject(dependents, setting.canOmitSubject ?? false)) || dependents,
+  );
   const nominals = phrases.filter(isDirectNominal);
   const subject =
     nominals.find(
@@ -156,6 +179,16 @@ export function assignCopularRoles(
     predicate,
     adjuncts: removePhrases(phrases, subject, predicate),
   };
+  if (
+    subject &&
+    predicate &&
+    verb === 'be' &&
+    hasCategory(predicate, 'adjective') &&
+    subject.dependents[0]?.head.lemma === 'કોઈ'
+  ) {
+    // કોઈ રૂમ ખાલી છે? asks whether there is one.
+    return { ...roles, isExistential: true };
+  }
   if (subject && !predicate) {
     const possession = verb === 'be' ? assignPossession(subject, phrases, features) : undefined;
     return possession ?? assignSoleNominal(roles, subject, phrases, setting);

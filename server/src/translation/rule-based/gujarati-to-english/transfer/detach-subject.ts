@@ -1,5 +1,8 @@
 import {
   convertToPronoun,
+  createPhrase,
+  createWord,
+  removeMarker,
   hasCategory,
   isAnimate,
   isNominal,
@@ -8,6 +11,7 @@ import {
 } from '../phrases';
 import { CORRELATIVE_PRONOUNS } from '../tables/pronouns';
 import type { Phrase } from '../tree';
+import { parseTable } from '../../parse-table';
 
 /** Returns the leading dependents of `phrase` that form a noun phrase by themselves, and the rest. */
 function splitPhrase(phrase: Phrase, needsAgent: boolean): [Phrase, Phrase] | undefined {
@@ -50,6 +54,41 @@ function splitPhrase(phrase: Phrase, needsAgent: boolean): [Phrase, Phrase] | un
 export function detachSubject(phrases: Phrase[], needsAgent: boolean): Phrase[] | undefined {
   for (const [index, phrase] of phrases.entries()) {
     const parts = splitPhrase(phrase, needsAgent);
+    if (parts) return [...phrases.slice(0, index), ...parts, ...phrases.slice(index + 1)];
+  }
+  return undefined;
+}
+
+const DIRECTIONS = parseTable(
+  'નીચે = down; ઉપર = up; બહાર = out; અંદર = inside; સાથે = along; પાછળ = behind; આગળ = forward',
+);
+
+function splitDirection(phrase: Phrase): Phrase[] | undefined {
+  const english = DIRECTIONS.get(phrase.marker);
+  if (!english || phrase.head.marker || phrase.verb) return undefined;
+  return [removeMarker(phrase), createPhrase(createWord(phrase.marker, 'adverb', { english }))];
+}
+
+function splitObject(phrase: Phrase): Phrase[] | undefined {
+  const first = phrase.dependents[0];
+  const canHoldObject = phrase.verb
+    ? phrase.marker !== '' &&
+      !phrase.isAttributive &&
+      phrase.dependents.length === 1 &&
+      phrase.verb.nonFiniteForm !== 'infinitive'
+    : phrase.marker !== '';
+  if (!first || !canHoldObject) return undefined;
+  const hasNoun = phrase.dependents.some((other) => hasCategory(other, 'noun') && !other.marker);
+  return hasNoun || CORRELATIVE_PRONOUNS.has(first.head.lemma)
+    ? splitPhrase(phrase, false)
+    : undefined;
+}
+
+/** Does the same for a transitive verb that lacks an object: ચાવી | પડોશીને આપી, બેગ | નીચે મૂકો. */
+export function detachObject(phrases: Phrase[]): Phrase[] | undefined {
+  for (const [index, phrase] of phrases.entries()) {
+    const parts =
+      (index === phrases.length - 1 ? splitDirection(phrase) : undefined) ?? splitObject(phrase);
     if (parts) return [...phrases.slice(0, index), ...parts, ...phrases.slice(index + 1)];
   }
   return undefined;

@@ -84,7 +84,7 @@ export function findSubject(evidence: Evidence): { subject?: Phrase; phrases: Ph
   const needsNoSubject =
     features.nonFiniteForm ||
     agreesWithSpeechParticipant(features) ||
-    sense.frame.includes('d') ||
+    /[dp]/.test(sense.frame) ||
     (hasNoObject
       ? possessor
       : features.isPerfective || (isObligation(features) && features.modality !== 'intention'));

@@ -104,12 +104,6 @@ function applyCorrelative(linked: LinkedSegment[], conjunction: string): void {
   previous.conjunction = `${previous.conjunction} ${conjunction}`.trim();
 }
 
-/** Returns whether `segment` is the tag of a yes-no question: કે નહીં, કે કેમ. */
-function isWhetherTag({ conjunctions, phrases }: Segment): boolean {
-  const isTag = phrases.length === 1 && /^(નહી|નહિ|કેમ)/.test(phrases[0]?.head.text ?? '');
-  return isTag && conjunctions[0]?.lemma === 'કે';
-}
-
 /** Resolves correlative pairs such as જો ... તો and જે ... તે, which English expresses with one word. */
 export function linkSegments(segments: Segment[]): LinkedSegment[] {
   const linked: LinkedSegment[] = [];
@@ -117,12 +111,6 @@ export function linkSegments(segments: Segment[]): LinkedSegment[] {
     const previous = linked.at(-1);
     if (previous && mergeRelativeClause(previous, segment)) continue;
     const conjunctions = [...segment.conjunctions];
-    if (previous && isWhetherTag(segment)) {
-      if (previous.conjunction === 'that') previous.conjunction = 'whether';
-      else segment.punctuation = ` or not${segment.punctuation}`;
-      previous.punctuation = segment.punctuation;
-      continue;
-    }
     const correlative = CORRELATIVES[conjunctions[0]?.lemma ?? ''];
     if (correlative && previous && getClause(previous) && /^,?$/.test(previous.punctuation)) {
       applyCorrelative(linked, correlative);

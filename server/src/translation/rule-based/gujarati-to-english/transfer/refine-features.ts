@@ -1,5 +1,5 @@
 import { parseWordSet } from '@/common/english/word-list';
-import { containsWord, isDuration, removePhrases } from '../phrases';
+import { containsWord, isDuration, isQuestionPhrase, removePhrases } from '../phrases';
 import type { VerbGroup } from '../tree';
 import type { Roles } from './roles';
 
@@ -13,9 +13,7 @@ export interface ClauseStyle {
 }
 
 /** Verbs whose Gujarati simple present usually describes what is going on. */
-const ONGOING_VERBS = parseWordSet(
-  'wait rain snow laugh cry learn look search find try bleed leak',
-);
+const ONGOING_VERBS = parseWordSet('wait rain snow laugh cry learn search find try bleed leak');
 /** Verbs that do so with a speaker or a hearer as the subject. */
 const ACTIVITY_VERBS = parseWordSet('go come leave do travel make send talk call bring plan');
 const CURRENT_TIME_PATTERN =
@@ -47,6 +45,7 @@ function isOngoing(roles: Roles, style: ClauseStyle): boolean {
     );
   if (features.tense !== 'present' || style.isCondition) return false;
   const isParticipant = hasPerson(roles, 1) || hasPerson(roles, 2);
+  if (/^(look|seem|get|forget|be available)$/.test(verb)) return false;
   const isBrokenDown = Boolean(features.isNegative) && verb === 'work' && !isParticipant;
   return (
     ONGOING_VERBS.has(verb) ||
@@ -82,12 +81,25 @@ function refineMood(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
   const { isQuestion, isCondition, omitsSubject } = style;
   const isFuture = features.tense === 'future';
   if (features.isImperative) return { isImperative: !isCondition && !(subject && isQuestion) };
+  if (features.modality === 'conditional' && isCondition)
+    return { modality: undefined, tense: 'past', isPerfect: true };
   if (isFuture && isCondition) return { tense: 'present' };
   if (isFuture && hasPerson(roles, 2) && !features.modality) {
     if (!subject && !isQuestion && !omitsSubject) return { isImperative: true };
+    const isRequest = features.vector === 'આપવું' || hasAdjunct(roles, /^(please|I|we)$/);
+    if (isQuestion && (isRequest || roles.indirectObject))
+      return { tense: 'past', modality: 'ability' };
   }
   if (isFuture && isQuestion && features.modality === 'ability') return { tense: 'present' };
-  if (features.isSubjunctive && isQuestion && hasPerson(roles, 1)) return { modality: 'proposal' };
+  if (features.isSubjunctive && isQuestion && hasPerson(roles, 1)) {
+    return {
+      modality: [roles.object, ...roles.adjuncts].some(
+        (phrase) => phrase && isQuestionPhrase(phrase),
+      )
+        ? 'advice'
+        : 'proposal',
+    };
+  }
   return {};
 }
 

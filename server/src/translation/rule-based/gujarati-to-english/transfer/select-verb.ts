@@ -2,10 +2,18 @@ import { findDerivationSources } from '@/common/gujarati/morphology/verb-derivat
 import { findEntry } from '../../lexicon/lexicon';
 import { TABLE_SCORE } from '../lexicon/score-meaning';
 import { findVerbSenses, type VerbSense } from '../lexicon/verb-index';
-import { hasCategory, isNominalWord, removeMarker, removePhrases } from '../phrases';
+import {
+  convertToPronoun,
+  hasCategory,
+  isNominal,
+  isNominalWord,
+  isTime,
+  removeMarker,
+  removePhrases,
+} from '../phrases';
 import { COPULA } from '../tables/auxiliaries';
-import { GENITIVE, type Phrase } from '../tree';
-import { selectSense, type FrameEvidence } from './verb-frames';
+import { DATIVE, ERGATIVE, GENITIVE, type Phrase } from '../tree';
+import { matchesFrame, selectSense, type FrameEvidence } from './verb-frames';
 
 export interface VerbChoice {
   sense: VerbSense;
@@ -16,6 +24,8 @@ export interface VerbChoice {
   /** The verb is the intransitive counterpart of `sense`: જાહેર થવું for "announce". */
   isPassive?: boolean;
   isCausative?: boolean;
+  /** No dependent has joined the verb. */
+  isSimple?: boolean;
 }
 
 type Candidates = Pick<VerbChoice, 'isPassive' | 'isCausative'> & { senses: VerbSense[] };
@@ -23,7 +33,7 @@ type Candidates = Pick<VerbChoice, 'isPassive' | 'isCausative'> & { senses: Verb
 const ACTIVE_VERB = 'કરવું';
 const LIGHT_VERB_PATTERN = /^(કરવું|થવું|આપવું|લેવું|લાગવું|પડવું|આવવું|પામવું|રાખવું|પાડવું)$/;
 /** Below these scores, an expression is the description of a rare English verb. */
-const MINIMUM_SCORES = { copula: 4, fullVerb: 2, lightVerb: 0.5, boundWord: -Infinity };
+const MINIMUM_SCORES = { fullVerb: 2.5, lightVerb: 0.5, boundWord: -Infinity };
 /** An intransitive sense yields to the passive of a transitive one that scores this much more. */
 const PASSIVE_MARGIN = 1.5;
 const SEARCH_DISTANCE = 3;
@@ -35,7 +45,7 @@ function getBestScore(senses: VerbSense[]): number {
 
 function getMinimumScore(word: Phrase, verb: string): number {
   if (word.head.isBound) return MINIMUM_SCORES.boundWord;
-  if (verb === COPULA) return MINIMUM_SCORES.copula;
+
   return LIGHT_VERB_PATTERN.test(verb) ? MINIMUM_SCORES.lightVerb : MINIMUM_SCORES.fullVerb;
 }
 
@@ -58,7 +68,10 @@ function listCandidates(word: Phrase, verb: string, isAdjacent: boolean): Candid
   const text = marker && !head.marker ? `${head.text} ${marker}` : head.text;
   const findSenses = (lightVerb: string): VerbSense[] => {
     const senses = findVerbSenses(`${text} ${lightVerb}`);
-    if (senses.length > 0 && getBestScore(senses) >= getMinimumScore(word, lightVerb))
+    const isUsable =
+      lightVerb !== COPULA ||
+      senses.some(({ frame, score }) => frame === 'd' || score > TABLE_SCORE - 1);
+    if (isUsable && senses.length > 0 && getBestScore(senses) >= getMinimumScore(word, lightVerb))
       return senses;
     const canConvert =
       isAdjacent && !word.verb && lightVerb === ACTIVE_VERB && (verb !== 'થવું' || head.isLoanword);
@@ -85,7 +98,7 @@ function releaseModifiers(noun: Phrase): Pick<VerbChoice, 'phrases' | 'possessor
     const phrases = noun.dependents.map((phrase) =>
       hasCategory(phrase, 'degree') ? convertToAdverb(phrase) : phrase,
     );
-    return { phrases };
+    return { phrases: noun.complement ? [noun.complement, ...phrases] : phrases };
   }
   const possessor = noun.dependents.findLast(({ isAttributive, verb, marker }) =>
     verb
@@ -98,6 +111,7 @@ function releaseModifiers(noun: Phrase): Pick<VerbChoice, 'phrases' | 'possessor
       hasCategory(phrase, 'determiner') &&
       !/^(this|that|all|what|which)$/.test(phrase.head.english);
     if (isQuantity) return [convertToAdverb(phrase)];
+    if (hasCategory(phrase, 'determiner')) return [convertToPronoun(phrase)];
     if (!isNominalWord(phrase.head) || phrase.marker) return [{ ...phrase, isAttributive: false }];
     return [phrase];
   });
@@ -123,6 +137,15 @@ function convertToAdverb(phrase: Phrase): Phrase {
   return { ...phrase, head: { ...phrase.head, category: 'adverb', english } };
 }
 
+function canBeAdverb(phrase: Phrase): boolean {
+  return (
+    !hasCategory(phrase, 'adjective') ||
+    /^(straight|constant|quick|fast|late|early|free|regular|immediate|complete|direct|alone)$/.test(
+      phrase.head.english,
+    )
+  );
+}
+
 function canJoinVerb(phrase: Phrase, isAdjacent: boolean): boolean {
   if (!isAdjacent && (phrase.marker || !(hasCategory(phrase, 'noun') || phrase.head.isBound)))
     return false;
@@ -131,7 +154,36 @@ function canJoinVerb(phrase: Phrase, isAdjacent: boolean): boolean {
     (other) => hasCategory(other, 'numeral') && other.head.english !== 'one',
   );
   const hasNoun = phrase.dependents.some((other) => isNominalWord(other.head) && !other.marker);
-  return !phrase.coordination && (!isCounted || hasNoun) && !phrase.label;
+  const isDetermined = phrase.dependents.some(
+    ({ head, marker }) => !marker && /^(જે|આ|શું|કયું)$/.test(head.lemma),
+  );
+  return !phrase.coordination && (!(isCounted || isDetermined) || hasNoun) && !phrase.label;
+}
+
+/** Rejects a conjunct verb of the lexicon whose noun has a role of its own: ઘંટ વાગ્યો is no "toll". */
+function fitsClause(
+  choice: VerbChoice,
+  word: Phrase,
+  verb: string,
+  evidence: FrameEvidence,
+): boolean {
+  const { sense, phrases, possessor } = choice;
+  if (sense.frame === 'd') return matchesFrame(sense, { ...evidence, phrases });
+  if (!hasCategory(word, 'noun')) return true;
+  const isPlainVerb = verb === ACTIVE_VERB || verb === 'થવું' || choice.isPassive;
+  if (possessor) return Boolean(isPlainVerb || possessor.verb) || sense.objectMarker === GENITIVE;
+  const hasSubject = phrases.some(
+    (phrase) =>
+      isNominal(phrase) && !isTime(phrase) && ['', ERGATIVE, DATIVE].includes(phrase.marker),
+  );
+  const { isImperative, nonFiniteForm, agreements } = evidence.features;
+  const isPersonal = isImperative || nonFiniteForm || agreements.every(({ person }) => person < 3);
+  return (
+    hasSubject ||
+    Boolean(isPersonal) ||
+    (verb === ACTIVE_VERB && !evidence.features.isPassive) ||
+    evidence.hasComplement
+  );
 }
 
 function joinVerb(word: Phrase, verb: string, evidence: FrameEvidence): VerbChoice | undefined {
@@ -152,9 +204,18 @@ function joinVerb(word: Phrase, verb: string, evidence: FrameEvidence): VerbChoi
   const sense = selectSense(senses, { ...evidence, phrases });
   const hasAdjective =
     hasCategory(word, 'noun') && released.phrases.some((other) => hasCategory(other, 'adjective'));
-  if (!sense || (hasAdjective && !released.possessor && sense.score < TABLE_SCORE - 1))
+  if (
+    !sense ||
+    (hasAdjective &&
+      !released.possessor &&
+      sense.score < TABLE_SCORE - 1 &&
+      !released.phrases.every(canBeAdverb))
+  )
     return undefined;
-  return { ...voice, sense, phrases, possessor: released.possessor };
+  const choice = { ...voice, sense, phrases, possessor: released.possessor };
+  return sense.score > TABLE_SCORE - 1 || fitsClause(choice, word, verb, evidence)
+    ? choice
+    : undefined;
 }
 
 /** Chooses the English verb of a clause: a conjunct verb, a compound verb, or the simple verb. */
@@ -169,5 +230,5 @@ export function selectVerb({ head }: Phrase, evidence: FrameEvidence): VerbChoic
   const compoundSenses = features.vector ? findVerbSenses(`${head.text} ${features.vector}`) : [];
   const prefersCompound = getBestScore(compoundSenses) > getBestScore(simpleSenses) - 1;
   const sense = selectSense(prefersCompound ? compoundSenses : simpleSenses, evidence);
-  return { sense: sense ?? UNKNOWN_SENSE, phrases, isCausative };
+  return { sense: sense ?? UNKNOWN_SENSE, phrases, isCausative, isSimple: true };
 }

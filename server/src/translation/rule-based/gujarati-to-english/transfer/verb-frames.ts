@@ -15,23 +15,23 @@ function listDirectNominals(phrases: Phrase[]): Phrase[] {
   return phrases.filter((phrase) => !phrase.marker && isNominal(phrase) && !isTime(phrase));
 }
 
-function isExperiencer(phrase: Phrase): boolean {
-  const isPronounInErgative = phrase.marker === ERGATIVE && hasCategory(phrase, 'pronoun');
-  return !phrase.verb && (phrase.marker === DATIVE || isPronounInErgative);
-}
-
 function hasHumanSubject({ phrases, features }: FrameEvidence): boolean {
   if (features.isImperative || features.agreements.every(({ person }) => person < 3)) return true;
-  if (phrases.some((phrase) => phrase.marker === ERGATIVE && isAnimate(phrase))) return true;
+  const hasAgent = phrases.some((phrase) => phrase.marker === ERGATIVE && isAnimate(phrase));
+  if (hasAgent && (features.isPerfective || features.modality)) return true;
   const [subject] = listDirectNominals(phrases);
-  return subject
-    ? isAnimate(subject) && subject.head.nounClass !== 'group'
-    : Boolean(features.nonFiniteForm);
+  return subject ? isAnimate(subject) : Boolean(features.nonFiniteForm || features.catenative);
 }
 
 /** The test of each frame letter, as tables/verb-senses.ts describes them. */
 const FRAME_TESTS: Record<string, (evidence: FrameEvidence) => boolean> = {
-  d: ({ phrases }) => phrases.some(isExperiencer),
+  d: ({ phrases, features }) =>
+    phrases.some(
+      (phrase) =>
+        !phrase.verb &&
+        (phrase.marker === DATIVE ||
+          (!features.modality && phrase.marker === ERGATIVE && hasCategory(phrase, 'pronoun'))),
+    ),
   c: ({ phrases, hasComplement }) =>
     hasComplement || phrases.some(({ verb }) => verb && !verb.nonFiniteForm),
   a: ({ phrases }) =>
@@ -49,7 +49,7 @@ const FRAME_TESTS: Record<string, (evidence: FrameEvidence) => boolean> = {
   h: hasHumanSubject,
 };
 
-function matchesFrame({ frame, objectMarker }: VerbSense, evidence: FrameEvidence): boolean {
+export function matchesFrame({ frame, objectMarker }: VerbSense, evidence: FrameEvidence): boolean {
   const letters = [...frame];
   if (
     objectMarker &&
