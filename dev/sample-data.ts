@@ -1,6 +1,8 @@
 import type { Collections } from '@/src/lib/data/collections';
 import { formatLocalDate } from '@/src/lib/data/local-date';
+import type { Review } from '@/src/lib/data/reviews';
 import { listCategories } from '@/src/lib/data/vocabulary';
+import type { VocabWord } from '@/src/lib/data/vocabulary-format';
 import { addDays } from '@/src/lib/practice/calendar';
 import { scheduleReview } from '@/src/lib/practice/schedule';
 
@@ -41,6 +43,17 @@ function getTimeHoursAgo(hours: number): string {
   return new Date(Date.now() - hours * 3_600_000).toISOString();
 }
 
+/** Every second word has had an earlier review, and every 16th is overdue. */
+function createSampleReview(word: VocabWord, index: number): Review {
+  const flashcard = { word, direction: index % 3 === 0 ? 'gu-en' : 'en-gu' } as const;
+  const earlierReview = scheduleReview(flashcard, 'easy', new Date(getTimeHoursAgo(480)));
+  return scheduleReview(
+    { ...flashcard, review: index % 2 === 1 ? earlierReview : undefined },
+    'knew',
+    new Date(getTimeHoursAgo(index % 16 === 0 ? 96 : 24)),
+  );
+}
+
 function createLearningData(): Partial<Collections> {
   const today = formatLocalDate(new Date());
   const learnedWords = listCategories().flatMap(({ words }, index) =>
@@ -52,21 +65,7 @@ function createLearningData(): Partial<Collections> {
       learned: true,
       learnedAt: getTimeHoursAgo(500),
     })),
-    reviews: learnedWords.map((word, index) => {
-      const review = scheduleReview(
-        { word, direction: 'en-gu' },
-        'easy',
-        new Date(getTimeHoursAgo(480)),
-      );
-      const daysAgo = index % 16 === 0 ? 18 : 1;
-      const grade = index % 3 === 0 ? 'easy' : 'knew';
-      const flashcard = {
-        word,
-        review: index % 2 === 0 ? undefined : review,
-        direction: 'gu-en',
-      } as const;
-      return scheduleReview(flashcard, grade, new Date(getTimeHoursAgo(daysAgo * 24)));
-    }),
+    reviews: learnedWords.map(createSampleReview),
     dailyActivity: ANSWER_COUNTS.map((answerCount, daysAgo) => ({
       date: addDays(today, -daysAgo),
       learnedCount: answerCount % 11,

@@ -1,4 +1,5 @@
 import type { DeckCard, PracticeWord } from './deck';
+import { areSynonyms } from './meanings';
 import { shuffleItems, type Random } from './random';
 import {
   extendWordGroup,
@@ -17,6 +18,10 @@ export interface MatchingBoard {
   options: PracticeWord[];
 }
 
+function isUnrelated(candidate: PracticeWord, group: PracticeWord[]): boolean {
+  return !group.some(({ english }) => areSynonyms(english, candidate.english));
+}
+
 export function createMatchingBoards(
   deck: DeckCard[],
   today: string,
@@ -31,9 +36,14 @@ export function createMatchingBoards(
       [firstWord],
       iterateGameWords(deck, today, random),
       Math.min(MAX_PAIR_COUNT, QUESTION_COUNT - usedWords.size),
-      (candidate) => !usedWords.has(candidate),
+      (candidate, group) => !usedWords.has(candidate) && isUnrelated(candidate, group),
     );
-    const options = extendWordGroup(words, iterateDistractors(deck, random), MIN_OPTION_COUNT);
+    const options = extendWordGroup(
+      words,
+      iterateDistractors(deck, random),
+      MIN_OPTION_COUNT,
+      isUnrelated,
+    );
     if (options.length === 1) continue;
     for (const word of words) usedWords.add(word);
     boards.push({ words, options: shuffleItems(options, random) });

@@ -153,6 +153,7 @@ test('a game starts with the due words', () => {
 test.each([
   ['a homophone', ['flour', 'લોટ'], ['flower', 'ફૂલ']],
   ['a synonym of a homophone', ['sun', 'સૂરજ'], ['boy', 'દીકરો']],
+  ['a dictionary synonym', ['duty', 'ફરજ'], ['responsibility', 'જવાબદારી']],
   ['a second dictionary meaning', ['house', 'મકાન'], ['home', 'ઘર']],
 ])('%s is not a listening distractor', (_, spokenRow, otherRow) => {
   const questions = createListeningQuestions(
@@ -162,6 +163,12 @@ test.each([
   );
   const { options } = questions.find(({ word }) => word.english === spokenRow[0]);
   expect(options.map(({ english }) => english)).not.toContain(otherRow[0]);
+});
+
+test('dictionary synonyms are on separate matching boards', () => {
+  const deck = createWordsDeck(['duty', 'ફરજ'], ['responsibility', 'જવાબદારી']);
+  const boards = createMatchingBoards(deck, TODAY, createRandom(7));
+  expect(boards.map(({ words }) => words.length)).toEqual([1, 1]);
 });
 
 test.each([

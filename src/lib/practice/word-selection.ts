@@ -43,7 +43,7 @@ export function extendWordGroup(
   words: PracticeWord[],
   candidates: Iterable<PracticeWord>,
   count: number,
-  isAllowed: (candidate: PracticeWord) => boolean = () => true,
+  isAllowed: (candidate: PracticeWord, group: PracticeWord[]) => boolean,
 ): PracticeWord[] {
   const group = [...words];
   for (const candidate of candidates) {
@@ -51,7 +51,7 @@ export function extendWordGroup(
     const isDistinct = group.every(
       ({ english, pos }) => pos === candidate.pos && !haveSharedMeaning(english, candidate.english),
     );
-    if (isDistinct && isAllowed(candidate)) group.push(candidate);
+    if (isDistinct && isAllowed(candidate, group)) group.push(candidate);
   }
   return group;
 }

@@ -9,6 +9,7 @@ const CARD_INSET = 72;
 /** A longer phrase is set smaller, so that it takes fewer lines. */
 const LONG_TEXT_LENGTH = 18;
 const LONG_TEXT_SCALE = 0.75;
+const MAX_FONT_SIZE = 44;
 
 interface DisplayTextProps extends Omit<ComponentProps<typeof ContentText>, 'children'> {
   text: string;
@@ -25,12 +26,16 @@ export function DisplayText({
   ...props
 }: DisplayTextProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const characterWidth = useContentFontSize() * fontScale * CHARACTER_WIDTH_EM;
+  const textSize = useContentFontSize();
+  const characterWidth = textSize * fontScale * CHARACTER_WIDTH_EM;
   const longestWordLength = Math.max(...text.split(' ').map((word) => word.length));
   const fittingScale = (width - horizontalInset) / (longestWordLength * characterWidth);
   const preferredScale = text.length > LONG_TEXT_LENGTH ? scale * LONG_TEXT_SCALE : scale;
   return (
-    <ContentText scale={Math.min(preferredScale, fittingScale)} {...props}>
+    <ContentText
+      scale={Math.min(preferredScale, fittingScale, MAX_FONT_SIZE / textSize)}
+      {...props}
+    >
       {text}
     </ContentText>
   );

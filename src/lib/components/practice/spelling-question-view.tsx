@@ -67,7 +67,7 @@ function LetterTile({
       accessibilityLabel={letter}
       disabled={isUsed}
       onPress={onPress}
-      className={`min-h-12 min-w-12 items-center justify-center rounded-xl ${isUsed ? 'bg-border' : 'bg-surface'}`}
+      className={`min-h-12 min-w-12 items-center justify-center rounded-xl border-2 ${isUsed ? 'border-border bg-background' : 'border-accent-soft bg-accent-soft'}`}
     >
       {!isUsed && (
         <AppText variant="title" weight="semibold" color="accent">
