@@ -31,3 +31,13 @@ const WELL_FORMED_WORD_PATTERN = /^(?:(?:[અ-ઔ]|(?:[ક-હ]્)*[ક-હ][�
 export function isWellFormedWord(word: string): boolean {
   return WELL_FORMED_WORD_PATTERN.test(word) && !/[^ક-હ]્/.test(word);
 }
+
+/**
+ * Returns `letters` as they are written after a consonant that has no vowel yet: a vowel becomes
+ * its sign, and a consonant joins with a virama.
+ */
+export function joinToConsonant(letters: string): string {
+  const firstLetter = letters.charAt(0);
+  if (isConsonant(firstLetter)) return VIRAMA + letters;
+  return (VOWEL_SIGNS[firstLetter] ?? firstLetter) + letters.slice(1);
+}

@@ -1,27 +1,47 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Banner } from '@/src/lib/components/banner';
-import { Button } from '@/src/lib/components/button';
 import { IconButton } from '@/src/lib/components/icon-button';
+import { ConversionCard } from '@/src/lib/components/keyboard/conversion-card';
+import { KeyboardPanel } from '@/src/lib/components/keyboard/keyboard-panel';
 import { Screen } from '@/src/lib/components/screen';
 import { TabHeader } from '@/src/lib/components/screen-header';
 import { ScrollBody } from '@/src/lib/components/scroll-body';
+import { ActionBar } from '@/src/lib/components/translate/action-bar';
 import { DirectionBar } from '@/src/lib/components/translate/direction-bar';
 import { InputCard } from '@/src/lib/components/translate/input-card';
 import { TranslateOutput } from '@/src/lib/components/translate/translate-output';
 import { useIsOnline } from '@/src/lib/hooks/use-is-online';
+import { useTranslateKeyboard } from '@/src/lib/hooks/use-translate-keyboard';
 import { useTranslateSession } from '@/src/lib/hooks/use-translate-session';
 
 function TranslateContent(): ReactElement {
   const { t } = useTranslation();
   const session = useTranslateSession();
   const isOnline = useIsOnline();
+  const keyboard = useTranslateKeyboard(session);
+  const [textToConvert, setTextToConvert] = useState<string | null>(null);
+  if (textToConvert !== null && textToConvert !== session.input) setTextToConvert(null);
 
   function translate(): void {
     Keyboard.dismiss();
+    keyboard.close();
     session.translate('button');
+  }
+
+  function startConversion(): void {
+    Keyboard.dismiss();
+    keyboard.close();
+    setTextToConvert(session.input);
+  }
+
+  function acceptConversion(text: string): void {
+    Keyboard.dismiss();
+    setTextToConvert(null);
+    session.setDirection('gu-en');
+    session.setInput(text);
   }
 
   return (
@@ -40,30 +60,22 @@ function TranslateContent(): ReactElement {
           onChange={session.setDirection}
           onSwap={session.swap}
         />
-        <InputCard session={session} />
-        <TranslateOutput session={session} />
+        <InputCard session={session} keyboard={keyboard} onConvert={startConversion} />
+        {textToConvert === null ? (
+          <TranslateOutput session={session} />
+        ) : (
+          <ConversionCard
+            romanizedText={textToConvert}
+            onAccept={acceptConversion}
+            onCancel={() => setTextToConvert(null)}
+          />
+        )}
       </ScrollBody>
-      <View className="flex-row items-center gap-2.5 px-3 py-2.5">
-        <IconButton
-          variant="soft"
-          icon="microphone"
-          label={t('translate.openVoice')}
-          onPress={() => router.push('/voice')}
-        />
-        <IconButton
-          variant="soft"
-          icon="camera"
-          label={t('translate.openScan')}
-          onPress={() => router.push('/scan')}
-        />
-        <Button
-          isPill
-          label={t('translate.translate')}
-          disabled={!session.canTranslate}
-          onPress={translate}
-          className="flex-1"
-        />
-      </View>
+      {keyboard.isOpen ? (
+        <KeyboardPanel keyboard={keyboard} onSubmit={translate} />
+      ) : (
+        <ActionBar canTranslate={session.canTranslate} onTranslate={translate} />
+      )}
     </>
   );
 }

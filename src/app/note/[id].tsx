@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmDialog } from '@/src/lib/components/confirm-dialog';
 import { IconButton } from '@/src/lib/components/icon-button';
+import { KeyboardPanel } from '@/src/lib/components/keyboard/keyboard-panel';
+import { KeyboardToggle } from '@/src/lib/components/keyboard/keyboard-toggle';
 import { ColorPicker } from '@/src/lib/components/notes/color-picker';
 import { NOTE_BACKGROUNDS } from '@/src/lib/components/notes/note-backgrounds';
-import { NoteFields } from '@/src/lib/components/notes/note-fields';
+import { NoteFields, type NoteField } from '@/src/lib/components/notes/note-fields';
 import { Screen } from '@/src/lib/components/screen';
 import { navigateBack, StackHeader } from '@/src/lib/components/screen-header';
 import { isNoteEmpty } from '@/src/lib/data/notes';
 import { useNoteEditor } from '@/src/lib/hooks/use-note-editor';
+import { usePhoneticKeyboard } from '@/src/lib/hooks/use-phonetic-keyboard';
 import { useTextActions } from '@/src/lib/hooks/use-text-actions';
 
 export default function NoteEditorScreen(): ReactElement {
@@ -19,6 +22,10 @@ export default function NoteEditorScreen(): ReactElement {
   const { content, edit, deleteNote } = useNoteEditor(id);
   const { shareText } = useTextActions();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [activeField, setActiveField] = useState<NoteField>('body');
+  const keyboard = usePhoneticKeyboard(content[activeField], (text) =>
+    edit({ [activeField]: text }),
+  );
 
   function deleteAndClose(): void {
     deleteNote();
@@ -28,6 +35,7 @@ export default function NoteEditorScreen(): ReactElement {
   return (
     <Screen backgroundClassName={NOTE_BACKGROUNDS[content.color]}>
       <StackHeader>
+        <KeyboardToggle keyboard={keyboard} />
         <IconButton
           icon="share-variant"
           label={t('common.share')}
@@ -41,10 +49,23 @@ export default function NoteEditorScreen(): ReactElement {
           onPress={() => setIsConfirmingDelete(true)}
         />
       </StackHeader>
-      <NoteFields content={content} onEdit={edit} />
-      <View className="px-3 py-1">
-        <ColorPicker color={content.color} onChange={(color) => edit({ color })} />
-      </View>
+      <NoteFields
+        content={content}
+        onEdit={edit}
+        activeField={activeField}
+        onActivate={setActiveField}
+        keyboard={keyboard}
+      />
+      {keyboard.isOpen ? (
+        <KeyboardPanel
+          keyboard={keyboard}
+          onSubmit={activeField === 'title' ? () => setActiveField('body') : undefined}
+        />
+      ) : (
+        <View className="px-3 py-1">
+          <ColorPicker color={content.color} onChange={(color) => edit({ color })} />
+        </View>
+      )}
       <ConfirmDialog
         isOpen={isConfirmingDelete}
         title={t('notes.deleteTitle')}

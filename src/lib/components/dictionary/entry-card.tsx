@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { DictEntry } from '@/src/lib/dictionary';
 import { AppText, ContentText } from '../app-text';
 import { Card, Divider } from '../card';
+import { RomanizedText } from '../romanized-text';
 import { PartOfSpeechLabel } from './part-of-speech-label';
 import { SenseList } from './sense-list';
 import { WordChips } from './word-chips';
@@ -19,6 +20,7 @@ export function EntryCard({ entry }: { entry: DictEntry }): ReactElement {
         <ContentText scale={1.25} weight="semibold" color="accent">
           {meanings}
         </ContentText>
+        <RomanizedText text={meanings} scale={0.86} />
       </View>
       {senses.length > 0 && <Divider />}
       {senses.length > 0 && <SenseList senses={senses} />}

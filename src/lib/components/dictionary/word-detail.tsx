@@ -7,6 +7,7 @@ import { useTextActions } from '@/src/lib/hooks/use-text-actions';
 import { ContentText } from '../app-text';
 import { RowGroup } from '../card';
 import { IconButton } from '../icon-button';
+import { RomanizedText } from '../romanized-text';
 import { StackHeader } from '../screen-header';
 import { ScrollBody } from '../scroll-body';
 import { SectionHeader } from '../section-header';
@@ -56,6 +57,7 @@ export function WordDetail({ match, baseForms }: WordDetailProps): ReactElement 
             >
               {word}
             </ContentText>
+            <RomanizedText text={word} scale={0.9} />
             {pronunciation !== undefined && (
               <ContentText scale={0.9} color="muted">
                 {pronunciation}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getEntries, lookUpWord, type EntrySummary, type WordMatch } from '@/src/lib/dictionary';
 import { AppText, ContentText } from '../app-text';
 import { Button } from '../button';
+import { RomanizedText } from '../romanized-text';
 import { Sheet } from '../sheet';
 import { SpeakButton } from '../speak-button';
 import { FavoriteButton } from './favorite-button';
@@ -21,12 +22,13 @@ function EntryPreview({
 }): ReactElement {
   const definition = getEntries(summary.headword).find(({ id }) => id === summary.id)
     ?.definitions[0];
+  const translation =
+    match.language === 'en' ? summary.gujaratiMeanings.join(', ') : summary.headword;
   return (
     <View>
       <PartOfSpeechLabel pos={summary.pos} />
-      <ContentText weight="semibold">
-        {match.language === 'en' ? summary.gujaratiMeanings.join(', ') : summary.headword}
-      </ContentText>
+      <ContentText weight="semibold">{translation}</ContentText>
+      <RomanizedText text={translation} />
       {definition !== undefined && (
         <ContentText scale={0.83} color="muted">
           {definition}
@@ -40,6 +42,7 @@ function EntryPreview({
 export function WordSheet({ word, onClose }: { word: string; onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const [match] = useMemo(() => lookUpWord(word), [word]);
+  const title = match?.word ?? word;
   const headword = match?.entries[0]?.headword;
 
   function openInDictionary(): void {
@@ -52,8 +55,9 @@ export function WordSheet({ word, onClose }: { word: string; onClose(): void }):
       <View className="-mr-3 flex-row items-center">
         <View className="flex-1">
           <ContentText role="heading" scale={1.3} weight="bold">
-            {match?.word ?? word}
+            {title}
           </ContentText>
+          <RomanizedText text={title} scale={0.86} />
         </View>
         {headword !== undefined && <SpeakButton text={headword} color="accent" />}
         {headword !== undefined && <FavoriteButton headword={headword} />}

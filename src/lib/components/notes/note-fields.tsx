@@ -2,27 +2,49 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { NoteContent } from '@/src/lib/data/notes';
+import type { PhoneticKeyboard } from '@/src/lib/hooks/use-phonetic-keyboard';
 import { useContentFontSize } from '../app-text';
-import { TextField } from '../text-field';
+import { TextField, type TextFieldProps } from '../text-field';
 import { RoughLabel } from '../translate/rough-label';
+
+export type NoteField = 'title' | 'body';
 
 interface NoteFieldsProps {
   content: NoteContent;
   onEdit(changes: Partial<NoteContent>): void;
+  /** The field that last had focus, which `keyboard` types into. */
+  activeField: NoteField;
+  onActivate(field: NoteField): void;
+  keyboard: PhoneticKeyboard;
 }
 
-export function NoteFields({ content, onEdit }: NoteFieldsProps): ReactElement {
+export function NoteFields({
+  content,
+  onEdit,
+  activeField,
+  onActivate,
+  keyboard,
+}: NoteFieldsProps): ReactElement {
   const { t } = useTranslation();
   const titleFontSize = useContentFontSize(1.2);
   const bodyFontSize = useContentFontSize();
+
+  function getFieldProps(field: NoteField): Partial<TextFieldProps> {
+    if (field === activeField) return keyboard.fieldProps;
+    return {
+      value: content[field],
+      onChangeText: (text) => onEdit({ [field]: text }),
+      onFocus: () => onActivate(field),
+    };
+  }
+
   return (
     <View className="flex-1 gap-2 px-4">
       <TextField
         accessibilityLabel={t('notes.title')}
         placeholder={t('notes.title')}
         placeholderColor="icon"
-        value={content.title}
-        onChangeText={(title) => onEdit({ title })}
+        {...getFieldProps('title')}
         fontSize={titleFontSize}
         weight="semibold"
         style={{ minHeight: 48 }}
@@ -37,8 +59,7 @@ export function NoteFields({ content, onEdit }: NoteFieldsProps): ReactElement {
         accessibilityLabel={t('notes.body')}
         placeholder={t('notes.bodyPlaceholder')}
         placeholderColor="icon"
-        value={content.body}
-        onChangeText={(body) => onEdit({ body })}
+        {...getFieldProps('body')}
         fontSize={bodyFontSize}
         style={{ flex: 1 }}
       />

@@ -2,21 +2,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { MAX_TEXT_LENGTH } from '@/common/api/contract';
-import { getDirectionFrom, getSourceLanguage } from '@/common/api/direction';
+import { getSourceLanguage } from '@/common/api/direction';
 import { detectLanguage } from '@/common/text/detect-language';
 import { useFormatters } from '@/src/lib/hooks/use-formatters';
+import type { PhoneticKeyboard } from '@/src/lib/hooks/use-phonetic-keyboard';
 import { useTextActions } from '@/src/lib/hooks/use-text-actions';
 import type { TranslateSession } from '@/src/lib/hooks/use-translate-session';
 import { AppText, useContentFontSize } from '../app-text';
-import { Chip } from '../chip';
 import { IconButton } from '../icon-button';
+import { KeyboardToggle } from '../keyboard/keyboard-toggle';
 import { SpeakButton } from '../speak-button';
 import { TextField } from '../text-field';
+import { ScriptOffer } from './script-offer';
 
 /** A long input scrolls inside the card, so that the result stays within reach. */
 const MAX_HEIGHT_RATIO = 0.3;
 
-export function InputCard({ session }: { session: TranslateSession }): ReactElement {
+interface InputCardProps {
+  session: TranslateSession;
+  keyboard: PhoneticKeyboard;
+  /** Called when the user accepts the offer to convert romanised Gujarati. */
+  onConvert(): void;
+}
+
+export function InputCard({ session, keyboard, onConvert }: InputCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { readClipboardText } = useTextActions();
@@ -38,8 +47,7 @@ export function InputCard({ session }: { session: TranslateSession }): ReactElem
           multiline
           accessibilityLabel={t('translate.inputLabel')}
           placeholder={t(`translate.placeholder.${sourceLanguage}`)}
-          value={input}
-          onChangeText={setInput}
+          {...keyboard.fieldProps}
           fontSize={fontSize}
           style={{ flex: 1, minHeight: 92, maxHeight: height * MAX_HEIGHT_RATIO, marginTop: 9 }}
         />
@@ -47,15 +55,8 @@ export function InputCard({ session }: { session: TranslateSession }): ReactElem
           <IconButton icon="close" label={t('translate.clear')} onPress={() => setInput('')} />
         )}
       </View>
-      {inputLanguage !== null && inputLanguage !== sourceLanguage && (
-        <View className="flex-row px-3 py-1">
-          <Chip
-            variant="soft"
-            icon="swap-horizontal"
-            label={t(`translate.switchTo.${inputLanguage}`)}
-            onPress={() => session.setDirection(getDirectionFrom(inputLanguage))}
-          />
-        </View>
+      {inputLanguage !== null && !keyboard.composition && (
+        <ScriptOffer session={session} inputLanguage={inputLanguage} onConvert={onConvert} />
       )}
       <View className="flex-row items-center pb-1 pl-1 pr-4">
         <IconButton
@@ -63,6 +64,7 @@ export function InputCard({ session }: { session: TranslateSession }): ReactElem
           label={t('translate.paste')}
           onPress={() => void pasteText()}
         />
+        <KeyboardToggle keyboard={keyboard} />
         {direction === 'en-gu' && inputLanguage === 'en' && (
           <SpeakButton text={input.trim()} label={t('translate.speakInput')} />
         )}

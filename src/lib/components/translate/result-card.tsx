@@ -10,6 +10,7 @@ import { usePalette } from '@/src/lib/theme/theme-context';
 import { AppText } from '../app-text';
 import { Banner } from '../banner';
 import { TappableText } from '../dictionary/tappable-text';
+import { RomanizedText } from '../romanized-text';
 import { Skeleton } from '../skeleton';
 import { ResultActions } from './result-actions';
 import { RoughLabel } from './rough-label';
@@ -69,15 +70,17 @@ export function ResultCard({
     () => findMissingNumbers(sourceText, resultText),
     [sourceText, resultText],
   );
+  const opacity = isStale ? 0.45 : 1;
   const spinner = (
     <ActivityIndicator aria-label={t('translate.translating')} color={palette.accent} />
   );
 
   return (
     <ResultFrame direction={direction} badge={isUpdating ? spinner : badge}>
-      <View testID="result" aria-live="polite" style={{ opacity: isStale ? 0.45 : 1 }}>
+      <View testID="result" aria-live="polite" style={{ opacity }}>
         <TappableText text={resultText} disabled={isStale} />
       </View>
+      {direction === 'en-gu' && <RomanizedText text={resultText} style={{ opacity }} />}
       {missingNumbers.length > 0 && (
         <Banner
           icon="alert-outline"

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../button';
+import { IconButton } from '../icon-button';
+
+interface ActionBarProps {
+  canTranslate: boolean;
+  onTranslate(): void;
+}
+
+export function ActionBar({ canTranslate, onTranslate }: ActionBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2.5 px-3 py-2.5">
+      <IconButton
+        variant="soft"
+        icon="microphone"
+        label={t('translate.openVoice')}
+        onPress={() => router.push('/voice')}
+      />
+      <IconButton
+        variant="soft"
+        icon="camera"
+        label={t('translate.openScan')}
+        onPress={() => router.push('/scan')}
+      />
+      <Button
+        isPill
+        label={t('translate.translate')}
+        disabled={!canTranslate}
+        onPress={onTranslate}
+        className="flex-1"
+      />
+    </View>
+  );
+}
