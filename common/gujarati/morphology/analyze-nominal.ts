@@ -1,5 +1,5 @@
 import type { Gender } from '@/common/lexicon/lexicon-entry';
-import { attachSuffix, detachSuffix } from './attach-suffix';
+import { attachSuffix, detachSuffix, endsInConsonant } from './attach-suffix';
 import { AGREEMENTS, type Agreement } from './features';
 import { getAgreementEnding, PLURAL_SUFFIX } from './nominal-inflection';
 import { CASE_SUFFIXES, ERGATIVE_SUFFIX, GENITIVE_SUFFIXES } from './postpositions';
@@ -69,7 +69,9 @@ export function analyzeNoun(word: string): NounReading[] {
 export function analyzeModifier(word: string): ModifierReading[] {
   return AGREEMENTS_BY_ENDING.flatMap(({ ending, agreements }) => {
     const stem = detachSuffix(word, ending);
-    return stem === undefined ? [] : [{ modifier: attachSuffix(stem, 'ું'), agreements }];
+    if (stem === undefined) return [];
+    const stems = ending === 'ી' && endsInConsonant(stem) ? [stem, `${stem}્ય`] : [stem];
+    return stems.map((value) => ({ modifier: attachSuffix(value, 'ું'), agreements }));
   });
 }
 

@@ -63,8 +63,11 @@ test.each([
   expect(inflectNoun(noun, { gender, isPlural, nominalCase })).toBe(expected);
 });
 
-test('makes a variable modifier agree', () => {
-  expect(inflectModifier('સારું', SHE)).toBe('સારી');
+test.each([
+  ['સારું', 'સારી'],
+  ['અજાણ્યું', 'અજાણી'],
+])('makes %s agree with a feminine noun', (modifier, expected) => {
+  expect(inflectModifier(modifier, SHE)).toBe(expected);
 });
 
 test.each([

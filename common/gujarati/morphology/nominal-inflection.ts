@@ -30,6 +30,8 @@ export function inflectModifier(
 ): string {
   const stem = detachSuffix(citationForm, 'ું');
   if (stem === undefined) return citationForm;
+  // A perfective used as a modifier drops its ય in the feminine: અજાણ્યું → અજાણી.
+  if (agreement.gender === 'feminine' && stem.endsWith('્ય')) return `${stem.slice(0, -2)}ી`;
   return attachSuffix(stem, getAgreementEnding(agreement, nominalCase));
 }
 

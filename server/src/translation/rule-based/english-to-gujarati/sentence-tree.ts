@@ -67,3 +67,14 @@ export function createPrepositionalPhrase(
 ): PrepositionalPhrase {
   return { type: 'preposition', preposition, object };
 }
+
+/** Returns the first adjunct of `clause` that has `preposition`. */
+export function findPhrase(
+  { adjuncts }: Clause,
+  preposition: string,
+): PrepositionalPhrase | undefined {
+  return adjuncts.find(
+    (adjunct): adjunct is PrepositionalPhrase =>
+      adjunct.type === 'preposition' && adjunct.preposition === preposition,
+  );
+}

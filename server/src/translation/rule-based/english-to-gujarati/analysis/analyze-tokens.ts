@@ -1,4 +1,5 @@
 import { findEntries, findEntry } from '../../lexicon/lexicon';
+import { DETERMINER_MEANINGS } from '../tables/determiners';
 import { MONTHS, WEEKDAYS } from '../tables/noun-kinds';
 import {
   GRAMMAR_WORDS,
@@ -43,7 +44,15 @@ function listWordReadings(tokens: Token[], index: number, token: Token): Reading
     isCapitalised(tokens[index + 1]) || (index > 1 && isCapitalised(previousToken));
   const isTitle =
     findEntry(token.key, 'noun')?.nounClass === 'person' && !isCapitalised(previousToken);
-  const prefersName = isListedName || isAcronym || (isInNameSequence && !isTitle);
+  // "the Minister" is a common noun with a capital; "Mina" is a name that is also a noun.
+  const hasDeterminer = tokens
+    .slice(Math.max(0, index - 2), index)
+    .some(({ key }) => DETERMINER_MEANINGS.has(key));
+  const prefersName =
+    isListedName ||
+    (!hasDeterminer && !isTitle && !isInNameSequence) ||
+    isAcronym ||
+    (isInNameSequence && !isTitle);
   return prefersName
     ? [name, ...addCost(commonReadings, 3)]
     : [...commonReadings, { ...name, cost: 1 }];

@@ -14,6 +14,10 @@ const MAXIMUM_PHRASE_LENGTH = 5;
 /** Subtracted for each further word, so that a multi-word expression beats its parts. */
 const PHRASE_BONUS = 0.9;
 
+/** Idioms that name a place far more often than not: "under the table". */
+const LITERAL_PLACE_PATTERN =
+  /^(under|behind|over|above|below|against|off|up|down|out of) the |^on the (house|table|road|ball|line|floor|side)$/;
+
 const CLOSED_CLASS_TABLES = [
   ['pronoun', PRONOUN_MEANINGS],
   ['determiner', DETERMINER_MEANINGS],
@@ -40,7 +44,7 @@ const RARE_ADVERB_COSTS: Record<string, number> = {
   so: 2,
   either: 1,
   much: 1,
-  more: 1,
+  more: 0.2,
   first: 1,
   home: 0.5,
   back: 0.3,
@@ -108,7 +112,11 @@ function listHeadwordReadings(words: string[], canBeName: boolean): Reading[] {
     .filter(({ lemma }) => !/^be |^have (got )?to$/.test(lemma));
   const name = canBeName ? findEntry(phrase, 'name') : undefined;
   if (name) readings.push({ partOfSpeech: 'name', lemma: name.headword, tokenCount, cost: 0 });
-  if (findEntry(phrase, 'phrase') && POSTPOSITIONS.has(words[0] ?? '')) {
+  if (
+    findEntry(phrase, 'phrase') &&
+    POSTPOSITIONS.has(words[0] ?? '') &&
+    !LITERAL_PLACE_PATTERN.test(phrase)
+  ) {
     readings.push({ partOfSpeech: 'adverb', lemma: phrase, tokenCount, cost: 0.5 });
   }
   return readings;
@@ -119,7 +127,10 @@ export function listCommonReadings({ key }: Token): Reading[] {
   if (GRAMMAR_WORDS.has(key)) return closedReadings;
   const isMainlyGrammatical =
     MAINLY_GRAMMAR_WORDS.has(key) || DETERMINER_MEANINGS.has(key) || PRONOUN_MEANINGS.has(key);
+  const isNumeral =
+    findEntry(key, 'numeral') !== undefined && !/(first|second|third|th)$/.test(key);
   const openReadings = listLexiconReadings(key, 1)
+    .filter(({ partOfSpeech }) => !isNumeral || partOfSpeech === 'numeral')
     .filter(({ partOfSpeech }) => partOfSpeech !== 'adverb' || !ADVERB_MEANINGS.has(key))
     .map((reading) => ({ ...reading, cost: reading.cost + (isMainlyGrammatical ? 1.5 : 0) }));
   const abbreviationReadings: Reading[] = ABBREVIATIONS.has(key)

@@ -7,9 +7,9 @@ import type {
   PrepositionalPhrase,
   SubordinateClause,
 } from '../../clause';
-import { getFirstClause, updateAllClauses } from '../sentence-tree';
+import { getFirstClause, getHead, isPronoun, updateAllClauses } from '../sentence-tree';
 import { QUESTION_ADVERBS, TIME_ADVERBS } from '../tables/adverbs';
-import { SUBORDINATORS } from '../tables/conjunctions';
+import { NON_FINITE_SUBORDINATORS, SUBORDINATORS } from '../tables/conjunctions';
 import { MOTION_VERBS } from '../tables/verb-frames';
 import { listObjectKinds, selectPostposition } from '../transfer/postpositions';
 import type { GenerationContext } from './context';
@@ -87,6 +87,26 @@ function generateSubordinateClause(
 ): string {
   const subordinator = SUBORDINATORS.get(adjunct.conjunction);
   if (!subordinator) return generateNonFiniteAdjunct(adjunct, host, context);
+  const { clause: inner } = adjunct;
+  const ending = NON_FINITE_SUBORDINATORS.get(adjunct.conjunction);
+  if (
+    ending &&
+    inner.type === 'clause' &&
+    !(isTrailing && subordinator.trailingPattern) &&
+    !inner.modality &&
+    !inner.isPassive
+  ) {
+    const sharesSubject =
+      isPronoun(inner.subject) && getHead(inner.subject) === (getHead(host.subject) || 'you');
+    const isReducible = /^(before|after)$/.test(adjunct.conjunction)
+      ? sharesSubject
+      : inner.verb === 'be';
+    if (isReducible)
+      return context.generateSentence({ ...inner, nonFiniteForm: 'gerund' }, context, {
+        ending,
+        omitsSubject: sharesSubject,
+      });
+  }
   const { pattern, trailingPattern, isSubjunctive, isNegated } = subordinator;
   // "Do not go until he comes" is "as long as he does not come, do not go".
   const negates =
@@ -155,7 +175,13 @@ function generatePrepositionalPhrase(
     /^(be|look|seem|sound|taste)$/.test(host.clause?.verb ?? '') && !host.clause?.predicate;
   const postposition =
     isPredicative && preposition === 'like' ? 'જેવું' : selectPostposition(phrase, host.clause?.verb);
-  return generateNominal(object, inflectPhrase(postposition, host), context);
+  // ખાતે is bookish.
+  const isPlainLocative = postposition === 'ખાતે' && !context.isFormal;
+  return generateNominal(
+    object,
+    isPlainLocative ? 'માં' : inflectPhrase(postposition, host),
+    context,
+  );
 }
 
 export function generateAdjunct(

@@ -59,6 +59,7 @@ function getObjectAgreement(
 ): VerbAgreement {
   const { nounAgreement, objectPostposition, prefix, subjectPostposition } = gujaratiVerb;
   if (nounAgreement) return { ...nounAgreement, person: 3 };
+  if (gujaratiVerb.transitivity === 'intransitive' && objectPostposition) return DEFAULT_AGREEMENT;
   const isNeuterConjunct =
     prefix !== '' && (objectPostposition !== undefined || subjectPostposition === GENITIVE);
   return isNeuterConjunct ? DEFAULT_AGREEMENT : getAgreement(object);

@@ -1,4 +1,5 @@
 import { inflectModifier } from '@/common/gujarati/morphology/nominal-inflection';
+import { GENITIVE_SUFFIXES } from '@/common/gujarati/morphology/postpositions';
 import type { Clause, Nominal, Sentence } from '../../clause';
 import { isVariableModifier } from '../../lexicon/lexicon';
 import { getFirstClause, getHead } from '../sentence-tree';
@@ -125,6 +126,19 @@ function selectSentenceParticle(plan: ClausePlan, options: ClauseOptions): strin
   return plan.isYesNoQuestion && !options.isEmbedded && !isRequest ? 'શું' : '';
 }
 
+/** The noun of the conjunct verb follows the genitive that it governs: તેનો જન્મ 1990માં થયો. */
+function hasNounAsSubject(
+  { subject, isPassive, nonFiniteForm }: ClausePlan,
+  { subjectPostposition }: CaseFrame,
+): boolean {
+  return (
+    subject !== undefined &&
+    !isPassive &&
+    !nonFiniteForm &&
+    GENITIVE_SUFFIXES.includes(subjectPostposition)
+  );
+}
+
 function generateVerb(
   plan: ClausePlan,
   frame: CaseFrame,
@@ -142,7 +156,10 @@ function generateVerb(
     isCounterfactual: options.isCounterfactual,
   };
   const verb = plan.nonFiniteForm ? inflectNonFiniteVerb(group, options) : conjugateVerb(group);
-  return joinWords(inflectPrefix(plan, frame, options), !plan.isVerbless && verb);
+  return joinWords(
+    !hasNounAsSubject(plan, frame) && inflectPrefix(plan, frame, options),
+    !plan.isVerbless && verb,
+  );
 }
 
 function generateLeadingAdjuncts(
@@ -153,7 +170,7 @@ function generateLeadingAdjuncts(
   const texts = (plan.leadingAdjuncts ?? []).map(
     (adjunct) =>
       generateAdjunct(adjunct, host, { ...context, isInSubject: true }) +
-      (adjunct.isDetached ? ',' : ''),
+      (adjunct.isDetached && adjunct.type !== 'subordinate' ? ',' : ''),
   );
   return joinWords(...texts);
 }
@@ -175,7 +192,8 @@ function generateClause(
     isInSubject: clause.nonFiniteForm && outerContext.isInSubject,
     scope: { ...createScope(), trailingClauses },
   };
-  const hasImpliedSubject = !clause.subject && options.impliedSubject !== undefined;
+  const hasImpliedSubject =
+    options.omitsSubject || (!clause.subject && options.impliedSubject !== undefined);
   const plan = transferClause({
     ...clause,
     subject: resolveRelativePronoun(clause.subject ?? options.impliedSubject, context),
@@ -205,6 +223,7 @@ function generateClause(
       frame.subjectPostposition,
       !plan.isExistential,
     ),
+    subjectNoun: hasNounAsSubject(plan, frame) ? plan.gujaratiVerb.prefix : '',
     time: joinWords(...generateAdjuncts('time')),
     recipient: generateArgument(plan.indirectObject, selectRecipientPostposition(plan)),
     middle: joinWords(...generateAdjuncts('middle').reverse()),

@@ -14,6 +14,8 @@ export interface ClauseOptions {
   headAgreement?: Agreement & { isOblique: boolean };
   /** The clause continues a coordination of clauses in the same mood. */
   isContinuation?: boolean;
+  /** The subject is that of the main clause, and is not repeated. */
+  omitsSubject?: boolean;
   isSubjunctive?: boolean;
   isCounterfactual?: boolean;
   /** The clause is reported, so that a yes-no question ends in કે નહીં. */

@@ -63,5 +63,9 @@ export function generateFragment(
     fragment.kind === 'token'
       ? glossToken(fragment.token, context)
       : generatePhrase(fragment.phrase, context);
-  return joinWords(text, context.scope.isNegated && 'નહીં', ...context.scope.trailingClauses);
+  return joinWords(
+    text,
+    (context.scope.isNegated || (fragment.kind === 'phrase' && fragment.isNegated)) && 'નહીં',
+    ...context.scope.trailingClauses,
+  );
 }

@@ -93,12 +93,17 @@ function translateAdjective(
 ): string {
   if (/^\d/.test(head)) return translateOrdinal(head);
   const nounClass = getNounClass(target.nominal);
+  // "Last week" is the one before this; "the last week" and "the last two weeks" are final.
+  const isSpecified =
+    head === 'last' &&
+    target.nominal?.type === 'noun' &&
+    (target.nominal.quantity ?? target.nominal.determiner) !== undefined;
   const conditions = [
     getHead(target.nominal),
     ...(target.isPredicate ? [`predicate/${nounClass}`, 'predicate'] : []),
     nounClass,
   ];
-  const key = (target.nominal?.type === 'noun' && target.nominal.quantity ? [] : conditions)
+  const key = (isSpecified ? [] : conditions)
     .map((condition) => `${head}/${condition}`)
     .find((value) => ADJECTIVE_SENSES.has(value));
   const text =

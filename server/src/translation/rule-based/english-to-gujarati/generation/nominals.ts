@@ -150,6 +150,7 @@ function generateNounPhrase(
   if (phrase.head === RELATIVE_PRONOUN || phrase.isRelativePronoun)
     return generateRelativePronoun(postposition, context);
   const { limiter, quotationMark } = phrase;
+  if (limiter === 'not') context.scope.isNegated = true;
   if (limiter)
     return (LIMITERS.get(limiter) ?? '_').replace('_', () =>
       generateNounPhrase({ ...phrase, limiter: undefined }, postposition, context),

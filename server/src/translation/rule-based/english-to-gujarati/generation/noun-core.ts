@@ -29,6 +29,12 @@ function generateDeterminer(phrase: NounPhrase, target: ModifierTarget): string 
     if (phrase.head === 'while') return 'થોડી';
     return isTime || MEASURE_NOUNS.has(phrase.head) ? 'એક' : '';
   }
+  // કોઈ is for what can be counted.
+  if (
+    /^(any|no)$/.test(determiner) &&
+    /^(money|water|time|milk|sugar|food|salt|cash)$/.test(phrase.head)
+  )
+    return '';
   const meaning =
     (isTime ? TIME_MODIFIERS.get(determiner) : undefined) ??
     DETERMINER_MEANINGS.get(determiner) ??
@@ -49,6 +55,7 @@ function generateNounModifier(
   const isBare =
     phrase.category === 'name' || modifier.category === 'literal' || TITLES.has(getHead(modifier));
   const takesGenitive =
+    (!context.isFormal && phrase.determiner !== undefined) ||
     modifier.quantity !== undefined ||
     /^(body|food|substance|time|animal)$/.test(getNounClass(modifier) ?? '') ||
     /(ો|ું)$/.test(translateHead(modifier).text);

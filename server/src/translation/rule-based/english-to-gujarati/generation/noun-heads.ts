@@ -4,7 +4,7 @@ import { inflectPronoun, PRONOUNS } from '@/common/gujarati/morphology/pronouns'
 import type { NounPhrase } from '../../clause';
 import { COUNTING_DETERMINERS } from '../tables/determiners';
 import { TIME_UNITS } from '../tables/noun-kinds';
-import { MEASURE_NOUNS } from '../tables/noun-senses';
+import { MEASURE_NOUNS, UNMARKED_PLURALS } from '../tables/noun-senses';
 import { parseTable } from '../../parse-table';
 import { OBLIGATIVE } from '../transfer/copula-constructions';
 import { getNounClass, translateHead, type GujaratiNoun } from '../transfer/nouns';
@@ -44,7 +44,8 @@ function omitsPluralSuffix(phrase: NounPhrase): boolean {
   const isCounted =
     phrase.quantity !== undefined || COUNTING_DETERMINERS.has(phrase.determiner ?? '');
   // A masculine in -ો shows its plural in -ા alone: ફોટા.
-  const hasPluralStem = translateHead(phrase).text.endsWith('ો');
+  const { text } = translateHead(phrase);
+  const hasPluralStem = text.endsWith('ો') || UNMARKED_PLURALS.has(text);
   return (
     isCounted ||
     hasPluralStem ||

@@ -1,6 +1,8 @@
-import type { Clause, Nominal } from '../../clause';
-import { isPronoun } from '../sentence-tree';
+import { GENITIVE_SUFFIXES } from '@/common/gujarati/morphology/postpositions';
+import type { Nominal } from '../../clause';
+import { getHead, isPronoun } from '../sentence-tree';
 import { QUESTION_WORDS } from '../tables/pronouns';
+import { type ClausePlan } from '../transfer/clause-plan';
 import { isAnimate } from '../transfer/nouns';
 
 /** The constituents before the verb, in their neutral order. */
@@ -9,6 +11,7 @@ const NEUTRAL_ORDER = [
   'particle',
   'initial',
   'subject',
+  'subjectNoun',
   'time',
   'recipient',
   'middle',
@@ -25,7 +28,7 @@ interface Movement {
   example: string;
   moves: Constituent;
   before: Constituent;
-  applies: (clause: Clause) => boolean | undefined;
+  applies: (clause: ClausePlan) => boolean | undefined;
 }
 
 function isQuestioned(nominal: Nominal | undefined): boolean {
@@ -44,8 +47,15 @@ const MOVEMENTS: Movement[] = [
     example: 'આજે દુકાન બંધ છે',
     moves: 'time',
     before: 'subject',
-    applies: ({ subject, nonFiniteForm }) =>
-      !nonFiniteForm && !isPronoun(subject) && !isAnimate(subject),
+    applies: ({ subject, nonFiniteForm, adjuncts }) =>
+      !nonFiniteForm &&
+      !adjuncts.some((adjunct) =>
+        /^(yet|still|already|never|always|also|just|again|often|only|really)$/.test(
+          getHead(adjunct),
+        ),
+      ) &&
+      !isPronoun(subject) &&
+      !isAnimate(subject),
   },
   {
     example: 'આ પત્ર ટેબલ પર મૂકો',
@@ -61,10 +71,18 @@ const MOVEMENTS: Movement[] = [
     applies: ({ object }) => isQuestioned(object),
   },
   {
+    example: 'હું અહીં તમારી રાહ જોઈશ',
+    moves: 'object',
+    before: 'predicate',
+    applies: ({ gujaratiVerb }) =>
+      GENITIVE_SUFFIXES.includes(gujaratiVerb.objectPostposition ?? ''),
+  },
+  {
     example: 'આ કોણે લખ્યું',
     moves: 'subject',
     before: 'preverbal',
-    applies: ({ subject }) => isPronoun(subject) && isQuestioned(subject),
+    applies: ({ subject, gujaratiVerb }) =>
+      isPronoun(subject) && isQuestioned(subject) && !gujaratiVerb.prefix,
   },
   {
     example: 'જે મેં વાંચ્યું',
@@ -75,7 +93,7 @@ const MOVEMENTS: Movement[] = [
   },
 ];
 
-export function selectWordOrder(clause: Clause): Constituent[] {
+export function selectWordOrder(clause: ClausePlan): Constituent[] {
   return MOVEMENTS.filter(({ applies }) => applies(clause)).reduce<Constituent[]>(
     (order, { moves, before }) =>
       order

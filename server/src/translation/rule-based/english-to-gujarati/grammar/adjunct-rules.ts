@@ -1,5 +1,6 @@
 import type { Nominal, NounPhrase } from '../../clause';
-import { optional } from '../../parsing/combinators';
+import { defineRule, optional, sequence } from '../../parsing/combinators';
+import { type Token } from '../analysis/token';
 import {
   createLiteral,
   createPrepositionalPhrase,
@@ -26,6 +27,7 @@ import {
   NOMINAL,
   PARTICIPLE_CLAUSE,
   PREPOSITIONAL_PHRASE,
+  QUANTITY,
   SENTENCE,
   SIMPLE_NOUN_PHRASE,
   SUBORDINATE_CLAUSE,
@@ -35,6 +37,11 @@ import {
 import { BRACKET, lookahead, reading, word } from './terminals';
 
 const PREPOSITION = reading('preposition', ({ lemma }) => !ENGLISH_POSTPOSITIONS.has(lemma));
+
+const FREQUENCY = defineRule<Token, string[]>(() => [
+  sequence([word('once', 'twice')], (adverb) => [adverb === 'once' ? 'one' : 'two']),
+  sequence([QUANTITY, word('times', 'time')], (quantity) => quantity),
+]);
 
 function getObjectCost(preposition: string, object: Nominal): number {
   if (SUBJECT_PRONOUNS.has(getHead(object))) return 5;
@@ -108,6 +115,21 @@ export const ADJUNCT_RULES: Rule[] = [
     [SIMPLE_NOUN_PHRASE],
     (object) => createPrepositionalPhrase('', object),
     getTimeAdverbialCost,
+  ),
+  // "twice a day", "three times a week"
+  TIME_ADVERBIAL.createRule(
+    [FREQUENCY, word('a', 'an', 'per', 'every', 'in a'), word(...TIME_UNITS)],
+    (count, _, head) =>
+      createPrepositionalPhrase('', {
+        type: 'noun',
+        category: 'common',
+        head: 'time',
+        quantity: count,
+        postmodifiers: [
+          createPrepositionalPhrase('in', { type: 'noun', category: 'common', head }),
+        ],
+      }),
+    -2,
   ),
   // "tomorrow morning"
   TIME_ADVERBIAL.createRule(

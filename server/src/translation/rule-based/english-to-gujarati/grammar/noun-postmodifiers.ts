@@ -1,7 +1,9 @@
 /** What can follow a noun, and the cost of each postmodifier for that noun. */
 import type { AdjectivePhrase, NounPhrase, Postmodifier, PrepositionalPhrase } from '../../clause';
 import { defineExtension, optional, sequence } from '../../parsing/combinators';
-import { createLiteral, isPronoun } from '../sentence-tree';
+import { createLiteral, createPrepositionalPhrase, isPronoun } from '../sentence-tree';
+import { TIME_UNITS } from '../tables/noun-kinds';
+import { MEASURE_NOUNS } from '../tables/noun-senses';
 import { NOUN_ATTACHMENT_COSTS } from '../tables/prepositions';
 import { QUANTIFIER_PRONOUNS } from '../tables/pronouns';
 import { INFINITIVE_NOUNS, NOUN_PREPOSITIONS, REPORTING_NOUNS } from '../tables/noun-frames';
@@ -95,6 +97,14 @@ export const POSTMODIFIERS = [
     ADJECTIVE_PHRASE,
     (phrase: NounPhrase, adjective) => addModifier(adjective, phrase),
     (phrase, { complement }) => (acceptsPostmodifier(phrase) ? (complement ? 1.8 : 3.5) : Infinity),
+  ),
+  // "60 rupees a dozen"
+  defineExtension(
+    sequence([word('a', 'an'), word(...MEASURE_NOUNS, ...TIME_UNITS)], (_, head) =>
+      createPrepositionalPhrase('per', { type: 'noun', category: 'common', head }),
+    ),
+    addPostmodifier,
+    (phrase) => (phrase.quantity ? 0.3 : Infinity),
   ),
   // "time to leave", "something to eat"
   defineExtension(

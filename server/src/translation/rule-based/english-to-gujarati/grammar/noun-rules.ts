@@ -191,6 +191,13 @@ export const NOUN_RULES: Rule[] = [
     ({ lemma }) => createPronoun(lemma),
     ({ lemma }) => (QUANTIFIER_PRONOUNS.has(lemma) ? 1 : 0),
   ),
+  // "not all students"
+  SIMPLE_NOUN_PHRASE.createRule(
+    [word('not'), SIMPLE_NOUN_PHRASE],
+    (limiter, phrase) => (phrase.limiter ? undefined : { ...phrase, limiter }),
+    3,
+  ),
+  SIMPLE_NOUN_PHRASE.createRule([word('another one', 'one more')], () => createPronoun('another')),
   // "something cold"
   SIMPLE_NOUN_PHRASE.createRule(
     [word('something', 'anything', 'nothing'), SIMPLE_ADJECTIVE],

@@ -36,7 +36,7 @@ import { NOT, VERB_RULES } from './verb-rules';
 
 /** A span of a sentence that is translated on its own. */
 export type Fragment =
-  | { kind: 'phrase'; phrase: Phrase }
+  | { kind: 'phrase'; phrase: Phrase; isNegated?: boolean }
   | { kind: 'setPhrase'; text: string }
   | { kind: 'token'; token: Token };
 
@@ -124,7 +124,7 @@ const PUNCTUATED_SENTENCE: EnglishParser<Sentence> = (input, start) => {
           : 1
       : mood === 'question'
         ? input.tokens.at(-1)?.key === '.'
-          ? 4
+          ? 6
           : 1
         : 0;
     return { ...parse, cost: parse.cost + mismatchCost };
@@ -163,6 +163,11 @@ const FRAGMENT = defineRule<Token, Fragment>(() => [
   definePhraseFragment(NOMINAL, 1.5),
   TAG_QUESTION,
   definePhraseFragment(LEADING_ADJUNCT, 1.5),
+  sequence(
+    [word('not'), LEADING_ADJUNCT],
+    (_, phrase): Fragment => ({ kind: 'phrase', phrase, isNegated: true }),
+    FRAGMENT_COST + 2,
+  ),
   definePhraseFragment(ADJECTIVE_PHRASE, 1.8),
   definePhraseFragment(FINITE_PREDICATE, 3.8),
   definePhraseFragment(PARTICIPLE_CLAUSE, 3),

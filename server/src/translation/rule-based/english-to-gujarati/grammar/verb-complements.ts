@@ -1,5 +1,5 @@
 /** What can follow a verb, and the cost of each complement for that verb. */
-import type { Adjunct, Clause, Nominal, Sentence } from '../../clause';
+import type { AdjectivePhrase, Adjunct, Clause, Nominal, Sentence } from '../../clause';
 import { findEntry } from '../../lexicon/lexicon';
 import { defineExtension, optional, sequence, type Extension } from '../../parsing/combinators';
 import type { Token } from '../analysis/token';
@@ -71,7 +71,13 @@ function getNominalCost(phrase: VerbPhrase, nominal: Nominal): number {
   );
 }
 
-function getAdjectiveCost(phrase: VerbPhrase): number {
+function getAdjectiveCost(phrase: VerbPhrase, { head }: AdjectivePhrase): number {
+  if (
+    /^(left|right|first|early|late|straight|well|better)$/.test(head) &&
+    /^(turn|go|keep|stay|get|make|leave)$/.test(phrase.verb) &&
+    !/^get (well|better|late)$/.test(`${phrase.verb} ${head}`)
+  )
+    return 4;
   if (isClosed(phrase) || phrase.predicate || hasPhraseAdjunct(phrase)) return Infinity;
   if (phrase.object) return frames.RESULTATIVE_VERBS.has(phrase.verb) ? 0.5 : 4;
   if (frames.LINKING_VERBS.has(phrase.verb)) return phrase.verb === 'be' ? -0.2 : 0;

@@ -24,7 +24,7 @@ import {
   type Rule,
   type VerbPhrase,
 } from './symbols';
-import { COMMA, lookahead, reading, word } from './terminals';
+import { BOUNDARY, COMMA, lookahead, reading, word } from './terminals';
 import { VERB_COMPLEMENTS } from './verb-complements';
 
 export const NOT = optional(word('not'));
@@ -52,7 +52,11 @@ const MAIN_VERB = defineRule<Token, VerbPhrase>(
       isNegative: not !== undefined,
     })),
     sequence([word('has', 'had')], (have) => createVerbPhrase('have', HAVE_FORMS[have]), 0.2),
-    sequence([word('does', 'did')], (verb) => createVerbPhrase('do', DO_FORMS[verb]), 0.5),
+    sequence(
+      [word('does', 'did')],
+      (verb) => createVerbPhrase('do', DO_FORMS[verb]),
+      (verb) => (verb === 'does' ? 2 : 0.8),
+    ),
     sequence(
       [word('have got', 'has got', "'s got")],
       (have) => createVerbPhrase('have', have === 'have got' ? ['present'] : ['thirdPerson']),
@@ -149,6 +153,13 @@ export const VERB_RULES: Rule[] = [
         : undefined;
     },
     -1,
+  ),
+  // "Yes, I can": "do" stands for the omitted verb.
+  VERB_PHRASE.createRule(
+    [AUXILIARY, NOT, BOUNDARY],
+    (auxiliary, not) =>
+      applyAuxiliary(auxiliary, not !== undefined, createVerbPhrase('do', ['base'])),
+    3,
   ),
   VERB_PHRASE.createRule([ADVERB_PHRASE, VERB_PHRASE], addPreverbalAdverb, 0.6),
   VERB_PHRASE.createRule(

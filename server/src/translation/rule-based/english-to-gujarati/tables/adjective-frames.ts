@@ -45,7 +45,7 @@ export const ADJECTIVE_SENSES = parseTable(`
   free/predicate/person = નવરું; free/seat, free/room, free/table = ખાલી; free/country = આઝાદ
   right/predicate, right/answer, right/way, right/time = સાચું; right/body, right/side = જમણું
   left = ડાબું; left/predicate = બાકી; fine/predicate = ઠીક; fine/predicate/person = મજામાં; well = સાજું; ok, okay = બરાબર
-  next/time = આવતું; next = આગલું; last/week, last/month, last/year, last/time, last/night = ગયું; last = છેલ્લું; same = એ જ; own = પોતાનું; other = બીજું
+  next/time = આવતું; next = આગલું; last/time = ગયું; last = છેલ્લું; same = એ જ; own = પોતાનું; other = બીજું
   only = એકમાત્ર; all = બધું; both = બંને; whole, entire = આખું; hard/predicate, hard/question = અઘરું
   high/price, high/fever, high/pressure, high/predicate = વધારે; low/price, low/predicate, low/income = ઓછું
   light/predicate, light/food = હલકું; short/person = નીચું; late/predicate = મોડું; sorry = દિલગીર

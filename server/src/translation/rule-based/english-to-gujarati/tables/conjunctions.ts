@@ -1,11 +1,11 @@
 import { parseTable } from '../../parse-table';
 
 export const COORDINATORS = parseTable(`
-  and = અને; or = કે; but = પણ; so, and so = તેથી; yet = છતાં; nor = કે; then, and then = અને પછી
+  and = અને; or = કે; but = પણ; so, and so = એટલે; yet = છતાં; nor = કે; then, and then = અને પછી
   as well as = તેમજ; but also = પણ; otherwise, or else = નહીંતર; whereas = જ્યારે; however = જોકે
 `);
 
-export const FORMAL_COORDINATORS = parseTable('or = અથવા; but = પરંતુ');
+export const FORMAL_COORDINATORS = parseTable('or = અથવા; but = પરંતુ; so, and so = તેથી');
 
 export interface Subordinator {
   /** `_` stands for the clause. */
@@ -53,3 +53,7 @@ export const SUBORDINATORS: ReadonlyMap<string, Subordinator> = new Map(
     than: { pattern: '_ તેના કરતાં' },
   }),
 );
+
+/** The postposition that replaces the conjunction where the clause can be non-finite: હોવા છતાં. */
+export const NON_FINITE_SUBORDINATORS = parseTable(`
+  although, though, even though = છતાં; since, because, as = થી; before = પહેલાં; after = પછી`);

@@ -10,6 +10,8 @@ export const NOUN_SENSES = parseTable(`
   left = ડાબી બાજુ:f; right/side = જમણી બાજુ:f; way/this, way/same, way/that = રીત:f
   glass/quantity, glass/a = ગ્લાસ:m; cold/a = શરદી:f; foot/quantity = ફૂટ:m; second/quantity = સેકન્ડ:f
   percent = ટકા:mp; degree/quantity = ડિગ્રી:f; piece/quantity = નંગ:n; point/quantity = પોઇન્ટ:m
+  form/this, form/exam, form/application, form/admission, form/your, form/my = ફોર્મ:n; parent/plural = માતાપિતા:np
+  mother/my, mother/your = મમ્મી:f
   glass/plural = ચશ્માં:np; mark/plural = માર્ક્સ:mp; good/plural = માલ:m; pulse/plural = કઠોળ:n; dish/the = વાસણ:n
   term/plural = શરત:f; force/plural = દળ:n; ruin/plural = ખંડેર:n; mean/plural = સાધન:n; custom/plural = રિવાજ:m
   floor/ordinal, floor/ground, floor/top, floor/which, floor/upper, floor/next = માળ:m; floor = ફર્શ:f
@@ -18,9 +20,10 @@ export const NOUN_SENSES = parseTable(`
   party/political, party/ruling, party/opposition = પક્ષ:m; power/modifier, power/electric = વીજળી:f
   power/political = સત્તા:f; article/label = કલમ:f; number/your, number/my, number/his, number/her = નંબર:m
   account/modifier = ખાતું:n; paper/question, paper/exam = પેપર:n; light/the, light/plural = લાઇટ:f
-  change/no, change/any = છૂટા:mp; rest/the = બાકીનો ભાગ:m; fall/the = પતન:n; match/plural = મેચ:f
+   rest/the = બાકીનો ભાગ:m; fall/the = પતન:n; match/plural = મેચ:f
   test/blood, test/urine, test/medical = ટેસ્ટ:m; report/blood, report/medical, report/test = રિપોર્ટ:m
   interest/modifier, interest/simple, interest/compound = વ્યાજ:n; balance/account, balance/bank = બેલેન્સ:n
+  change/exact, change/my, change/your = છૂટા પૈસા:mp; order/ascending, order/descending, order/alphabetical = ક્રમ:m; order/court = આદેશ:m; branch/tree = ડાળી:f
 `);
 
 /** Nouns that precede what they measure, without a genitive: એક કપ ચા. */
@@ -33,3 +36,8 @@ export const NOUN_CLASS_CORRECTIONS = parseTable(`
   people, police, family, staff, parent, baby, driver, guest, someone, boss, customer, passenger, guide = person
   time, hour, minute, while, weekend = time; water, milk, tea, mango, rice, fruit, egg, fish, onion, potato = food
   table, bank, school, class, head, side, queue, line, place, bottom, top, front, back = `);
+
+/** Gujarati nouns that are the same in the plural. */
+export const UNMARKED_PLURALS = parseWordSet(`
+  બૂટ ચંપલ કઠોળ છોડ ખર્ચ માલ ઝાડ ફૂલ વાસણ ભાવ નામ પતંગ ટુવાલ ફોન કોલ ઘર રૂમ સામાન પગાર ડોલર ડૉલર સેન્ડલ સૅન્ડલ ફી
+  કામ દાંત વાળ પગ હાથ કાન ફોર્મ બિલ રિપોર્ટ ટિકિટ સીટ નંબર મેસેજ લાઇટ પેન બોક્સ કાર્ડ લિંક ઓર્ડર ઑર્ડર`);

@@ -48,7 +48,7 @@ export const POSTPOSITIONS = parseTable(`
 
 /** The postposition of a phrase that modifies a noun, where it is not the adverbial one. */
 export const ATTRIBUTIVE_POSTPOSITIONS = parseTable(`
-  like = જેવું; to = નું; from = નું; about = વિશેનું; for = માટેનું; between = વચ્ચેનું; with = સાથેનું
+  like = જેવું; to = નું; from = નું; about = વિશેનું;  between = વચ્ચેનું; with = સાથેનું
   on = પરનું; at = ખાતેનું; against = સામેનું; near = પાસેનું; without = વગરનું
 `);
 

@@ -73,12 +73,13 @@ export const VERB_SENSES = parseTable(`
   stop/intransitive = રોકાવું:i; change/intransitive = બદલાવું:i; receive/passive = મળવું:i; admit/person = દાખલ કરવું:t
   transfer/person = બદલી કરવી:t+ની; walk = ચાલવું:i; agree/+with = સંમત હોવું:i
   spend/intransitive = ખર્ચ કરવો:t; work/subject:person = કામ કરવું:t
+  collect/thing = લેવું:t; teach/intransitive = ભણાવવું:t; burn/passive = બળી જવું:i; move/subject:thing = ખસવું:i; cover/kilometre = કાપવું:t; require/passive = જરૂરી હોવું:i; deduct/passive = કપાવું:i; sell/passive = વેચાવું:i
 `);
 
 /** How a verb joins its non-finite complement, where that is not the genitive: જવા દો, કરવામાં મદદ. */
 export const COMPLEMENT_ENDINGS = parseTable(`
   let, ask, tell, go, come, request, make, force, invite, encourage, urge, persuade, want = bare
-  like, love, hate, prefer, feel like = direct; help, manage, fail, enjoy, mind = માં
+  like, love, hate, prefer = direct; help, manage, fail, enjoy, mind = માં
   learn, see, hear, watch, find, teach, know, take = while; agree, be, offer, use, seek, wait, enable = માટે
 `);
 

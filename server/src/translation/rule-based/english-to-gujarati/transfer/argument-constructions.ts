@@ -1,6 +1,7 @@
 /** English clauses whose subject, object or adjuncts take other roles in Gujarati. */
 import { deriveVerb } from '@/common/gujarati/morphology/verb-derivation';
 import { getFirstClause, getHead, updateFirstClause } from '../sentence-tree';
+import { POSSESSIVE_DETERMINERS } from '../tables/determiners';
 import { ADDRESSING_VERBS } from '../tables/verb-frames';
 import { VERB_PREPOSITIONS } from '../tables/verb-prepositions';
 import type { Construction } from './clause-plan';
@@ -104,6 +105,21 @@ export const ARGUMENT_CONSTRUCTIONS: Construction[] = [
       clause.verb === 'thank' && !clause.subject && !clause.nonFiniteForm
         ? { ...clause, isVerbless: true }
         : undefined,
+  },
+  {
+    example: 'I have lost my key → મારી ચાવી ખોવાઈ ગઈ છે',
+    rewrite: (clause) => {
+      const { verb, object, tense, isPerfect } = clause;
+      const isMislaid =
+        verb === 'lose' &&
+        object?.type === 'noun' &&
+        POSSESSIVE_DETERMINERS.has(object.determiner ?? '') &&
+        getNounClass(object) === undefined &&
+        !/^(way|mind|voice|temper|memory|balance)$/.test(object.head);
+      return isMislaid && (tense === 'past' || isPerfect)
+        ? { ...clause, subject: object, object: undefined, gujaratiVerb: parseVerb('ખોવાઈ જવું:i') }
+        : undefined;
+    },
   },
   {
     example: 'Buy milk too → દૂધ પણ ખરીદો',

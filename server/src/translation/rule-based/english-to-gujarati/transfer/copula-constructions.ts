@@ -1,6 +1,6 @@
 /** English clauses with "be" or "have" that are not a plain copula in Gujarati. */
 import type { AdjectivePhrase, Clause, NounPhrase } from '../../clause';
-import { getFirstClause, getHead, isPronoun } from '../sentence-tree';
+import { findPhrase, getFirstClause, getHead, isPronoun } from '../sentence-tree';
 import {
   AMBIENT_ADJECTIVES,
   RESULT_ADJECTIVES,
@@ -49,15 +49,24 @@ function convertAdjectiveToVerb(
 
 function selectPossessorPostposition({ subject, object }: Clause): string {
   const head = getHead(object?.type === 'nounCoordination' ? object.items[0] : object);
-  if (!isAnimate(subject) && getNounClass(subject) !== 'group') return 'માં';
+  if (
+    !isAnimate(subject) &&
+    !/^(company|government|team|shop|bank)$/.test(getHead(subject)) &&
+    !(subject?.type === 'noun' && subject.category === 'name')
+  )
+    return 'માં';
   if (
     CONDITIONS.has(head) ||
     /ache$|pain$|attack$/.test(head) ||
     getNounClass(object) === 'condition'
   )
     return 'ને';
-  if (RELATIVES.has(head)) return OBLIGATIVE;
-  return ENGAGEMENTS.has(head) || getNounClass(object) === 'body' ? 'નું' : 'પાસે';
+  if (RELATIVES.has(head)) return /^(i|we|you)$/.test(getHead(subject)) ? OBLIGATIVE : 'ને';
+  return ENGAGEMENTS.has(head) ||
+    getNounClass(object) === 'event' ||
+    getNounClass(object) === 'body'
+    ? 'નું'
+    : 'પાસે';
 }
 
 function isTimeOfDay(predicate: Clause['predicate']): predicate is NounPhrase {
@@ -153,6 +162,51 @@ export const COPULA_CONSTRUCTIONS: Construction[] = [
         predicate: undefined,
         object: undefined,
         gujaratiVerb: parseVerb('કિંમત કેટલી હોવી:i'),
+      };
+    },
+  },
+  {
+    example: 'I have been to Goa → હું ગોવા ગયો છું',
+    rewrite: (clause) =>
+      clause.verb === 'be' && clause.isPerfect && !clause.predicate && findPhrase(clause, 'to')
+        ? { ...clause, verb: 'go' }
+        : undefined,
+  },
+  {
+    example: 'I will be back → હું પાછો આવીશ',
+    rewrite: (clause) => {
+      const isBack = [clause.predicate, ...clause.adjuncts].some(
+        (phrase) => getHead(phrase) === 'back',
+      );
+      if (clause.verb !== 'be' || !isBack) return undefined;
+      const adjuncts = clause.adjuncts.filter((adjunct) => getHead(adjunct) !== 'back');
+      return {
+        ...clause,
+        verb: 'come back',
+        predicate: undefined,
+        adjuncts,
+        isPerfect: clause.tense === 'present' && !clause.modality,
+      };
+    },
+  },
+  {
+    example: 'She is from Surat → તે સુરતની છે',
+    rewrite: (clause) => {
+      const origin =
+        clause.verb === 'be' && !clause.predicate && !clause.isExistential
+          ? findPhrase(clause, 'from')
+          : undefined;
+      if (
+        !origin ||
+        findPhrase(clause, 'to') ||
+        clause.adjuncts.some((adjunct) => /far/.test(getHead(adjunct)))
+      )
+        return undefined;
+      return {
+        ...clause,
+        adjuncts: clause.adjuncts.map((adjunct) =>
+          adjunct === origin ? { ...origin, preposition: 'of' } : adjunct,
+        ),
       };
     },
   },

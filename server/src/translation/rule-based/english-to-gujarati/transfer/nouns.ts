@@ -9,7 +9,7 @@ import type { NounClass } from '../../lexicon/translation-entry';
 import { getHead } from '../sentence-tree';
 import { NOMINAL_ADVERBS } from '../tables/adverbs';
 import { MEASURE_NOUNS, NOUN_CLASS_CORRECTIONS, NOUN_SENSES } from '../tables/noun-senses';
-import { ABBREVIATIONS, HONORIFIC_NOUNS, TITLES } from '../tables/noun-kinds';
+import { ABBREVIATIONS, HONORIFIC_NOUNS, LANGUAGES, TITLES } from '../tables/noun-kinds';
 import { PERSONAL_PRONOUNS, PRONOUN_MEANINGS } from '../tables/pronouns';
 import { transliterateName } from './transliterate-name';
 
@@ -49,6 +49,7 @@ function translateName(phrase: NounPhrase): GujaratiNoun {
 function findNounSense(phrase: NounPhrase): string | undefined {
   const conditions = [
     ...(phrase.modifiers ?? []).map(getHead),
+    phrase.possessor && 'my',
     phrase.determiner,
     phrase.label && 'label',
     phrase.modifiers?.some(
@@ -99,6 +100,7 @@ export function getNounClass(nominal: Nominal | undefined): NounClass | undefine
   if (category === 'pronoun') return PERSONAL_PRONOUNS.has(head) ? 'person' : undefined;
   if (NOUN_CLASS_CORRECTIONS.has(head))
     return (NOUN_CLASS_CORRECTIONS.get(head) || undefined) as NounClass | undefined;
+  if (LANGUAGES.has(head.toLowerCase()) && !nominal.determiner) return undefined;
   if (category !== 'name') return findEntry(head, 'noun')?.nounClass;
   const entry = findEntry(head, 'name');
   if (entry?.nounClass) return entry.nounClass;

@@ -67,7 +67,8 @@ function selectGoalPostposition(object: Nominal): string | undefined {
 
 /** A noun phrase that is an adverbial by itself is in the locative if it names a point in time. */
 function selectAdverbialCase(object: Nominal): string {
-  if (object.type !== 'noun' || object.quantity) return NO_POSTPOSITION;
+  if (object.type !== 'noun') return NO_POSTPOSITION;
+  if (object.quantity) return object.determiner === 'every' ? 'ે' : NO_POSTPOSITION;
   const words = [object.determiner, ...(object.modifiers ?? []).map(getHead)];
   const isDuration = words.some((word) =>
     /^(all|whole|a|an|a few|many|some|how many)$/.test(word ?? ''),

@@ -1,19 +1,11 @@
 /** Changes of voice, aspect and modality that depend on the Gujarati verb. */
 import { DEFAULT_AGREEMENT } from '@/common/gujarati/morphology/features';
 import { inflectVerb } from '@/common/gujarati/morphology/verb-inflection';
-import { type PrepositionalPhrase } from '../../clause';
-import { createPronoun, getHead } from '../sentence-tree';
+import { createPronoun, findPhrase, getHead } from '../sentence-tree';
 import { STATIVE_PASSIVE_VERBS } from '../tables/verb-frames';
 import type { ClausePlan, Construction } from './clause-plan';
 import { getAgreement } from './nouns';
 import type { GujaratiVerb } from './verbs';
-
-function findAgent({ adjuncts }: ClausePlan): PrepositionalPhrase | undefined {
-  return adjuncts.find(
-    (adjunct): adjunct is PrepositionalPhrase =>
-      adjunct.type === 'preposition' && adjunct.preposition === 'by',
-  );
-}
 
 function convertToActive(plan: ClausePlan, changes: Partial<GujaratiVerb> = {}): ClausePlan {
   return {
@@ -35,7 +27,7 @@ export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
   {
     example: 'He was bitten by a dog → કૂતરો તેને કરડ્યો',
     rewrite: (plan) => {
-      const agent = findAgent(plan);
+      const agent = findPhrase(plan, 'by');
       if (
         !plan.isPassive ||
         !agent ||
@@ -83,7 +75,7 @@ export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
         plan.isPassive &&
         isSimple &&
         STATIVE_PASSIVE_VERBS.has(plan.verb) &&
-        !findAgent(plan) &&
+        !findPhrase(plan, 'by') &&
         !plan.gujaratiVerb.nounAgreement;
       return isState ? { ...convertToActive(plan), isResultative: true } : undefined;
     },
@@ -95,7 +87,11 @@ export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
       const isAdjectival =
         prefix !== '' && infinitive === 'કરવું' && !objectPostposition && !nounAgreement;
       const isAgentless =
-        plan.isPassive && !findAgent(plan) && !plan.object && !plan.nonFiniteForm && !plan.modality;
+        plan.isPassive &&
+        !findPhrase(plan, 'by') &&
+        !plan.object &&
+        !plan.nonFiniteForm &&
+        !plan.modality;
       return isAdjectival && isAgentless ? convertToActive(plan, { infinitive: 'થવું' }) : undefined;
     },
   },
