@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { type ChildProcess, execFile } from 'node:child_process';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
@@ -39,6 +39,15 @@ export async function decodeAudio(recording: Recording, signal: AbortSignal): Pr
   }
 }
 
+/** Gives translation requests the CPU first. */
+function lowerPriority({ pid }: ChildProcess): void {
+  try {
+    if (pid !== undefined) os.setPriority(pid, os.constants.priority.PRIORITY_BELOW_NORMAL);
+  } catch {
+    // The process has already exited, or the platform does not permit the change.
+  }
+}
+
 async function runFfmpeg(inputPath: string, format: string, signal: AbortSignal): Promise<Buffer> {
   const outputSeconds = MAX_DURATION_SECONDS + 1;
   const ffmpegArguments = [
@@ -48,13 +57,14 @@ async function runFfmpeg(inputPath: string, format: string, signal: AbortSignal)
     ...['-ac', '1', '-ar', String(SAMPLE_RATE), '-f', 's16le', 'pipe:1'],
   ];
   try {
-    const { stdout } = await runProcess('ffmpeg', ffmpegArguments, {
+    const result = runProcess('ffmpeg', ffmpegArguments, {
       encoding: 'buffer',
       maxBuffer: (outputSeconds + 1) * BYTES_PER_SECOND,
       killSignal: 'SIGKILL',
       signal,
     });
-    return stdout;
+    lowerPriority(result.child);
+    return (await result).stdout;
   } catch (error) {
     const hasExitCode = typeof (error as { code?: unknown }).code === 'number';
     if (!hasExitCode) throw error;
