@@ -10,7 +10,7 @@ test('without a speech model, the dev app translates a transcript that it labels
   await page.getByText('0:01 / 1:00').waitFor();
   await page.mouse.up();
 
-  expect(await page.getByTestId('result').innerText()).toMatch(/station/i);
+  expect(await page.getByTestId('result').innerText()).toBe('Where is the station');
   expect(await page.getByText('The transcript is a sample').isVisible()).toBe(true);
 });
 
