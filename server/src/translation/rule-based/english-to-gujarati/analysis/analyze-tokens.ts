@@ -1,6 +1,6 @@
 import { findEntries, findEntry } from '../../lexicon/lexicon';
 import { DETERMINER_MEANINGS } from '../tables/determiners';
-import { MONTHS, WEEKDAYS } from '../tables/noun-kinds';
+import { MONTHS } from '../tables/noun-kinds';
 import {
   GRAMMAR_WORDS,
   isCapitalised,
@@ -9,6 +9,16 @@ import {
 } from './common-readings';
 import type { Reading, Token } from './token';
 import { guessReadings } from './word-readings';
+
+/** Occurrences in the 51 million words of SUBTLEX-US. */
+const RARE_WORD_FREQUENCY = 100;
+
+function isRareWord(readings: Reading[]): boolean {
+  return readings.every(
+    ({ lemma, partOfSpeech }) =>
+      (findEntry(lemma, partOfSpeech)?.frequency ?? Infinity) < RARE_WORD_FREQUENCY,
+  );
+}
 
 function addCost(readings: Reading[], cost: number): Reading[] {
   return readings.map((reading) => ({ ...reading, cost: reading.cost + cost }));
@@ -20,7 +30,7 @@ function listWordReadings(tokens: Token[], index: number, token: Token): Reading
   const isListedName = findEntry(token.key, 'name') !== undefined;
   const isKnown = commonReadings.length > 0 || GRAMMAR_WORDS.has(token.key);
   const name: Reading = { partOfSpeech: 'name', lemma: token.text, tokenCount: 1, cost: 0 };
-  if (!isCapitalised(token)) {
+  if (!isCapitalised(token) || (token.key === 'the' && index > 0)) {
     if (isKnown) return commonReadings;
     return isListedName ? [name] : guessReadings(token.key);
   }
@@ -31,14 +41,26 @@ function listWordReadings(tokens: Token[], index: number, token: Token): Reading
     ({ headword, partOfSpeech }) => partOfSpeech !== 'name' && headword === token.text,
   );
   if (!isKnown) {
-    const isPluralDay = WEEKDAYS.has(token.key.slice(0, -1));
-    return [isPluralDay ? { ...name, lemma: token.text.slice(0, -1) } : name];
+    const singular = token.text.replace(/s$/, '');
+    const isPlural =
+      !isListedName && singular !== token.text && findEntry(singular, 'name') !== undefined;
+    return [isPlural ? { ...name, lemma: singular } : name];
   }
   if (hasCapitalisedHeadword) return [...commonReadings, { ...name, cost: 1 }];
   if (isInitial && !isAcronym) {
     if (GRAMMAR_WORDS.has(token.key) && !MONTHS.has(token.key)) return commonReadings;
     const isBeforeName = isCapitalised(tokens[index + 1]);
-    return [...commonReadings, { ...name, cost: isListedName ? 0.6 : isBeforeName ? 2.5 : 7 }];
+    return [
+      ...commonReadings,
+      {
+        ...name,
+        cost: isListedName
+          ? 0.6
+          : isBeforeName || (isRareWord(commonReadings) && tokens.length > 12)
+            ? 1.8
+            : 7,
+      },
+    ];
   }
   const isInNameSequence =
     isCapitalised(tokens[index + 1]) || (index > 1 && isCapitalised(previousToken));
@@ -50,7 +72,7 @@ function listWordReadings(tokens: Token[], index: number, token: Token): Reading
     .some(({ key }) => DETERMINER_MEANINGS.has(key));
   const prefersName =
     isListedName ||
-    (!hasDeterminer && !isTitle && !isInNameSequence) ||
+    (!hasDeterminer && !isTitle && isRareWord(commonReadings)) ||
     isAcronym ||
     (isInNameSequence && !isTitle);
   return prefersName

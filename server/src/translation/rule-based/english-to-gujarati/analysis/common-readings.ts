@@ -31,7 +31,7 @@ const CLOSED_CLASS_TABLES = [
 export const GRAMMAR_WORDS = parseWordSet(`
   a an the i it he us me in on at to of as by for or and but if so no not that this there 's 'd let's am is
   are was were be been being has had does did shall would could should might must may all some any how
-  what who why when where while more most very too much about than with my her his up one's`);
+  what who why when where while more most very too much about than with here whether whom whose nor ought my her his up one's`);
 /** Words whose open-class readings are rare beside their grammatical use. */
 const MAINLY_GRAMMAR_WORDS = parseWordSet(
   'can will over under off out down after before since till near like then only even just but please today tomorrow yesterday tonight',
@@ -109,7 +109,7 @@ function listHeadwordReadings(words: string[], canBeName: boolean): Reading[] {
     .join(' ');
   const readings = [...new Set([phrase, citationForm, words.join('-')])]
     .flatMap((spelling) => listLexiconReadings(spelling, tokenCount))
-    .filter(({ lemma }) => !/^be |^have (got )?to$/.test(lemma));
+    .filter(({ lemma }) => !/^be |^have (got )?to$|\bnot\b/.test(lemma));
   const name = canBeName ? findEntry(phrase, 'name') : undefined;
   if (name) readings.push({ partOfSpeech: 'name', lemma: name.headword, tokenCount, cost: 0 });
   if (

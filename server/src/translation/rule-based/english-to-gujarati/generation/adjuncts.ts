@@ -23,6 +23,8 @@ export interface AdjunctHost {
   clause?: Clause;
   subject?: Nominal;
   agreement: VerbAgreement;
+  /** Set where the subject is in the nominative, so that adverbs such as એકલું agree with it. */
+  subjectAgreement?: VerbAgreement;
 }
 
 function isTimePhrase({ object }: PrepositionalPhrase): boolean {
@@ -192,7 +194,11 @@ export function generateAdjunct(
 ): string {
   switch (adjunct.type) {
     case 'adverb':
-      return generateAdverb(adjunct, context, host.agreement);
+      return generateAdverb(
+        adjunct,
+        context,
+        adjunct.head === 'back' ? host.agreement : (host.subjectAgreement ?? host.agreement),
+      );
     case 'preposition':
       return generatePrepositionalPhrase(adjunct, host, context);
     case 'subordinate':

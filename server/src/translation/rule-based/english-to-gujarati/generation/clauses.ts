@@ -2,7 +2,7 @@ import { inflectModifier } from '@/common/gujarati/morphology/nominal-inflection
 import { GENITIVE_SUFFIXES } from '@/common/gujarati/morphology/postpositions';
 import type { Clause, Nominal, Sentence } from '../../clause';
 import { isVariableModifier } from '../../lexicon/lexicon';
-import { getFirstClause, getHead } from '../sentence-tree';
+import { getFirstClause, getHead, updateAllClauses } from '../sentence-tree';
 import { RELATIVE_PRONOUN } from '../tables/pronouns';
 import { BENEFACTIVE_VERBS } from '../tables/verb-frames';
 import { COMPLEMENT_ENDINGS } from '../tables/verb-senses';
@@ -83,9 +83,30 @@ function generateNonFiniteComplement(plan: ClausePlan, context: GenerationContex
   });
 }
 
-function generateReportedClause({ complement }: ClausePlan, context: GenerationContext): string {
+/** Gujarati reports speech in the tense in which it was spoken: "said that he was ill" → બીમાર છે. */
+function undoBackshift(sentence: Sentence): Sentence {
+  return updateAllClauses(sentence, (clause) => {
+    const isBackshifted =
+      clause.tense === 'past' &&
+      clause.modality !== 'habit' &&
+      (clause.isProgressive ||
+        clause.isPerfect ||
+        clause.modality ||
+        (/^(be|have|want|need|know)$/.test(clause.verb) && !clause.isPassive));
+    return isBackshifted ? { ...clause, tense: 'present' } : clause;
+  });
+}
+
+function generateReportedClause(
+  { complement, tense }: ClausePlan,
+  context: GenerationContext,
+): string {
   if (!complement || getFirstClause(complement).nonFiniteForm) return '';
-  const text = generateSentence(complement, context, { isEmbedded: !complement.quotationMark });
+  const text = generateSentence(
+    tense === 'past' && !complement.quotationMark ? undoBackshift(complement) : complement,
+    context,
+    { isEmbedded: !complement.quotationMark },
+  );
   return complement.quotationMark ? `, ${text}` : `કે ${text}`;
 }
 
@@ -202,7 +223,12 @@ function generateClause(
   if (plan.gujaratiVerb.isUnknown) context.markApproximate();
   const { subject } = plan;
   const frame = selectCaseFrame(plan);
-  const host = { clause: plan, subject, agreement: frame.predicateAgreement };
+  const host = {
+    clause: plan,
+    subject,
+    agreement: frame.predicateAgreement,
+    subjectAgreement: frame.subjectPostposition === '' ? frame.subjectAgreement : undefined,
+  };
   const generateAdjuncts = (position: AdjunctPosition): string[] =>
     plan.adjuncts
       .filter((adjunct) => getAdjunctPosition(adjunct, plan) === position)

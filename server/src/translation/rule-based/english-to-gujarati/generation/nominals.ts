@@ -18,7 +18,13 @@ import { RELATIVE_PRONOUN } from '../tables/pronouns';
 import { getHeadAgreement, isAnimate } from '../transfer/nouns';
 import { joinWords, quote, translateConjunction, type GenerationContext } from './context';
 import { generateCore, isNonFinite } from './noun-core';
-import { generateHead, isDirectCase, markInvariantWord } from './noun-heads';
+import {
+  BARE_OBLIQUE,
+  generateHead,
+  isDirectCase,
+  markInvariantWord,
+  selectSharedCase,
+} from './noun-heads';
 
 export function generateBracket({ phrase }: Apposition, context: GenerationContext): string {
   const text = 'head' in phrase ? phrase.head : '';
@@ -132,11 +138,11 @@ function generateWithApposition(
   // A description precedes the name that it describes.
   if (phrase.category === 'name' && other.category !== 'name')
     return joinWords(
-      generateNominal(other, '', context),
+      generateNominal(other, selectSharedCase(postposition), context),
       generateNominal(rest, postposition, context),
     );
   return joinWords(
-    generateNominal(rest, '', context),
+    generateNominal(rest, selectSharedCase(postposition), context),
     phrase.category === other.category && ',',
     generateNominal(other, postposition, context),
   );
@@ -184,7 +190,9 @@ function generateCoordination(
   const texts = items.map((item, index) =>
     generateNominal(
       item,
-      index === items.length - 1 || item.type === 'clause' || isPronoun(item) ? postposition : '',
+      index === items.length - 1 || item.type === 'clause' || isPronoun(item)
+        ? postposition
+        : selectSharedCase(postposition),
       context,
     ),
   );
@@ -204,6 +212,10 @@ export function generateNominal(
   if (nominal.type === 'nounCoordination')
     return generateCoordination(nominal, postposition, context);
   return context.generateSentence(nominal, context, {
-    ending: isDirectCase(postposition) ? 'direct' : postposition,
+    ending: isDirectCase(postposition)
+      ? 'direct'
+      : postposition === BARE_OBLIQUE
+        ? 'bare'
+        : postposition,
   });
 }

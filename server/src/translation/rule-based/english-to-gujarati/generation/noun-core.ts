@@ -4,8 +4,8 @@ import { getFirstClause, getHead } from '../sentence-tree';
 import { ADVERB_MEANINGS } from '../tables/adverbs';
 import { DETERMINER_MEANINGS } from '../tables/determiners';
 import { NOUN_PREPOSITIONS } from '../tables/noun-frames';
-import { TIME_MODIFIERS, TITLES } from '../tables/noun-kinds';
-import { MEASURE_NOUNS } from '../tables/noun-senses';
+import { TIME_MODIFIERS, TIME_UNITS, TITLES } from '../tables/noun-kinds';
+import { MEASURE_NOUNS, RELATIONAL_ADJECTIVES } from '../tables/noun-senses';
 import { ATTRIBUTIVE_POSTPOSITIONS } from '../tables/prepositions';
 import { NEGATIVE_WORDS, QUANTIFIER_PRONOUNS } from '../tables/pronouns';
 import {
@@ -27,7 +27,9 @@ function generateDeterminer(phrase: NounPhrase, target: ModifierTarget): string 
   const isTime = getNounClass(phrase) === 'time';
   if (/^an?$/.test(determiner) && !phrase.quantity) {
     if (phrase.head === 'while') return 'થોડી';
-    return isTime || MEASURE_NOUNS.has(phrase.head) ? 'એક' : '';
+    return (TIME_UNITS.has(phrase.head) && phrase.head !== 'time') || MEASURE_NOUNS.has(phrase.head)
+      ? 'એક'
+      : '';
   }
   // કોઈ is for what can be counted.
   if (
@@ -52,6 +54,9 @@ function generateNounModifier(
 ): string {
   if (modifier.category === 'date')
     return ADVERB_MEANINGS.get(modifier.head) ?? generateHead(modifier, 'ે');
+  const adjective =
+    modifier.category === 'common' ? RELATIONAL_ADJECTIVES.get(modifier.head) : undefined;
+  if (adjective !== undefined && !modifier.quantity) return inflectPhrase(adjective, target);
   const isBare =
     phrase.category === 'name' || modifier.category === 'literal' || TITLES.has(getHead(modifier));
   const takesGenitive =
@@ -103,6 +108,10 @@ function generatePreposedModifier(
     return modifier.object ? context.generateNominal(modifier.object, postposition, context) : '';
   }
   if (modifier.type !== 'relative' || !isNonFinite(modifier)) return '';
+  const { verb, predicate } = getFirstClause(modifier.clause);
+  // "a man named Raj" → રાજ નામનો માણસ
+  if (/^(name|call)$/.test(verb) && predicate?.type === 'noun')
+    return context.generateNominal(predicate, inflectPhrase('નામનું', target), context);
   const isInfinitive = getFirstClause(modifier.clause).nonFiniteForm === 'infinitive';
   const ending = !isInfinitive
     ? 'attributive'
@@ -151,6 +160,12 @@ export function generateCore(
       ? generateAdjective(modifier, target, context)
       : generateNounModifier(modifier, phrase, target, context),
   );
+  // A noun that has become a genitive precedes the numerals and adjectives: શેરડીનો તાજો રસ.
+  const hasGenitive =
+    modifiers.at(-1)?.type === 'noun' &&
+    modifiers.at(-2)?.type !== 'noun' &&
+    attributes.at(-1)?.endsWith(inflectPhrase(GENITIVE, target));
+  const genitive = hasGenitive ? attributes.pop() : undefined;
   const numerals = quantity && phrase.category !== 'clockTime' ? generateQuantity(quantity) : '';
   // "The last two days" keeps its order; "two big bags" does too.
   const numeralsFollow = /^(last|next|first|past|other)$/.test(getHead(modifiers[0]));
@@ -158,7 +173,10 @@ export function generateCore(
     ...preposed,
     possessor && context.generateNominal(possessor, inflectPhrase(GENITIVE, target), context),
     determiner,
-    ...(numeralsFollow ? [...attributes, numerals] : [numerals, ...attributes]),
+    genitive,
+    ...attributes.slice(0, numeralsFollow ? 1 : 0),
+    numerals,
+    ...attributes.slice(numeralsFollow ? 1 : 0),
   );
   if (phrase.head === '') return markInvariantWord(before, postposition);
   const head = generateHead(phrase, postposition);

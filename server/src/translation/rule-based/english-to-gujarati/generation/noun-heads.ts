@@ -16,18 +16,25 @@ const IRREGULAR_LOCATIVES = parseTable(
   'રાત = રાત્રે; અઠવાડિયું = અઠવાડિયે; મહિનો = મહિને; વાર = વાર; રસ્તો = રસ્તે',
 );
 
+/** The oblique case without a postposition, for a phrase that shares that of the next phrase. */
+export const BARE_OBLIQUE = 'oblique';
+
+export function selectSharedCase(postposition: string): string {
+  return isDirectCase(postposition) ? '' : BARE_OBLIQUE;
+}
+
 export function isDirectCase(postposition: string): boolean {
   return postposition === '' || postposition === NO_POSTPOSITION;
 }
 
 /** Attaches a postposition to a word that has no oblique form. */
 export function markInvariantWord(text: string, postposition: string): string {
-  if (isDirectCase(postposition)) return text;
+  if (isDirectCase(postposition) || postposition === BARE_OBLIQUE) return text;
   return attachPostposition(text, postposition === OBLIGATIVE ? ERGATIVE_SUFFIX : postposition);
 }
 
 function markPronoun({ text, gender }: GujaratiNoun, postposition: string): string {
-  if (isDirectCase(postposition)) return text;
+  if (isDirectCase(postposition) || postposition === BARE_OBLIQUE) return text;
   const pronoun = PRONOUNS.get(text);
   if (!pronoun)
     return markInvariantWord(

@@ -58,9 +58,12 @@ function conjugateTense(group: VerbGroup): string {
   if (infinitive === WANT) return conjugateWant(group);
   if (infinitive === COPULA)
     return group.isPerfect && !group.isCounterfactual
-      ? conjugateTense({ ...group, infinitive: 'રહેવું' })
+      ? conjugateTense({ ...group, infinitive: group.isNegative ? 'થવું' : 'રહેવું' })
       : conjugateCopula(group);
-  if (group.isProgressive && (tense === 'past' || isNegative || group.isSubjunctive))
+  if (
+    group.isProgressive &&
+    (tense === 'past' || infinitive === 'રહેવું' || isNegative || group.isSubjunctive)
+  )
     return joinWords(inflect('imperfective'), conjugateCopula(group));
   if (group.isProgressive)
     return joinWords(

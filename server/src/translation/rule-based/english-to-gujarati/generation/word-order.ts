@@ -58,6 +58,15 @@ const MOVEMENTS: Movement[] = [
       !isAnimate(subject),
   },
   {
+    example: 'મંદિરમાં ફોટોગ્રાફીની મનાઈ છે',
+    moves: 'middle',
+    before: 'subject',
+    applies: ({ subject, gujaratiVerb }) =>
+      !isAnimate(subject) &&
+      gujaratiVerb.transitivity === 'intransitive' &&
+      gujaratiVerb.nounAgreement !== undefined,
+  },
+  {
     example: 'આ પત્ર ટેબલ પર મૂકો',
     moves: 'object',
     before: 'middle',

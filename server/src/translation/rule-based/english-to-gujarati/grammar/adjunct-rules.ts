@@ -21,6 +21,7 @@ import { SUBJECT_PRONOUNS } from '../tables/pronouns';
 import {
   ADJECTIVE_PHRASE,
   ADVERB_PHRASE,
+  ATTRIBUTIVE_ADJECTIVE,
   include,
   INFINITIVE,
   LEADING_ADJUNCT,
@@ -74,6 +75,18 @@ function getTimeAdverbialCost(phrase: NounPhrase): number {
 }
 
 export const ADJUNCT_RULES: Rule[] = [
+  // "described as unsafe"
+  PREPOSITIONAL_PHRASE.createRule(
+    [word('as'), ATTRIBUTIVE_ADJECTIVE],
+    (preposition, adjective) =>
+      createPrepositionalPhrase(preposition, {
+        type: 'noun',
+        category: 'common',
+        head: '',
+        modifiers: [adjective],
+      }),
+    1,
+  ),
   PREPOSITIONAL_PHRASE.createRule(
     [PREPOSITION, NOMINAL],
     ({ lemma }, object) => createPrepositionalPhrase(lemma, object),

@@ -13,6 +13,7 @@ import { COORDINATORS } from '../tables/conjunctions';
 import { OBJECT_PRONOUNS } from '../tables/pronouns';
 import { REPORTING_VERBS } from '../tables/verb-frames';
 import { applyAuxiliary } from './auxiliaries';
+import { getIncompletenessCost } from './gaps';
 import {
   FINITE_PREDICATE,
   IMPERATIVE,
@@ -62,7 +63,7 @@ export function getSubjectCost(subject: Nominal, verbForms: VerbPhrase['verbForm
 }
 
 /** "Drink boiled water" starts with a verb, although "drink" could be the subject. */
-function isBareVerbHomograph(subject: Nominal): boolean {
+export function isBareVerbHomograph(subject: Nominal): boolean {
   if (subject.type !== 'noun' || subject.category !== 'common' || subject.isPlural) return false;
   const isBare = !subject.determiner && !subject.possessor && !subject.modifiers;
   return isBare && findEntry(subject.head, 'verb') !== undefined;
@@ -207,7 +208,7 @@ export const CLAUSE_RULES: Rule[] = [
     -2,
   ),
 
-  include(MAIN_CLAUSE, STATEMENT),
+  MAIN_CLAUSE.createRule([STATEMENT], (statement) => statement, getIncompletenessCost),
   include(MAIN_CLAUSE, IMPERATIVE),
   include(MAIN_CLAUSE, QUESTION),
   // "Had I known, I would have come"

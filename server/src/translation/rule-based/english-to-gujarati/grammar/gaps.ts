@@ -1,7 +1,7 @@
 /** A gap is the role in a clause that a question word or a relative pronoun has left empty. */
 import type { Adjunct, Clause, Nominal, Sentence } from '../../clause';
 import { findEntry } from '../../lexicon/lexicon';
-import { updateFirstClause } from '../sentence-tree';
+import { getFirstClause, updateFirstClause } from '../sentence-tree';
 import { ADDRESSING_VERBS, DITRANSITIVE_VERBS, NAMING_VERBS } from '../tables/verb-frames';
 
 export function isStranded(adjunct: Adjunct): boolean {
@@ -84,4 +84,17 @@ export function fillGap(sentence: Sentence, filler: Nominal): Sentence | undefin
   return hasGap(sentence)
     ? updateFirstClause(sentence, (clause) => fillClauseGap(clause, filler))
     : undefined;
+}
+
+/** Returns the cost of a gap that nothing fills: "be" without a predicate, "need" without an object. */
+export function getIncompletenessCost(sentence: Sentence): number {
+  const clause = getFirstClause(sentence);
+  if (clause.isPassive || clause.isExistential || clause.object || !lacksObject(clause)) return 0;
+  if (clause.verb === 'be') return clause.adjuncts.length === 0 ? 3 : 0;
+  const meanings = findEntry(clause.verb, 'verb')?.meanings ?? [];
+  return meanings.every(
+    ({ text, transitivity }) => transitivity === 'transitive' && !text.includes(' '),
+  )
+    ? 0.8
+    : 0;
 }

@@ -56,9 +56,7 @@ export const MODIFIER_RULES: Rule[] = [
       head: text,
     }),
   ),
-  SIMPLE_ADJECTIVE.createRule([INTENSIFIER, SIMPLE_ADJECTIVE], intensify, (intensifier) =>
-    intensifier === 'as' ? 2 : -0.1,
-  ),
+  SIMPLE_ADJECTIVE.createRule([INTENSIFIER, SIMPLE_ADJECTIVE], intensify, -0.1),
   SIMPLE_ADJECTIVE.createRule(
     [MANNER_ADVERB, SIMPLE_ADJECTIVE],
     ({ lemma }, adjective) => intensify(lemma, adjective),
@@ -157,9 +155,7 @@ export const MODIFIER_RULES: Rule[] = [
     [reading('adverb', ({ lemma }) => !QUESTION_ADVERBS.has(lemma))],
     ({ lemma, degree }) => ({ type: 'adverb', head: lemma, degree }),
   ),
-  ADVERB_PHRASE.createRule([INTENSIFIER, ADVERB_PHRASE], intensify, (intensifier) =>
-    intensifier === 'as' ? 2 : 0,
-  ),
+  ADVERB_PHRASE.createRule([INTENSIFIER, ADVERB_PHRASE], intensify, 0),
 
   ADVERB_PHRASE.createRule(
     [word('as'), ADVERB_PHRASE, word('as possible', 'as you can')],

@@ -32,7 +32,7 @@ function acceptsPostmodifier(phrase: NounPhrase): boolean {
   return (
     !isPronoun(phrase) ||
     QUANTIFIER_PRONOUNS.has(phrase.head) ||
-    /one|body|thing|others/.test(phrase.head)
+    /one|body|thing|others|people/.test(phrase.head)
   );
 }
 
@@ -97,6 +97,12 @@ export const POSTMODIFIERS = [
     ADJECTIVE_PHRASE,
     (phrase: NounPhrase, adjective) => addModifier(adjective, phrase),
     (phrase, { complement }) => (acceptsPostmodifier(phrase) ? (complement ? 1.8 : 3.5) : Infinity),
+  ),
+  // "for staff only"
+  defineExtension(
+    sequence([word('only'), BOUNDARY], (limiter) => limiter),
+    (phrase: NounPhrase, limiter) => ({ ...phrase, limiter }),
+    () => 0.2,
   ),
   // "60 rupees a dozen"
   defineExtension(

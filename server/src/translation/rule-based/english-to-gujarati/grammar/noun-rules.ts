@@ -4,6 +4,7 @@ import { findEntry } from '../../lexicon/lexicon';
 import { defineExtension, extend, optional, sequence } from '../../parsing/combinators';
 import type { Reading } from '../analysis/token';
 import { createLiteral, createPronoun, isPronoun } from '../sentence-tree';
+import { NOMINAL_ADVERBS } from '../tables/adverbs';
 import { LIMITERS, PLURAL_DETERMINERS, SINGULAR_DETERMINERS } from '../tables/determiners';
 import { POSSESSIVE_PRONOUNS, QUANTIFIER_PRONOUNS, QUESTION_WORDS } from '../tables/pronouns';
 import { NUMBERED_NOUNS } from '../tables/noun-frames';
@@ -21,7 +22,7 @@ import {
   SIMPLE_NOUN_PHRASE,
   type Rule,
 } from './symbols';
-import { COMMA, quotable, reading, token, word } from './terminals';
+import { COMMA, lookahead, quotable, reading, token, word } from './terminals';
 
 const DETERMINER = reading('determiner', ({ lemma }) => !QUESTION_WORDS.has(lemma));
 const QUOTABLE_NOUN_GROUP = quotable(NOUN_GROUP);
@@ -50,6 +51,7 @@ function getCompoundCost(modifier: Reading, group: NounPhrase): number {
 }
 
 function getDeterminerCost(determiner: string, group: NounPhrase, quantity?: string[]): number {
+  if (NOMINAL_ADVERBS.has(group.head) && !/^(outside|inside)$/.test(group.head)) return Infinity;
   if (quantity) return 0.3;
   const disagrees = group.isPlural
     ? SINGULAR_DETERMINERS.has(determiner)
@@ -190,6 +192,9 @@ export const NOUN_RULES: Rule[] = [
     [reading('pronoun', ({ lemma }) => !QUESTION_WORDS.has(lemma))],
     ({ lemma }) => createPronoun(lemma),
     ({ lemma }) => (QUANTIFIER_PRONOUNS.has(lemma) ? 1 : 0),
+  ),
+  SIMPLE_NOUN_PHRASE.createRule([word('those'), lookahead((next) => next?.key === 'who')], () =>
+    createPronoun('those people'),
   ),
   // "not all students"
   SIMPLE_NOUN_PHRASE.createRule(

@@ -12,7 +12,7 @@ import { getFirstClause } from '../sentence-tree';
 import { SET_PHRASES } from '../tables/set-phrases';
 import { ADJUNCT_RULES } from './adjunct-rules';
 import { AUXILIARY } from './auxiliaries';
-import { CLAUSE_RULES } from './clause-rules';
+import { CLAUSE_RULES, isBareVerbHomograph } from './clause-rules';
 import { MODIFIER_RULES } from './modifier-rules';
 import { NOUN_RULES } from './noun-rules';
 import { QUANTITY_RULES } from './quantity-rules';
@@ -158,7 +158,16 @@ const FRAGMENT = defineRule<Token, Fragment>(() => [
   definePhraseFragment(PUNCTUATED_SENTENCE, 0),
   definePhraseFragment(SENTENCE_WITH_SPEAKER, 0),
   definePhraseFragment(inHeading(VERBLESS_CLAUSE), -0.7),
-  definePhraseFragment(inHeading(NOMINAL), -1),
+  definePhraseFragment(
+    inHeading(
+      sequence(
+        [NOMINAL],
+        (nominal) => nominal,
+        (nominal) => (isBareVerbHomograph(nominal) ? 1.5 : 0),
+      ),
+    ),
+    -1,
+  ),
   definePhraseFragment(inHeading(PARTICIPLE_CLAUSE), 1.5),
   definePhraseFragment(NOMINAL, 1.5),
   TAG_QUESTION,

@@ -154,6 +154,12 @@ export const VERB_RULES: Rule[] = [
     },
     -1,
   ),
+  // "did, however, agree"
+  VERB_PHRASE.createRule(
+    [COMMA, ADVERB_PHRASE, COMMA, VERB_PHRASE],
+    (_, adverb, __, phrase) => addPreverbalAdverb(adverb, phrase),
+    1.5,
+  ),
   // "Yes, I can": "do" stands for the omitted verb.
   VERB_PHRASE.createRule(
     [AUXILIARY, NOT, BOUNDARY],

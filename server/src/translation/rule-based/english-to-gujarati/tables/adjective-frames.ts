@@ -10,11 +10,12 @@ export const ADJECTIVE_PREPOSITIONS = parseTable(`
   married to, related to, connected to, busy at = સાથે; close to = ની નજીક; sorry for, sorry about, grateful for = બદલ
   kind to, rude to, nice to = સાથે; harmful to, important to, useful to, open to, available to = માટે
   worth/gerund worth = bare; busy/gerund busy = માં
+  nervous about, curious about = વિશે; inclusive of = સહિત
 `);
 
 /** "Be" with one of these is the perfect of a verb: I am hungry → મને ભૂખ લાગી છે. */
 export const RESULT_ADJECTIVES = parseTable(`
-  hungry = ભૂખ લાગવી:d; thirsty = તરસ લાગવી:d; tired = થાકી જવું:i; late/person = મોડું થઈ જવું:d
+  hungry = ભૂખ લાગવી:d; thirsty = તરસ લાગવી:d; tired = થાકી જવું:i; late/person, late/dummy = મોડું થઈ જવું:d
   lost = ખોવાઈ જવું:i; lost/person = ભૂલું પડવું:i; broken = તૂટી જવું:i; over, finished = પૂરું થઈ જવું:i
   done = થઈ જવું:i; stuck = ફસાઈ જવું:i; bored = કંટાળી જવું:i; swollen = સૂજી જવું:i; gone = જતું રહેવું:i
   hurt, injured = ઘાયલ થવું:i; dead = મરી જવું:i; asleep = ઊંઘી જવું:i; located, situated = આવેલું હોવું:i
@@ -31,12 +32,13 @@ export const STATE_ADJECTIVES = parseTable(`
   born = જન્મ થવો:i; prohibited, forbidden = મનાઈ હોવી:i; allowed, permitted = છૂટ હોવી:i
   banned = પ્રતિબંધ હોવો:i@પર; welcome/person = સ્વાગત હોવું:i@નું
   used to/gerund = ટેવ હોવી:d+ની
+  crowded = ભીડ હોવી:d@માં; itchy = ખંજવાળ આવવી:d@માં
 `);
 
 /** "It is" with one of these is about the weather or the time: it is hot → ગરમી છે. */
 export const AMBIENT_ADJECTIVES = parseTable(`
   hot, warm = ગરમી હોવી:i; cold, chilly = ઠંડી હોવી:i; dark = અંધારું હોવું:i; sunny = તડકો હોવો:i
-  windy = પવન હોવો:i; late = મોડું થવું:i; crowded = ભીડ હોવી:i; humid = બફારો હોવો:i
+  windy = પવન હોવો:i;  crowded = ભીડ હોવી:i; humid = બફારો હોવો:i
 `);
 
 /** `adjective/noun` applies with that noun or noun class, and `adjective/predicate` after "be". */
@@ -52,4 +54,6 @@ export const ADJECTIVE_SENSES = parseTable(`
   strong/food = કડક; heavy/rain, heavy/traffic = ભારે; best = શ્રેષ્ઠ; worst = સૌથી ખરાબ; nearest = સૌથી નજીકનું
   how/person = કેમ; how/thing = કેવું; such = આવું; more = વધુ; due/predicate = બાકી; open/predicate = ખુલ્લું; close/predicate = નજીક; far = દૂર
   worth/gerund = જેવું; busy/gerund = વ્યસ્ત; off/predicate = બંધ; on/predicate = ચાલુ
+  dark/cloud = કાળું; dark/predicate = ઘેરું
+  dark/colour, dark/color = ઘેરું
 `);

@@ -18,6 +18,7 @@ export const ADVERB_MEANINGS = parseTable(`
   how far = કેટલું દૂર; what time, at what time = કેટલા વાગ્યે; how soon = કેટલી જલદી; since when = ક્યારથી
   here is = આ; all = બધા; both = બંને; very = ખૂબ; relative where = જ્યાં; relative when = જ્યારે; relative why = જેના કારણે
   these days = આજકાલ; so far = અત્યાર સુધી; for free, free of charge = મફત; quickly = જલદી; again = ફરી; immediately = તરત
+  the day after tomorrow, day after tomorrow = પરમ દિવસે; the day before yesterday, day before yesterday = ગયા પરમ દિવસે; perhaps = કદાચ; online = ઓનલાઇન; earlier = પહેલાં; at the bottom = નીચે; at the top = ઉપર; at the back = પાછળ; at a time = એક સમયે
 `);
 
 export const QUESTION_ADVERBS = parsePhraseSet(`
@@ -27,7 +28,7 @@ export const QUESTION_ADVERBS = parsePhraseSet(`
 export const INTENSIFIERS = parseTable(`
   very = ખૂબ; really = ખરેખર; so = ખૂબ; too = બહુ; quite, pretty, fairly, rather = ઘણું; much, far, a lot = ઘણું
   a little, a bit, slightly, somewhat = થોડું; extremely, highly = અત્યંત; more = વધુ; most = સૌથી; less = ઓછું
-  least = સૌથી ઓછું; almost, nearly = લગભગ; completely, totally, absolutely = સાવ; how = કેટલું; as = એટલું જ
+  least = સૌથી ઓછું; almost, nearly = લગભગ; completely, totally, absolutely = સાવ; how = કેટલું
   even = હજી; well = સારી રીતે; enough = પૂરતું; that = એટલું
   as possible = શક્ય તેટલું; so that = એટલું
 `);
@@ -38,7 +39,8 @@ export const TIME_ADVERBS = parsePhraseSet(`
   daily, now, right now, always, never, ever, often, usually, sometimes, still, yet, already, just, also,
   too, as well, either, soon, recently, currently, later, then, no longer, anymore, any more, first,
   next time, last time, this time, all day, all night, really, probably, even, only, nowadays, finally,
-  these days, so far, again, immediately, reportedly, originally, previously, initially, generally, normally`);
+  these days, so far, again, immediately, reportedly, originally, previously, initially, generally, normally,
+  the day after tomorrow, the day before yesterday, perhaps`);
 
 /** Adverbs that can be the object of a preposition: "from here", "since yesterday". */
 export const NOMINAL_ADVERBS = parseTable(`

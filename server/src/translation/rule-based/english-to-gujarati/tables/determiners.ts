@@ -39,5 +39,5 @@ export const LIMITERS = parseTable(`
 
 /** Words that bound a quantity. `_` stands for the numerals. */
 export const QUANTITY_BOUNDS = parseTable(`
-  more than, over = _થી વધુ; less than, fewer than, under = _થી ઓછા; up to = _ સુધી
+  more than, over = _થી વધુ; less than, fewer than, under = _થી ઓછા; up to = વધુમાં વધુ _
 `);

@@ -32,7 +32,7 @@ export const BUILDINGS = parsePhraseSet(`
   hospital, hotel, bank, market, restaurant, library, college, university, clinic, room, kitchen, park,
   museum, mall, store, class, party, meeting, wedding, garden, pharmacy, building, cinema, gym, city`);
 
-export const SIDES = parseWordSet('left right');
+export const SIDES = parseWordSet('left right side');
 export const RATES = parseWordSet('rate speed price cost level corner');
 
 /** Those whom one has, rather than owns: મારે બે ભાઈ છે. */
@@ -60,7 +60,7 @@ export const HONORIFIC_NOUNS = parseWordSet(`
 export const ABBREVIATIONS = parseTable(`
   mr = શ્રી; mrs = શ્રીમતી; ms, miss = કુ.; dr = ડૉ.; prof = પ્રો.; st = સેન્ટ; jr = જુનિયર; etc = વગેરે
   km = કિમી; kg = કિલો; g, gm = ગ્રામ; mg = મિલિગ્રામ; ml = મિલી; cm = સેમી; mm = મિમી; m = મીટર; ft = ફૂટ
-  mph = માઇલ પ્રતિ કલાક; kph, km/h, kmph = કિમી પ્રતિ કલાક; min, mins = મિનિટ; hr, hrs = કલાક; lb, lbs = પાઉન્ડ
+  mi = માઇલ; sq = ચોરસ; mph = માઇલ પ્રતિ કલાક; kph, km/h, kmph = કિમી પ્રતિ કલાક; min, mins = મિનિટ; hr, hrs = કલાક; lb, lbs = પાઉન્ડ
 `);
 
 export const TITLES = parseWordSet('mr mrs ms dr prof');

@@ -24,6 +24,7 @@ export const NOUN_SENSES = parseTable(`
   test/blood, test/urine, test/medical = ટેસ્ટ:m; report/blood, report/medical, report/test = રિપોર્ટ:m
   interest/modifier, interest/simple, interest/compound = વ્યાજ:n; balance/account, balance/bank = બેલેન્સ:n
   change/exact, change/my, change/your = છૂટા પૈસા:mp; order/ascending, order/descending, order/alphabetical = ક્રમ:m; order/court = આદેશ:m; branch/tree = ડાળી:f
+  term/new, term/next, term/this, term/ordinal = સત્ર:n; letter/capital, letter/small, letter/big = અક્ષર:m; note/rupee, note/torn = નોટ:f; play/modifier = રમત:f; emergency/modifier = ઇમરજન્સી:f
 `);
 
 /** Nouns that precede what they measure, without a genitive: એક કપ ચા. */
@@ -41,3 +42,9 @@ export const NOUN_CLASS_CORRECTIONS = parseTable(`
 export const UNMARKED_PLURALS = parseWordSet(`
   બૂટ ચંપલ કઠોળ છોડ ખર્ચ માલ ઝાડ ફૂલ વાસણ ભાવ નામ પતંગ ટુવાલ ફોન કોલ ઘર રૂમ સામાન પગાર ડોલર ડૉલર સેન્ડલ સૅન્ડલ ફી
   કામ દાંત વાળ પગ હાથ કાન ફોર્મ બિલ રિપોર્ટ ટિકિટ સીટ નંબર મેસેજ લાઇટ પેન બોક્સ કાર્ડ લિંક ઓર્ડર ઑર્ડર`);
+
+/** Nouns that become an adjective before another noun: government school → સરકારી શાળા. */
+export const RELATIONAL_ADJECTIVES = parseTable(`
+  government = સરકારી; head, chief = મુખ્ય; world = વિશ્વ; family = પારિવારિક; military = લશ્કરી; human = માનવ
+  fellow = સાથી; lady, woman = મહિલા; return = વળતું; future = ભાવિ; front = આગળનું; top = ટોચનું
+  key = મુખ્ય; public = જાહેર; minimum = લઘુતમ; maximum = મહત્તમ`);

@@ -8,7 +8,7 @@ import { parsePhraseSet, parseTable } from '../../parse-table';
 export const POSTPOSITIONS = parseTable(`
   of = નું
   in = માં; in/dayPart, in/day = ે; in/duration = માં; in/gerund = માં
-  on = પર; on/day, on/dayPart, on/time = ે; on/date = ના રોજ; on/vehicle = માં; on/gerund = પર
+  on = પર; on/day, on/dayPart, on/time, on/side = ે; on/date = ના રોજ; on/vehicle = માં; on/gerund = પર
   at = પર; at/name = ખાતે; at/building = માં; at/destination, at/dayPart, at/time, at/day, at/rate = ે
   at/clockTime = ∅; at/person = ની સામે; at/gerund = માં
   to = માં; to/person, to/name, to/group = ને; to/place = માં; to/clockTime, to/number, to/day, to/date, to/duration = સુધી
@@ -44,6 +44,7 @@ export const POSTPOSITIONS = parseTable(`
   above/rate, over/number, above/number = થી વધુ; with/event = થી; with/body = થી; on/person = પર; by/body = થી
   for/amount = માં; above/amount, over/amount = થી વધુ; to/amount = સુધી; from/amount, by/amount = થી
   on/record = માં; in/adverbOfPlace = ∅; under/number = થી નીચે; at/event = માં
+  as of = સુધીમાં; under/condition = હેઠળ
 `);
 
 /** The postposition of a phrase that modifies a noun, where it is not the adverbial one. */

@@ -4,7 +4,7 @@ import { parsePhraseSet, parseTable } from '../../parse-table';
 /** The Gujarati pronoun, with the gender and number that its verb agrees with. */
 export const PRONOUN_MEANINGS = parseTable(`
   i, me = હું:m; we, us = અમે:mp; inclusive we = આપણે:mp; you = તમે:mp
-  he, him = તે:m; she, her = તે:f; it, that = તે:n; they, them, those = તેઓ:mp
+  he, him = તે:m; she, her = તે:f; it, that = તે:n; they, them, those, those people = તેઓ:mp
   this = આ:n; these = આ:np; who, whom = કોણ:n; what = શું:n; which, which one = કયું:n
   someone, somebody, anyone, anybody, nobody, no one = કોઈ:n; none = કોઈ પણ:n
   something = કંઈક:n; anything, nothing = કંઈ:n; everything = બધું:n; everyone, everybody, all = બધા:mp
@@ -30,7 +30,7 @@ export const OBJECT_PRONOUNS = parseWordSet('me him her us them whom');
 /** Pronouns that refer to people, and so take ને as a direct object. */
 export const PERSONAL_PRONOUNS = parsePhraseSet(`
   i, me, we, us, inclusive we, you, he, him, she, her, they, them, who, whom, someone, somebody, anyone,
-  anybody, nobody, no one, everyone, everybody, each other, one another, others, you all, all of you,
+  anybody, nobody, no one, everyone, everybody, each other, one another, others, those people, you all, all of you,
   someone else, anyone else, myself, yourself, himself, herself, ourselves, themselves`);
 
 /** The possessive pronouns and the determiners that they stand for. */

@@ -59,7 +59,7 @@ export const GERUND_VERBS = parsePhraseSet(`
 
 /** Verbs of motion, whose goal takes the locative or no postposition. */
 export const MOTION_VERBS = parsePhraseSet(`
-  go, come, return, travel, move, walk, run, drive, fly, take, bring, get, reach, arrive, go back, come back,
+  go, come, travel, move, walk, run, drive, fly, take, bring, get, reach, arrive, go back, come back,
   rush, head, shift, send, carry, lead, ride, drop, get back`);
 
 /** Adjectives with a reported clause: "I am sure he is there". */
@@ -68,5 +68,5 @@ export const REPORTING_ADJECTIVES = parseWordSet(`
 
 /** Verbs whose present passive is a state, not a habit: "the door is locked". */
 export const STATIVE_PASSIVE_VERBS = parseWordSet(`
-  write keep put close lock attach tear break make cover fill connect park print hang tie pack reserve
+  write keep put close lock attach tear break cover fill connect park print hang tie pack reserve
   book wash cook surround build hide place fit link divide mark`);

@@ -74,6 +74,8 @@ export const VERB_SENSES = parseTable(`
   transfer/person = બદલી કરવી:t+ની; walk = ચાલવું:i; agree/+with = સંમત હોવું:i
   spend/intransitive = ખર્ચ કરવો:t; work/subject:person = કામ કરવું:t
   collect/thing = લેવું:t; teach/intransitive = ભણાવવું:t; burn/passive = બળી જવું:i; move/subject:thing = ખસવું:i; cover/kilometre = કાપવું:t; require/passive = જરૂરી હોવું:i; deduct/passive = કપાવું:i; sell/passive = વેચાવું:i
+  apply/subject:thing = લાગુ પડવું:i; fail/+in = નાપાસ થવું:i; turn down/volume, turn down/music, turn down/fan, turn down/gas = ધીમું કરવું:t
+  teach/person = ભણાવવું:t; like/adjective, like/resultative = લાગવું:d; go on/subject:thing = ચાલવું:i; charge/intransitive = પૈસા લેવા:t
 `);
 
 /** How a verb joins its non-finite complement, where that is not the genitive: જવા દો, કરવામાં મદદ. */

@@ -122,6 +122,17 @@ export const ARGUMENT_CONSTRUCTIONS: Construction[] = [
     },
   },
   {
+    example: 'What do you mean? → તમે શું કહેવા માગો છો?',
+    rewrite: (clause) =>
+      clause.verb === 'mean' && isAnimate(clause.subject)
+        ? {
+            ...clause,
+            isProgressive: clause.tense === 'past',
+            gujaratiVerb: parseVerb('કહેવા માગવું:i'),
+          }
+        : undefined,
+  },
+  {
     example: 'Buy milk too → દૂધ પણ ખરીદો',
     rewrite: (clause) => {
       const adverb = clause.adjuncts.find((adjunct) =>

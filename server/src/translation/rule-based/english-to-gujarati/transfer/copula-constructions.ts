@@ -33,7 +33,12 @@ function convertAdjectiveToVerb(
   const adjective = getAdjective(clause);
   if (!adjective) return undefined;
   const { head, complement, intensifiers = [] } = adjective;
-  const keys = [`${head}/${clause.verb}`, isAnimate(clause.subject) ? `${head}/person` : '', head];
+  const keys = [
+    `${head}/${clause.verb}`,
+    isAnimate(clause.subject) ? `${head}/person` : '',
+    hasDummySubject(clause) ? `${head}/dummy` : '',
+    head,
+  ];
   const notation = keys.map((key) => table.get(key)).find((value) => value !== undefined);
   if (notation === undefined) return undefined;
   const gujaratiVerb = parseVerb(notation);
@@ -44,7 +49,9 @@ function convertAdjectiveToVerb(
     head: intensifier === 'so' || intensifier === 'too' ? 'a lot' : intensifier,
   }));
   const adjuncts = [...adverbs, ...clause.adjuncts, ...(phrase && !object ? [phrase] : [])];
-  return { ...clause, predicate: undefined, object, adjuncts, gujaratiVerb };
+  const subject =
+    hasDummySubject(clause) && gujaratiVerb.transitivity === 'dative' ? undefined : clause.subject;
+  return { ...clause, subject, predicate: undefined, object, adjuncts, gujaratiVerb };
 }
 
 function selectPossessorPostposition({ subject, object }: Clause): string {
@@ -127,6 +134,17 @@ export const COPULA_CONSTRUCTIONS: Construction[] = [
         isTimeOfDay(predicate) &&
         (hasDummySubject(clause) || getHead(clause.subject) === 'time')
         ? { ...clause, subject: undefined }
+        : undefined;
+    },
+  },
+  {
+    example: 'What time is it there? → ત્યાં કેટલા વાગ્યા છે?',
+    rewrite: (clause) => {
+      const adjuncts = clause.adjuncts.filter((adjunct) => getHead(adjunct) !== 'what time');
+      const asksTime =
+        clause.verb === 'be' && hasDummySubject(clause) && adjuncts.length < clause.adjuncts.length;
+      return asksTime
+        ? { ...clause, subject: undefined, adjuncts, gujaratiVerb: parseVerb('કેટલા વાગ્યા હોવા:i') }
         : undefined;
     },
   },
@@ -214,7 +232,8 @@ export const COPULA_CONSTRUCTIONS: Construction[] = [
     example: 'How was the film? → ફિલ્મ કેવી હતી?',
     rewrite: (clause) => {
       const how = clause.adjuncts.find((adjunct) => getHead(adjunct) === 'how');
-      if (!how || clause.predicate || !/^(be|feel|look|taste)$/.test(clause.verb)) return undefined;
+      if (!how || clause.predicate || !/^(be|feel|look|taste|like)$/.test(clause.verb))
+        return undefined;
       const head = clause.verb === 'be' && isAnimate(clause.subject) ? 'how/person' : 'how/thing';
       return {
         ...clause,

@@ -18,6 +18,8 @@ function raiseComplement(clause: Clause, features: Partial<DraftPlan>): DraftPla
     clause.object
   )
     return undefined;
+  const isUncertain =
+    !features.phase && (clause.modality === 'possibility' || clause.modality === 'permission');
   const { subject, mood, isYesNoQuestion, tense, nonFiniteForm, leadingAdjuncts, quotationMark } =
     clause;
   return {
@@ -25,7 +27,11 @@ function raiseComplement(clause: Clause, features: Partial<DraftPlan>): DraftPla
     ...{ subject, mood, isYesNoQuestion, tense, nonFiniteForm, leadingAdjuncts, quotationMark },
     ...(features.phase && { modality: clause.modality, isPerfect: clause.isPerfect }),
     isNegative: clause.isNegative || inner.isNegative,
-    adjuncts: [...clause.adjuncts.filter((adjunct) => adjunct !== purpose), ...inner.adjuncts],
+    adjuncts: [
+      ...(isUncertain ? [{ type: 'adverb' as const, head: 'perhaps' }] : []),
+      ...clause.adjuncts.filter((adjunct) => adjunct !== purpose),
+      ...inner.adjuncts,
+    ],
     ...features,
   };
 }

@@ -74,7 +74,9 @@ export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
       const isState =
         plan.isPassive &&
         isSimple &&
-        STATIVE_PASSIVE_VERBS.has(plan.verb) &&
+        (STATIVE_PASSIVE_VERBS.has(plan.verb) ||
+          (plan.verb === 'make' &&
+            (findPhrase(plan, 'of') ?? findPhrase(plan, 'from')) !== undefined)) &&
         !findPhrase(plan, 'by') &&
         !plan.gujaratiVerb.nounAgreement;
       return isState ? { ...convertToActive(plan), isResultative: true } : undefined;
