@@ -77,6 +77,8 @@ export interface VerbGroup extends VerbFeatures {
   isHabitual?: boolean;
   /** The clause ends in કે નહીં or કે કેમ. */
   hasAlternative?: boolean;
+  /** The future perfect as a guess about the past: ગયા હશે. */
+  isInferred?: boolean;
   /** The second verb of a compound: જવું in લઈ જવું. */
   vector?: string;
   /** An English verb that governs the main verb: "start" for કરવા લાગ્યો. */

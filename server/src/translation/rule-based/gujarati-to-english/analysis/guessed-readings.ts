@@ -4,7 +4,12 @@ import { romanizeText } from '@/common/gujarati/script/romanize';
 import { findEntries, findEntry } from '../../lexicon/lexicon';
 import { capitalize } from '../generation/orthography';
 import { findLoanword } from '../lexicon/loanwords';
-import { findSenses, getNounClass, type Sense } from '../lexicon/reverse-index';
+import {
+  findMisspelledSenses,
+  findSenses,
+  getNounClass,
+  type Sense,
+} from '../lexicon/reverse-index';
 import { createWord } from '../phrases';
 import {
   FORMATION_RULES,
@@ -20,6 +25,7 @@ type Guess = Pick<Word, 'category' | 'english' | 'cost'> & Partial<Word>;
 const LOANWORD_COST = 2.7;
 const ERGATIVE_ENDING_COST = 0.6;
 const ACRONYM_COST = 2.9;
+const MISSPELLING_COST = 3;
 const DERIVED_WORD_COST = 3.1;
 const COMPOUND_COST = 3.5;
 const NAME_COST = 5;
@@ -115,6 +121,19 @@ function guessCompound(host: string): Guess[] {
   return guesses;
 }
 
+function guessMisspelling(host: string): Guess[] {
+  if (host.length < 4) return [];
+  return findMisspelledSenses(host)
+    .filter(({ category }) => ['noun', 'name', 'adjective', 'adverb'].includes(category))
+    .map(({ category, english, gender, nounClass }) => ({
+      category,
+      english,
+      gender,
+      nounClass,
+      cost: MISSPELLING_COST,
+    }));
+}
+
 function guessName(host: string): Guess {
   const english = capitalize(romanizeText(host.replace(/(?<=[ાુ])ં$/, '')));
   const gender = HONORIFIC_PATTERNS.find(([pattern]) => pattern.test(host))?.[1];
@@ -135,16 +154,28 @@ function guessHost(host: string): Guess[] {
   const nounGuesses = analyzeNoun(host).flatMap(({ noun, isPlural, isLocative }) => {
     if (isLocative) return [];
     const isSuffixed = host.startsWith(noun);
-    const guesses = [guessDerivedWord, guessCompound, ...(isSuffixed ? [guessLoanword] : [])];
+    const guesses = [
+      guessMisspelling,
+      guessDerivedWord,
+      guessCompound,
+      ...(isSuffixed ? [guessLoanword] : []),
+    ];
     return guesses
       .flatMap((guess) => guess(noun))
       .filter(({ category }) => noun === host || category === 'noun')
       .map((guess) => (isPlural ? { ...guess, isPlural, cost: guess.cost + 0.2 } : guess));
   });
   const modifierGuesses = analyzeModifier(host)
-    .flatMap(({ modifier }) => guessCompound(modifier))
+    .flatMap(({ modifier }) => [...guessMisspelling(modifier), ...guessCompound(modifier)])
     .filter(({ category }) => category === 'adjective');
-  return [...guessAcronym(host), ...nounGuesses, ...modifierGuesses, guessName(host)];
+  const name = guessName(host);
+  // After a determiner or an adjective, an unknown word is a common noun.
+  const noun: Guess = {
+    category: 'noun',
+    english: name.english.toLowerCase(),
+    cost: NAME_COST + 0.3,
+  };
+  return [...guessAcronym(host), ...nounGuesses, ...modifierGuesses, name, noun];
 }
 
 /** Reads a word that the lexicon lacks as an acronym, a loanword, a derived word or a name. */
@@ -154,7 +185,7 @@ export function listGuessedReadings(text: string): Word[] {
     // A name that seems to end in a postposition usually does, if enough of it remains.
     const isLikelySuffix = host.length >= 3 && cost < 1;
     return guessHost(host).map((guess) => {
-      const suffixCost = guess.cost === NAME_COST && isLikelySuffix ? -cost : cost;
+      const suffixCost = guess.cost >= NAME_COST && isLikelySuffix ? -cost : cost;
       const fields = { isGuess: true, ...guess, lemma: host, marker, isAttributive };
       return createWord(text, guess.category, { ...fields, cost: guess.cost + suffixCost });
     });

@@ -41,7 +41,9 @@ function getPostpositionCost(previous: Word, { lemma }: Word): number {
     return isParticiple || (isPerfective && followsPerfective) ? -0.8 : IMPOSSIBLE;
   }
   if (lemma === 'સમયે' && !is(previous, 'noun')) return IMPOSSIBLE;
-  if (lemma.startsWith('કરતા') && findVerbSenses(`${previous.text} કરવું`).length > 0) return 0.4;
+  if (lemma.startsWith('કરતા') && findVerbSenses(`${previous.text} કરવું`).length > 0)
+    return is(previous, 'adjective') ? 2 : 0.4;
+  if (previous.text === 'જે') return 2;
   if (previous.lemma.startsWith('કરતા')) return IMPOSSIBLE;
   if (is(previous, 'postposition')) return lemma === 'થી' || previous.lemma === GENITIVE ? -0.5 : 2;
   if (is(previous, 'particle')) return previous.lemma === 'જ' ? 0 : IMPOSSIBLE;
@@ -133,6 +135,8 @@ function getCostAfterVerb(verb: Word, next: Word): number {
 function getCostBefore(previous: Word, next: Word): number {
   switch (next.category) {
     case 'verb':
+      // At the start of a sentence, ચાલો is "come on".
+      if (previous.text === '' && next.text === 'ચાલો') return 3;
       return !is(previous, 'verb') && findVerbSenses(`${previous.text} ${next.lemma}`).length > 0
         ? -0.7
         : 0;
@@ -144,7 +148,11 @@ function getCostBefore(previous: Word, next: Word): number {
     case 'conjunction':
       return getConjunctionCost(previous, next);
     case 'interjection':
-      return is(previous, 'punctuation') ? -0.6 : IMPOSSIBLE;
+      return is(previous, 'punctuation') ||
+        (previous.marker === 'માં' && next.english === 'welcome') ||
+        (previous.lemma === 'બદલ' && next.english === 'sorry')
+        ? -0.6
+        : IMPOSSIBLE;
     case 'particle':
       if (isBoundary(previous)) return IMPOSSIBLE;
       if (next.lemma === DATIVE || next.lemma === 'ખરું') return endsClause(previous) ? -0.5 : 4;

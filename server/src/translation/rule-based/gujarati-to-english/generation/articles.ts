@@ -9,16 +9,16 @@ import {
   RANKED_NOUNS,
   ZERO_ARTICLE_NOUNS,
 } from '../tables/noun-classes';
-import { BARE_LOCATIONS } from '../tables/postpositions';
+import { BARE_LOCATIONS, INSTRUMENTS } from '../tables/postpositions';
 import { GENITIVE, type Phrase } from '../tree';
 import type { Context, Role } from './context';
 
 /** Verbs whose object is usually new to the hearer. */
 const INTRODUCING_VERBS = parseWordSet(`
   have need want get buy make give take bring write build create find send book order become
-  provide keep wear call hire rent look play develop form`);
+  provide keep wear show cause call hire rent look play develop form`);
 const DEFINITE_MODIFIER_PATTERN =
-  /^(first|second|third|fourth|fifth|last|next|same|whole|entire|main|only|previous|following|right|left|wrong|best|\d+(st|nd|rd|th))$/;
+  /^(first|second|third|(four|fif|six|seven|eigh|nin|ten|eleven|twelf|\w+teen|\w+tie)th|last|next|same|whole|entire|main|only|previous|following|right|left|wrong|best|\d+(st|nd|rd|th))$/;
 const DEFINITE_NAME_PATTERN =
   /^(United|US$|USA$|UK$|UN$|U\.S|Soviet|Netherlands|Philippines|Himalayas)|(Ocean|Sea|River|Empire|Union|Islands|Republic)$/;
 
@@ -31,19 +31,23 @@ function hasDefiniteModifier({ head, dependents }: Phrase): boolean {
   );
 }
 
-function isDefinite(phrase: Phrase, role: Role, isMass: boolean, { verb }: Context): boolean {
+function isDefinite(phrase: Phrase, role: Role, isMass: boolean, { verb = '' }: Context): boolean {
   if (hasDefiniteModifier(phrase)) return true;
-  const hasAdjective = phrase.dependents.some((modifier) => hasCategory(modifier, 'adjective'));
-  const isRestricted = phrase.dependents.some(({ marker, verb }) => marker === GENITIVE || verb);
-  if (role === 'existential') return false;
+  const { dependents, head, marker } = phrase;
+  const hasAdjective = dependents.some((modifier) => hasCategory(modifier, 'adjective'));
+  const isRestricted = dependents.some((modifier) => modifier.marker === GENITIVE || modifier.verb);
+  if (role === 'existential' || marker === 'તરીકે' || marker === 'વગર') return false;
   if (role === 'predicate') return isRestricted && !hasAdjective;
-  if (role === 'object' && INTRODUCING_VERBS.has(verb ?? ''))
-    return isRestricted && !/^(have|need|want)$/.test(verb ?? '');
+  if (role === 'object' && INTRODUCING_VERBS.has(verb)) {
+    return isRestricted && !/^(have|need|want)$/.test(verb);
+  }
   if (isRestricted) return true;
-  if (role === 'subject')
-    return !(phrase.head.isPlural && (hasAdjective || phrase.head.english === 'people'));
-  if (phrase.head.isPlural) return role === 'object' && !hasAdjective;
-  return !isMass && !hasAdjective && phrase.marker !== 'તરીકે' && phrase.marker !== 'વગર';
+  if (head.isPlural) return role !== 'oblique' && !hasAdjective && head.english !== 'people';
+  if (role === 'subject') return true;
+  return (
+    !isMass &&
+    !dependents.some((modifier) => /^(new|other|big|small|good)$/.test(modifier.head.english))
+  );
 }
 
 /** Returns the article of a noun phrase that has no determiner. `text` starts at its first adjective. */
@@ -64,7 +68,14 @@ export function selectArticle(phrase: Phrase, text: string, role: Role, context:
   if (isBare && KINSHIP_NOUNS.has(english) && role !== 'predicate') return 'my';
   if (isBare && role === 'oblique' && BARE_LOCATIONS.has(english)) return '';
   if (isBare && ZERO_ARTICLE_NOUNS.has(english)) return '';
-  if (nounClass === 'time' && /^(last|next) /.test(text)) return '';
+  if (isBare && phrase.marker === 'થી' && INSTRUMENTS.get(english) === 'by') return '';
+  if (
+    nounClass === 'time' &&
+    /^(last|next) \w+$/.test(text) &&
+    !/date$/.test(text) &&
+    phrase.dependents.length === 1
+  )
+    return '';
   const isMass = isUncountableNoun(english) || ZERO_ARTICLE_NOUNS.has(english);
   if (isDefinite(phrase, role, isMass, context)) return 'the';
   return isPlural || isMass ? '' : getIndefiniteArticle(text);

@@ -19,12 +19,13 @@ const LINKING_VERBS = parseWordSet(`
   be become seem remain look feel keep make get find consider stay leave prove sound turn declare`);
 const TIME_ADVERB_PATTERN =
   /^(today|tomorrow|yesterday|tonight|last |this |now|right now|every day|soon|later|yet|again|so far|these days|earlier|first|for the first)/;
+const MOTION_VERB_PATTERN = /^(go|come|reach|return|take|bring|send|deliver|arrive|walk|drop)\b/;
 const PARTICLE_PATTERN = / (up|down|off|on|out|away|back)$/;
 
 export const PREVERBAL_ADVERBS =
   parsePhraseSet(`always, never, ever, often, usually, sometimes, still,
   already, just, really, also, definitely, probably, almost, only, mostly, generally, currently,
-  recently, finally, suddenly, actually, certainly, clearly, completely, hardly, rarely, initially`);
+  recently, finally, suddenly, actually, certainly, clearly, completely, hardly, rarely, initially, please`);
 
 function isComparison({ marker }: Phrase): boolean {
   return marker.startsWith('કરતા');
@@ -49,6 +50,7 @@ export function renderAdjunct(phrase: Phrase, context: Context): string {
   if (isGuess || category === 'conjunction' || category === 'postposition')
     context.discourse.isApproximate = true;
   if (english === 'oneself') return getReflexive(context);
+  if (english === 'home' && !MOTION_VERB_PATTERN.test(context.verb ?? '')) return 'at home';
   const adverb = category === 'adjective' && context.verb ? convertToAdverb(english) : english;
   const text = (context.isNonAssertive && NON_ASSERTIVE_FORMS.get(adverb)) || adverb;
   const complement = phrase.complement && renderPrepositionalPhrase(phrase.complement, context);
@@ -70,6 +72,7 @@ export function renderPredicate(predicate: Phrase, roles: Roles, context: Contex
   if (predicate.marker === GENITIVE && predicate.head.english === 'year')
     return `${renderNounPhrase(predicate, 'predicate', context)} old`;
   if (predicate.marker) return renderPrepositionalPhrase(predicate, context);
+  if (hasCategory(predicate, 'adverb')) return renderModifier(predicate);
   if (!hasCategory(predicate, 'adjective'))
     return renderNounPhrase(predicate, 'predicate', context);
   if (!LINKING_VERBS.has(roles.verb)) return renderAdjunct(predicate, context);
@@ -92,8 +95,9 @@ function orderAdjuncts(adjuncts: Phrase[]): Phrase[] {
   return [...adjuncts].reverse().sort((first, second) => getRank(first) - getRank(second));
 }
 
-function renderAdjuncts({ adjuncts }: Roles, context: Context): string[] {
-  return orderAdjuncts(adjuncts).map((adjunct) => renderAdjunct(adjunct, context));
+function renderAdjuncts({ adjuncts, predicate }: Roles, context: Context): string[] {
+  const governor = predicate?.head.english;
+  return orderAdjuncts(adjuncts).map((adjunct) => renderAdjunct(adjunct, { ...context, governor }));
 }
 
 function renderObject(object: Phrase, verb: string, context: Context): string {
@@ -101,7 +105,16 @@ function renderObject(object: Phrase, verb: string, context: Context): string {
     object.head.marker === 'ને' && !/^(make|use|keep|put|call|consider|take)$/.test(verb);
   const thirdPersonPronoun = isPerson ? (context.discourse.personPronoun ?? 'he') : 'it';
   const text = renderNounPhrase(object, 'object', { ...context, thirdPersonPronoun });
-  return joinWords(!object.verb && OBJECT_PREPOSITIONS.get(verb), text);
+  const isDestination =
+    /^(go|come|return|move)( back)?$/.test(verb) &&
+    (hasCategory(object, 'name') || object.head.nounClass === 'location') &&
+    object.head.english !== 'home';
+  const preposition = isDestination
+    ? 'to'
+    : verb === 'stop' && hasCategory(object, 'name')
+      ? 'at'
+      : OBJECT_PREPOSITIONS.get(verb);
+  return joinWords(!object.verb && preposition, text);
 }
 
 /** Appends the objects, the predicate and the adjuncts to the conjugated verb `verbText`. */

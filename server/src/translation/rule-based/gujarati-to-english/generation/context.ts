@@ -18,6 +18,8 @@ export interface Context {
   verb?: string;
   /** The clause is negative, a question or a condition, so "some" becomes "any". */
   isNonAssertive?: boolean;
+  /** The English noun or adjective that a prepositional phrase completes. */
+  governor?: string;
   isPerfect?: boolean;
   /** The English for તે in this position. */
   thirdPersonPronoun?: string;

@@ -74,6 +74,7 @@ function extractLeadingAdjuncts(roles: Roles, clause: Phrase, style: ClauseStyle
     !clause.dependents.some(isRelativePhrase);
   return extractAdjuncts(roles, (phrase) => {
     if (isRelativePhrase(phrase) || isQuestionPhrase(phrase)) return false;
+    if (phrase.head.english === 'please' && style.isQuestion) return false;
     if (hasCategory(phrase, 'adverb') && LEADING_ADVERB_PATTERN.test(phrase.head.english))
       return true;
     const index = clause.dependents.indexOf(phrase);

@@ -1,6 +1,6 @@
 import { inflect, isUncountableNoun } from '@/common/english/inflect';
 import { getIndefiniteArticle } from '@/common/english/indefinite-article';
-import { hasCategory, isAnimate, isNominalWord, isTime } from '../phrases';
+import { hasCategory, isAnimate, isNominalWord } from '../phrases';
 import {
   INVARIANT_UNITS,
   MEASURE_NOUNS,
@@ -16,6 +16,7 @@ import { renderCoordination, renderModifier } from './modifiers';
 import { capitalize, joinWords } from './orthography';
 import { selectPreposition } from './prepositions';
 import { isPlural, renderPronoun } from './pronouns';
+import { GOVERNED_PREPOSITIONS } from '../tables/postpositions';
 
 interface NounPhraseParts {
   determiners: string[];
@@ -49,12 +50,12 @@ function takesPossessiveEnding(possessor: Phrase): boolean {
   const isShort = possessor.dependents.every(
     (other) => !other.verb && (!other.marker || hasCategory(other, 'pronoun')),
   );
-  return (
-    isShort &&
-    isAnimate(possessor) &&
-    !possessor.head.isPlural &&
-    possessor.head.nounClass !== 'animal'
-  );
+  const isPerson =
+    possessor.head.nounClass === 'person' ||
+    (isAnimate(possessor) &&
+      hasCategory(possessor, 'name') &&
+      possessor.head.nounClass === undefined);
+  return isShort && isPerson && !possessor.head.isPlural;
 }
 
 function renderPossessor(possessor: Phrase, noun: Phrase, context: Context): string {
@@ -75,9 +76,12 @@ function renderPossessor(possessor: Phrase, noun: Phrase, context: Context): str
 function formsCompound(possessor: Phrase, noun: Phrase): boolean {
   const isBare = possessor.dependents.length === 0 && !possessor.coordination && !possessor.label;
   if (!isBare || !hasCategory(possessor, 'noun') || possessor.head.isPlural) return false;
-  if (noun.dependents.at(-1) !== possessor) return false;
-  return !/^(kind|type|part|number|amount|end|use|lack|size|top|beginning|form|group|piece|cause|level|history|result|side|middle|area|rest|cost|price|date|name|quality|colou?r|list)$/.test(
-    noun.head.english,
+  if (noun.dependents.at(-1) !== possessor || isAnimate(possessor)) return false;
+  return (
+    !GOVERNED_PREPOSITIONS.has(`${noun.head.english} ${GENITIVE}`) &&
+    !/^(shortage|reason|example|copy|map|model|meaning|effect|symptom|kind|type|part|number|amount|end|use|lack|size|top|beginning|form|group|piece|cause|level|history|result|side|middle|area|rest|cost|price|date|name|quality|colou?r|list)$/.test(
+      noun.head.english,
+    )
   );
 }
 
@@ -104,12 +108,17 @@ function addModifier(
     parts.premodifiers.push(`${modifier.dependents.map(renderModifier).join(' ')}-year-old`);
   } else if (modifier.marker) {
     parts.postmodifiers.unshift(
-      renderPrepositionalPhrase(modifier, { ...context, verb: undefined }),
+      renderPrepositionalPhrase(modifier, {
+        ...context,
+        verb: undefined,
+        governor: noun.head.english,
+      }),
     );
   } else if (modifier.complement) {
     const complement = renderPrepositionalPhrase(modifier.complement, {
       ...context,
       verb: undefined,
+      governor: modifier.head.english,
     });
     parts.postmodifiers.unshift(`${renderModifier(modifier)} ${complement}`);
   } else if (hasCategory(modifier, 'determiner')) {
@@ -129,6 +138,7 @@ function renderCompoundPart({ head, label }: Phrase, noun: Phrase): string {
     const isCounted = isPlural({ ...noun, head }) && !INVARIANT_UNITS.has(head.english);
     return `${isCounted ? inflect(head.english, 'plural') : head.english} of`;
   }
+  if (/^(rupee|dollar|euro)$/.test(head.english)) return inflect(head.english, 'plural');
   const isTitle = hasCategory(noun, 'name') && TITLES.has(head.english.split(' ').at(-1) ?? '');
   return joinWords(
     isTitle ? head.english.split(' ').map(capitalize).join(' ') : head.english,
@@ -150,8 +160,10 @@ function renderHead(phrase: Phrase, role: Role, context: Context): string {
   }
   const isInvariant =
     PLURAL_NOUNS.has(english) || INVARIANT_UNITS.has(english) || /[^su]s$/.test(english);
+  if (english === "o'clock" && phrase.dependents.some(({ head }) => head.english.includes(':')))
+    return '';
   const isMeasured = phrase.dependents.some(
-    ({ head, marker }) => !marker && MEASURE_NOUNS.has(head.english),
+    ({ head, marker }) => !marker && (MEASURE_NOUNS.has(head.english) || head.english === 'rupee'),
   );
   const isInflected = isMeasured
     ? phrase.head.isPlural
@@ -175,8 +187,8 @@ function renderSimpleNounPhrase(phrase: Phrase, role: Role, context: Context): s
   const isIndefinite =
     numeral?.head.english === 'one' &&
     parts.premodifiers[0] === 'one' &&
-    !isTime(phrase) &&
-    !numeral.particle;
+    !numeral.particle &&
+    phrase.head.english !== "o'clock";
   const text = joinWords(
     ...parts.premodifiers.slice(isIndefinite ? 1 : 0),
     renderHead(phrase, role, context),

@@ -2,6 +2,9 @@ import { hasCategory, isTime } from '../phrases';
 import { MONTHS, TIME_UNITS } from '../tables/noun-classes';
 import {
   GOVERNED_PREPOSITIONS,
+  INSTRUMENTS,
+  STOPPING_POINTS,
+  SURFACE_NOUNS,
   LOCATIVE_PREPOSITIONS,
   PREPOSITIONS,
   TIME_PREPOSITIONS,
@@ -27,18 +30,25 @@ function selectTimePreposition({ head, marker, dependents, label }: Phrase): str
 }
 
 /** Returns the preposition for the marker of `phrase`. It is empty where English uses none. */
-export function selectPreposition(phrase: Phrase, { verb, isPerfect }: Context): string {
+export function selectPreposition(phrase: Phrase, { verb, governor, isPerfect }: Context): string {
   const { head, marker } = phrase;
   const timePreposition = isTime(phrase) ? selectTimePreposition(phrase) : undefined;
   if (timePreposition !== undefined)
     return timePreposition === 'since' && !isPerfect ? 'from' : timePreposition;
   const governedPreposition = isTime(phrase)
     ? undefined
-    : GOVERNED_PREPOSITIONS.get(`${verb} ${marker}`);
+    : (GOVERNED_PREPOSITIONS.get(`${governor} ${marker}`) ??
+      GOVERNED_PREPOSITIONS.get(`${verb} ${marker}`));
   if (head.english === 'home' && governedPreposition === 'to') return '';
   if (marker === 'સુધી' && !isTime(phrase) && !hasCategory(phrase, 'numeral'))
     return governedPreposition ?? 'to';
-  const isLocative = marker === ERGATIVE || (marker === 'માં' && !isTime(phrase));
-  const nounPreposition = isLocative ? LOCATIVE_PREPOSITIONS.get(head.english) : undefined;
+  const isLocative =
+    marker === ERGATIVE ||
+    (marker === 'માં' && SURFACE_NOUNS.has(head.english.split(' ').at(-1) ?? ''));
+  if (marker === 'પર' && STOPPING_POINTS.has(head.english)) return governedPreposition ?? 'at';
+  if (marker === 'થી' && INSTRUMENTS.has(head.english)) return INSTRUMENTS.get(head.english) ?? '';
+  const nounPreposition = isLocative
+    ? LOCATIVE_PREPOSITIONS.get(head.english.split(' ').at(-1) ?? '')
+    : undefined;
   return governedPreposition ?? nounPreposition ?? PREPOSITIONS.get(marker) ?? '';
 }

@@ -25,7 +25,7 @@ function isPluralQuantifier({ head, dependents, marker }: Phrase): boolean {
   if (head.category === 'numeral') {
     return (
       dependents.some((other) => other.head.category === 'numeral') ||
-      !/^(one|1|a quarter|(1[0-9]|20)\d\d)$/.test(head.english)
+      !/^(one|1|(1[0-9]|20)\d\d)$/.test(head.english)
     );
   }
   if (head.category !== 'determiner') return /^(various|several|numerous)$/.test(head.english);

@@ -1,10 +1,4 @@
-import {
-  hasCategory,
-  isNominal,
-  isQuestionPhrase,
-  isRelativePhrase,
-  removePhrases,
-} from '../phrases';
+import { isNominal, isQuestionPhrase, isRelativePhrase, removePhrases } from '../phrases';
 import { assignRoles } from '../transfer/assign-roles';
 import { getClause, type LinkedSegment } from '../transfer/link-segments';
 import type { Phrase } from '../tree';
@@ -30,12 +24,16 @@ function renderFragment(phrases: Phrase[], context: Context): string {
     const marked = group.filter(
       ({ marker, verb }) => marker || (verb && verb.nonFiniteForm !== 'gerund'),
     );
+    const governor = group.at(-1)?.head.english;
     const texts = removePhrases(group, ...marked).map((phrase) =>
       isNominal(phrase)
         ? renderNounPhrase(phrase, 'fragment', context)
         : renderAdjunct(phrase, context),
     );
-    return joinWords(...texts, ...marked.reverse().map((phrase) => renderAdjunct(phrase, context)));
+    return joinWords(
+      ...texts,
+      ...marked.reverse().map((phrase) => renderAdjunct(phrase, { ...context, governor })),
+    );
   };
   return groups.map(renderGroup).join(', ');
 }
@@ -116,15 +114,6 @@ export function renderSegments(segments: LinkedSegment[], context: Context): str
   if (segments.some((segment) => getClause(segment)?.verb?.isImperative))
     context.discourse.subjectPronoun = 'you';
   const texts = segments.map((_, index) => renderSegment(segments, index, context));
-  const [first, second] = segments;
-  if (
-    first?.isPostposed &&
-    second &&
-    segments.length === 2 &&
-    !hasCategory(second.phrases[0], 'interjection')
-  ) {
-    return `${texts[1]} ${texts[0]}${second.punctuation}`;
-  }
   return segments
     .map(({ punctuation }, index) => {
       const isBeforeThat = punctuation === ',' && segments[index + 1]?.conjunction === 'that';

@@ -32,7 +32,8 @@ const MODALS: Record<Modality, [present: string, past: string, future: string]> 
   conditional: ['would have', 'would have', 'would have'],
 };
 
-function listModalLinks({ modality, tense }: VerbGroup): Link[] {
+function listModalLinks({ modality, tense, isInferred }: VerbGroup): Link[] {
+  if (isInferred) return [['must']];
   const modal = modality && MODALS[modality][['present', 'past', 'future'].indexOf(tense)];
   const links: Link[] =
     tense === 'future' && !MODAL_VERBS.has(modal?.split(' ')[0] ?? '') ? [['will']] : [];

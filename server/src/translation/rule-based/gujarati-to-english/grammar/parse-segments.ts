@@ -203,6 +203,8 @@ function shiftPhrase(state: ParserState, phrase: Phrase, next: Phrase | undefine
     case 'conjunction':
       return shiftConjunction(state, phrase);
     case 'interjection':
+      // A formula can have a complement: મોડા જવાબ બદલ માફ કરજો.
+      if (top?.marker && !top.hasComma) return closeSegment(state, [...stack, phrase]);
       closeFragment(state);
       return closeSegment(state, [phrase]);
     default:

@@ -137,7 +137,8 @@ function matchVerbGroup(words: Word[], start: number): GroupMatch | undefined {
   let end = start;
   for (let word = words[end]; word; word = words[++end]) {
     const next = words[end + 1];
-    if (word.category === 'particle' && verb && next?.category === 'verb') continue;
+    if (word.category === 'particle' && verb && /^(verb|negation)$/.test(next?.category ?? ''))
+      continue;
     if (
       verb &&
       !copula &&

@@ -42,11 +42,24 @@ const INFLECTED_MEANING_PENALTY = 6;
 const NUMERAL_PATTERN = /^(એક|બે|ત્રણ|ચાર|પાંચ|દસ|સો) /;
 
 const sensesByKey = new Map<string, Sense[]>();
+const lemmasByLooseKey = new Map<string, string>();
 const firstWordKeys = new Set<string>();
 
 /** Ignores the agreement endings of all words but the last: નવું વર્ષ, નવા વર્ષ. */
 function createExpressionKey(text: string): string {
   return createSpellingKey(text.replaceAll('-', ' ')).replace(/(?<=[^ ]{3})[ાિુો] /g, ' ');
+}
+
+/** Also ignores the consonant distinctions that writers get wrong: પધ્ધતિ, શકિત, હ્રદય. */
+function createLooseKey(key: string): string {
+  return key
+    .replace(/દ્ધ/g, 'ધ')
+    .replace(/ૃ/g, 'ર')
+    .replace(/કિત/g, 'ક્તિ')
+    .replace(/[્ંઃ]/g, '')
+    .replace(/[શષ]/g, 'સ')
+    .replace(/ળ/g, 'લ')
+    .replace(/(.)\1/g, '$1');
 }
 
 export function getNounClass(english: string): NounClass | undefined {
@@ -79,6 +92,7 @@ function addSense(sense: Sense): void {
   if (!rival) sensesByKey.set(key, [...senses, sense]);
   else if (outranks(sense, rival))
     Object.assign(rival, sense, { score: Math.max(sense.score, rival.score) });
+  if (!key.includes(' ') && !sense.isBound) lemmasByLooseKey.set(createLooseKey(key), sense.lemma);
   if (key.includes(' ')) firstWordKeys.add(key.slice(0, key.indexOf(' ')));
 }
 
@@ -139,4 +153,10 @@ export function findSenses(lemma: string): Sense[] {
 /** Returns whether some multi-word expression starts with `word`. */
 export function startsExpression(word: string): boolean {
   return firstWordKeys.has(createExpressionKey(`${word} _`).split(' ')[0] ?? '');
+}
+
+/** Returns the senses of the word of which `word` is a misspelling. */
+export function findMisspelledSenses(word: string): Sense[] {
+  const lemma = lemmasByLooseKey.get(createLooseKey(createSpellingKey(word)));
+  return lemma === undefined ? [] : findSenses(lemma);
 }

@@ -30,7 +30,7 @@ const DEGREE_WORDS = parseTable(`
 const ADVERBS = parseTable(`
   ક્યાં = where; ક્યાંથી = from where; ક્યારે = when; ક્યારથી = since when; કેમ, શા માટે = why
   કેવી રીતે, કઈ રીતે = how; ક્યાં સુધી, કેટલો સમય = how long; કેટલી વાર = how many times
-  કેટલા વાગ્યે = what time; અહીં, અહીંયા, અહિયાં = here; ત્યાં = there; અહીંથી = from here
+  કેટલા વાગ્યે, કેટલા વાગ્યા = what time; અહીં, અહીંયા, અહિયાં = here; ત્યાં = there; અહીંથી = from here
   ત્યાંથી = from there; ક્યાંક, ક્યાંય = somewhere; બધે = everywhere; આજે = today
   કાલે, આવતીકાલે, આવતી કાલે = tomorrow; ગઈકાલે, ગઈ કાલે = yesterday; આજે રાત્રે, આજ રાત્રે = tonight
   ગઈકાલે રાત્રે, ગઈ રાત્રે, ગઈ કાલે રાત્રે = last night; આજે સવારે = this morning
@@ -63,7 +63,9 @@ const ADVERBS = parseTable(`
   આસાનીથી = easily; વાસ્તવમાં = actually; મુખ્યત્વે = mainly; અત્યારથી = already; હવેથી = from now on
   ક્રમશ = respectively; બીજી બાજુ, બીજી તરફ = on the other hand; એ જ રીતે, તેવી જ રીતે = similarly
    સાથે જ = also; મોટેથી = aloud; જોરથી = loudly; વહેલી તકે = as soon as possible
-  અગાઉથી = in advance`);
+  અગાઉથી = in advance
+  આખી રાત = all night; આખો દિવસ = all day; એક સાથે, એકસાથે = together; એક સમયે, એક વખતે = at a time
+  દિવસમાં બે વાર = twice a day; દિવસમાં એક વાર = once a day; દિવસમાં ત્રણ વાર = three times a day; પગપાળા = on foot`);
 
 /** The English is empty where the word only resumes an earlier conjunction. */
 const CONJUNCTIONS = parseTable(`
@@ -92,10 +94,11 @@ const INTERJECTIONS = parseTable(`
   જન્મદિવસની શુભકામનાઓ, જન્મદિવસની શુભેચ્છા, જન્મદિવસ મુબારક = happy birthday
   સાલ મુબારક, નૂતન વર્ષાભિનંદન = happy new year; ફરી મળીશું = see you again
   તમને મળીને આનંદ થયો = nice to meet you; સ્વાગત છે, પધારો, ભલે પધાર્યા = welcome
-  ખબર નહીં, કોને ખબર = I do not know`);
+  ખબર નહીં, કોને ખબર = I do not know
+  આપનું સ્વાગત છે, તમારું સ્વાગત છે, હાર્દિક સ્વાગત છે = welcome`);
 
 const NUMERALS = parseTable(`
-  દોઢ = one and a half; અઢી = two and a half; સાડા = and a half; સવા = and a quarter; પા = a quarter
+  દોઢ = one and a half; અઢી = two and a half; સાડા = and a half; સવા = and a quarter
   બસો, બસ્સો = two hundred; દોઢસો = one hundred and fifty; અઢીસો = two hundred and fifty
   એક = one`);
 

@@ -33,7 +33,7 @@ export const TIME_PREPOSITIONS = parseTable('થી = since; એ = on; આસપ
 export const LOCATIVE_PREPOSITIONS = parseTable(`
   morning, evening, afternoon, month, year, way, manner, direction, language, world = in
   night, o'clock, noon, time, midnight, age, end, price, speed, moment, airport, level, rate = at
-  day, occasion, floor, side, road, bank, farm, page, island, list, phone, television, basis = on`);
+  day, occasion, floor, side, road, agenda, farm, page, island, list, phone, television, basis = on`);
 
 /** Rows of `verb postposition`. An empty preposition makes the phrase a direct object. */
 export const GOVERNED_PREPOSITIONS = parseTable(`
@@ -48,7 +48,14 @@ export const GOVERNED_PREPOSITIONS = parseTable(`
   fill થી, cover થી, cut થી, wash થી, write થી, eat થી, clean થી, keep પાસે, agree થી = with
   pay થી, travel થી, go થી, affect થી, surround થી, cause થી, know થી = by; pass માંથી = through
   make થી, make માંથી, die થી, fear થી = of; sit સામે, stand સામે, be સામે, park સામે = in front of
-  talk નું = about`);
+  talk નું = about
+  upset થી, angry થી, happy થી, satisfied થી, full થી, angry પર, filled થી = with
+  careful થી, beware થી, afraid થી, be afraid થી, aware થી, tired થી, get tired થી, proud પર = of
+  key નું, answer નું, solution નું, allergy નું, flight નું, bus નું, train નું, visit નું, trip નું = to
+  reason નું, ticket નું, medicine નું, need નું, appointment નું, application નું, order નું = for
+  permission નું, demand નું, request નું, receipt નું, bill નું, preparation નું, charge નું = for
+  congratulations બદલ, congratulations માટે, impact નું, ban નું, spend માં, spend પાછળ = on
+  bring માં, welcome માં, similar જેવું, similar સાથે, married સાથે, connected સાથે, close નું = to`);
 
 /** The preposition before the object of an English verb that takes no direct object. */
 export const OBJECT_PREPOSITIONS = parseTable(`
@@ -56,12 +63,12 @@ export const OBJECT_PREPOSITIONS = parseTable(`
   listen, reply, respond, object, belong, refer, talk, speak, happen, adapt, contribute, appeal = to
   depend, rely, focus, insist, concentrate, comment = on; laugh, stare, smile, shout, arrive = at
   take care, be afraid, take a photo = of; pay attention = to; be interested = in
-  think, worry, be worried, complain, dream, inquire, enquire = about; agree, deal, cope, compete, comply = with
+  knock = on; think, worry, be worried, complain, dream, inquire, enquire = about; agree, deal, cope, compete, comply = with
   participate, believe, succeed, live = in; suffer, escape, recover, resign = from`);
 
 /** Nouns that take no article after a preposition. */
 export const BARE_LOCATIONS = parsePhraseSet(`home, school, college, work, bed, class, night, noon,
-  midnight, time, lunch, dinner, breakfast, town, rent, sale, cash, hand, foot, example, credit`);
+  midnight, time, lunch, dinner, breakfast, town, rent, sale, cash, hand, foot, use, example,  credit`);
 
 /** How a non-finite clause is introduced: by "to", or by a word before the -ing form. */
 export const CLAUSE_PREPOSITIONS = parseTable(`
@@ -76,3 +83,17 @@ export const CLAUSE_CONJUNCTIONS = parseTable(`
 /** The conjunction of a finite clause that તે resumes with this postposition. */
 export const FINITE_CONJUNCTIONS = parseTable(`
   માટે = so that; કરતાં, કરતા = than; દરમિયાન = while; માં = in that; વિશે = about how; જેવું = like`);
+
+/** Nouns after which -માં is not "in" but the preposition of `LOCATIVE_PREPOSITIONS`. */
+export const SURFACE_NOUNS = parseWordSet(
+  'list phone television page island road agenda farm airport',
+);
+
+/** Nouns after which પર is "at". */
+export const STOPPING_POINTS = parseWordSet(`
+  station airport counter reception gate door stop stand window shop office address level`);
+
+/** The preposition of a means in -થી. */
+export const INSTRUMENTS = parseTable(`
+  bus, train, car, card, hand, cheque, email, post, plane, taxi, rickshaw, courier, mistake = by
+  water, soap, pen, pencil, knife, spoon, scissors, milk, oil, cloth, care, love = with`);

@@ -5,7 +5,7 @@ export const PREFERRED_NOUNS = parseTable(`
   વાગ્યું = o'clock; રૂપિયો, રૂ = rupee; પૈસા, પૈસો = money; લોકો = people; ટકા = percent
   વાર, વખત, સમય = time; આજ = today; કાલ, આવતીકાલ = tomorrow; ગઈકાલ = yesterday
   સ્થળ, સ્થાન = place; પ્રકાર = type; રસ્તો = road; ટોળું = crowd; જથ્થો = quantity
-  ઘટાડો = decrease; સ્થિતિ = condition; ખ્યાલ = idea; ક્ષેત્ર = field; પગલું = step; અવાજ = sound
+  ઘટાડો = decrease; સ્થિતિ = condition; ખ્યાલ = idea; ક્ષેત્ર = field; પગલું = step
   સાથી = companion; માર્ગ = route; સાધન = tool; ઉત્પાદન = production; મનુષ્ય, માનવ, માનવી = human
   વિચાર = idea; પ્રમાણ, માત્રા = amount; કાર્ય = work; તપાસ = investigation; સમજ = understanding
   વાત = matter; ગોળીબાર = shooting; તકલીફ = trouble; જમીન = land; પગ = leg; ગતિ = speed
@@ -85,7 +85,13 @@ export const PREFERRED_NOUNS = parseTable(`
   મગર = crocodile; મીઠાઈ = sweet; દૂધવાળો = milkman; દુકાનવાળો = shopkeeper; રિક્ષાવાળો = rickshaw driver
   ખાતું = account; મકાન = building; પેન્ટ = trousers; કરવેરો = tax; મનાઈ = prohibition
   બૂટ = shoes; દ્રાક્ષ = grapes; છોકરો = boy; શાહી = ink; હોસ્ટેલ, છાત્રાલય = hostel; દોરો = thread
-  એપ = app; કતાર = queue; રોટલી = roti; પાનું = page; સાસુ સસરા = in-laws; ભાગ = part; દોડ = race`);
+  એપ = app; કતાર = queue; રોટલી = roti; પાનું = page; સાસુ સસરા = in-laws; ભાગ = part; દોડ = race
+  શખ્સ = man; છાત્ર = student; દશક = decade; ઉદ્દેશ્ય = objective; સંવિધાન = constitution; તસ્વીર = photo
+  પાલિકા = municipality; દિમાગ = mind; સવલત = facility; યાત્રિક = pilgrim; સ્વાતંત્ર્ય = freedom
+  આભાર = thank you; એસી = AC; ડેમ = dam; મોલ = mall; અન્ન = food; ચેક = cheque; મોબાઇલ ફોન, મોબાઈલ ફોન = mobile phone
+  હાજરી = attendance; ધોરણ = standard; મરચું = chilli; ફોલ્લી = rash; બચ્ચું = baby; મગ = moong; સર્વે = survey
+  ઘી = ghee; કિલોમીટર = kilometre; લિટર = litre; રંગ = colour; કેન્દ્ર = centre; પડોશી = neighbour; ટાયર = tyre
+  મીઠું = salt; વસ્ત્ર = clothes; છૂટા, છૂટા પૈસા = change; હાર્ટ એટેક = heart attack; અવાજ = voice`);
 
 export const PREFERRED_ADJECTIVES = parseTable(`
   બીજું, અન્ય = other; પહેલું, પ્રથમ = first; ગયું, છેલ્લું, ગત = last; આખું = whole
@@ -102,7 +108,7 @@ export const PREFERRED_ADJECTIVES = parseTable(`
   અસલ = original; મધ્યમ = medium; ઉપરનું = upper; ટકાઉ = durable; ઘાયલ = injured; જૈવિક = biological
   તીખું = spicy; સંયુક્ત = joint; સગું = own; પુખ્ત = adult; હાનિકારક = harmful; સરકારી = government
   ઊભું = standing; પ્રતિબંધિત = prohibited; કહેવાતું = so-called; રોજનું = daily; સ્થાયી = permanent
-  મીઠું, ગળ્યું = sweet; પ્રિય, મનપસંદ = favourite; બરાબર, ઠીક = fine; અલગ અલગ, જુદા જુદા = different
+  ગળ્યું = sweet; પ્રિય, મનપસંદ = favourite; બરાબર, ઠીક = fine; અલગ અલગ, જુદા જુદા = different
   પોતાનું = own; વધારે, વધુ = high; ઓછું = low; દૂર = far; નજીક = close; મજામાં = fine
   મહત્વનું, મહત્ત્વનું, મહત્વપૂર્ણ, મહત્ત્વપૂર્ણ, અગત્યનું = important; તાકીદનું = urgent; નક્કી = fixed
   પૂર્ણ = complete; રદ = cancelled; મંજૂર = approved; દાખલ = admitted; ખાટું = sour; ખલાસ = finished
@@ -114,5 +120,5 @@ export const PREFERRED_ADJECTIVES = parseTable(`
   સંરક્ષિત = protected; નિર્મિત = made; આયાતી = imported; સુતરાઉ = cotton; બાકીનું = remaining
   જોવાલાયક = worth seeing; સારું = good; વિનામૂલ્યે = free; સામેલ = included; ગાયબ = missing
   વર્ષીય = year-old; ભેગું = together; નાપાસ = unsuccessful; દોષી, દોષિત = guilty
-  પૂરતું = enough; બહારનું = outside; સાવધાન = careful; બાજુનું = adjacent
+  પૂરતું = enough; બહારનું = outside; સાવધાન = beware; બાજુનું = adjacent
   નીચેનું = lower; પાછળનું = back; સામેનું = opposite; શુદ્ધ = pure; સીધું = straight; લીલું = green`);

@@ -3,17 +3,17 @@ import { parseTable } from '../../parse-table';
 /**
  * The senses of the commonest verbs, which replace those of the lexicon. The first sense whose frame
  * the clause fills is used. Frames: `t` transitive, `i` intransitive, `d` has a dative subject,
- * `o` has two noun phrases, `a` has an adjective, `c` is followed by a clause, `h` has a human
+ * `n` has a noun phrase, `o` has two, `a` has an adjective, `c` is followed by a clause, `h` has a human
  * subject, `p` has a phrase of duration, and `+postposition` has an object with that postposition.
  */
 const SIMPLE_VERBS = `
   હોવું = be:i; જોઈએ = need:d; કરવું = make:a|do:t; થવું = feel:dc|become:a|have:d|become:o|happen:i
   બનવું = become:a|become:o|become:h|happen:i; રહેવું = remain:a|live:h|stay:i; જવું = go:i
-  આવવું = get:d|come:i; લાગવું = take:p|think:dc|feel:d|seem:c|look:a|seem:i
+  આવવું = get:d|come:i; લાગવું = take:p|think:dc|look:dan|feel:d|seem:c|look:a|seem:i
   મળવું = meet:h+ને|get:d|meet:h+સાથે|meet:h|be available:i; પડવું = be:a|have:d|fall:i; આપવું, દેવું = give:t
-  લેવું = take:t; કહેવું = say:c|tell:+ને|say:t; જોવું = see:t; રાખવું = keep:t; મૂકવું = put:t
+  લેવું = take:t; કહેવું = tell:+ને|say:t; જોવું = see:t; રાખવું = keep:t; મૂકવું = put:t
   ચાલવું = last:p|walk:h|work:i; ગમવું, ભાવવું = like:d; આવડવું = know:d; સમજાવું = understand:d
-  દેખાવું = see:d|look:a|appear:i; સંભળાવું = hear:d; જણાવવું = say:c|tell:+ને|state:t
+  દેખાવું = see:d|look:a|appear:i; સંભળાવું = hear:d; જણાવવું = tell:+ને|say:c|state:t
   દર્શાવવું = show:t; બોલવું = say:c|speak:t; વધવું = increase:i; વધારવું = increase:t
   ગણવું = consider:a|consider:+ને|count:t; પકડવું = catch:t; ગોઠવવું = arrange:t; પહોંચવું = reach:i
   માગવું, માંગવું = ask for:t; ઘટવું = decrease:i; ઓળખવું = know:t; દોરવું = draw:t; કમાવું = earn:t
@@ -33,7 +33,7 @@ const SIMPLE_VERBS = `
   છૂટવું = be released:i; ચડાવવું = put on:t; ઠેરવવું = find:t; ઠરવું = be found:i; મટવું = heal:i
   ભરાવવું = fill:t; કઢાવવું = obtain:t; ધબકવું = beat:i; ચગાવવું = fly:t; હાંફવું = pant:i; ઘૂસવું = enter:i
   પલળવું = get wet:i; ગભરાવું = panic:i; પધારવું = come:i; ચૂંટવું = elect:t; કરાવવું = get:t
-  શોધવું = find:t; વાવવું = plant:t; દુખવું = hurt:i; વગાડવું = play:t; કરડવું = bite:t`;
+  શોધવું = find:t; વાવવું = plant:t; દુખવું = have pain:d|hurt:i; વગાડવું = play:t; કરડવું = bite:t`;
 
 const COMPLEX_VERBS = `
   લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
@@ -62,7 +62,7 @@ const COMPLEX_VERBS = `
   સ્થાપના કરવું = establish:t; ભાડે આપવું = rent out:t; એકત્ર કરવું, એકઠું કરવું = collect:t
   બહાર પાડવું = release:t; બહાર આવવું, બહાર નીકળવું = come out:i; બહાર કાઢવું = take out:t
   નિર્માણ કરવું = build:t; ખાતરી કરવું = make sure:t; રાજીનામું આપવું = resign:i; ઇસ્ત્રી કરવું = iron:t
-  મહેનત કરવું = work hard:i; પેશાબ કરવું = pass urine:i; મનાઈ હોવું = be prohibited:i
+  મહેનત કરવું = work hard:i; પેશાબ કરવું = pass urine:i
   પાછું આવવું = come back:i; પાછું જવું = go back:i; પાછું આપવું = return:t; પાછું લેવું = take back:t
   જોવા મળવું = be found:i; જાણવા મળવું = learn:d; સમાવેશ થવું = be included:i; જન્મ થવું = be born:i
   મૃત્યુ થવું, મોત થવું, અવસાન થવું, મૃત્યુ પામવું, મોત નીપજવું = die:i; શરૂઆત થવું = begin:i
@@ -72,7 +72,22 @@ const COMPLEX_VERBS = `
   કારણ બનવું = cause:t; પ્રદાન કરવું = provide:t; તરફ દોરવું = lead:i; પ્રયાસ કરવું = try:t
   સારું લાગવું = feel good:d|look good:i; સારું થવું = get better:i
   વાત કરવું = talk:i; નિર્ણય લેવું = decide:c|take a decision:i; મજાક કરવું = joke:i
-  જમા કરવું, જમા કરાવવું = deposit:t; ભાવતાલ કરવું = bargain:i; હાજર રહેવું = be present:i; માફ કરવું = forgive:t`;
+  જમા કરવું, જમા કરાવવું = deposit:t; ભાવતાલ કરવું = bargain:i; હાજર રહેવું = be present:i; માફ કરવું = forgive:t
+  આગ લાગવું = catch fire:i; જન્મ આપવું = give birth to:t; ઊબકા આવવું = feel sick:d; લોહી નીકળવું = bleed:i
+  ખંજવાળ આવવું = itch:i; ઉધરસ આવવું = have a cough:d; છીંક આવવું = sneeze:d; શ્વાસ ચડવું = get breathless:d
+  પરસેવો થવું, પરસેવો વળવું = sweat:d; ફરક પડવું = make a difference:i; ટક્કર મારવું = hit:t
+  મન થવું, મન હોવું, ઇચ્છા હોવું, ઇચ્છા થવું = want:d; ટેવ હોવું, આદત હોવું = be used:d; વાંધો હોવું = mind:d
+  ભૂલ કરવું = make a mistake:i; ભૂલ થવું = make a mistake:d; ભાડે લેવું = rent:t; ઉછીનું લેવું = borrow:t
+  ફોન ઉપાડવું = pick up the phone:i; તાળું મારવું = lock:t; સહી કરવું = sign:+પર|sign:t; રજા લેવું = take leave:i
+   ધીમું કરવું = turn down:t; ચાલુ રાખવું = continue:t; પાસ થવું = pass:i
+  સ્નાન કરવું = take a bath:i; નાસ્તો કરવું = have breakfast:i; ખરીદી કરવું = shop:i; રસોઈ કરવું, રસોઈ બનાવવું = cook:i
+  નૃત્ય કરવું = dance:i; કસરત કરવું = exercise:i; ઉપવાસ કરવું = fast:i; અભ્યાસ કરવું = study:t; નોકરી કરવું = work:i
+  વિશ્વાસ આવવું = believe:d; શરમ આવવું = feel shy:d; અફસોસ હોવું, દુઃખ હોવું = be sorry:d; ગર્વ હોવું = be proud:d
+  રજા મળવું = get leave:d; ફરવા જવું = go out:i; ચાલવા જવું = go for a walk:i; લેવા આવવું = come to pick up:t
+  પહેરીને જોવું, પહેરી જોવું = try on:t; ચાલીને જવું = walk:i; બેસી જવું = sit down:i; લખી લેવું = write down:t
+  ઊંઘી જવું = fall asleep:i; પડી જવું = fall down:i; રહી જવું = be left:i; ઊતરી જવું = get off:h|go down:i
+  મૂકી જવું = leave:t; બળી જવું = get burnt:i; ભરાઈ જવું = get full:i; કાઢી નાખવું = remove:t; શોધી કાઢવું = find out:t
+  સ્વાગત કરવું = welcome:t; પ્રવેશ કરવું = enter:i; બીમાર પડવું = fall ill:i; ઓછું થવું = decrease:i; ઓછું કરવું = reduce:t`;
 
 export const VERB_SENSES = parseTable(SIMPLE_VERBS + COMPLEX_VERBS);
 
@@ -92,4 +107,8 @@ export const COLLOCATIONS = parseTable(`
   kill ball, kill horn = hit; pick up money = withdraw; get fever, get cough, get pain = have
   play bell = ring; fill form = fill in; see dictionary = look; take off person = drop; take out copy = make
   deposit bill, deposit form, deposit project, deposit report, deposit application = submit
-  go bad car, go bad bus, go bad machine, go bad vehicle, go bad lift = break down; keep person = look after`);
+  go bad car, go bad bus, go bad machine, go bad vehicle, go bad lift = break down; keep person = look after
+  close medicine, close work, close treatment = stop; seem fire = break out
+  turn on tap = open; start fan, start TV, start light = come on; keep fast = observe; see time = check
+  put salt, put sugar, put oil, put water, put spice, put chili = add
+  cut ticket = buy; eat oath = take`);

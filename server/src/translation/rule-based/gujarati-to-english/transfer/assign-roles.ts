@@ -1,11 +1,4 @@
-import {
-  hasCategory,
-  isArgument,
-  isDuration,
-  isTime,
-  removeMarker,
-  removePhrases,
-} from '../phrases';
+import { hasCategory, isArgument, isDuration, removeMarker, removePhrases } from '../phrases';
 import { COLLOCATIONS } from '../tables/verb-senses';
 import { DATIVE, ERGATIVE, GENITIVE, type Phrase, type VerbGroup } from '../tree';
 import { assignCopularRoles } from './copular-roles';
@@ -15,6 +8,7 @@ import { selectVerb, type VerbChoice } from './select-verb';
 import { isIntransitive } from './verb-frames';
 import { inflect } from '@/common/english/inflect';
 import { detachObject } from './detach-subject';
+import { restructureClause } from './restructure-clause';
 
 const COPULAR_VERBS = ['be', 'become', 'seem', 'remain', 'look'];
 const DURATION_VERB_PATTERN = /^(take|spend|need|last|give)$/;
@@ -126,20 +120,8 @@ function assignVerbalRoles(choice: VerbChoice, features: VerbGroup, setting: Cla
     setting,
   );
   const verb = selectCollocation(roles);
-  const cause =
-    verb === 'happen' && subject
-      ? roles.adjuncts.find((phrase) => phrase.marker === 'થી' && !isTime(phrase))
-      : undefined;
-  if (cause)
-    return {
-      ...roles,
-      verb: 'cause',
-      subject: removeMarker(cause),
-      object: roles.subject,
-      adjuncts: removePhrases(roles.adjuncts, cause),
-    };
   if (features.catenative === 'let') return convertToPermission({ ...roles, verb }, dative);
-  if (!isCausative || !roles.object) return { ...roles, verb };
+  if (!isCausative || !roles.object) return restructureClause({ ...roles, verb });
   return { ...roles, verb: 'get', resultVerb: inflect(verb, 'pastParticiple') };
 }
 
@@ -165,7 +147,7 @@ export function assignRoles(clause: Phrase, group: VerbGroup, setting: ClauseSet
     frame !== 'd' &&
     choice.isSimple
   ) {
-    return assignCopularRoles(english, features, phrases, setting);
+    return restructureClause(assignCopularRoles(english, features, phrases, setting));
   }
   return assignVerbalRoles(choice, features, setting);
 }

@@ -1,14 +1,22 @@
-import { createPhrase, hasCategory, isRelativePhrase } from '../phrases';
+import { VERB_AGREEMENTS } from '@/common/gujarati/morphology/features';
+import {
+  createPhrase,
+  createWord,
+  hasCategory,
+  isNominal,
+  isQuestionPhrase,
+  isRelativePhrase,
+  removePhrases,
+} from '../phrases';
+import { COPULA } from '../tables/auxiliaries';
 import { CORRELATIVE_PRONOUNS, RELATIVE_PRONOUNS } from '../tables/pronouns';
-import type { Phrase, Segment } from '../tree';
+import { DATIVE, ERGATIVE, type Phrase, type Segment } from '../tree';
 
 /** A segment with its English conjunctions. */
 export interface LinkedSegment {
   phrases: Phrase[];
   conjunction: string;
   punctuation: string;
-  /** The conjunction was only implied by a correlative, and the clause reads best last. */
-  isPostposed?: boolean;
 }
 
 /** A word that starts a main clause, and the conjunction that it gives to the clause before. */
@@ -43,41 +51,62 @@ function findResumptivePronoun(clause: Phrase): Phrase | undefined {
   return candidates.find((phrase) => phrase && CORRELATIVE_PRONOUNS.has(phrase.head.lemma));
 }
 
-/** Makes "જે N ... V" the noun phrase "the N that ...", and "જે ... V" the phrase "what ...". */
-function convertToNounPhrase(clause: Phrase, relative: Phrase): Phrase | undefined {
+/** Makes "જે N ... V" the noun phrase "the N that ...", and "જે ... V" the clause "what ...". */
+function convertToNounPhrase(
+  clause: Phrase,
+  relative: Phrase,
+  resumer: Phrase,
+): Phrase | undefined {
   const determiner = relative.dependents.find(
     ({ head }) => head.lemma === 'જે' && head.category === 'determiner',
   );
   if (!determiner && !RELATIVE_PRONOUNS.has(relative.head.lemma)) return undefined;
-  const { marker } = relative;
-  const isPerson =
-    relative.head.lemma === 'જેઓ' || relative.head.nounClass === 'person' || marker === 'એ';
-  const english = isPerson ? 'who' : marker && marker !== 'ને' ? 'which' : 'that';
+  const { head, marker } = relative;
+  const isAgent = marker === ERGATIVE || resumer.marker === ERGATIVE || resumer.head.lemma === 'તેઓ';
+  const isPerson = head.nounClass === 'person' || (!determiner && isAgent);
+  const boundPronoun = isPerson ? 'who' : marker && marker !== DATIVE ? 'which' : 'that';
+  const english = determiner || isPerson ? boundPronoun : 'what';
+  const isPlural = head.isPlural || !determiner;
+  const nounClass = isPerson ? 'person' : undefined;
   const pronoun = {
     ...relative,
     dependents: [],
-    head: { ...relative.head, category: 'pronoun' as const, lemma: 'જે', english },
+    head: createWord('જે', 'pronoun', {
+      english,
+      marker,
+      nounClass,
+      isPlural: isPlural && english !== 'what',
+    }),
   };
-  const dependents = clause.dependents.map((phrase) => (phrase === relative ? pronoun : phrase));
-  const noun = determiner
-    ? { ...relative, dependents: relative.dependents.filter((phrase) => phrase !== determiner) }
-    : createPhrase({
-        ...relative.head,
-        category: 'noun',
-        lemma: '',
-        english: isPerson ? 'person' : 'thing',
-      });
-  return { ...noun, dependents: [{ ...clause, dependents }, ...noun.dependents] };
+  const relativeClause = {
+    ...clause,
+    dependents: clause.dependents.map((phrase) => (phrase === relative ? pronoun : phrase)),
+  };
+  if (!determiner && !isPerson) return relativeClause;
+  if (!determiner)
+    return createPhrase(createWord('તેઓ', 'determiner', { english: 'those', nounClass, isPlural }), [
+      relativeClause,
+    ]);
+  return {
+    ...relative,
+    dependents: [relativeClause, ...removePhrases(relative.dependents, determiner)],
+  };
 }
 
 /** Puts a preposed relative clause in the place of the pronoun that resumes it. */
-function mergeRelativeClause(previous: LinkedSegment, segment: Segment): boolean {
+function mergeRelativeClause(
+  previous: LinkedSegment,
+  segment: Segment,
+  followsClause: boolean,
+): boolean {
   const [relativeClause, mainClause] = [getClause(previous), getClause(segment)];
   const relative = relativeClause?.dependents.find(isRelativePhrase);
   const pronoun = mainClause && findResumptivePronoun(mainClause);
   if (!relativeClause || !mainClause || !relative || !pronoun || segment.conjunctions.length > 0)
     return false;
-  const nounPhrase = convertToNounPhrase(relativeClause, relative);
+  // After a complete clause, જે refers back to it.
+  if (followsClause && hasCategory(relative, 'pronoun')) return false;
+  const nounPhrase = convertToNounPhrase(relativeClause, relative, pronoun);
   if (!nounPhrase) return false;
   const [first] = mainClause.dependents;
   if (first && first !== pronoun && hasCategory(pronoun, 'determiner')) {
@@ -99,9 +128,30 @@ function applyCorrelative(linked: LinkedSegment[], conjunction: string): void {
   previous.punctuation ||= ',';
   const opening = linked.findLast((segment) => !/^(and|or|that)$/.test(segment.conjunction));
   if (opening && SUBORDINATOR_PATTERN.test(opening.conjunction)) return;
-  previous.isPostposed =
-    linked.length === 1 && previous.conjunction === '' && conjunction !== 'although';
+  const verb = getClause(previous)?.verb;
+  // "As long as it does not come" is "until it comes".
+  if (conjunction === 'until' && verb) verb.isNegative = false;
   previous.conjunction = `${previous.conjunction} ${conjunction}`.trim();
+}
+
+/** Makes a clause of a sentence that leaves out છે: કયા ચોખા સારા? */
+function supplyCopula({ phrases, punctuation }: Segment): Phrase[] {
+  const [last, previous] = [phrases.at(-1), phrases.at(-2)];
+  const isPredicate =
+    last &&
+    !last.marker &&
+    !last.verb &&
+    (hasCategory(last, 'adjective') || isQuestionPhrase(last));
+  if (
+    !/^[.?]/.test(punctuation) ||
+    !isPredicate ||
+    !previous ||
+    previous.marker ||
+    !isNominal(previous)
+  )
+    return phrases;
+  const copula = createPhrase(createWord(COPULA, 'verb'), phrases);
+  return [{ ...copula, verb: { tense: 'present', agreements: VERB_AGREEMENTS } }];
 }
 
 /** Resolves correlative pairs such as જો ... તો and જે ... તે, which English expresses with one word. */
@@ -109,7 +159,11 @@ export function linkSegments(segments: Segment[]): LinkedSegment[] {
   const linked: LinkedSegment[] = [];
   for (const segment of segments) {
     const previous = linked.at(-1);
-    if (previous && mergeRelativeClause(previous, segment)) continue;
+    if (
+      previous &&
+      mergeRelativeClause(previous, segment, linked.length > 1 && previous.conjunction === '')
+    )
+      continue;
     const conjunctions = [...segment.conjunctions];
     const correlative = CORRELATIVES[conjunctions[0]?.lemma ?? ''];
     if (correlative && previous && getClause(previous) && /^,?$/.test(previous.punctuation)) {
@@ -117,7 +171,7 @@ export function linkSegments(segments: Segment[]): LinkedSegment[] {
       conjunctions.shift();
     }
     const conjunction = conjunctions.map(({ english }) => english).join(' ');
-    linked.push({ phrases: segment.phrases, conjunction, punctuation: segment.punctuation });
+    linked.push({ phrases: supplyCopula(segment), conjunction, punctuation: segment.punctuation });
   }
   return linked;
 }

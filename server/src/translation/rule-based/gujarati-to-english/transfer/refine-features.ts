@@ -1,5 +1,11 @@
 import { parseWordSet } from '@/common/english/word-list';
-import { containsWord, isDuration, isQuestionPhrase, removePhrases } from '../phrases';
+import {
+  containsWord,
+  isDuration,
+  isPersonalPronoun,
+  isQuestionPhrase,
+  removePhrases,
+} from '../phrases';
 import type { VerbGroup } from '../tree';
 import type { Roles } from './roles';
 
@@ -13,9 +19,9 @@ export interface ClauseStyle {
 }
 
 /** Verbs whose Gujarati simple present usually describes what is going on. */
-const ONGOING_VERBS = parseWordSet('wait rain snow laugh cry learn search find try bleed leak');
+const ONGOING_VERBS = parseWordSet('wait rain snow laugh cry search find try bleed leak');
 /** Verbs that do so with a speaker or a hearer as the subject. */
-const ACTIVITY_VERBS = parseWordSet('go come leave do travel make send talk call bring plan');
+const ACTIVITY_VERBS = parseWordSet('go come leave do travel make learn send talk call bring plan');
 const CURRENT_TIME_PATTERN =
   /^(now|right now|today|tonight|still|currently|these days|tomorrow|this (morning|evening|afternoon))$/;
 const HABITUAL_PATTERN = /^(always|usually|often|sometimes|ever|every|every day|mostly|generally)$/;
@@ -57,7 +63,7 @@ function isOngoing(roles: Roles, style: ClauseStyle): boolean {
 
 /** A present state that began earlier takes the English perfect: સવારથી, બે દિવસથી. */
 function refineAspect(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
-  const { features, adjuncts } = roles;
+  const { features, adjuncts, subject } = roles;
   const hasOnset = adjuncts.some(
     (phrase) =>
       (phrase.marker === 'થી' && (isDuration(phrase) || phrase.head.nounClass === 'time')) ||
@@ -73,7 +79,18 @@ function refineAspect(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
   ) {
     return { isPerfect: true, isProgressive: !features.isPerfect && !features.isNegative };
   }
-  return isOngoing(roles, style) ? { isProgressive: true } : {};
+  if (isOngoing(roles, style)) return { isProgressive: true };
+  const isPersonalHabit =
+    features.isHabitual &&
+    subject &&
+    (isPersonalPronoun(subject) || subject.head.nounClass === 'person') &&
+    !features.isNegative;
+  const isPlain =
+    !features.modality &&
+    !features.isPassive &&
+    !features.catenative &&
+    !/^(be|know|have|think|believe|need|like|feel)\b/.test(roles.verb);
+  return isPersonalHabit && isPlain ? { modality: 'habit' } : {};
 }
 
 function refineMood(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
@@ -84,6 +101,7 @@ function refineMood(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
   if (features.modality === 'conditional' && isCondition)
     return { modality: undefined, tense: 'past', isPerfect: true };
   if (isFuture && isCondition) return { tense: 'present' };
+  if (isFuture && features.isPerfect && !features.modality) return { isInferred: true };
   if (isFuture && hasPerson(roles, 2) && !features.modality) {
     if (!subject && !isQuestion && !omitsSubject) return { isImperative: true };
     const isRequest = features.vector === 'આપવું' || hasAdjunct(roles, /^(please|I|we)$/);

@@ -33,7 +33,7 @@ type Candidates = Pick<VerbChoice, 'isPassive' | 'isCausative'> & { senses: Verb
 const ACTIVE_VERB = 'કરવું';
 const LIGHT_VERB_PATTERN = /^(કરવું|થવું|આપવું|લેવું|લાગવું|પડવું|આવવું|પામવું|રાખવું|પાડવું)$/;
 /** Below these scores, an expression is the description of a rare English verb. */
-const MINIMUM_SCORES = { fullVerb: 2.5, lightVerb: 0.5, boundWord: -Infinity };
+const MINIMUM_SCORES = { fullVerb: 2.5, lightVerb: 1.3, boundWord: -Infinity };
 /** An intransitive sense yields to the passive of a transitive one that scores this much more. */
 const PASSIVE_MARGIN = 1.5;
 const SEARCH_DISTANCE = 3;

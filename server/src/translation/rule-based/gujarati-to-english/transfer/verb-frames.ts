@@ -41,6 +41,7 @@ const FRAME_TESTS: Record<string, (evidence: FrameEvidence) => boolean> = {
         phrase.marker === 'જેવું' ||
         phrase.head.lemma === 'કેવું',
     ),
+  n: ({ phrases }) => listDirectNominals(phrases).length > 0,
   o: ({ phrases }) => listDirectNominals(phrases).length > 1,
   p: ({ phrases }) =>
     phrases.some(
