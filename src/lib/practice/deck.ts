@@ -15,7 +15,7 @@ export interface DeckCard {
 
 /** Returns undefined if the headword's entry has left the dictionary. */
 function resolveFavorite(headword: string): PracticeWord | undefined {
-  const [vocabWord] = findVocabWordsByHeadword(headword);
+  const vocabWord = findVocabWordsByHeadword(headword).find(({ english }) => english === headword);
   if (vocabWord) return vocabWord;
   const [entry] = getEntrySummaries(headword);
   const gujarati = entry?.gujaratiMeanings[0];

@@ -28,7 +28,7 @@ export function FeedbackPanel({
   return (
     <Motion effect="rise">
       <View
-        className={`mx-3 mb-3 gap-2.5 rounded-xl p-3 ${isCorrect ? 'bg-synonym-soft' : 'bg-antonym-soft'}`}
+        className={`mx-3 mb-3 mt-1 gap-2.5 rounded-xl p-3 ${isCorrect ? 'bg-synonym-soft' : 'bg-antonym-soft'}`}
       >
         <View accessible className="flex-row items-center gap-3">
           <Icon name={isCorrect ? 'check-circle' : 'close-circle'} size={32} color={color} />
