@@ -60,9 +60,11 @@ function TranslateContent(): ReactElement {
           onChange={session.setDirection}
           onSwap={session.swap}
         />
-        <InputCard session={session} keyboard={keyboard} onConvert={startConversion} />
         {textToConvert === null ? (
-          <TranslateOutput session={session} />
+          <>
+            <InputCard session={session} keyboard={keyboard} onConvert={startConversion} />
+            <TranslateOutput session={session} />
+          </>
         ) : (
           <ConversionCard
             romanizedText={textToConvert}
@@ -74,7 +76,10 @@ function TranslateContent(): ReactElement {
       {keyboard.isOpen ? (
         <KeyboardPanel keyboard={keyboard} onSubmit={translate} />
       ) : (
-        <ActionBar canTranslate={session.canTranslate} onTranslate={translate} />
+        <ActionBar
+          canTranslate={session.canTranslate && textToConvert === null}
+          onTranslate={translate}
+        />
       )}
     </>
   );

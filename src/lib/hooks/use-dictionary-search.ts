@@ -19,7 +19,12 @@ function findRomanizedMatches(query: string, isEnglish: boolean): WordMatch[] {
     !isEnglish && PHRASE_PATTERN.test(query)
       ? [transliterateText(query)]
       : findKnownWords(query, isEnglish ? 'strict' : 'loose');
-  const matches = readings.flatMap((reading) => lookUpWord(reading).slice(0, 1));
+  // Only the best reading is trusted to be an inflected form.
+  const matches = readings.flatMap((reading, index) =>
+    lookUpWord(reading)
+      .slice(0, 1)
+      .filter(({ kind }) => index === 0 || kind !== 'baseForm'),
+  );
   return removeDuplicateMatches(matches).slice(0, MAX_ROMANIZED_MATCH_COUNT);
 }
 

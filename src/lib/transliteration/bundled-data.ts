@@ -1,4 +1,4 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- require() defers each file to its first use. */
+/** require() defers each file to its first use. */
 import type { DetectionData, KeyboardData } from './data-format';
 
 let keyboardData: KeyboardData | undefined;

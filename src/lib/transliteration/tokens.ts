@@ -14,6 +14,8 @@ const LINK_PATTERN = /:\/\/|\bwww\.|@\w|^#\w|\w\.(?:com|org|net|gov|edu|info|app
 /** An abbreviation before a suffix (GDPna), a.m. or p.m., a word, or a run of other characters. */
 const PIECE_PATTERN = /[A-Z]{3,}|[ap]\.m\b|[A-Za-zāīūēō][A-Za-zāīūēō\u0304]*|[^A-Za-zāīūēō]+/g;
 const WORD_START_PATTERN = /^[A-Za-zāīūēō]/;
+/** A word that touches one of these, such as café, is foreign. */
+const ACCENTED_LETTER_PATTERN = /[À-ÖØ-öø-ɏḀ-ỿ]/;
 
 /** Units that stay in Latin letters after a number, with or without a space. */
 const UNIT_PATTERN = /^(?:mg|mcg|g|gm|kg|ml|l|mm|cm|m|km|kmph|ft|kb|mb|gb|am|pm|hrs?|min|rs)$/i;
@@ -43,6 +45,7 @@ function staysInLatin(
   keepsCapitals: boolean,
 ): boolean {
   if (/^\d/.test(after) || ABBREVIATION_PATTERN.test(word)) return true;
+  if (ACCENTED_LETTER_PATTERN.test(before.slice(-1) + after.charAt(0))) return true;
   if (/\d$/.test(before)) return !NUMBER_SUFFIX_PATTERN.test(word);
   if (/\d $/.test(before) && UNIT_PATTERN.test(word)) return true;
   const isInitial = /^[A-Z]$/.test(word) && after.startsWith('.');

@@ -2,7 +2,7 @@ import { transliterateWord } from './candidates';
 import { removeMacrons, splitTokens, type Token } from './tokens';
 
 /** Words that a screen converts in one step, so that a pasted message does not block it. */
-export const WORDS_PER_BATCH = 3;
+export const WORDS_PER_BATCH = 2;
 
 export function hasUnconvertedWords(tokens: Token[]): boolean {
   return tokens.some(({ output }) => output === undefined);

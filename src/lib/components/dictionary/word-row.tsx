@@ -31,11 +31,11 @@ export function WordRow({ match, query = '', children }: WordRowProps): ReactEle
       >
         <View className="flex-1">
           <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-            <ContentText scale={0.94} className="shrink">
-              <ContentText scale={0.94} weight="semibold">
-                {word.slice(0, boldLength)}
+            <ContentText scale={0.94} weight="semibold" className="shrink">
+              {word.slice(0, boldLength)}
+              <ContentText scale={0.94} weight="regular">
+                {word.slice(boldLength)}
               </ContentText>
-              {word.slice(boldLength)}
             </ContentText>
             {entries[0] && <PartOfSpeechLabel pos={entries[0].pos} />}
           </View>

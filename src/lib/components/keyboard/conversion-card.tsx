@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useBackPress } from '@/src/lib/hooks/use-back-press';
 import { useTextConversion } from '@/src/lib/hooks/use-text-conversion';
 import { AppText, useContentFontSize } from '../app-text';
 import { Button } from '../button';
@@ -28,9 +29,13 @@ export function ConversionCard({
   const conversion = useTextConversion(romanizedText);
   const [editedText, setEditedText] = useState<string | null>(null);
   const text = editedText ?? conversion;
+  useBackPress(true, onCancel);
 
   return (
     <Card className="gap-2.5">
+      <AppText color="muted" numberOfLines={2}>
+        {romanizedText}
+      </AppText>
       <AppText role="heading" variant="label" color="accent">
         {t('keyboard.checkConversion')}
       </AppText>

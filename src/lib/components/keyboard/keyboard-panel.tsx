@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { ScrollView, View, type TextInput } from 'react-native';
 import type { PhoneticKeyboard } from '@/src/lib/hooks/use-phonetic-keyboard';
 import { getLatinLine, getPreview } from '@/src/lib/transliteration/composition';
 import { AppText } from '../app-text';
@@ -8,6 +8,26 @@ import { IconButton } from '../icon-button';
 import { TextField } from '../text-field';
 import { CandidateRow } from './candidate-row';
 import { KeyboardHelpSheet } from './keyboard-help-sheet';
+
+/** Stays scrolled to its end, where the pending word is. */
+function Preview({ text }: { text: string }): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      className="max-w-[50%] grow-0"
+      contentContainerClassName="items-center"
+    >
+      <AppText testID="keyboard-preview" color="accent" weight="medium" numberOfLines={1}>
+        {text}
+      </AppText>
+    </ScrollView>
+  );
+}
 
 interface KeyboardPanelProps {
   keyboard: PhoneticKeyboard;
@@ -30,7 +50,7 @@ export function KeyboardPanel({ keyboard, onSubmit }: KeyboardPanelProps): React
   }
 
   return (
-    <View testID="keyboard-panel" className="gap-2 bg-surface py-2">
+    <View testID="keyboard-panel" className="gap-2 border-t border-border bg-surface py-2">
       {pendingToken ? (
         <CandidateRow
           candidates={candidates}
@@ -69,16 +89,7 @@ export function KeyboardPanel({ keyboard, onSubmit }: KeyboardPanelProps): React
             onSubmitEditing={onSubmit ?? keyboard.insertLineBreak}
             style={{ flex: 1, minHeight: 48 }}
           />
-          <AppText
-            testID="keyboard-preview"
-            color="accent"
-            weight="medium"
-            numberOfLines={1}
-            ellipsizeMode="head"
-            className="max-w-[50%]"
-          >
-            {composition && getPreview(composition)}
-          </AppText>
+          <Preview text={composition ? getPreview(composition) : ''} />
         </View>
         <IconButton icon="keyboard-close" label={t('keyboard.close')} onPress={keyboard.close} />
       </View>
