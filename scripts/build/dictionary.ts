@@ -47,10 +47,10 @@ function writeShards(entries: DescribedEntry[]): void {
   for (let startIndex = 0; startIndex < entries.length; startIndex += ENTRIES_PER_SHARD) {
     const shardEntries = entries.slice(startIndex, startIndex + ENTRIES_PER_SHARD);
     const shard: ShardFile = {
-      details: shardEntries.map(encodeDetails),
-      pronunciations: shardEntries.map(
-        ({ headword, pos }) => getPronunciation(headword, pos) ?? '',
-      ),
+      details: shardEntries.map(encodeDetails).join(LINE_SEPARATOR),
+      pronunciations: shardEntries
+        .map(({ headword, pos }) => getPronunciation(headword, pos) ?? '')
+        .join(LINE_SEPARATOR),
     };
     const shardPath = `shards/${loaders.length}.json`;
     writeGeneratedJson(`dictionary/${shardPath}`, shard);

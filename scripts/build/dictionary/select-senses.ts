@@ -15,6 +15,7 @@ const MAX_SENSES = 3;
 /** Entries rarer than this keep one sense fewer, to bound the size of the app. */
 const COMMON_ENTRY_FREQUENCY = 300;
 const MAX_EXAMPLE_LENGTH = 110;
+const MIN_DEFINITION_LENGTH = 30;
 
 const ANIMAL_CATEGORY = 5;
 const FOOD_CATEGORY = 13;
@@ -107,6 +108,14 @@ function rankSenses(entry: SourceEntry, catalog: EntryCatalog): WordNetSense[] {
     .map(({ sense }) => sense);
 }
 
+/** Drops the encyclopaedic remarks that WordNet appends to a full definition after a semicolon. */
+function shortenDefinition({ synset: { definition } }: WordNetSense): string {
+  const endIndex = definition.indexOf('; ', MIN_DEFINITION_LENGTH);
+  const shortened = endIndex < 0 ? definition : definition.slice(0, endIndex);
+  const isInsideParentheses = /\([^)]*$/.test(shortened);
+  return isInsideParentheses ? definition : shortened;
+}
+
 /** Prefers a sentence to a fragment such as "a happy smile". */
 function selectExample({ synset }: WordNetSense, headword: string): string | undefined {
   const examples = listUsableExamples(synset, headword).filter(
@@ -146,11 +155,11 @@ export function selectSenses(entry: SourceEntry, catalog: EntryCatalog): SenseSe
   return {
     senses: [
       {
-        definition: definition ?? firstSense.synset.definition,
+        definition: definition ?? shortenDefinition(firstSense),
         example: example ?? (isFirstSenseShown ? selectExample(firstSense, headword) : undefined),
       },
       ...secondarySenses.map((sense) => ({
-        definition: sense.synset.definition,
+        definition: shortenDefinition(sense),
         example: selectExample(sense, headword),
       })),
     ],

@@ -58,9 +58,10 @@ export function getEntryDetails(entryIndex: number): EntryDetails & { pronunciat
   const shardLoaders: (() => ShardFile)[] = require('@/generated/dictionary/shard-loaders.js');
   const shard = shardLoaders[Math.floor(entryIndex / ENTRIES_PER_SHARD)]?.();
   if (shard === undefined) throw new RangeError(`No shard holds entryIndex ${entryIndex}`);
-  const recordIndex = entryIndex % ENTRIES_PER_SHARD;
+  const readLine = (lines: string): string =>
+    lines.split(LINE_SEPARATOR)[entryIndex % ENTRIES_PER_SHARD] ?? '';
   return {
-    ...decodeDetails(shard.details[recordIndex] ?? ''),
-    pronunciation: shard.pronunciations[recordIndex] || undefined,
+    ...decodeDetails(readLine(shard.details)),
+    pronunciation: readLine(shard.pronunciations) || undefined,
   };
 }

@@ -37,10 +37,10 @@ export interface SummaryFile {
   meanings: string;
 }
 
-/** One element per entry in each array. */
+/** One line per entry in each string. */
 export interface ShardFile {
-  details: string[];
-  pronunciations: string[];
+  details: string;
+  pronunciations: string;
 }
 
 export interface EntryDetails {
