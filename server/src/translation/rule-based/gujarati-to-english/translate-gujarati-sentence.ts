@@ -8,6 +8,7 @@ import { renderSegments } from './generation/sentences';
 import { parseSegments } from './grammar/parse-segments';
 import { createWord } from './phrases';
 import { linkSegments } from './transfer/link-segments';
+import { selectSenses } from './analysis/select-senses';
 
 const CLOSING_MARKS: Record<string, string> = {
   '(': ')',
@@ -57,7 +58,7 @@ function translateEnclosedSpans(tokens: Token[], discourse: Discourse): Input[] 
 }
 
 function translateTokens(tokens: Token[], discourse: Discourse): string {
-  const words = selectReadings(translateEnclosedSpans(tokens, discourse));
+  const words = selectSenses(selectReadings(translateEnclosedSpans(tokens, discourse)));
   if (words.length > MAXIMUM_RELIABLE_WORD_COUNT || words.some(({ isGuess }) => isGuess))
     discourse.isApproximate = true;
   const segments = linkSegments(parseSegments(words));

@@ -79,6 +79,8 @@ export interface VerbGroup extends VerbFeatures {
   hasAlternative?: boolean;
   /** The future perfect as a guess about the past: ગયા હશે. */
   isInferred?: boolean;
+  /** A participle that describes a state: તૂટેલું છે, બેઠો છે. */
+  isResultative?: boolean;
   /** The second verb of a compound: જવું in લઈ જવું. */
   vector?: string;
   /** An English verb that governs the main verb: "start" for કરવા લાગ્યો. */

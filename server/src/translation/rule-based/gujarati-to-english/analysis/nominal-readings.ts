@@ -20,6 +20,8 @@ const NAME_COST = 1.7;
 const SHORT_NAME_COST = 2.15;
 const INFLECTION_COST = 0.15;
 const SPELLING_VARIANT_COST = 0.9;
+/** A plural that is spelled like another noun is usually that noun: કમળો. */
+const HOMOGRAPH_COST = 0.5;
 const MARKED_MODIFIER_COST = 1.2;
 /** An expression with a low score is more often a description of a rare English word. */
 const EXPRESSION_COST = 1.6;
@@ -89,6 +91,11 @@ export function listNounReadings(text: string, part: Segmentation): Word[] {
         const isDirectPlural = isPlural === undefined && !part.marker;
         word.isPlural =
           isPlural || (isDirectPlural && !isHonorific) || PLURAL_NOUNS.has(word.english);
+        if (
+          isPlural &&
+          findSenses(part.host).some((other) => other.category === 'noun' && other.score > -2)
+        )
+          word.cost += HOMOGRAPH_COST;
         return isLocative ? { ...word, marker: ERGATIVE, cost: word.cost + INFLECTION_COST } : word;
       });
   });

@@ -37,7 +37,9 @@ export function segmentSuffixes(text: string): Segmentation[] {
     standardSpelling === text ? [] : listSegmentations(standardSpelling, MISSPELLED_SUFFIX_COST);
   // The ablative can follow the locative: બારીએથી, ઘરેથી.
   const ablatives = /[ેએ]થી$/.test(text)
-    ? listSegmentations(text.replace(/[ેએ]થી$/, 'થી'), SUFFIX_COST)
+    ? ['થી', 'ાથી'].flatMap((ending) =>
+        listSegmentations(text.replace(/[ેએ]થી$/, ending), SUFFIX_COST),
+      )
     : [];
   return [...listSegmentations(text, 0), ...variants, ...ablatives];
 }

@@ -4,6 +4,7 @@ import type { Word } from '../tree';
 import type { Token } from './tokenize';
 import { getTransitionCost } from './transition-costs';
 import { listLexicalReadings, listWordReadings } from './word-readings';
+import { formatOrdinal } from '../generation/orthography';
 
 /** A token, or a word that an earlier stage has made of a bracketed or quoted span. */
 export type Input = Token | Word;
@@ -20,11 +21,6 @@ const ORDINAL_SUFFIX_PATTERN = /^(મ|લ|જ|થ|ઠ્ઠ|ઠ)(ો|ી|ું|
 
 function isWordToken(input: Input | undefined): input is Token {
   return input !== undefined && 'kind' in input && input.kind === 'word';
-}
-
-function formatOrdinal(digits: string): string {
-  const suffix = /(?<!1)[123]$/.test(digits) ? ['st', 'nd', 'rd'][Number(digits.at(-1)) - 1] : 'th';
-  return digits + suffix;
 }
 
 function listTokenReadings(input: Input, previous: Input | undefined): Word[] {

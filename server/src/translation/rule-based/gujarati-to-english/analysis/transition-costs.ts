@@ -35,7 +35,10 @@ function canStartNounPhrase(word: Word): boolean {
 
 function getPostpositionCost(previous: Word, { lemma }: Word): number {
   if (is(previous, 'verb')) {
-    const isParticiple = hasForm(previous, /^(infinitive|imperfective|prospective)|gentive/);
+    const followsImperfective =
+      /^(વખતે|સમયે|પહેલા|છતાં|સાથે|અગાઉ)/.test(lemma) && hasForm(previous, /^imperfective/);
+    const isParticiple =
+      followsImperfective || hasForm(previous, /^(infinitive|prospective)|gentive/);
     const followsPerfective = /^(પછી|બાદ|વગર|વિના|છતાં|મુજબ|પ્રમાણે|અનુસાર|પહેલા|બદલ|કરતા)/.test(lemma);
     const isPerfective = hasForm(previous, /^perfective/) && /ાં?$/.test(previous.text);
     return isParticiple || (isPerfective && followsPerfective) ? -0.8 : IMPOSSIBLE;
@@ -56,7 +59,8 @@ function getPostpositionCost(previous: Word, { lemma }: Word): number {
   if (is(previous, 'pronoun') && previous.nounClass && !/^(તે|એ|બધાં?)$/.test(previous.text))
     return 3;
   if (lemma === ERGATIVE) return 0.3;
-  return is(previous, 'adjective', 'adverb', 'determiner') ? 0.6 : -0.6;
+  const isOrdinal = /th$/.test(previous.english);
+  return is(previous, 'adjective', 'adverb', 'determiner') && !isOrdinal ? 0.6 : -0.6;
 }
 
 function getConjunctionCost(previous: Word, { lemma, english }: Word): number {
@@ -89,7 +93,8 @@ function getCostAfter(previous: Word, next: Word): number {
       if (is(next, 'noun') || next.lemma === COPULA) return -0.4;
       return is(next, 'pronoun', 'adverb') ? 0.5 : 0;
     case 'numeral':
-      return is(next, 'noun', 'numeral') ? -0.4 : 0;
+      if (is(next, 'noun', 'numeral')) return -0.4;
+      return is(next, 'adverb', 'determiner', 'pronoun', 'verb') && next.lemma !== COPULA ? 0.6 : 0;
     case 'interjection':
       return is(next, 'punctuation') ? -0.6 : IMPOSSIBLE;
     case 'negation':

@@ -68,6 +68,7 @@ export function selectArticle(phrase: Phrase, text: string, role: Role, context:
   if (isBare && KINSHIP_NOUNS.has(english) && role !== 'predicate') return 'my';
   if (isBare && role === 'oblique' && BARE_LOCATIONS.has(english)) return '';
   if (isBare && ZERO_ARTICLE_NOUNS.has(english)) return '';
+  if (phrase.marker === 'દીઠ') return '';
   if (isBare && phrase.marker === 'થી' && INSTRUMENTS.get(english) === 'by') return '';
   if (
     nounClass === 'time' &&
@@ -76,7 +77,10 @@ export function selectArticle(phrase: Phrase, text: string, role: Role, context:
     phrase.dependents.length === 1
   )
     return '';
-  const isMass = isUncountableNoun(english) || ZERO_ARTICLE_NOUNS.has(english);
+  const isMass =
+    isUncountableNoun(english) ||
+    (role === 'object' && isBare && (nounClass === 'food' || nounClass === 'substance')) ||
+    ZERO_ARTICLE_NOUNS.has(english);
   if (isDefinite(phrase, role, isMass, context)) return 'the';
   return isPlural || isMass ? '' : getIndefiniteArticle(text);
 }

@@ -16,7 +16,7 @@ const DOUBLE_OBJECT_VERBS = parseWordSet(
 );
 /** Verbs after which an adjective describes the subject or the object. */
 const LINKING_VERBS = parseWordSet(`
-  be become seem remain look feel keep make get find consider stay leave prove sound turn declare`);
+  be have become seem remain look feel keep make get find consider stay leave prove sound turn declare`);
 const TIME_ADVERB_PATTERN =
   /^(today|tomorrow|yesterday|tonight|last |this |now|right now|every day|soon|later|yet|again|so far|these days|earlier|first|for the first)/;
 const MOTION_VERB_PATTERN = /^(go|come|reach|return|take|bring|send|deliver|arrive|walk|drop)\b/;
@@ -50,6 +50,7 @@ export function renderAdjunct(phrase: Phrase, context: Context): string {
   if (isGuess || category === 'conjunction' || category === 'postposition')
     context.discourse.isApproximate = true;
   if (english === 'oneself') return getReflexive(context);
+  if (phrase.head.lemma === 'પછી' && context.verb) return 'later';
   if (english === 'home' && !MOTION_VERB_PATTERN.test(context.verb ?? '')) return 'at home';
   const adverb = category === 'adjective' && context.verb ? convertToAdverb(english) : english;
   const text = (context.isNonAssertive && NON_ASSERTIVE_FORMS.get(adverb)) || adverb;
@@ -89,6 +90,7 @@ export function renderPredicate(predicate: Phrase, roles: Roles, context: Contex
 function orderAdjuncts(adjuncts: Phrase[]): Phrase[] {
   const getRank = (phrase: Phrase): number => {
     if (isComparison(phrase)) return -1;
+    if (phrase.head.english === 'a lot') return 0.5;
     if (phrase.verb) return phrase === adjuncts.at(-1) && !phrase.marker ? 0 : 2;
     return isTime(phrase) || TIME_ADVERB_PATTERN.test(phrase.head.english) ? 1 : 0;
   };

@@ -20,7 +20,7 @@ import { isQuestionPhrase, isRelativePhrase, removePhrases } from '../phrases';
 /** Verbs and adjectives after which -વામાં is an infinitive: "help to do". */
 const INFINITIVE_GOVERNORS = /^(help|fail|be|take|succeed)$/;
 const GERUND_GOVERNORS =
-  /^(stop|avoid|enjoy|keep|finish|quit|consider|continue|start|like|practi[sc]e)$/;
+  /^(stop|avoid|leave|enjoy|keep|finish|quit|consider|continue|start|like|practi[sc]e)$/;
 
 function renderVerbPhrase(roles: Roles, context: Context, form?: 'presentParticiple'): string {
   const verb = joinWords(
@@ -96,6 +96,8 @@ function renderModifyingClause(clause: Phrase, roles: Roles, context: Context): 
 
 function selectIntroducer({ marker, verb }: Phrase, governor: string): string {
   if (marker === 'માં' && INFINITIVE_GOVERNORS.test(governor)) return 'to';
+  if (marker === 'થી' && /^(be afraid|stop|prevent|avoid)/.test(governor))
+    return governor === 'be afraid' ? 'of' : governor === 'avoid' ? '' : 'from';
   if (marker) return CLAUSE_PREPOSITIONS.get(marker) ?? PREPOSITIONS.get(marker) ?? '';
   switch (verb?.nonFiniteForm) {
     case 'infinitive':
@@ -109,7 +111,7 @@ function selectIntroducer({ marker, verb }: Phrase, governor: string): string {
             ? 'from'
             : 'while';
     case 'conjunctive':
-      return 'by';
+      return /^be (glad|sorry|surprised)$/.test(governor) ? 'to' : 'by';
     case 'gerund':
       return /^(want|need|like|try|know)$/.test(governor) ? 'to' : '';
     default:

@@ -75,6 +75,7 @@ function extractLeadingAdjuncts(roles: Roles, clause: Phrase, style: ClauseStyle
   return extractAdjuncts(roles, (phrase) => {
     if (isRelativePhrase(phrase) || isQuestionPhrase(phrase)) return false;
     if (phrase.head.english === 'please' && style.isQuestion) return false;
+    if (phrase.head.lemma === 'પછી' && clause.dependents.indexOf(phrase) > 1) return false;
     if (hasCategory(phrase, 'adverb') && LEADING_ADVERB_PATTERN.test(phrase.head.english))
       return true;
     const index = clause.dependents.indexOf(phrase);
@@ -180,13 +181,15 @@ function renderStatement(
 /** Renders કરીને clauses as predicates that precede the main verb and share its tense. */
 function renderPriorActions(roles: Roles, style: ClauseStyle, context: Context): string[] {
   const { subject, features } = roles;
+  const isEmotion = /^be (glad|sorry|surprised)$/.test(roles.verb);
   const isCoordinated =
-    features.isImperative ||
-    (subject &&
-      isAnimate(subject) &&
-      !features.modality &&
-      !features.isPassive &&
-      !isRelativePhrase(subject));
+    !isEmotion &&
+    (features.isImperative ||
+      (subject &&
+        isAnimate(subject) &&
+        !features.modality &&
+        !features.isPassive &&
+        !isRelativePhrase(subject)));
   if (style.isQuestion || features.isNegative || !isCoordinated) return [];
   const actions = extractAdjuncts(
     roles,

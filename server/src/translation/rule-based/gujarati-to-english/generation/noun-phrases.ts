@@ -17,6 +17,7 @@ import { capitalize, joinWords } from './orthography';
 import { selectPreposition } from './prepositions';
 import { isPlural, renderPronoun } from './pronouns';
 import { GOVERNED_PREPOSITIONS } from '../tables/postpositions';
+import { renderTimeExpression } from './time-expressions';
 
 interface NounPhraseParts {
   determiners: string[];
@@ -160,8 +161,7 @@ function renderHead(phrase: Phrase, role: Role, context: Context): string {
   }
   const isInvariant =
     PLURAL_NOUNS.has(english) || INVARIANT_UNITS.has(english) || /[^su]s$/.test(english);
-  if (english === "o'clock" && phrase.dependents.some(({ head }) => head.english.includes(':')))
-    return '';
+
   const isMeasured = phrase.dependents.some(
     ({ head, marker }) => !marker && (MEASURE_NOUNS.has(head.english) || head.english === 'rupee'),
   );
@@ -178,6 +178,8 @@ function isPartOfHead({ head }: Phrase): (dependent: Phrase) => boolean {
 
 function renderSimpleNounPhrase(phrase: Phrase, role: Role, context: Context): string {
   if (phrase.head.isGuess) context.discourse.isApproximate = true;
+  const timeExpression = renderTimeExpression(phrase);
+  if (timeExpression) return timeExpression;
   const parts: NounPhraseParts = { determiners: [], premodifiers: [], postmodifiers: [] };
   const modifiers = phrase.dependents.filter((dependent) => !isPartOfHead(phrase)(dependent));
   for (const modifier of modifiers) addModifier(parts, modifier, phrase, context);
@@ -213,6 +215,10 @@ function renderSimpleNounPhrase(phrase: Phrase, role: Role, context: Context): s
     relativeClause && `, ${relativeClause},`,
   )
     .replace(/^an other\b/, 'another')
+    .replace(
+      /^(?:an?|the) so (\S+)/,
+      (_, adjective: string) => `such ${getIndefiniteArticle(adjective)} ${adjective}`,
+    )
     .replace(/^(?:more|other) (two|three|four|five|\d+) /, '$1 more ');
 }
 

@@ -18,3 +18,8 @@ export function tidyPunctuation(text: string): string {
     .replace(/\.\.(?!\.)(?<!\.\.\.)/g, '.')
     .trim();
 }
+
+export function formatOrdinal(digits: string): string {
+  const suffix = /(?<!1)[123]$/.test(digits) ? ['st', 'nd', 'rd'][Number(digits.at(-1)) - 1] : 'th';
+  return digits + suffix;
+}

@@ -1,4 +1,4 @@
-import { hasCategory, isTime } from '../phrases';
+import { hasCategory, isAnimate, isTime } from '../phrases';
 import { MONTHS, TIME_UNITS } from '../tables/noun-classes';
 import {
   GOVERNED_PREPOSITIONS,
@@ -9,7 +9,7 @@ import {
   PREPOSITIONS,
   TIME_PREPOSITIONS,
 } from '../tables/postpositions';
-import { ERGATIVE, type Phrase } from '../tree';
+import { ERGATIVE, GENITIVE, type Phrase } from '../tree';
 import type { Context } from './context';
 
 const DEICTIC_PATTERN = /^(this|that|last|next|every|which)$/;
@@ -40,6 +40,14 @@ export function selectPreposition(phrase: Phrase, { verb, governor, isPerfect }:
     : (GOVERNED_PREPOSITIONS.get(`${governor} ${marker}`) ??
       GOVERNED_PREPOSITIONS.get(`${verb} ${marker}`));
   if (head.english === 'home' && governedPreposition === 'to') return '';
+  if (
+    verb === 'be' &&
+    marker === GENITIVE &&
+    (head.nounClass === 'location' || hasCategory(phrase, 'name')) &&
+    !isAnimate(phrase)
+  )
+    return 'from';
+  if (marker === 'માં' && head.english === 'rupee') return 'for';
   if (marker === 'સુધી' && !isTime(phrase) && !hasCategory(phrase, 'numeral'))
     return governedPreposition ?? 'to';
   const isLocative =

@@ -1,4 +1,11 @@
-import { isNominal, isQuestionPhrase, isRelativePhrase, removePhrases } from '../phrases';
+import {
+  containsWord,
+  hasCategory,
+  isNominal,
+  isQuestionPhrase,
+  isRelativePhrase,
+  removePhrases,
+} from '../phrases';
 import { assignRoles } from '../transfer/assign-roles';
 import { getClause, type LinkedSegment } from '../transfer/link-segments';
 import type { Phrase } from '../tree';
@@ -7,9 +14,15 @@ import type { Context } from './context';
 import { renderFiniteClause } from './finite-clauses';
 import { renderNounPhrase } from './noun-phrases';
 import { joinWords } from './orthography';
+import { parseWordSet } from '@/common/english/word-list';
+import { COPULA } from '../tables/auxiliaries';
 
 const SUBORDINATE_PATTERN =
-  /\b(if|when|whenever|where|until|since|before|after|as|although|because|that|unless)$/;
+  /\b(if|when|whenever|where|until|since|before|after|as|although|because|so that|unless)$/;
+/** Words after which કે introduces a reported clause. */
+const REPORTING_WORDS = parseWordSet(`
+  કહેવું પૂછવું જણાવવું લાગવું જાણવું માનવું વિચારવું સમજવું સમજાવું સમજાવવું બતાવવું જોવું
+  સાંભળવું ઇચ્છવું ખબર યાદ ખાતરી આશા સાચું શક્ય એવું એમ`);
 const CONDITION_PATTERN = /\b(if|when|whenever|until|before|after|as|unless|time)$/;
 
 /** Renders phrases without a finite verb: the noun phrase first, then what follows it in English. */
@@ -52,60 +65,91 @@ function removeQuestionMarker(clause: Phrase): Phrase {
   return second || first?.dependents.length ? removeLeadingMarker(clause) : clause;
 }
 
+/** Returns whether the segment at `index` lies in a stretch that ends with a question mark. */
+function endsInQuestionMark(segments: LinkedSegment[], index: number): boolean {
+  const last = segments.slice(index).find(({ punctuation }) => /[?.!;]/.test(punctuation));
+  return last?.punctuation.includes('?') ?? false;
+}
+
+/** કે is "that", "or" or "whether", and nothing before a question word. */
+function resolveConjunction(segments: LinkedSegment[], index: number): string {
+  const [previous, segment] = [segments[index - 1], segments[index]];
+  if (segment?.conjunction !== 'that')
+    return segment?.conjunction.replace('however', 'however,') ?? '';
+  const clause = getClause(segment);
+  const governor = previous && getClause(previous);
+  const isReported = governor && containsWord(governor, ({ lemma }) => REPORTING_WORDS.has(lemma));
+  if (endsInQuestionMark(segments, index) && !isReported) return 'or';
+  if (!clause) return 'that';
+  const content = removeQuestionMarker(clause);
+  if (content.dependents.some((phrase) => isQuestionPhrase(phrase) || isRelativePhrase(phrase)))
+    return '';
+  return clause.verb?.hasAlternative || content !== clause ? 'whether' : 'that';
+}
+
+function isDirectQuestion(segments: LinkedSegment[], index: number, clause: Phrase): boolean {
+  const [segment, next] = [segments[index], segments[index + 1]];
+  const isEmbedded =
+    segment?.conjunction === 'that' && resolveConjunction(segments, index) !== 'or';
+  const isSubordinate =
+    SUBORDINATE_PATTERN.test(segment?.conjunction ?? '') ||
+    clause.dependents.some(isRelativePhrase);
+  if (isEmbedded || isSubordinate) return false;
+  const hasQuestionWord = clause.dependents.some(isQuestionPhrase);
+  if (!endsInQuestionMark(segments, index))
+    return hasQuestionWord && segments.length === 1 && segment?.punctuation === '';
+  // In "it is late, shall we go?", only the last clause asks.
+  const isLeadIn =
+    next &&
+    getClause(next) &&
+    !/^(or|that|and)/.test(next.conjunction) &&
+    !segment?.punctuation.includes('?');
+  return hasQuestionWord || !isLeadIn;
+}
+
+/** Returns whether the clause at `index` is coordinated with the one before, and can share its subject. */
+function continuesClause(segments: LinkedSegment[], index: number): boolean {
+  const previous = segments[index - 1];
+  if (!previous || !getClause(previous) || CONDITION_PATTERN.test(previous.conjunction))
+    return false;
+  return (
+    /^(and|or|but|)$/.test(segments[index]?.conjunction ?? '') && /^,?$/.test(previous.punctuation)
+  );
+}
+
 function renderSegment(segments: LinkedSegment[], index: number, context: Context): string {
   const [previous, segment, next] = [segments[index - 1], segments[index], segments[index + 1]];
   if (!segment) return '';
+  const conjunction = resolveConjunction(segments, index);
   const source = getClause(segment);
-  let { conjunction } = segment;
-  const endsInQuestion =
-    segments
-      .slice(index)
-      .find(({ punctuation }) => /[?.!;]/.test(punctuation))
-      ?.punctuation.includes('?') ?? false;
-  const previousClause = previous && getClause(previous);
-  const isAlternative =
-    conjunction === 'that' &&
-    (!source ||
-      (endsInQuestion &&
-        previousClause?.head.lemma === source.head.lemma &&
-        !previousClause.dependents.some(({ marker }) => marker === 'ને')));
-  if (isAlternative && endsInQuestion) conjunction = 'or';
-  if (conjunction === 'however') conjunction = 'however,';
   if (!source?.verb) return joinWords(conjunction, renderFragment(segment.phrases, context));
   const clause = removeQuestionMarker(source);
-  const hasQuestionWord = clause.dependents.some(isQuestionPhrase);
-  const isSubordinate =
-    SUBORDINATE_PATTERN.test(conjunction) || clause.dependents.some(isRelativePhrase);
-  if (conjunction === 'that' && (hasQuestionWord || clause.dependents.some(isRelativePhrase)))
-    conjunction = '';
-  else if (conjunction === 'that' && (source.verb.hasAlternative || clause !== source))
-    conjunction = 'whether';
-  const canOmitSubject =
-    previousClause !== undefined &&
-    /^(and|or|but|)$/.test(segment.conjunction) &&
-    /^,?$/.test(previous?.punctuation ?? '') &&
-    !CONDITION_PATTERN.test(previous?.conjunction ?? '');
-  const hasComplement = next?.conjunction.startsWith('that') || /["“:]/.test(segment.punctuation);
+  const isContinued = continuesClause(segments, index);
+  const hasEarlierSubject =
+    index > 0 && context.discourse.subjectPronoun !== undefined && clause.head.lemma !== COPULA;
   const roles = assignRoles(clause, source.verb, {
-    hasComplement,
-    canOmitSubject:
-      canOmitSubject ||
-      (index > 0 && context.discourse.subjectPronoun !== undefined && source.head.lemma !== 'હોવું'),
+    hasComplement:
+      (next?.conjunction.startsWith('that') && resolveConjunction(segments, index + 1) !== 'or') ||
+      /["“:]/.test(segment.punctuation) ||
+      hasCategory(next?.phrases[0], 'interjection'),
+    canOmitSubject: isContinued || hasEarlierSubject,
   });
-  const isQuestion =
-    !isSubordinate &&
-    (endsInQuestion || (hasQuestionWord && segments.length === 1 && segment.punctuation === '')) &&
-    !(
-      next &&
-      !/^(or|that|and)/.test(next.conjunction) &&
-      !hasQuestionWord &&
-      getClause(next) &&
-      !segment.punctuation.includes('?')
-    );
-  const omitsSubject =
-    canOmitSubject && !roles.subject && segment.conjunction !== '' && !isQuestion;
-  const style = { isQuestion, omitsSubject, isCondition: CONDITION_PATTERN.test(conjunction) };
-  return joinWords(conjunction, renderFiniteClause(clause, roles, style, context));
+  const isQuestion = isDirectQuestion(segments, index, clause);
+  const hasOwnOpening =
+    isQuestion || clause.dependents.some(isQuestionPhrase) || /^(rain|snow)$/.test(roles.verb);
+  const style = {
+    isQuestion,
+    omitsSubject:
+      isContinued &&
+      !roles.subject &&
+      conjunction !== '' &&
+      !hasOwnOpening &&
+      !roles.features.agreements.every(({ person }) => person === 2),
+    isCondition: CONDITION_PATTERN.test(conjunction),
+    followsCondition: CONDITION_PATTERN.test(previous?.conjunction ?? ''),
+  };
+  const alternative = source.verb.hasAlternative && isQuestion && 'or not';
+  return joinWords(conjunction, renderFiniteClause(clause, roles, style, context), alternative);
 }
 
 /** Renders the segments of a sentence with their conjunctions and punctuation. */

@@ -8,9 +8,9 @@ import { getPronounFor } from './pronouns';
 
 /** Verbs whose subject તે is more often a thing than a person. */
 const IMPERSONAL_VERBS = parseWordSet(`
-  be become seem look happen include contain mean cost cause depend occur allow provide remain`);
+  be become seem look happen include contain mean cost cause depend occur allow provide remain hurt`);
 const HUMAN_ADJECTIVES = parseWordSet(`
-  ill sick pregnant happy sad angry tired hungry busy absent present married unconscious asleep`);
+  ill sick pregnant happy sad angry tired hungry busy absent present married unconscious asleep poor rich honest tall young clever smart ready alone`);
 
 /** Returns "he", "she" or "it" for the subject તે, from agreement and the kind of predicate. */
 export function selectThirdPerson(
@@ -30,7 +30,11 @@ export function selectThirdPerson(
     (IMPERSONAL_VERBS.has(verb.split(' ')[0] ?? '') || features.isPassive)
   )
     return 'it';
-  if (gender === 'feminine' || (isHumanPredicate && predicate.head.gender === 'feminine'))
+  if (
+    gender === 'feminine' ||
+    predicate?.head.english === 'pregnant' ||
+    (isHumanPredicate && predicate.head.gender === 'feminine')
+  )
     return 'she';
   return context.discourse.personPronoun ?? 'he';
 }
@@ -51,7 +55,11 @@ export function inferSubject(
   context.discourse.isApproximate = true;
   if (isQuestion || features.modality === 'obligation' || features.modality === 'advice')
     return 'you';
-  return features.isPerfective || /^(need|like|know|think|have|feel)$/.test(verb) ? 'I' : 'it';
+  return features.tense === 'past' ||
+    features.isPerfect ||
+    /^(need|like|know|think|have|feel)$/.test(verb)
+    ? 'I'
+    : 'it';
 }
 
 /** Returns the pronoun with which the verb agrees, and records it for later reference. */

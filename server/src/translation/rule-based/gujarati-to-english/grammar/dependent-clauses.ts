@@ -4,7 +4,7 @@ import { CLAUSE_RESUMERS } from '../tables/pronouns';
 import { DATIVE, ERGATIVE, type Phrase } from '../tree';
 import { attachConjuncts } from './noun-phrases';
 
-const SENTENCE_ADVERB_PATTERN = /^(please|come on|today|now|yesterday|tomorrow|first|then)$/;
+const SENTENCE_ADVERB_PATTERN = /^(today|now|yesterday|tomorrow|first|then)$/;
 
 function isDirectNominal(phrase: Phrase): boolean {
   return isNominal(phrase) && !phrase.marker && !isTime(phrase);
@@ -20,16 +20,16 @@ function isClauseBoundary(phrase: Phrase): boolean {
 
 /** Returns whether the top of `stack` belongs to the main clause, not to the non-finite `clause`. */
 function belongsToMainClause(stack: Phrase[], phrase: Phrase, clause: Phrase): boolean {
-  if (isClauseBoundary(phrase) || phrase.head.text === 'શું') return true;
+  if (isClauseBoundary(phrase) || /^(શું|ચાલો|ચાલ)$/.test(phrase.head.text)) return true;
+  if (phrase.head.english === 'please') return true;
   const isFirst = stack.length === 1;
   const form = clause.verb?.nonFiniteForm;
   if (phrase.verb) return phrase.verb.nonFiniteForm === 'conjunctive' && isFirst;
   if (clause.head.lemma === COPULA) return false;
   const isParticiple = clause.isAttributive && form !== 'infinitive';
   const isFirstAnimate = !stack.slice(0, -1).some((other) => isNominal(other) && isAnimate(other));
-  // The dative before કરવાનું કહ્યું is the one who is told.
-  const isCommanded =
-    Boolean(clause.isAttributive) && form === 'infinitive' && clause.dependents.length > 0;
+  // The dative before કરવા કહ્યું is the one who is told.
+  const isCommanded = !clause.marker && form === 'infinitive' && clause.dependents.length > 0;
   if (phrase.marker === ERGATIVE && isAnimate(phrase)) {
     return !(isParticiple && form === 'perfective' && clause.dependents.length === 0);
   }
@@ -45,8 +45,7 @@ function belongsToMainClause(stack: Phrase[], phrase: Phrase, clause: Phrase): b
       isSetting &&
       isFirst &&
       (clause.dependents.length > 0 ||
-        Boolean(isParticiple && form === 'perfective' && !phrase.marker) ||
-        phrase.head.english === 'please')
+        Boolean(isParticiple && form === 'perfective' && !phrase.marker))
     );
   }
   if (!isDirectNominal(phrase)) return false;

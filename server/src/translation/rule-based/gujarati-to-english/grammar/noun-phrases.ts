@@ -13,6 +13,8 @@ export function startsCompound(phrase: Phrase, next: Phrase | undefined): boolea
   if (!hasCategory(phrase, 'noun', 'name') || !hasCategory(next, 'noun', 'name')) return false;
   if (isTime(next) && next.marker === ERGATIVE) return false;
   if (hasCategory(phrase, 'name')) return true;
+  if (hasCategory(next, 'name') && next.marker === ERGATIVE && !next.head.isGuess)
+    return isAnimate(phrase) && !phrase.head.isPlural;
   if (hasCategory(next, 'name')) return !phrase.head.isPlural && !isTime(next) && !isTime(phrase);
   if (MEASURE_NOUNS.has(phrase.head.english)) return true;
   // The first part of a compound has the oblique ending, so a direct form stands alone.
@@ -123,6 +125,7 @@ export function attachComplement(stack: Phrase[], adjective: Phrase): Phrase {
   if (
     !isRelational ||
     !top ||
+    top.verb ||
     top.isAttributive ||
     top.hasComma ||
     !/^(માં|પર|સાથે|દ્વારા|થી|માટે|ખાતે)$/.test(top.marker)
@@ -140,6 +143,7 @@ export function isLabel(
 ): boolean {
   if (!noun || noun.marker || noun.label || !hasCategory(noun, 'noun', 'name')) return false;
   if (!/^\d/.test(phrase.head.english) || !hasCategory(phrase, 'numeral')) return false;
+  if (next?.head.lemma === 'થી') return false;
   if (MONTHS.has(noun.head.english) || noun.head.english === 'number') return true;
   return (
     !noun.hasComma &&

@@ -55,6 +55,7 @@ function applyParticiple(group: VerbGroup, verb: Word): boolean {
   if (/^perfective|esultative/.test(reading.form)) {
     group.isPerfective = true;
     group.isPerfect = !group.isProgressive;
+    group.isResultative = reading.form !== 'perfective' || /^(બેઠ|સૂત)/.test(verb.text);
   }
   if (reading.form === 'infinitive') group.modality = 'desire';
   if (/prospective|gentive/.test(reading.form)) group.modality = 'intention';
@@ -206,7 +207,21 @@ function finishGroup(
     group.nonFiniteForm = isDirect ? 'gerund' : nonFiniteForm;
   } else if (copula) applyCopula(group, copula, verb);
   else applyFiniteForm(group, verb);
-  const isAttributive = last.marker ? last.isAttributive : ATTRIBUTIVE_FORMS.test(form ?? '');
+  // પહોંચતાં છ કલાક: the participle in -તાં is adverbial before a quantity.
+  const isAdverbial =
+    last.text.endsWith('તાં') &&
+    (next?.category === 'numeral' || next?.category === 'determiner' || next?.nounClass === 'time');
+  const isAttributive = last.marker
+    ? last.isAttributive
+    : ATTRIBUTIVE_FORMS.test(form ?? '') && !isAdverbial;
+  // These auxiliaries keep the subject in the direct case.
+  if (
+    group.isProgressive ||
+    group.modality === 'ability' ||
+    /^(જવું|આવવું|ચૂકવું)$/.test(verb === head ? '' : verb.lemma) ||
+    /^(start|keep)/.test(group.catenative ?? '')
+  )
+    group.isPerfective = false;
   return { ...createPhrase(head), verb: group, marker: last.marker, isAttributive };
 }
 

@@ -5,7 +5,8 @@ const PRONOUNS = parseTable(`
   કંઈ, કંઇ, કાંઈ, કંઈક, કાંઈક, કશું, કશુંક = something; કંઈ પણ, કંઈપણ, કશું પણ, ગમે તે = anything
   કોઈક = someone; બધું, બધું જ, બધુંય = everything; બધા, બધાં, સૌ, સહુ, દરેક જણ, બધા લોકો = everyone
   એકબીજા, એકમેક = each other; તે લોકો, એ લોકો = they; આ બધું = all this; બીજું કોઈ = someone else
-  બીજું કંઈ, બીજું કશું = something else; જે કંઈ, જે પણ, જે કંઈ પણ = whatever; જે કોઈ = whoever`);
+  બીજું કંઈ, બીજું કશું = something else; જે કંઈ, જે પણ, જે કંઈ પણ = whatever; જે કોઈ = whoever
+  બીજું કોણ = who else; બીજું શું = what else`);
 
 const DETERMINERS = parseTable(`
   આ = this; તે, એ, પેલું = that; જે = which; કયું, કઈ, કઇ = which; કોઈ, કોઈક, અમુક, કંઈ = some
@@ -65,7 +66,8 @@ const ADVERBS = parseTable(`
    સાથે જ = also; મોટેથી = aloud; જોરથી = loudly; વહેલી તકે = as soon as possible
   અગાઉથી = in advance
   આખી રાત = all night; આખો દિવસ = all day; એક સાથે, એકસાથે = together; એક સમયે, એક વખતે = at a time
-  દિવસમાં બે વાર = twice a day; દિવસમાં એક વાર = once a day; દિવસમાં ત્રણ વાર = three times a day; પગપાળા = on foot`);
+  દિવસમાં બે વાર = twice a day; દિવસમાં એક વાર = once a day; દિવસમાં ત્રણ વાર = three times a day; પગપાળા = on foot
+  ધોધમાર = heavily`);
 
 /** The English is empty where the word only resumes an earlier conjunction. */
 const CONJUNCTIONS = parseTable(`
@@ -95,12 +97,14 @@ const INTERJECTIONS = parseTable(`
   સાલ મુબારક, નૂતન વર્ષાભિનંદન = happy new year; ફરી મળીશું = see you again
   તમને મળીને આનંદ થયો = nice to meet you; સ્વાગત છે, પધારો, ભલે પધાર્યા = welcome
   ખબર નહીં, કોને ખબર = I do not know
-  આપનું સ્વાગત છે, તમારું સ્વાગત છે, હાર્દિક સ્વાગત છે = welcome`);
+  આપનું સ્વાગત છે, તમારું સ્વાગત છે, હાર્દિક સ્વાગત છે = welcome
+  શું ચાલે છે = what is going on`);
 
 const NUMERALS = parseTable(`
   દોઢ = one and a half; અઢી = two and a half; સાડા = and a half; સવા = and a quarter
   બસો, બસ્સો = two hundred; દોઢસો = one hundred and fifty; અઢીસો = two hundred and fifty
-  એક = one`);
+  એક = one
+  પોણા = a quarter less than`);
 
 /** Closed classes. A word in -ું stands for all its agreement forms. */
 export const FUNCTION_WORDS: [Category, ReadonlyMap<string, string>][] = [

@@ -31,7 +31,7 @@ export const NOUN_CLASSES: ReadonlyMap<string, NounClass> = new Map(
 /** Nouns that are plural without a plural ending, or that have no singular. */
 export const PLURAL_NOUNS = parseWordSet(`
   people police clothes glasses trousers pants scissors goods thanks congratulations cattle
-  shoes grapes vegetables parents remains premises slippers stairs`);
+  in-laws socks sandals insects shoes grapes pulses chickpeas vegetables parents remains premises slippers stairs`);
 
 /** Nouns that keep their form after a numeral. */
 export const INVARIANT_UNITS = parseWordSet("percent o'clock km kg cm mm ml mg dozen");
@@ -40,7 +40,9 @@ export const INVARIANT_UNITS = parseWordSet("percent o'clock km kg cm mm ml mg d
 export const ZERO_ARTICLE_NOUNS = parsePhraseSet(`today, tomorrow, yesterday, o'clock, sir, madam,
   breakfast, lunch, dinner, mom, dad, mum, grandma, grandpa, god, cricket, football, yoga, time,
   life, nature, love, death, history, science, society, parking, entry, smoking, pain, diabetes,
-  cancer, asthma, malaria, jaundice, winter, summer, space, treatment, permission, interest`);
+  cancer, asthma, malaria, jaundice, winter, summer, space, diarrhea, diarrhoea, trouble, difficulty, childhood, pregnancy, dengue, constipation,
+  treatment, leave, experience, admission, attendance, stress, maths,
+  permission, interest`);
 
 /** Relatives, which are the speaker's when they have no determiner. */
 export const KINSHIP_NOUNS = parseWordSet(`

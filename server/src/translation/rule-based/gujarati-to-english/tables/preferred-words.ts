@@ -81,7 +81,7 @@ export const PREFERRED_NOUNS = parseTable(`
   વડાપ્રધાન, પ્રધાનમંત્રી, પ્રધાન મંત્રી = prime minister; મુખ્યમંત્રી = chief minister; મુખ્યમથક = headquarters
   મહત્વ, મહત્ત્વ = importance; શુભકામના = best wishes; છાંયડો = shade; અસુવિધા = inconvenience
   કિમી = km; સેમી = cm; કિગ્રા = kg; મિલી = ml; ડબ્બી = container; હોટલ = hotel; દાન = donation
-  વારો = turn; વાંક = fault; મન = mind; રજા = leave; કમર = back
+  વારો = turn; વાંક = fault; મન = mind; રજા = holiday; કમર = back
   મગર = crocodile; મીઠાઈ = sweet; દૂધવાળો = milkman; દુકાનવાળો = shopkeeper; રિક્ષાવાળો = rickshaw driver
   ખાતું = account; મકાન = building; પેન્ટ = trousers; કરવેરો = tax; મનાઈ = prohibition
   બૂટ = shoes; દ્રાક્ષ = grapes; છોકરો = boy; શાહી = ink; હોસ્ટેલ, છાત્રાલય = hostel; દોરો = thread
@@ -91,7 +91,12 @@ export const PREFERRED_NOUNS = parseTable(`
   આભાર = thank you; એસી = AC; ડેમ = dam; મોલ = mall; અન્ન = food; ચેક = cheque; મોબાઇલ ફોન, મોબાઈલ ફોન = mobile phone
   હાજરી = attendance; ધોરણ = standard; મરચું = chilli; ફોલ્લી = rash; બચ્ચું = baby; મગ = moong; સર્વે = survey
   ઘી = ghee; કિલોમીટર = kilometre; લિટર = litre; રંગ = colour; કેન્દ્ર = centre; પડોશી = neighbour; ટાયર = tyre
-  મીઠું = salt; વસ્ત્ર = clothes; છૂટા, છૂટા પૈસા = change; હાર્ટ એટેક = heart attack; અવાજ = voice`);
+  મીઠું = salt; વસ્ત્ર = clothes; છૂટા, છૂટા પૈસા = change; હાર્ટ એટેક = heart attack; અવાજ = voice
+  ચોરી = theft; શરત = condition; ચટણી = chutney; પેટ્રોલ પંપ = petrol pump; એટીએમ = ATM; હોળી = Holi
+  ગણિત = maths; કઠોળ = pulses; ચણા = chickpeas; ગામડું = village
+  જીરું = cumin; દીપડો = leopard; કામવાળી = maid; સંકોચ = hesitation; કમળો = jaundice; ઝાડા = diarrhoea
+  પંચર = puncture; રોપવે = ropeway; એક્સ રે = X-ray; ઓટીપી = OTP; જીવાત = insects; મોજાં = socks; ચંપલ = slippers
+  સેન્ડલ = sandals; ઝઘડો = quarrel; હાલત = condition; ખેતર = field; સરકારી શાળા = government school`);
 
 export const PREFERRED_ADJECTIVES = parseTable(`
   બીજું, અન્ય = other; પહેલું, પ્રથમ = first; ગયું, છેલ્લું, ગત = last; આખું = whole
@@ -121,4 +126,5 @@ export const PREFERRED_ADJECTIVES = parseTable(`
   જોવાલાયક = worth seeing; સારું = good; વિનામૂલ્યે = free; સામેલ = included; ગાયબ = missing
   વર્ષીય = year-old; ભેગું = together; નાપાસ = unsuccessful; દોષી, દોષિત = guilty
   પૂરતું = enough; બહારનું = outside; સાવધાન = beware; બાજુનું = adjacent
-  નીચેનું = lower; પાછળનું = back; સામેનું = opposite; શુદ્ધ = pure; સીધું = straight; લીલું = green`);
+  નીચેનું = lower; પાછળનું = back; સામેનું = opposite; શુદ્ધ = pure; સીધું = straight; લીલું = green
+  બીમાર, માંદું = ill; વળતું = return; અનામત = reserved; ફુલ = full; ફરજિયાત = compulsory; આવશ્યક = essential`);

@@ -25,7 +25,18 @@ export const CORRELATIVE_PRONOUNS = parseWordSet('તે એ તેઓ એઓ');
 
 export const QUESTION_WORDS: ReadonlySet<string> = new Set([
   ...parseWordSet('શું કોણ કયું કઈ કઇ કેટલું કેવું ક્યાં ક્યારે કેમ ક્યાંથી ક્યારથી શાનું કેટલામું'),
-  ...['કેવી રીતે', 'કઈ રીતે', 'શા માટે', 'ક્યાં સુધી', 'કેટલી વાર', 'કેટલા વાગ્યે', 'કેટલા વાગ્યા', 'કેટલો સમય'],
+  ...[
+    'બીજું કોણ',
+    'બીજું શું',
+    'કેવી રીતે',
+    'કઈ રીતે',
+    'શા માટે',
+    'ક્યાં સુધી',
+    'કેટલી વાર',
+    'કેટલા વાગ્યે',
+    'કેટલા વાગ્યા',
+    'કેટલો સમય',
+  ],
 ]);
 
 /** What an indefinite word becomes after a negation or in a question. */

@@ -28,16 +28,18 @@ const SIMPLE_VERBS = `
   મગાવવું, મંગાવવું = order:t; થાકવું = get tired:i; ખોવાવું = get lost:i; બેસવું = sit:i
   ભરવું = fill:t; ફસાવું = get stuck:i; જોડવું = connect:t; નોંધવું = note:t; પામવું = get:t
   ધરાવવું = have:t; જાણવું = know:t; માનવું = believe:c|consider:a|consider:+ને|believe:t
-  ખૂટવું = run out:i; પતવું = end:i; બચવું = survive:h|remain:i; ફાવવું = be comfortable with:d
+  ખૂટવું = be missing:i; પતવું = end:i; બચવું = survive:h|remain:i; ફાવવું = be comfortable with:d
   કહેવાવું = be said:c|be called:i; ગણાવું = be considered:i; ઓળખાવું = be known:i; જન્મવું = be born:i
   છૂટવું = be released:i; ચડાવવું = put on:t; ઠેરવવું = find:t; ઠરવું = be found:i; મટવું = heal:i
   ભરાવવું = fill:t; કઢાવવું = obtain:t; ધબકવું = beat:i; ચગાવવું = fly:t; હાંફવું = pant:i; ઘૂસવું = enter:i
   પલળવું = get wet:i; ગભરાવું = panic:i; પધારવું = come:i; ચૂંટવું = elect:t; કરાવવું = get:t
-  શોધવું = find:t; વાવવું = plant:t; દુખવું = have pain:d|hurt:i; વગાડવું = play:t; કરડવું = bite:t`;
+  શોધવું = find:t; વાવવું = plant:t; દુખવું = have pain:d|hurt:i; વગાડવું = play:t; કરડવું = bite:t
+  યોજાવું = be held:i; ડંખવું = pinch:t; શોભવું = suit:t; ટપકવું = leak:i; ખરવું = fall out:i; પોસાવું = afford:d
+  જીતવું = win:t; ભણાવવું = teach:t; ફૂટવું = break:i`;
 
 const COMPLEX_VERBS = `
-  લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
-  કાપી નાખવું = cut off:t; તોડી નાખવું = break:t; આવી જવું = arrive:i; મરી જવું = die:i
+  લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = go to sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
+  કાપી નાખવું = cut off:t; તોડી નાખવું = break:t; આવી જવું = come:h|arrive:i; મરી જવું = die:i
   પસંદ કરવું = choose:t; પસંદ હોવું, પસંદ આવવું, પસંદ પડવું = like:d; દાખલ કરવું = admit:t
   દાખલ થવું = enter:i; જાણ કરવું = inform:+ને; જરૂર હોવું, જરૂર પડવું, જરૂરિયાત હોવું = need:d
   ખબર હોવું, જાણ હોવું = know:d; ખબર પડવું = find out:d; યાદ હોવું, યાદ રહેવું = remember:d
@@ -70,8 +72,8 @@ const COMPLEX_VERBS = `
   ખલાસ થવું = run out:i; પૂરું થવું = end:i; તૈયાર થવું = be ready:i; બેભાન થવું = faint:i
   બંધ થવું = close:i; વાત થવું = talk:d; ફોન આવવું = get a call:d; ફોટો પાડવું, ફોટો લેવું = take a photo:i
   કારણ બનવું = cause:t; પ્રદાન કરવું = provide:t; તરફ દોરવું = lead:i; પ્રયાસ કરવું = try:t
-  સારું લાગવું = feel good:d|look good:i; સારું થવું = get better:i
-  વાત કરવું = talk:i; નિર્ણય લેવું = decide:c|take a decision:i; મજાક કરવું = joke:i
+  સારું લાગવું = feel good:d|look good:i; સારું થવું = be good:c|get better:i
+  વાત કરવું = talk:i;  મજાક કરવું = joke:i
   જમા કરવું, જમા કરાવવું = deposit:t; ભાવતાલ કરવું = bargain:i; હાજર રહેવું = be present:i; માફ કરવું = forgive:t
   આગ લાગવું = catch fire:i; જન્મ આપવું = give birth to:t; ઊબકા આવવું = feel sick:d; લોહી નીકળવું = bleed:i
   ખંજવાળ આવવું = itch:i; ઉધરસ આવવું = have a cough:d; છીંક આવવું = sneeze:d; શ્વાસ ચડવું = get breathless:d
@@ -87,7 +89,10 @@ const COMPLEX_VERBS = `
   પહેરીને જોવું, પહેરી જોવું = try on:t; ચાલીને જવું = walk:i; બેસી જવું = sit down:i; લખી લેવું = write down:t
   ઊંઘી જવું = fall asleep:i; પડી જવું = fall down:i; રહી જવું = be left:i; ઊતરી જવું = get off:h|go down:i
   મૂકી જવું = leave:t; બળી જવું = get burnt:i; ભરાઈ જવું = get full:i; કાઢી નાખવું = remove:t; શોધી કાઢવું = find out:t
-  સ્વાગત કરવું = welcome:t; પ્રવેશ કરવું = enter:i; બીમાર પડવું = fall ill:i; ઓછું થવું = decrease:i; ઓછું કરવું = reduce:t`;
+  સ્વાગત કરવું = welcome:t; પ્રવેશ કરવું = enter:i; બીમાર પડવું = fall ill:i; ઓછું થવું = decrease:i; ઓછું કરવું = reduce:t
+  પરત કરવું = return:t; સંશોધન કરવું = do research:i
+  સંમત હોવું, સહમત હોવું, સંમત થવું, સહમત થવું = agree:i; દંડ કરવું = fine:t; શીખવા મળવું = learn:d
+  તપાસ કરવું = investigate:+નું|check:t`;
 
 export const VERB_SENSES = parseTable(SIMPLE_VERBS + COMPLEX_VERBS);
 
@@ -111,4 +116,13 @@ export const COLLOCATIONS = parseTable(`
   close medicine, close work, close treatment = stop; seem fire = break out
   turn on tap = open; start fan, start TV, start light = come on; keep fast = observe; see time = check
   put salt, put sugar, put oil, put water, put spice, put chili = add
-  cut ticket = buy; eat oath = take`);
+  cut ticket = buy; eat oath = take
+  cut mark, cut money, cut salary, cut tax = deduct; happen work = be done; happen food = be made
+  happen substance = be made; put person = leave
+  get email, get letter, get message, get payment, get salary, get goods, get parcel, get OTP = receive
+  get money, get order, get reply, get answer, get award, get complaint, get notice, get report = receive
+  take milk, take vegetables, take fruit, take saree, take shirt, take house, take car = buy
+  take lunch, take dinner, take breakfast, take tea, take coffee = have; make tooth = pull out
+  fill toll, fill deposit, fill loan = pay; fill return = file; shake finger, shake hand, shake leg = move
+  kill stamp, kill coin = put; count sum = solve; stop machine = get stuck; happen cloud = form
+  get glasses, get key, get wallet, get purse = find`);

@@ -1,4 +1,14 @@
-import { hasCategory, isArgument, isDuration, removeMarker, removePhrases } from '../phrases';
+import {
+  isAnimate,
+  createPhrase,
+  createWord,
+  isRelativePhrase,
+  hasCategory,
+  isArgument,
+  isDuration,
+  removeMarker,
+  removePhrases,
+} from '../phrases';
 import { COLLOCATIONS } from '../tables/verb-senses';
 import { DATIVE, ERGATIVE, GENITIVE, type Phrase, type VerbGroup } from '../tree';
 import { assignCopularRoles } from './copular-roles';
@@ -7,10 +17,14 @@ import type { ClauseSetting, Roles } from './roles';
 import { selectVerb, type VerbChoice } from './select-verb';
 import { isIntransitive } from './verb-frames';
 import { inflect } from '@/common/english/inflect';
-import { detachObject } from './detach-subject';
+import { detachDestination, detachObject } from './detach-subject';
 import { restructureClause } from './restructure-clause';
+import { parseWordSet } from '@/common/english/word-list';
 
 const COPULAR_VERBS = ['be', 'become', 'seem', 'remain', 'look'];
+/** English verbs that take "it" where Gujarati leaves the object out. */
+const OBJECT_REQUIRING_VERBS = parseWordSet(`
+  give take get bring keep put send use buy like find make do show return reduce fix repair wear`);
 const DURATION_VERB_PATTERN = /^(take|spend|need|last|give)$/;
 
 /** Resolves forms whose meaning depends on the case of the subject: હું જવાનો છું, મારે જવાનું છે. */
@@ -27,13 +41,17 @@ function refineFeatures(features: VerbGroup, subject: Phrase | undefined): VerbG
   return features;
 }
 
+function isQuantity({ head }: Phrase): boolean {
+  return /^(a lot|a little|more|less|too much|so)$/.test(head.english);
+}
+
 function findObject(
   { sense, possessor }: VerbChoice,
   phrases: Phrase[],
   dative?: Phrase,
 ): Phrase | undefined {
   const direct =
-    phrases.findLast(isArgument) ??
+    phrases.findLast((phrase) => isArgument(phrase) && !(phrase.hasComma && isAnimate(phrase))) ??
     phrases.findLast(
       (phrase) => !phrase.marker && isDuration(phrase) && DURATION_VERB_PATTERN.test(sense.english),
     );
@@ -65,32 +83,44 @@ function selectCollocation({ verb, object, subject }: Roles): string {
 }
 
 /** Puts the person who is allowed between the verbs: તેને જવા દો, "let him go". */
-function convertToPermission(roles: Roles, dative: Phrase | undefined): Roles {
-  const features = { ...roles.features, catenative: undefined };
-  const agent = dative ? removeMarker(dative) : roles.object;
-  const ownObject = roles.object?.head === agent?.head ? [] : [roles.object ?? []].flat();
-  const adjuncts = [...roles.adjuncts.filter(({ head }) => head !== agent?.head), ...ownObject];
+function assignPermissionRoles(clause: Phrase, group: VerbGroup, setting: ClauseSetting): Roles {
+  const dative = clause.dependents.find(({ marker }) => marker === DATIVE);
+  const phrases = removePhrases(clause.dependents, dative);
+  const features = { ...group, catenative: undefined };
+  const choice = selectVerb(clause, {
+    phrases,
+    features: { ...features, isImperative: true },
+    hasComplement: false,
+  });
+  const roles = assignVerbalRoles(choice, features, { ...setting, canOmitSubject: true });
+  const adjuncts = dative && roles.object ? [...roles.adjuncts, roles.object] : roles.adjuncts;
   return {
     ...roles,
     verb: 'let',
     resultVerb: roles.verb,
-    features,
-    object: agent,
-    indirectObject: undefined,
+    object: dative ? removeMarker(dative) : roles.object,
     adjuncts,
   };
 }
 
 function assignVerbalRoles(choice: VerbChoice, features: VerbGroup, setting: ClauseSetting): Roles {
   const { sense, possessor, isCausative } = choice;
-  const { subject, phrases: allPhrases } = findSubject({ ...choice, ...setting, features });
+  const dependents = /^(go|come|reach|stop|return)$/.test(sense.english)
+    ? detachDestination(choice.phrases)
+    : choice.phrases;
+  const { subject, phrases: allPhrases } = findSubject({
+    ...choice,
+    ...setting,
+    features,
+    phrases: dependents,
+  });
   const otherPhrases = removePhrases(allPhrases, subject);
   const lacksObject =
     /^[td]$/.test(sense.frame) &&
     !features.isPassive &&
     !possessor &&
     !setting.hasComplement &&
-    choice.isSimple &&
+    choice.lacksNoun &&
     !otherPhrases.some((phrase) => isArgument(phrase) || (phrase.verb && !phrase.marker));
   const phrases = (lacksObject && detachObject(otherPhrases)) || otherPhrases;
   const dative = phrases.find(({ marker, verb }) => marker === DATIVE && !verb);
@@ -120,7 +150,16 @@ function assignVerbalRoles(choice: VerbChoice, features: VerbGroup, setting: Cla
     setting,
   );
   const verb = selectCollocation(roles);
-  if (features.catenative === 'let') return convertToPermission({ ...roles, verb }, dative);
+  const lacksPronoun =
+    !roles.object &&
+    !roles.predicate &&
+    !roles.features.isPassive &&
+    !features.nonFiniteForm &&
+    !setting.hasComplement &&
+    !roles.adjuncts.some((phrase) => phrase.verb || isRelativePhrase(phrase) || isQuantity(phrase));
+  if (lacksPronoun && OBJECT_REQUIRING_VERBS.has(verb))
+    roles.object = createPhrase(createWord('', 'pronoun', { english: 'it' }));
+
   if (!isCausative || !roles.object) return restructureClause({ ...roles, verb });
   return { ...roles, verb: 'get', resultVerb: inflect(verb, 'pastParticiple') };
 }
@@ -136,17 +175,13 @@ function removeAnticipators(phrases: Phrase[]): Phrase[] {
 
 /** Chooses the English verb of `clause` and gives each of its dependents a role. */
 export function assignRoles(clause: Phrase, group: VerbGroup, setting: ClauseSetting): Roles {
+  if (group.catenative === 'let') return assignPermissionRoles(clause, group, setting);
   const hasComplement = setting.hasComplement ?? false;
   const phrases = hasComplement ? removeAnticipators(clause.dependents) : clause.dependents;
   const choice = selectVerb(clause, { phrases, features: group, hasComplement });
   const features = { ...group, isPassive: group.isPassive || choice.isPassive };
   const { english, frame } = choice.sense;
-  if (
-    COPULAR_VERBS.includes(english) &&
-    group.catenative !== 'let' &&
-    frame !== 'd' &&
-    choice.isSimple
-  ) {
+  if (COPULAR_VERBS.includes(english) && frame !== 'd' && choice.isSimple) {
     return restructureClause(assignCopularRoles(english, features, phrases, setting));
   }
   return assignVerbalRoles(choice, features, setting);

@@ -117,6 +117,8 @@ function assignSoleNominal(
   setting: ClauseSetting,
 ): Roles {
   const asPredicate = { ...roles, subject: undefined, predicate: nominal };
+  if (phrases.length === 1 && hasCategory(nominal, 'pronoun') && isQuestionPhrase(nominal))
+    return asPredicate;
   if (
     isPersonalPronoun(nominal) ||
     isFollowedByPredicate(nominal, phrases) ||
@@ -188,6 +190,16 @@ export function assignCopularRoles(
   ) {
     // કોઈ રૂમ ખાલી છે? asks whether there is one.
     return { ...roles, isExistential: true };
+  }
+  const owner = phrases[0]?.marker === 'પાસે' && isAnimate(phrases[0]) ? phrases[0] : undefined;
+  if (owner && subject && verb === 'be' && hasCategory(predicate, 'adjective')) {
+    return {
+      ...roles,
+      verb: 'have',
+      subject: removeMarker(owner),
+      object: subject,
+      adjuncts: removePhrases(roles.adjuncts, owner),
+    };
   }
   if (subject && !predicate) {
     const possession = verb === 'be' ? assignPossession(subject, phrases, features) : undefined;

@@ -28,14 +28,14 @@ function splitPhrase(phrase: Phrase, needsAgent: boolean): [Phrase, Phrase] | un
       hasCategory(first, 'determiner') &&
       (CORRELATIVE_PRONOUNS.has(first.head.lemma) ||
         (needsAgent && /^(કોઈ|જે)$/.test(first.head.lemma)));
-    if (isPersonal && (!isTime(phrase) || others.length > 0))
-      return [convertToPronoun(first), { ...phrase, dependents: others }];
+    if (isPersonal) return [convertToPronoun(first), { ...phrase, dependents: others }];
     const index = dependents.findIndex((other) => isNominalWord(other.head) && !other.marker);
     const noun = dependents[index];
     const isName =
       hasCategory(dependents[index + 1] ?? phrase, 'name') &&
       (hasCategory(noun, 'name') || noun?.head.nounClass === 'person');
-    if (noun && !isName && (!needsAgent || isAnimate(noun))) {
+    const isCompared = phrase.marker.startsWith('કરતા') && !needsAgent;
+    if (noun && (!isName || isCompared) && (!needsAgent || isAnimate(noun))) {
       const subject = { ...noun, dependents: dependents.slice(0, index) };
       return [subject, { ...phrase, dependents: dependents.slice(index + 1) }];
     }
@@ -72,10 +72,7 @@ function splitDirection(phrase: Phrase): Phrase[] | undefined {
 function splitObject(phrase: Phrase): Phrase[] | undefined {
   const first = phrase.dependents[0];
   const canHoldObject = phrase.verb
-    ? phrase.marker !== '' &&
-      !phrase.isAttributive &&
-      phrase.dependents.length === 1 &&
-      phrase.verb.nonFiniteForm !== 'infinitive'
+    ? phrase.marker !== '' && !phrase.isAttributive && phrase.verb.nonFiniteForm === 'perfective'
     : phrase.marker !== '';
   if (!first || !canHoldObject) return undefined;
   const hasNoun = phrase.dependents.some((other) => hasCategory(other, 'noun') && !other.marker);
@@ -92,4 +89,18 @@ export function detachObject(phrases: Phrase[]): Phrase[] | undefined {
     if (parts) return [...phrases.slice(0, index), ...parts, ...phrases.slice(index + 1)];
   }
   return undefined;
+}
+
+/** Separates a destination from the noun before it: આ ટ્રેન | સુરત જાય છે. */
+export function detachDestination(phrases: Phrase[]): Phrase[] {
+  const last = phrases.at(-1);
+  const isMerged =
+    last &&
+    !last.marker &&
+    hasCategory(last, 'name') &&
+    last.head.nounClass !== 'person' &&
+    !last.dependents.some(isAnimate);
+  const parts =
+    isMerged && hasCategory(last.dependents.at(-1), 'noun') ? splitPhrase(last, false) : undefined;
+  return parts ? [...phrases.slice(0, -1), ...parts] : phrases;
 }

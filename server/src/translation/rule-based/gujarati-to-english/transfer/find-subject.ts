@@ -4,6 +4,7 @@ import { detachSubject } from './detach-subject';
 import type { ClauseSetting } from './roles';
 import type { VerbChoice } from './select-verb';
 import { isIntransitive } from './verb-frames';
+import { parseWordSet } from '@/common/english/word-list';
 
 interface Evidence extends VerbChoice, ClauseSetting {
   features: VerbGroup;
@@ -11,6 +12,11 @@ interface Evidence extends VerbChoice, ClauseSetting {
 
 /** Modalities whose subject is in the ergative or the dative: મારે જવું પડે. */
 const OBLIGATIONS = ['advice', 'obligation', 'desire', 'intention'];
+
+/** Transitive verbs whose Gujarati subject stays in the direct case in the perfective. */
+const INTRANSITIVE_AGREEMENT = parseWordSet(
+  'win lose bring understand learn forget speak say bite study',
+);
 
 function isObligation({ modality }: VerbGroup): boolean {
   return OBLIGATIONS.includes(modality ?? '');
@@ -36,7 +42,7 @@ function findMarkedSubject({ phrases, sense, features }: Evidence): Phrase | und
   if (
     features.isPassive &&
     dative &&
-    (!hasArgument || /^(give|call|consider|name)$/.test(sense.english))
+    (!hasArgument || /^(give|call|consider|name|make|appoint|elect)$/.test(sense.english))
   )
     return dative;
   if (isObligation(features)) {
@@ -46,7 +52,8 @@ function findMarkedSubject({ phrases, sense, features }: Evidence): Phrase | und
     return ergatives.find((phrase) => isAnimate(phrase) && !phrase.head.isGuess);
   if (!features.isPerfective || features.isPassive) return ergatives.find(isPersonalPronoun);
   if (isIntransitive(sense)) return hasArgument ? ergatives.find(isPersonalPronoun) : agent;
-  return agent ?? ergatives.find(({ head }) => head.nounClass !== 'location') ?? ergatives[0];
+  const agents = ergatives.filter(({ head }) => head.nounClass !== 'body');
+  return agent ?? agents.find(({ head }) => head.nounClass !== 'location') ?? agents[0];
 }
 
 /** Returns whether the only direct noun phrase of a clause is its subject and not its object. */
@@ -61,6 +68,7 @@ function isSoleArgumentSubject(phrase: Phrase, evidence: Evidence): boolean {
       (verb && !marker && verb.nonFiniteForm !== 'conjunctive'),
   );
   if (possessor || hasComplement) return true;
+  if (features.isPerfective && INTRANSITIVE_AGREEMENT.has(sense.english)) return isAnimate(phrase);
   if (features.isPerfective || isObligation(features))
     return isAnimate(phrase) && Boolean(hasObject || hasCategory(phrase, 'pronoun'));
   return hasObject || isAnimate(phrase);
@@ -87,10 +95,14 @@ export function findSubject(evidence: Evidence): { subject?: Phrase; phrases: Ph
     /[dp]/.test(sense.frame) ||
     (hasNoObject
       ? possessor
-      : features.isPerfective || (isObligation(features) && features.modality !== 'intention'));
+      : (features.isPerfective && !INTRANSITIVE_AGREEMENT.has(sense.english)) ||
+        (isObligation(features) && features.modality !== 'intention'));
   if (subject || needsNoSubject) return { subject, phrases };
   const splitPhrases =
-    detachSubject(phrases, true) ?? (canOmitSubject ? undefined : detachSubject(phrases, false));
+    detachSubject(phrases, true) ??
+    (canOmitSubject || features.modality === 'intention'
+      ? undefined
+      : detachSubject(phrases, false));
   return splitPhrases
     ? { subject: splitPhrases.find(isArgument), phrases: splitPhrases }
     : { phrases };

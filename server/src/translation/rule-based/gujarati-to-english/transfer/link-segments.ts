@@ -127,6 +127,8 @@ function applyCorrelative(linked: LinkedSegment[], conjunction: string): void {
   if (!previous) return;
   previous.punctuation ||= ',';
   const opening = linked.findLast((segment) => !/^(and|or|that)$/.test(segment.conjunction));
+  if (opening && getClause(opening)?.verb?.isNegative)
+    opening.conjunction = opening.conjunction.replace('as long as', '');
   if (opening && SUBORDINATOR_PATTERN.test(opening.conjunction)) return;
   const verb = getClause(previous)?.verb;
   // "As long as it does not come" is "until it comes".
@@ -170,6 +172,8 @@ export function linkSegments(segments: Segment[]): LinkedSegment[] {
       applyCorrelative(linked, correlative);
       conjunctions.shift();
     }
+    if (previous?.conjunction.endsWith('even if') && conjunctions[0]?.english === 'but')
+      conjunctions.shift();
     const conjunction = conjunctions.map(({ english }) => english).join(' ');
     linked.push({ phrases: supplyCopula(segment), conjunction, punctuation: segment.punctuation });
   }

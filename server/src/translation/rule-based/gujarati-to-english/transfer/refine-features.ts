@@ -16,6 +16,8 @@ export interface ClauseStyle {
   omitsSubject?: boolean;
   /** The clause follows "if", "when" or a similar conjunction. */
   isCondition?: boolean;
+  /** The clause before is a condition. */
+  followsCondition?: boolean;
 }
 
 /** Verbs whose Gujarati simple present usually describes what is going on. */
@@ -103,11 +105,15 @@ function refineMood(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
   if (isFuture && isCondition) return { tense: 'present' };
   if (isFuture && features.isPerfect && !features.modality) return { isInferred: true };
   if (isFuture && hasPerson(roles, 2) && !features.modality) {
-    if (!subject && !isQuestion && !omitsSubject) return { isImperative: true };
+    const isCommand =
+      !style.followsCondition || features.isNegative || hasAdjunct(roles, /^please$/);
+    if (!subject && !isQuestion && !omitsSubject && isCommand) return { isImperative: true };
     const isRequest = features.vector === 'આપવું' || hasAdjunct(roles, /^(please|I|we)$/);
     if (isQuestion && (isRequest || roles.indirectObject))
       return { tense: 'past', modality: 'ability' };
   }
+  if (roles.verb === 'afford' && !features.modality)
+    return { modality: 'ability', tense: isFuture ? 'present' : features.tense };
   if (isFuture && isQuestion && features.modality === 'ability') return { tense: 'present' };
   if (features.isSubjunctive && isQuestion && hasPerson(roles, 1)) {
     return {
@@ -131,7 +137,12 @@ export function refineFeatures(source: Roles, style: ClauseStyle): Roles {
   const hedge = source.adjuncts.find(({ head }) => head.english === 'perhaps');
   const isHedged =
     hedge && !features.modality && (features.isSubjunctive || features.tense === 'future');
-  if (!isHedged) return { ...source, features };
+  // ચાલુ રહેશે, સફળ રહ્યું: outside the present, રહેવું is a plain copula.
+  const verb =
+    source.verb === 'remain' && features.tense !== 'present' && !features.modality
+      ? 'be'
+      : source.verb;
+  if (!isHedged) return { ...source, verb, features };
   return {
     ...source,
     features: { ...features, modality: 'possibility' },

@@ -4,12 +4,15 @@ import {
   createWord,
   hasCategory,
   isAnimate,
+  isPersonalPronoun,
+  isQuestionPhrase,
   isTime,
   removeMarker,
   removePhrases,
 } from '../phrases';
-import { DATIVE, GENITIVE, type Phrase } from '../tree';
+import { DATIVE, ERGATIVE, GENITIVE, type Phrase, type VerbGroup } from '../tree';
 import type { Roles } from './roles';
+import { parseWordSet } from '@/common/english/word-list';
 
 /** Returns new roles where the rule applies. */
 type Rule = (roles: Roles) => Roles | undefined;
@@ -24,6 +27,12 @@ const STATE_ADJECTIVES = parseTable(`
 
 /** Nouns that, with the copula, say what is allowed, each with its participle. */
 const RULING_PARTICIPLES = parseTable('ban, prohibition = prohibited; permission = allowed');
+
+const MEASURED_PROPERTIES = parseWordSet(`
+  age rate price number temperature speed length height weight distance population size`);
+
+/** The verb whose passive describes the result of an intransitive one: આવેલું છે, "is located". */
+const STATE_VERBS = parseTable('come = locate; become = make; join = connect');
 
 function createAdjective(english: string, dependents: Phrase[] = []): Phrase {
   return createPhrase(createWord(english, 'adjective'), dependents);
@@ -52,7 +61,13 @@ function promoteCause(roles: Roles): Roles | undefined {
 /** ગેરસમજ થઈ, "there was a misunderstanding". */
 function convertOccurrence(roles: Roles): Roles | undefined {
   const { verb, subject } = roles;
-  if (verb !== 'happen' || !subject || !hasCategory(subject, 'noun')) return undefined;
+  if (
+    verb !== 'happen' ||
+    roles.adjuncts.some(isQuestionPhrase) ||
+    !subject ||
+    !hasCategory(subject, 'noun')
+  )
+    return undefined;
   const isDefinite = subject.dependents.some(
     (other) => other.marker === GENITIVE || /^(this|that|which)$/.test(other.head.english),
   );
@@ -130,7 +145,65 @@ function promoteNamedPhrase(roles: Roles): Roles | undefined {
   };
 }
 
+/** મારાથી ઊંચકાતું નથી, "I cannot lift it". */
+function convertInability(roles: Roles): Roles | undefined {
+  const { features, subject, adjuncts } = roles;
+  const agent = adjuncts.find(
+    (phrase) => phrase.marker === 'થી' && isPersonalPronoun(phrase) && phrase.head.english !== 'he',
+  );
+  if (!agent || !features.isPassive) return undefined;
+  const active: VerbGroup = {
+    ...features,
+    isPassive: false,
+    ...(features.isNegative && {
+      modality: 'ability',
+      tense: features.tense === 'past' ? 'past' : 'present',
+    }),
+  };
+  return {
+    ...roles,
+    features: active,
+    subject: removeMarker(agent),
+    object: subject,
+    adjuncts: removePhrases(adjuncts, agent),
+  };
+}
+
+/** ઉંમર કેટલી છે asks "what", not "how much". */
+function convertMeasureQuestion(roles: Roles): Roles | undefined {
+  const { subject, predicate } = roles;
+  if (
+    predicate?.head.english !== 'how much' ||
+    !MEASURED_PROPERTIES.has(subject?.head.english ?? '')
+  )
+    return undefined;
+  return { ...roles, predicate: { ...predicate, head: { ...predicate.head, english: 'what' } } };
+}
+
+/** ખુરશી તૂટેલી છે is "is broken", and ગાય બેઠી છે is "is sitting". */
+function convertResultative(roles: Roles): Roles | undefined {
+  const { verb, features, subject, object } = roles;
+  if (!features.isResultative || !subject || object || subject.head.marker === ERGATIVE)
+    return undefined;
+  const state = { ...features, isPerfect: false };
+  if (/^(sit|sleep|lie|hang)/.test(verb))
+    return { ...roles, features: { ...state, isProgressive: true } };
+  const isEvent = features.isPassive
+    ? !roles.isUncertain
+    : /^(happen|be\b|get|go|increase|decrease|start|begin|end)/.test(verb);
+  if (isEvent || (subject.head.nounClass === 'person' && !features.isPassive)) return undefined;
+  return {
+    ...roles,
+    verb: STATE_VERBS.get(verb) ?? verb,
+    features: { ...state, isPassive: true },
+    isUncertain: false,
+  };
+}
+
 const RULES: Rule[] = [
+  convertResultative,
+  convertInability,
+  convertMeasureQuestion,
   promoteCause,
   convertOccurrence,
   convertState,

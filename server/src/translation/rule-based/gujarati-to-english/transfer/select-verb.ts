@@ -26,6 +26,8 @@ export interface VerbChoice {
   isCausative?: boolean;
   /** No dependent has joined the verb. */
   isSimple?: boolean;
+  /** No noun has joined the verb, so the object position is free. */
+  lacksNoun?: boolean;
 }
 
 type Candidates = Pick<VerbChoice, 'isPassive' | 'isCausative'> & { senses: VerbSense[] };
@@ -70,7 +72,10 @@ function listCandidates(word: Phrase, verb: string, isAdjacent: boolean): Candid
     const senses = findVerbSenses(`${text} ${lightVerb}`);
     const isUsable =
       lightVerb !== COPULA ||
-      senses.some(({ frame, score }) => frame === 'd' || score > TABLE_SCORE - 1);
+      senses.some(
+        ({ frame, score }) =>
+          (frame === 'd' && hasCategory(word, 'noun')) || score > TABLE_SCORE - 1,
+      );
     if (isUsable && senses.length > 0 && getBestScore(senses) >= getMinimumScore(word, lightVerb))
       return senses;
     const canConvert =
@@ -212,7 +217,13 @@ function joinVerb(word: Phrase, verb: string, evidence: FrameEvidence): VerbChoi
       !released.phrases.every(canBeAdverb))
   )
     return undefined;
-  const choice = { ...voice, sense, phrases, possessor: released.possessor };
+  const choice = {
+    ...voice,
+    sense,
+    phrases,
+    lacksNoun: !hasCategory(word, 'noun', 'verb'),
+    possessor: released.possessor,
+  };
   return sense.score > TABLE_SCORE - 1 || fitsClause(choice, word, verb, evidence)
     ? choice
     : undefined;
@@ -230,5 +241,5 @@ export function selectVerb({ head }: Phrase, evidence: FrameEvidence): VerbChoic
   const compoundSenses = features.vector ? findVerbSenses(`${head.text} ${features.vector}`) : [];
   const prefersCompound = getBestScore(compoundSenses) > getBestScore(simpleSenses) - 1;
   const sense = selectSense(prefersCompound ? compoundSenses : simpleSenses, evidence);
-  return { sense: sense ?? UNKNOWN_SENSE, phrases, isCausative, isSimple: true };
+  return { sense: sense ?? UNKNOWN_SENSE, phrases, isCausative, isSimple: true, lacksNoun: true };
 }

@@ -1,0 +1,90 @@
+import { parseWordSet } from '@/common/english/word-list';
+
+export interface ContextSense {
+  english: string;
+  /** English words, noun classes or Gujarati verbs, any of which selects the sense. */
+  cues: ReadonlySet<string>;
+}
+
+/** Rows of `lemma english: cues`, for nouns and adjectives whose sense depends on the sentence. */
+const ROWS = `
+  રસ juice: food fruit mango sugarcane orange lemon fresh glass પીવું
+  રજા leave: પર Dr. doctor boss manager જોઈએ મળવું મંજૂર approved application sick pending માગવું delivery
+  રજા discharge: hospital patient
+  ભાડું fare: bus train taxi rickshaw kilometre ticket flight passenger station airport
+  અવાજ sound: TV radio machine engine music wave light
+  અવાજ noise: કરવું loud traffic
+  તપાસ check-up: body eye doctor health hospital clinic patient
+  તપાસ test: blood urine sugar
+  બેઠક seat: bus train empty reserved election આપવું જીતવું
+  વાત story: સાંભળવું
+  કાંટો thorn: leg foot plant rose વાગવું
+  કાંટો scale: weight kilo
+  હાર necklace: gold silver diamond પહેરવું ખરીદવું price
+  હાર row: ઊભું standing
+  દાખલો sum: ગણવું math mathematics easy difficult
+  છૂટ discount: percent price sale
+  પ્રવેશ admission: school college university hospital class medical form course
+  જગ્યા vacancy: company job office
+  જગ્યા space: empty parking enough room bag
+  રસ્તો way: બતાવવું ભૂલવું શોધવું પૂછવું exit platform
+  ગુણ quality: nature
+  ગોળી bullet: gun police shooting વાગવું
+  પક્ષ side: both war match
+  ભરતી tide: sea high wave island coast
+  પગ foot: shoes nail slipper
+  અક્ષર handwriting: doctor bad beautiful
+  શરત bet: જીતવું હારવું લગાવવું
+  શાક curry: spicy potato brinjal ભાવવું
+  નાસ્તો snack: tea evening
+  જાતિ caste: certificate reservation religion
+  જાતિ species: animal bird plant fish
+  સૂત્ર source: official senior police જણાવવું
+  પૂર્વ former: person
+  ભાવ rate: dollar exchange
+  લાઇન queue: ticket long standing counter
+  ખર્ચ expense: all travel journey insurance
+  કાગળ letter: લખવું
+  સાચું real: gold silver diamond leather
+  સાચું correct: answer address number spelling
+  મોટું elder: brother sister son daughter
+  મોટું large: number amount population area quantity part scale
+  નાનું younger: brother sister son daughter
+  ઊંચું tall: person building tree statue tower
+  ખાલી vacant: room seat post
+  બંધ off: phone light fan TV engine machine electricity mike microphone AC
+  ચાલુ open: shop office bank school
+  સીધું direct: flight train bus
+  અલગ separate: room queue bill box charge line
+  સમાન equal: right opportunity
+  હળવું mild: fever pain
+  ભારે severe: damage
+  કાચું unripe: fruit mango banana
+  ગરમ warm: clothes sweater
+  ઠંડું cool: place dry air
+  ડબ્બો coach: train engine platform seat
+  ડબ્બો tin: oil ghee
+  રંગ paint: fresh wet wall house
+  દમ asthma: હોવું childhood
+  નંબર rank: first second class
+  વાત thing: this that one important
+  દૃશ્ય view: પરથી beautiful wonderful room sea
+  પાર્ટી treat: તરફથી
+  કામ job: મળવું શોધવું
+  ભોજન food: Jain Gujarati vegetarian free ગમવું
+  ક્ષમતા capacity: maximum litre production
+  સત્તા authority: approved પાસે
+  પ્રવાસ tour: guide package
+  છેલ્લું final: price decision match
+  સાચું right: way method road
+  બાકી left: day minute time money leave
+  મૂળ native: village place`;
+
+export const CONTEXT_SENSES = new Map<string, ContextSense[]>();
+for (const row of ROWS.trim().split('\n')) {
+  const [, lemma = '', english = '', cues = ''] = /(\S+) (.+): (.+)/.exec(row) ?? [];
+  CONTEXT_SENSES.set(lemma, [
+    ...(CONTEXT_SENSES.get(lemma) ?? []),
+    { english, cues: parseWordSet(cues) },
+  ]);
+}
