@@ -66,6 +66,8 @@ function generateNonFiniteAdjunct(
   context: GenerationContext,
 ): string {
   const { nonFiniteForm, isPassive } = getFirstClause(clause);
+  // English leaves open how a participle clause relates to its main clause.
+  if (nonFiniteForm === 'participle') context.markApproximate();
   const purposeEnding = MOTION_VERBS.has(host.clause?.verb ?? '') ? 'bare' : 'માટે';
   const ending =
     nonFiniteForm === 'infinitive'

@@ -4,7 +4,7 @@ import type { Clause, Nominal, Sentence } from '../../clause';
 import { isVariableModifier } from '../../lexicon/lexicon';
 import { getFirstClause, getHead, updateAllClauses } from '../sentence-tree';
 import { RELATIVE_PRONOUN } from '../tables/pronouns';
-import { BENEFACTIVE_VERBS } from '../tables/verb-frames';
+import { BENEFACTIVE_VERBS, REPORTING_VERBS } from '../tables/verb-frames';
 import { COMPLEMENT_ENDINGS } from '../tables/verb-senses';
 import type { ClausePlan } from '../transfer/clause-plan';
 import { transferClause } from '../transfer/transfer-clause';
@@ -98,12 +98,14 @@ function undoBackshift(sentence: Sentence): Sentence {
 }
 
 function generateReportedClause(
-  { complement, tense }: ClausePlan,
+  { complement, tense, verb }: ClausePlan,
   context: GenerationContext,
 ): string {
   if (!complement || getFirstClause(complement).nonFiniteForm) return '';
   const text = generateSentence(
-    tense === 'past' && !complement.quotationMark ? undoBackshift(complement) : complement,
+    tense === 'past' && REPORTING_VERBS.has(verb) && !complement.quotationMark
+      ? undoBackshift(complement)
+      : complement,
     context,
     { isEmbedded: !complement.quotationMark },
   );
@@ -173,6 +175,9 @@ function generateVerb(
     agreement: frame.verbAgreement,
     infinitiveAgreement: frame.infinitiveAgreement,
     isPerfect: plan.isPerfect || isNarrated(plan, options, context),
+    isHabitual: plan.adjuncts.some((adjunct) =>
+      /^(always|often|usually|frequently|sometimes|daily|every day)$/.test(getHead(adjunct)),
+    ),
     isSubjunctive: options.isSubjunctive,
     isCounterfactual: options.isCounterfactual,
   };
@@ -220,7 +225,7 @@ function generateClause(
     subject: resolveRelativePronoun(clause.subject ?? options.impliedSubject, context),
     object: resolveRelativePronoun(clause.object, context),
   });
-  if (plan.gujaratiVerb.isUnknown) context.markApproximate();
+  if (plan.gujaratiVerb.isGuess) context.markApproximate();
   const { subject } = plan;
   const frame = selectCaseFrame(plan);
   const host = {

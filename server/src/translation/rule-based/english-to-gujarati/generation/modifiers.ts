@@ -118,6 +118,8 @@ function generateParticiple(
   target: ModifierTarget,
   context: GenerationContext,
 ): string {
+  // A participle that the lexicon does not list as an adjective often has a special sense.
+  context.markApproximate();
   // An -ing form of a transitive verb names what a thing is for: પીવાનું પાણી.
   const isPurpose =
     phrase.participle === 'present' &&

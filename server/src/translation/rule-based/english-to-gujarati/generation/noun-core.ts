@@ -12,6 +12,7 @@ import {
   findMeasuredNominal,
   getHeadAgreement,
   getNounClass,
+  isAnimate,
   translateHead,
 } from '../transfer/nouns';
 import { selectPostposition } from '../transfer/postpositions';
@@ -58,7 +59,10 @@ function generateNounModifier(
     modifier.category === 'common' ? RELATIONAL_ADJECTIVES.get(modifier.head) : undefined;
   if (adjective !== undefined && !modifier.quantity) return inflectPhrase(adjective, target);
   const isBare =
-    phrase.category === 'name' || modifier.category === 'literal' || TITLES.has(getHead(modifier));
+    phrase.category === 'name' ||
+    modifier.category === 'literal' ||
+    (modifier.category === 'name' && getNounClass(modifier) !== 'time') ||
+    TITLES.has(getHead(modifier));
   const takesGenitive =
     (!context.isFormal && phrase.determiner !== undefined) ||
     modifier.quantity !== undefined ||
@@ -82,6 +86,15 @@ function selectAttributivePostposition(phrase: NounPhrase, modifier: Preposition
     (word) => word.type === 'adjective' && word.degree === 'superlative',
   );
   if (preposition === 'in' && isSuperlative) return GENITIVE;
+  // "a room with a balcony" → બાલ્કનીવાળો રૂમ
+  if (
+    preposition === 'with' &&
+    !NOUN_PREPOSITIONS.has(`${phrase.head} with`) &&
+    !isAnimate(modifier.object) &&
+    getNounClass(phrase) !== 'food' &&
+    getNounClass(phrase) !== 'event'
+  )
+    return 'વાળું';
   return (
     NOUN_PREPOSITIONS.get(`${phrase.head} ${preposition}`) ??
     ATTRIBUTIVE_POSTPOSITIONS.get(preposition) ??
@@ -145,7 +158,7 @@ export function generateCore(
     (phrase.category === 'pronoun' && NEGATIVE_WORDS.has(phrase.head))
   )
     context.scope.isNegated = true;
-  if (translateHead(phrase).isUnknown) context.markApproximate();
+  if (translateHead(phrase).isGuess) context.markApproximate();
   const target: ModifierTarget = {
     nominal: phrase,
     agreement: getHeadAgreement(phrase),

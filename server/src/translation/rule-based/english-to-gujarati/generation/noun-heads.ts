@@ -73,7 +73,10 @@ function inflectInnerModifiers(
 ): string {
   const agreement = { gender, isPlural: phrase.isPlural === true };
   const nominalCase = isDirectCase(postposition) ? 'direct' : 'oblique';
-  const pattern = gender === 'masculine' ? /(\S+(?:ન|ત|ેલ|વાળ))ો(?= )/g : /(\S+)ું(?= )/g;
+  const pattern =
+    gender === 'masculine'
+      ? /(\S+(?:ન|ત|ેલ|વાળ|ખોટ|મોટ|કાચ|લીલ|પાછલ|ઊંચ|સાદ|કાળ))ો(?= )/g
+      : /(\S+)ું(?= )/g;
   return form.replace(pattern, (_, stem: string) =>
     inflectModifier(`${stem}ું`, agreement, nominalCase),
   );

@@ -14,6 +14,8 @@ export interface VerbGroup extends VerbFeatures {
   /** What an infinitive agrees with: મારે ચા પીવી છે. */
   infinitiveAgreement: VerbAgreement;
   isResultative?: boolean;
+  /** An obligation that recurs is in the present (પડે છે); a single one is in the future. */
+  isHabitual?: boolean;
   isSubjunctive?: boolean;
   isCounterfactual?: boolean;
 }
@@ -124,7 +126,7 @@ const MODAL_CONJUGATIONS: Record<Modality, (group: VerbGroup) => string> = {
     ),
   obligation: (group) => {
     if (group.isNegative && group.tense === 'present') return MODAL_CONJUGATIONS.need(group);
-    const tense = group.tense === 'present' ? 'future' : group.tense;
+    const tense = group.tense === 'present' && !group.isHabitual ? 'future' : group.tense;
     return `${inflectInfinitive(group)} ${conjugateTense({ ...group, tense, infinitive: 'પડવું', agreement: group.infinitiveAgreement })}`;
   },
   need: (group) =>

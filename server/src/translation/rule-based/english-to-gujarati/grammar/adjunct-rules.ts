@@ -1,4 +1,5 @@
 import type { Nominal, NounPhrase } from '../../clause';
+import { findEntry } from '../../lexicon/lexicon';
 import { defineRule, optional, sequence } from '../../parsing/combinators';
 import { type Token } from '../analysis/token';
 import {
@@ -61,13 +62,17 @@ function getObjectCost(preposition: string, object: Nominal): number {
 
 function getTimeAdverbialCost(phrase: NounPhrase): number {
   const head = getHead(phrase);
-  if (![TIME_UNITS, DAY_PARTS, WEEKDAYS, OTHER_TIME_NOUNS].some((nouns) => nouns.has(head)))
+  if (
+    ![TIME_UNITS, DAY_PARTS, WEEKDAYS, OTHER_TIME_NOUNS].some((nouns) => nouns.has(head)) &&
+    findEntry(head, phrase.category === 'name' ? 'name' : 'noun')?.nounClass !== 'time'
+  )
     return Infinity;
   const words = [phrase.determiner ?? '', ...(phrase.modifiers ?? []).map(getHead)];
-  if (words.some((modifier) => TIME_MODIFIERS.has(modifier))) return -0.5;
+  if (words.some((modifier) => TIME_MODIFIERS.has(modifier) || modifier === 'same')) return -0.5;
   // "three times" and "two hours" are adverbials, unless the verb needs an object.
   if (head === 'time' && phrase.isPlural) return 0;
-  return phrase.quantity || /^(a|an|a few|many|some)$/.test(phrase.determiner ?? '')
+  return phrase.quantity ||
+    /^(a|an|a few|many|some|one more|another)$/.test(phrase.determiner ?? '')
     ? 1.2
     : WEEKDAYS.has(head)
       ? 2.5
@@ -139,7 +144,7 @@ export const ADJUNCT_RULES: Rule[] = [
         head: 'time',
         quantity: count,
         postmodifiers: [
-          createPrepositionalPhrase('in', { type: 'noun', category: 'common', head }),
+          createPrepositionalPhrase('into', { type: 'noun', category: 'common', head }),
         ],
       }),
     -2,

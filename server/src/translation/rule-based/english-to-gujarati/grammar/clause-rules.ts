@@ -139,7 +139,7 @@ export const CLAUSE_RULES: Rule[] = [
     [NOMINAL, FINITE_PREDICATE],
     (subject, predicate) => addSubject(subject, resolveTense(subject, predicate)),
     (subject, predicate) =>
-      getSubjectCost(subject, getVerbForms(predicate)) + (isBareVerbHomograph(subject) ? 1.5 : 0),
+      getSubjectCost(subject, getVerbForms(predicate)) + (isBareVerbHomograph(subject) ? 2.2 : 0),
   ),
   // "The plan, however, failed"
   STATEMENT.createRule(

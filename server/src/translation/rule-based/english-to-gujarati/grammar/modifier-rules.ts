@@ -103,7 +103,7 @@ export const MODIFIER_RULES: Rule[] = [
       participle: verbForms?.includes('pastParticiple') ? 'past' : 'present',
       intensifiers: adverb && [adverb.lemma],
     }),
-    2,
+    1.6,
   ),
 
   include(ADJECTIVE_PHRASE, SIMPLE_ADJECTIVE),

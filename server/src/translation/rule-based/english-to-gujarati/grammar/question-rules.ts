@@ -1,10 +1,11 @@
-import type { AdjectivePhrase, Adjunct, Clause, NounPhrase, Sentence } from '../../clause';
+import type { AdjectivePhrase, Adjunct, Clause, Nominal, NounPhrase, Sentence } from '../../clause';
 import { defineRule, optional, sequence } from '../../parsing/combinators';
 import type { Token } from '../analysis/token';
 import {
   addAdjunct,
   createPronoun,
   getFirstClause,
+  getHead,
   updateAllClauses,
   updateFirstClause,
 } from '../sentence-tree';
@@ -35,7 +36,7 @@ import { createVerbPhrase, NOT, withComplements } from './verb-rules';
 
 const FINITE_BE = word('am', 'is', 'are', 'was', 'were', "'s");
 
-const QUESTION_NOMINAL = defineRule<Token, NounPhrase>(() => [
+const QUESTION_NOMINAL = defineRule<Token, Nominal>(() => [
   sequence(
     [reading('pronoun', ({ lemma }) => QUESTION_WORDS.has(lemma))],
     ({ lemma }) => createPronoun(lemma),
@@ -49,6 +50,31 @@ const QUESTION_NOMINAL = defineRule<Token, NounPhrase>(() => [
   sequence(
     [reading('determiner', ({ lemma }) => QUESTION_WORDS.has(lemma)), NOUN_GROUP],
     ({ lemma }, group) => ({ ...group, determiner: lemma }),
+  ),
+  // "which company's phone"
+  sequence(
+    [word('which', 'what'), NOUN_GROUP, word("'s"), NOUN_GROUP],
+    (determiner, possessor, _, group) => ({ ...group, possessor: { ...possessor, determiner } }),
+  ),
+  sequence(
+    [
+      reading('determiner', ({ lemma }) => QUESTION_WORDS.has(lemma)),
+      NOUN_GROUP,
+      PREPOSITIONAL_PHRASE,
+    ],
+    ({ lemma }, group, phrase) =>
+      phrase.preposition === 'of'
+        ? { ...group, determiner: lemma, postmodifiers: [phrase] }
+        : undefined,
+  ),
+  sequence(
+    [word('how many', 'which'), NOUN_GROUP, word('and', 'or'), NOUN_GROUP],
+    (determiner, first, conjunction, second): Nominal => ({
+      type: 'nounCoordination',
+      conjunction,
+      items: [{ ...first, determiner }, second],
+    }),
+    0.5,
   ),
   sequence([word('which', 'how many', 'how much'), PREPOSITIONAL_PHRASE], (head, phrase) =>
     phrase.preposition === 'of' ? { ...createPronoun(head), postmodifiers: [phrase] } : undefined,
@@ -70,11 +96,16 @@ const QUESTION_ADJUNCT = defineRule<Token, Adjunct>(() => [
     preposition: lemma,
     object,
   })),
+  sequence(
+    [word('where', 'when', 'why', 'how'), word('exactly')],
+    (head, exactly): Adjunct => ({ type: 'adverb', head, intensifiers: [exactly] }),
+    -0.5,
+  ),
   // "how many times", "which day"
   sequence(
     [QUESTION_NOMINAL],
     (object): Adjunct | undefined =>
-      /^(time|day|hour|week|month|year|way)$/.test(object.head)
+      /^(time|day|hour|week|month|year|way)$/.test(getHead(object))
         ? { type: 'preposition', preposition: '', object }
         : undefined,
     0.6,

@@ -28,6 +28,8 @@ import {
 import { BOUNDARY, BRACKET, COMMA, word } from './terminals';
 
 const ADJUNCT_COST = 0.5;
+const PLACE_PHRASAL_VERB_PATTERN =
+  /^(live|stay|sit|stand|go|come|walk|run|sleep|fall|wait|jump|lie|play|move) (in|on|at|by|to|with|into|over|under)$/;
 
 /** After a clause, further phrases belong to that clause. */
 function isClosed({ complement, adjuncts }: Clause): boolean {
@@ -64,10 +66,12 @@ function getNominalCost(phrase: VerbPhrase, nominal: Nominal): number {
   const orderCost = phrase.adjuncts.length > 0 && phrase.verb !== 'be' ? 1.5 : 0;
   if (nominal.type === 'clause' && nominal.nonFiniteForm) return 2.5 + orderCost;
   if (isNounPredicate(phrase)) return orderCost + (phrase.object ? 1.2 : 0.2);
+  // "Live on the farm" has a place, not the phrasal verb "live on" with an object.
+  if (!phrase.object && PLACE_PHRASAL_VERB_PATTERN.test(phrase.verb)) return orderCost + 2;
   if (!phrase.object) return orderCost + (acceptsObject(phrase.verb) ? 0 : 2);
   if (!frames.DITRANSITIVE_VERBS.has(phrase.verb)) return Infinity;
   return (
-    orderCost + (isLikelyPerson(phrase.object) ? (isPronoun(phrase.object) ? -0.2 : 0.4) : 2.5)
+    orderCost + (isLikelyPerson(phrase.object) ? (isPronoun(phrase.object) ? -0.2 : 0.4) : 3.5)
   );
 }
 
@@ -198,6 +202,7 @@ export const VERB_COMPLEMENTS: Extension<Token, VerbPhrase>[] = [
   defineExtension(INFINITIVE, attachComplement, getInfinitiveCost),
   defineExtension(GERUND, attachComplement, (phrase) => {
     if (isClosed(phrase) || phrase.predicate) return Infinity;
+    if (/^(trouble|difficulty|problem)$/.test(getHead(phrase.object))) return -0.5;
     if (phrase.object) return /^(see|hear|watch|find|keep)$/.test(phrase.verb) ? 0.5 : Infinity;
     return frames.GERUND_VERBS.has(phrase.verb) ? -0.5 : Infinity;
   }),

@@ -19,6 +19,7 @@ export const ADVERB_MEANINGS = parseTable(`
   here is = આ; all = બધા; both = બંને; very = ખૂબ; relative where = જ્યાં; relative when = જ્યારે; relative why = જેના કારણે
   these days = આજકાલ; so far = અત્યાર સુધી; for free, free of charge = મફત; quickly = જલદી; again = ફરી; immediately = તરત
   the day after tomorrow, day after tomorrow = પરમ દિવસે; the day before yesterday, day before yesterday = ગયા પરમ દિવસે; perhaps = કદાચ; online = ઓનલાઇન; earlier = પહેલાં; at the bottom = નીચે; at the top = ઉપર; at the back = પાછળ; at a time = એક સમયે
+  than expected = ધાર્યા કરતાં; than usual = સામાન્ય કરતાં; than before = પહેલાં કરતાં; exactly = બરાબર; completely = સાવ; very well = ખૂબ સારી રીતે; late at night = મોડી રાત્રે; early in the morning = વહેલી સવારે; heavily = ખૂબ
 `);
 
 export const QUESTION_ADVERBS = parsePhraseSet(`
@@ -40,7 +41,8 @@ export const TIME_ADVERBS = parsePhraseSet(`
   too, as well, either, soon, recently, currently, later, then, no longer, anymore, any more, first,
   next time, last time, this time, all day, all night, really, probably, even, only, nowadays, finally,
   these days, so far, again, immediately, reportedly, originally, previously, initially, generally, normally,
-  the day after tomorrow, the day before yesterday, perhaps`);
+  the day after tomorrow, the day before yesterday, perhaps,
+  than expected, than usual, than before, late at night, early in the morning`);
 
 /** Adverbs that can be the object of a preposition: "from here", "since yesterday". */
 export const NOMINAL_ADVERBS = parseTable(`

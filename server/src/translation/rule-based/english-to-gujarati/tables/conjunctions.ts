@@ -42,7 +42,7 @@ export const SUBORDINATORS: ReadonlyMap<string, Subordinator> = new Map(
     since: { pattern: '_ તેથી', trailingPattern: 'કારણ કે _' },
     'ever since': { pattern: '_ ત્યારથી' },
     because: { pattern: '_ તેથી', trailingPattern: 'કારણ કે _' },
-    as: { pattern: 'જેમ કે _,', trailingPattern: 'કારણ કે _' },
+    as: { pattern: '_ તેથી', trailingPattern: 'કારણ કે _' },
     'now that': { pattern: 'હવે _ એટલે' },
     although: { pattern: '_ તેમ છતાં', trailingPattern: 'જોકે _' },
     though: { pattern: '_ તેમ છતાં', trailingPattern: 'જોકે _' },

@@ -8,7 +8,7 @@ export const DETERMINER_MEANINGS = parseTable(`
   one's = પોતાનું; inclusive our = આપણું; relative whose = જેનું; relative which = જે
   some = થોડું/કેટલુંક; any, no, neither = કોઈ; either = કોઈ પણ; every, each = દરેક
   all, all the, all of the = બધું; all this, all these = આ બધું; both, both the = બંને
-  another, one more = બીજું; such, such a, such an = આવું; several = ઘણું; various = વિવિધ
+  another = બીજું; one more = વધુ એક; such, such a, such an = આવું; several = ઘણું; various = વિવિધ
   many, much, a lot of, lots of, plenty of, a great deal of = ઘણું; a number of = અનેક
   so many, so much = આટલું બધું; too many, too much = બહુ વધારે; more, no more = વધુ
   some more, a little more, a few more = થોડું વધારે; any more = વધુ

@@ -34,8 +34,8 @@ export const MEASURE_NOUNS = parseWordSet(`
 
 /** Nouns whose first sense in WordNet is not the everyday one. An empty class is a thing. */
 export const NOUN_CLASS_CORRECTIONS = parseTable(`
-  people, police, family, staff, parent, baby, driver, guest, someone, boss, customer, passenger, guide = person
-  time, hour, minute, while, weekend = time; water, milk, tea, mango, rice, fruit, egg, fish, onion, potato = food
+  person, man, human, people, police, family, staff, parent, baby, driver, guest, someone, boss, customer, passenger, guide = person
+  time, hour, minute, while, weekend = time; animal = animal; food, water, milk, tea, mango, rice, fruit, egg, fish, onion, potato = food
   table, bank, school, class, head, side, queue, line, place, bottom, top, front, back = `);
 
 /** Gujarati nouns that are the same in the plural. */

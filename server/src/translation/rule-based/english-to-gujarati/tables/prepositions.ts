@@ -45,11 +45,12 @@ export const POSTPOSITIONS = parseTable(`
   for/amount = માં; above/amount, over/amount = થી વધુ; to/amount = સુધી; from/amount, by/amount = થી
   on/record = માં; in/adverbOfPlace = ∅; under/number = થી નીચે; at/event = માં
   as of = સુધીમાં; under/condition = હેઠળ
+  to the right of, on the right of = ની જમણી બાજુએ; to the left of, on the left of = ની ડાબી બાજુએ; in the middle of = ની વચ્ચે; out of/condition = ની બહાર; on/storey = ે; from/side = થી; at the end of = ના અંતે
 `);
 
 /** The postposition of a phrase that modifies a noun, where it is not the adverbial one. */
 export const ATTRIBUTIVE_POSTPOSITIONS = parseTable(`
-  like = જેવું; to = નું; from = નું; about = વિશેનું;  between = વચ્ચેનું; with = સાથેનું
+  like = જેવું; to = નું; from = નું; about = વિશેનું;  between = વચ્ચેનું 
   on = પરનું; at = ખાતેનું; against = સામેનું; near = પાસેનું; without = વગરનું
 `);
 

@@ -10,8 +10,9 @@ export const DITRANSITIVE_VERBS = parseWordSet(`
 export const BENEFACTIVE_VERBS = parseWordSet('bring buy get make find book save order leave');
 
 /** Verbs with an adjective that describes the subject: "looks tired". */
-export const LINKING_VERBS = parseWordSet(`
-  be become get feel look seem appear sound taste smell stay remain keep turn grow go fall prove`);
+export const LINKING_VERBS = parsePhraseSet(`
+  be, become, get, feel, look, seem, appear, sound, taste, smell, stay, remain, keep, turn, grow, go, fall,
+  prove, turn out`);
 
 /** Linking verbs that also take a noun. */
 export const NOUN_LINKING_VERBS = parseWordSet('be become remain seem');
@@ -31,7 +32,7 @@ export const REPORTING_VERBS = parsePhraseSet(`
   show, find, find out, make sure, ensure, agree, admit, confirm, warn, argue, insist, decide, notice, see,
   learn, discover, reveal, indicate, expect, assume, ask, wonder, check, doubt, fear, write, reply, estimate,
   predict, deny, inform, remind, appear, mention, conclude, declare, recommend, prove, look like, let know,
-  shout, comment, imagine, point out, keep in mind`);
+  teach, shout, comment, imagine, point out, keep in mind`);
 
 /** Verbs whose object is the person addressed. */
 export const ADDRESSING_VERBS = parseWordSet(
@@ -42,7 +43,7 @@ export const ADDRESSING_VERBS = parseWordSet(
 export const INFINITIVE_VERBS = parsePhraseSet(`
   want, need, have, like, love, hate, prefer, try, begin, start, continue, decide, forget, remember, learn,
   plan, hope, promise, agree, refuse, fail, manage, seem, appear, tend, expect, intend, choose, wish, attempt,
-  offer, help, aim, seek, afford, get, happen, mean, deserve, threaten, claim, propose`);
+  turn out, prove, offer, help, aim, seek, afford, get, happen, mean, deserve, threaten, claim, propose`);
 
 /** Verbs with an object and an infinitive: "ask him to wait". */
 export const OBJECT_INFINITIVE_VERBS = parseWordSet(`

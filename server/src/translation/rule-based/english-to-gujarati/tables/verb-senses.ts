@@ -38,7 +38,7 @@ export const VERB_SENSES = parseTable(`
   make/decision = લેવું:t; make/copy = કાઢવું:t; make/money = કમાવું:i; make/infinitive = મજબૂર કરવું:t
   let = દેવું:t; allow/infinitive, permit/infinitive = મંજૂરી આપવી:t+ને; allow/passive = મંજૂરી હોવી:i
   leave/intransitive = નીકળવું:i; leave/subject:vehicle, depart = ઊપડવું:i; leave/building, leave/home = નીકળવું:i+થી
-  leave/thing, leave/resultative = મૂકવું:t; leave/passive = બાકી હોવું:i
+  leave/object+in, leave/object+on, leave/object+at, leave/object+with, leave/bag, leave/luggage, leave/message, leave/resultative = મૂકવું:t; leave/passive = બાકી હોવું:i
   work/subject:thing = ચાલવું:i; run/subject:thing, run/subject:vehicle = ચાલવું:i; move/intransitive = ખસવું:i; move/+to = રહેવા જવું:i
   stop/gerund, stop/medicine, stop/work = બંધ કરવું:t; stop/subject:vehicle = ઊભું રહેવું:i; stop/vehicle = ઊભું રાખવું:t
   stop/subject:rain = બંધ થવું:i; stop/imperative = રોકવું:t; start/gerund, start/infinitive, begin/gerund, begin/infinitive = શરૂ કરવું:t
@@ -75,7 +75,8 @@ export const VERB_SENSES = parseTable(`
   spend/intransitive = ખર્ચ કરવો:t; work/subject:person = કામ કરવું:t
   collect/thing = લેવું:t; teach/intransitive = ભણાવવું:t; burn/passive = બળી જવું:i; move/subject:thing = ખસવું:i; cover/kilometre = કાપવું:t; require/passive = જરૂરી હોવું:i; deduct/passive = કપાવું:i; sell/passive = વેચાવું:i
   apply/subject:thing = લાગુ પડવું:i; fail/+in = નાપાસ થવું:i; turn down/volume, turn down/music, turn down/fan, turn down/gas = ધીમું કરવું:t
-  teach/person = ભણાવવું:t; like/adjective, like/resultative = લાગવું:d; go on/subject:thing = ચાલવું:i; charge/intransitive = પૈસા લેવા:t
+  teach/howTo = શીખવવું:t; teach/person = ભણાવવું:t; like/adjective, like/resultative = લાગવું:d; go on/subject:thing = ચાલવું:i; charge/intransitive = પૈસા લેવા:t
+  agree with = સંમત હોવું:i+સાથે; serve/passive = પીરસવું:t; go up/subject:thing = વધવું:i; go down/subject:thing = ઘટવું:i; ride/animal = સવારી કરવી:t+પર; pass/urine = કરવું:t; revise/intransitive = પુનરાવર્તન કરવું:t
 `);
 
 /** How a verb joins its non-finite complement, where that is not the genitive: જવા દો, કરવામાં મદદ. */

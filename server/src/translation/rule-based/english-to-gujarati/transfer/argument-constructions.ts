@@ -1,6 +1,11 @@
 /** English clauses whose subject, object or adjuncts take other roles in Gujarati. */
 import { deriveVerb } from '@/common/gujarati/morphology/verb-derivation';
-import { getFirstClause, getHead, updateFirstClause } from '../sentence-tree';
+import {
+  createPrepositionalPhrase,
+  getFirstClause,
+  getHead,
+  updateFirstClause,
+} from '../sentence-tree';
 import { POSSESSIVE_DETERMINERS } from '../tables/determiners';
 import { ADDRESSING_VERBS } from '../tables/verb-frames';
 import { VERB_PREPOSITIONS } from '../tables/verb-prepositions';
@@ -40,7 +45,13 @@ export const ARGUMENT_CONSTRUCTIONS: Construction[] = [
       const isRaising = isPassive
         ? /^(say|believe|think|report|know|consider)$/.test(verb)
         : /^(seem|appear)$/.test(verb);
-      if (!isRaising || !complement || !getFirstClause(complement).nonFiniteForm) return undefined;
+      if (
+        !isRaising ||
+        !complement ||
+        (!isPassive && getFirstClause(complement).predicate) ||
+        !getFirstClause(complement).nonFiniteForm
+      )
+        return undefined;
       return {
         ...clause,
         subject: undefined,
@@ -81,7 +92,10 @@ export const ARGUMENT_CONSTRUCTIONS: Construction[] = [
         modality,
         isPerfect,
         isNegative: isNegative || effect.isNegative,
-        leadingAdjuncts: [...leadingAdjuncts, cause],
+        leadingAdjuncts,
+        adjuncts: [cause, ...effect.adjuncts],
+        mood: clause.mood,
+        isYesNoQuestion: clause.isYesNoQuestion,
       };
     },
   },
@@ -131,6 +145,49 @@ export const ARGUMENT_CONSTRUCTIONS: Construction[] = [
             gujaratiVerb: parseVerb('કહેવા માગવું:i'),
           }
         : undefined,
+  },
+  {
+    example: 'I have trouble breathing → મને શ્વાસ લેવામાં તકલીફ પડે છે',
+    rewrite: (clause) => {
+      const { verb, object, complement } = clause;
+      if (
+        verb !== 'have' ||
+        !object ||
+        complement?.type !== 'clause' ||
+        complement.nonFiniteForm !== 'gerund'
+      )
+        return undefined;
+      const adjuncts = [...clause.adjuncts, createPrepositionalPhrase('in', complement)];
+      return {
+        ...clause,
+        verb: 'experience',
+        complement: undefined,
+        isProgressive: false,
+        adjuncts,
+        gujaratiVerb: parseVerb('પડવું:d'),
+      };
+    },
+  },
+  {
+    example: 'It turned out to be true → તે સાચું નીકળ્યું',
+    rewrite: (clause) => {
+      const inner = clause.complement;
+      const isLinking =
+        /^(turn out|seem|appear|prove)$/.test(clause.verb) &&
+        inner?.type === 'clause' &&
+        inner.nonFiniteForm &&
+        inner.verb === 'be' &&
+        inner.predicate &&
+        !inner.isNegative;
+      return isLinking
+        ? {
+            ...clause,
+            complement: undefined,
+            predicate: inner.predicate,
+            adjuncts: [...clause.adjuncts, ...inner.adjuncts],
+          }
+        : undefined;
+    },
   },
   {
     example: 'Buy milk too → દૂધ પણ ખરીદો',

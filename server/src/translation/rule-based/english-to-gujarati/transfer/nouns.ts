@@ -6,8 +6,10 @@ import { parseMeanings } from '@/common/lexicon/parse-meanings';
 import type { Nominal, NounPhrase } from '../../clause';
 import { findEntry } from '../../lexicon/lexicon';
 import type { NounClass } from '../../lexicon/translation-entry';
+import { parseTable } from '../../parse-table';
 import { getHead } from '../sentence-tree';
 import { NOMINAL_ADVERBS } from '../tables/adverbs';
+import { AMBIGUOUS_NOUNS } from '../tables/ambiguous-words';
 import { MEASURE_NOUNS, NOUN_CLASS_CORRECTIONS, NOUN_SENSES } from '../tables/noun-senses';
 import { ABBREVIATIONS, HONORIFIC_NOUNS, LANGUAGES, TITLES } from '../tables/noun-kinds';
 import { PERSONAL_PRONOUNS, PRONOUN_MEANINGS } from '../tables/pronouns';
@@ -18,8 +20,8 @@ export interface GujaratiNoun {
   gender: Gender;
   /** The text is already a plural: ચોખા, લોકો. */
   isPlural: boolean;
-  /** The lexicon lacks the word, so `text` is a transliteration. */
-  isUnknown?: boolean;
+  /** The word is ambiguous, or the lexicon lacks it and `text` is a transliteration. */
+  isGuess?: boolean;
 }
 
 function createNoun({ text, gender = 'neuter', isPlural = false }: Meaning): GujaratiNoun {
@@ -30,6 +32,18 @@ function parseNoun(notation: string): GujaratiNoun {
   return createNoun(parseMeanings(notation)[0] ?? { text: notation });
 }
 
+/** The suffixes of respect that Gujarati adds to a given name. */
+const NAME_SUFFIXES = parseTable('bhai = ભાઈ; ben = બેન; ji = જી');
+
+function translateUnlistedName(name: string): string {
+  const [, stem = '', suffix = ''] = /^(.{3,})(bhai|ben|ji)$/.exec(name) ?? [];
+  if (stem === '') return transliterateName(name);
+  return (
+    (findEntry(stem, 'name')?.meanings[0]?.text ?? transliterateName(stem)) +
+    NAME_SUFFIXES.get(suffix)
+  );
+}
+
 function translateName(phrase: NounPhrase): GujaratiNoun {
   const { head, modifiers = [] } = phrase;
   const meaning = findEntry(head, 'name')?.meanings[0];
@@ -38,9 +52,9 @@ function translateName(phrase: NounPhrase): GujaratiNoun {
       ? 'તારીખ'
       : (meaning?.text ??
         ABBREVIATIONS.get(head.toLowerCase().replace('.', '')) ??
-        transliterateName(head));
+        translateUnlistedName(head));
   const firstName = getHead(modifiers.find((modifier) => modifier.type === 'noun')) || head;
-  const isFeminine = /^(mrs|ms|miss)\.?$|(a|i|ben)$/.test(firstName);
+  const isFeminine = /^(mrs|ms|miss)\.?$|(a|(?<!bha|j)i|ben)$/.test(firstName);
   const gender =
     findEntry(firstName, 'name')?.meanings[0]?.gender ?? (isFeminine ? 'feminine' : 'masculine');
   return { text, gender, isPlural: meaning?.isPlural ?? false };
@@ -74,8 +88,8 @@ function translateCommonNoun(phrase: NounPhrase): GujaratiNoun {
   const notation = findNounSense(phrase) ?? ABBREVIATIONS.get(head) ?? NOMINAL_ADVERBS.get(head);
   if (notation !== undefined) return parseNoun(notation);
   const meaning = (findEntry(head, 'noun') ?? findEntry(head, 'name'))?.meanings[0];
-  if (meaning) return createNoun(meaning);
-  return { ...createNoun({ text: transliterateName(head) }), isUnknown: head !== '' };
+  if (meaning) return { ...createNoun(meaning), isGuess: AMBIGUOUS_NOUNS.has(head) };
+  return { ...createNoun({ text: transliterateName(head) }), isGuess: head !== '' };
 }
 
 /** Returns the Gujarati word for the head of `phrase`, in its citation form. */
@@ -126,6 +140,7 @@ export function findMeasuredNominal(phrase: NounPhrase): Nominal | undefined {
 function isHonorific({ head, modifiers = [] }: NounPhrase): boolean {
   return (
     HONORIFIC_NOUNS.has(head) ||
+    /^[A-Z].{2,}(bhai|ben|ji)$/.test(head) ||
     modifiers.some((modifier) => TITLES.has(getHead(modifier).replace('.', '')))
   );
 }

@@ -41,6 +41,7 @@ export function listObjectKinds(nominal: Nominal): string[] {
   )
     return ['duration'];
   if (head === 'day') return ['day'];
+  if (head === 'floor' && nominal.modifiers) return ['storey'];
   if (quantity && /^(rupee|dollar|pound|euro|percent|point)$/.test(head)) return ['amount'];
   // A name that the lexicon lacks can be a place as well as a person.
   if (category === 'name' && !nominal.modifiers && !findEntry(head, 'name'))
@@ -86,7 +87,10 @@ export function selectPostposition(
   const objectKinds = listObjectKinds(object);
   const isTime = objectKinds.some((kind) => /duration|day|date|[tT]ime/.test(kind));
   const governed = isTime ? undefined : VERB_PREPOSITIONS.get(`${verb} ${preposition}`);
-  if (governed !== undefined && governed !== 'object') return governed;
+  // Only what can receive takes the dative: "send it to school" names a goal.
+  const isPlace =
+    governed === 'ને' && objectKinds.some((kind) => /^(destination|building|place)$/.test(kind));
+  if (governed !== undefined && governed !== 'object' && !isPlace) return governed;
   const isGoal =
     !isTime &&
     ((preposition === 'to' && MOTION_VERBS.has(verb)) ||

@@ -28,6 +28,8 @@ function normalizeSpelling(word: string): string {
     .replace(/(?<=[^aeiou])y(?![aeiou])/g, 'i')
     .replace(/(?<=[^aeiou])i(?=[aou])/g, 'iy')
     .replace(/(?<=[aeiou].*[^aeiou])e$/, '')
+    .replace(/ow(?![aeiou])/g, 'o')
+    .replace(/ay$/, 'e')
     .replace(/ai$/, 'aaee')
     .replace(/i$/, 'ee')
     .replace(/a$/, 'aa');

@@ -7,6 +7,7 @@ import { parseMeanings } from '@/common/lexicon/parse-meanings';
 import type { Clause, Nominal } from '../../clause';
 import { findEntry } from '../../lexicon/lexicon';
 import { getFirstClause, getHead } from '../sentence-tree';
+import { AMBIGUOUS_VERBS } from '../tables/ambiguous-words';
 import { LANGUAGES } from '../tables/noun-kinds';
 import { VERB_SENSES } from '../tables/verb-senses';
 import { getNounClass, isAnimate } from './nouns';
@@ -23,7 +24,8 @@ export interface GujaratiVerb {
   nounAgreement?: Agreement;
   objectPostposition?: string;
   subjectPostposition?: string;
-  isUnknown?: boolean;
+  /** The verb is ambiguous, or the lexicon lacks it. */
+  isGuess?: boolean;
 }
 
 /** Light verbs that make a conjunct verb transitive, whatever the English verb is. */
@@ -92,7 +94,11 @@ function listSenseConditions(clause: Clause): string[] {
     predicate?.type === 'adjective' ? 'adjective' : '',
     clause.isPassive ? 'passive' : '',
     getHead(object),
-    ...adjuncts.map((adjunct) => (adjunct.type === 'preposition' ? `+${adjunct.preposition}` : '')),
+    ...adjuncts.flatMap((adjunct) =>
+      adjunct.type === 'preposition'
+        ? [`${hasObject ? 'object' : ''}+${adjunct.preposition}`, `+${adjunct.preposition}`]
+        : [],
+    ),
     clause.indirectObject ? 'indirectObject' : '',
     ...listNominalConditions(object ?? (clause.isPassive ? subject : undefined)),
     ...subjectConditions.map((condition) => `subject:${condition}`),
@@ -132,7 +138,10 @@ export function translateVerb(clause: Clause): GujaratiVerb {
     .find((value) => VERB_SENSES.has(value));
   const notation = VERB_SENSES.get(key ?? clause.verb);
   if (notation !== undefined) return parseVerb(notation);
-  const meaning = selectMeaning(clause, findEntry(clause.verb, 'verb')?.meanings ?? []);
-  if (meaning) return createVerb(meaning);
-  return { ...parseVerb(`${transliterateName(clause.verb)} કરવું:t`), isUnknown: true };
+  const meanings = findEntry(clause.verb, 'verb')?.meanings ?? [];
+  const meaning = selectMeaning(clause, meanings);
+  const isAmbiguous =
+    AMBIGUOUS_VERBS.has(clause.verb) || (clause.verb.includes(' ') && meanings.length > 3);
+  if (meaning) return { ...createVerb(meaning), isGuess: isAmbiguous };
+  return { ...parseVerb(`${transliterateName(clause.verb)} કરવું:t`), isGuess: true };
 }
