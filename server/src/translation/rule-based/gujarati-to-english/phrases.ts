@@ -2,6 +2,7 @@ import {
   HUMAN_PRONOUNS,
   PARADIGM_PRONOUNS,
   PERSONAL_PRONOUNS,
+  QUANTIFIER_PRONOUNS,
   QUESTION_WORDS,
   RELATIVE_PRONOUNS,
 } from './tables/pronouns';
@@ -87,12 +88,12 @@ export function isArgument(phrase: Phrase): boolean {
 
 export function convertToPronoun(determiner: Phrase): Phrase {
   const { lemma, text } = determiner.head;
-  const universal =
-    lemma === 'બધું' || lemma === 'દરેક' ? (text === 'બધું' ? 'everything' : 'everyone') : undefined;
+
   const english =
     PERSONAL_PRONOUNS.get(lemma) ??
     PARADIGM_PRONOUNS.get(lemma) ??
-    universal ??
+    QUANTIFIER_PRONOUNS.get(text) ??
+    QUANTIFIER_PRONOUNS.get(lemma) ??
     determiner.head.english;
   const nounClass = HUMAN_PRONOUNS.has(english) ? 'person' : undefined;
   return { ...determiner, head: { ...determiner.head, category: 'pronoun', english, nounClass } };

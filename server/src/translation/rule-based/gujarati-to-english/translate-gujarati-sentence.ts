@@ -9,6 +9,7 @@ import { parseSegments } from './grammar/parse-segments';
 import { createWord } from './phrases';
 import { linkSegments } from './transfer/link-segments';
 import { selectSenses } from './analysis/select-senses';
+import { listOmissions } from './generation/list-omissions';
 
 const CLOSING_MARKS: Record<string, string> = {
   '(': ')',
@@ -62,7 +63,13 @@ function translateTokens(tokens: Token[], discourse: Discourse): string {
   if (words.length > MAXIMUM_RELIABLE_WORD_COUNT || words.some(({ isGuess }) => isGuess))
     discourse.isApproximate = true;
   const segments = linkSegments(parseSegments(words));
-  return tidyPunctuation(renderSegments(segments, { discourse, renderEmbeddedClause }));
+  const text = renderSegments(segments, { discourse, renderEmbeddedClause });
+  const omissions = listOmissions(words, text);
+  if (omissions.length === 0) return tidyPunctuation(text);
+  discourse.isApproximate = true;
+  return tidyPunctuation(
+    text.replace(/[.?!]*$/, (ending) => ` [${omissions.join(', ')}]${ending}`),
+  );
 }
 
 export function translateGujaratiSentence(sentence: string): Translation {

@@ -10,6 +10,7 @@ export interface Token {
 
 const TOKEN_PATTERN = new RegExp(
   [
+    String.raw`(?<amount>(?<![ઁ-ૣ])ર[ૂુ]\. ?\d+(?:[.,]\d+)*)`,
     // Initials and abbreviations keep their full stops: યુ.એસ., ડૉ.
     String.raw`(?<word>(?:[ઁ-ૣ]{1,4}\.){2,}|[ઁ-ૣ]{1,4}\.(?= )|[ઁ-ૣ\u200c\u200d]+)`,
     String.raw`(?<number>[$₹£€¥]?\d+(?:[.,:/–-]\d+)*%?(?![A-Za-z\d]))`,
@@ -31,6 +32,8 @@ export function tokenize(sentence: string): Token[] {
     .replace(INNER_HYPHEN_PATTERN, ' ')
     .replace(/"+/g, '"');
   return [...text.matchAll(TOKEN_PATTERN)].map((match): Token => {
+    if (match.groups?.amount)
+      return { text: match[0].replace(/^\D+/, 'Rs. '), kind: 'number', isAttached: false };
     const kinds = ['word', 'number', 'literal'] as const;
     const kind = kinds.find((name) => match.groups?.[name]) ?? 'punctuation';
     return {

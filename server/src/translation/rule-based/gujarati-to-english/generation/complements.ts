@@ -10,13 +10,14 @@ import { convertToAdverb, renderComparedModifier, renderModifier } from './modif
 import { renderNounPhrase, renderPrepositionalPhrase } from './noun-phrases';
 import { joinWords } from './orthography';
 import { getReflexive } from './pronouns';
+import { inflect } from '@/common/english/inflect';
 
 const DOUBLE_OBJECT_VERBS = parseWordSet(
   'give tell show send teach ask offer lend pay bring call wish take',
 );
 /** Verbs after which an adjective describes the subject or the object. */
 const LINKING_VERBS = parseWordSet(`
-  be have become seem remain look feel keep make get find consider stay leave prove sound turn declare`);
+  be have become seem remain look feel keep make get find show consider stay leave prove sound turn declare`);
 const TIME_ADVERB_PATTERN =
   /^(today|tomorrow|yesterday|tonight|last |this |now|right now|every day|soon|later|yet|again|so far|these days|earlier|first|for the first)/;
 const MOTION_VERB_PATTERN = /^(go|come|reach|return|take|bring|send|deliver|arrive|walk|drop)\b/;
@@ -31,7 +32,14 @@ function isComparison({ marker }: Phrase): boolean {
   return marker.startsWith('કરતા');
 }
 
+/** પછી પણ is "even after". */
+export function isConcessive({ marker, particle }: Phrase): boolean {
+  return particle === 'પણ' && /^(પછી|બાદ|વગર|વિના|છતાં)$/.test(marker);
+}
+
 export function renderAdjunct(phrase: Phrase, context: Context): string {
+  if (isConcessive(phrase) && phrase.marker !== 'છતાં')
+    return `even ${renderAdjunct({ ...phrase, particle: undefined }, context)}`;
   if (phrase.verb) return context.renderEmbeddedClause(phrase, context, false);
   // An agent or a recipient that found no role shows that the verb was misread.
   const isStranded = (phrase.marker === ERGATIVE || phrase.marker === DATIVE) && isAnimate(phrase);
@@ -70,20 +78,30 @@ export function renderPredicate(predicate: Phrase, roles: Roles, context: Contex
     );
   if (predicate.marker === GENITIVE && hasCategory(predicate, 'pronoun'))
     return renderNounPhrase(predicate, 'predicate', context);
-  if (predicate.marker === GENITIVE && predicate.head.english === 'year')
+  if (
+    predicate.marker === GENITIVE &&
+    predicate.head.english === 'year' &&
+    roles.subject &&
+    isAnimate(roles.subject)
+  )
     return `${renderNounPhrase(predicate, 'predicate', context)} old`;
-  if (predicate.marker) return renderPrepositionalPhrase(predicate, context);
+  const isPrice =
+    predicate.marker === GENITIVE && /^(rupee|how much)$/.test(predicate.head.english);
+  if (predicate.marker && !isPrice) return renderPrepositionalPhrase(predicate, context);
   if (hasCategory(predicate, 'adverb')) return renderModifier(predicate);
   if (!hasCategory(predicate, 'adjective'))
     return renderNounPhrase(predicate, 'predicate', context);
-  if (!LINKING_VERBS.has(roles.verb)) return renderAdjunct(predicate, context);
+  const isCompared = roles.adjuncts.some(isComparison);
+  if (!LINKING_VERBS.has(roles.verb)) {
+    const adverb = renderAdjunct(predicate, context);
+    return isCompared && !/ |er$/.test(adverb)
+      ? inflect(adverb.replace('well', 'good'), 'comparative')
+      : adverb;
+  }
   if (predicate.head.isGuess) context.discourse.isApproximate = true;
   const complement =
     predicate.complement && renderPrepositionalPhrase(predicate.complement, context);
-  return joinWords(
-    renderComparedModifier(predicate, roles.adjuncts.some(isComparison)),
-    complement,
-  );
+  return joinWords(renderComparedModifier(predicate, isCompared), complement);
 }
 
 /** Orders adjuncts: the reverse of the source, with times and then clauses last. */
@@ -108,8 +126,9 @@ function renderObject(object: Phrase, verb: string, context: Context): string {
   const thirdPersonPronoun = isPerson ? (context.discourse.personPronoun ?? 'he') : 'it';
   const text = renderNounPhrase(object, 'object', { ...context, thirdPersonPronoun });
   const isDestination =
-    /^(go|come|return|move)( back)?$/.test(verb) &&
-    (hasCategory(object, 'name') || object.head.nounClass === 'location') &&
+    (/^(go|come)( back)?$/.test(verb) ||
+      (/^(return|move)$/.test(verb) &&
+        (hasCategory(object, 'name') || object.head.nounClass === 'location'))) &&
     object.head.english !== 'home';
   const preposition = isDestination
     ? 'to'
@@ -130,15 +149,18 @@ export function renderComplements(verbText: string, roles: Roles, context: Conte
       verb: undefined,
       thirdPersonPronoun: context.discourse.personPronoun ?? 'he',
     });
+  const hasPronounObject = object !== undefined && /^(he|it|they)$/.test(object.head.english);
   const isRecipientFirst =
+    !hasPronounObject &&
     DOUBLE_OBJECT_VERBS.has(verb) &&
     !roles.features.isPassive &&
     (hasCategory(indirectObject, 'pronoun') || !/^(give|send|bring|pay)$/.test(verb));
-  const isObjectControlled = object?.verb !== undefined || /^(make|consider|call|name)$/.test(verb);
+  const isObjectControlled =
+    (object?.verb !== undefined && verb !== 'explain') || /^(make|consider|call|name)$/.test(verb);
   const precedes =
     isRecipientFirst ||
     isObjectControlled ||
-    (!object && !/^(say|speak|explain|suggest|seem)$/.test(verb));
+    (!object && !roles.features.isPassive && !/^(say|speak|explain|suggest|seem)$/.test(verb));
 
   const particle = hasCategory(object, 'pronoun')
     ? (PARTICLE_PATTERN.exec(verbText)?.[0] ?? '')

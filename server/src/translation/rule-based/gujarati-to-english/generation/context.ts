@@ -21,6 +21,7 @@ export interface Context {
   /** The English noun or adjective that a prepositional phrase completes. */
   governor?: string;
   isPerfect?: boolean;
+  isPast?: boolean;
   /** The English for તે in this position. */
   thirdPersonPronoun?: string;
   /** Phrases contain clauses. Passing the function avoids an import cycle. */

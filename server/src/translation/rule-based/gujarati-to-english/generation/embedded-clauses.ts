@@ -39,11 +39,14 @@ function renderWithTense(
   context: Context,
   omitsSubject: boolean,
 ): string {
-  const isPast = roles.features.nonFiniteForm === 'perfective' && clause.head.lemma !== COPULA;
+  const isPast =
+    context.isPast ||
+    (roles.features.nonFiniteForm === 'perfective' && clause.head.lemma !== COPULA);
   const features: VerbGroup = {
     ...roles.features,
     tense: isPast ? 'past' : 'present',
     nonFiniteForm: undefined,
+    isPerfect: roles.features.isPerfect && !isPast,
   };
   const discourse = {
     ...context.discourse,
@@ -170,7 +173,9 @@ function renderSingleClause(clause: Phrase, context: Context, isModifier: boolea
     return renderModifyingClause(clause, roles, context);
   if (clause.verb.nonFiniteForm === 'agentive')
     return `the one ${renderModifyingClause(clause, roles, context)}`;
-  const conjunction = CLAUSE_CONJUNCTIONS.get(clause.marker);
+  const isImmediate =
+    clause.particle === 'જ' && clause.verb.nonFiniteForm === 'imperfective' && !clause.marker;
+  const conjunction = isImmediate ? 'as soon as' : CLAUSE_CONJUNCTIONS.get(clause.marker);
   if (conjunction && (roles.subject || clause.head.lemma === COPULA)) {
     return `${conjunction} ${renderWithTense(clause, roles, context, false)}`;
   }

@@ -12,6 +12,7 @@ import { NEGATIVE_FORMS } from '../tables/pronouns';
 import type { Roles } from '../transfer/roles';
 import { DATIVE, type Phrase } from '../tree';
 import {
+  isConcessive,
   PREVERBAL_ADVERBS,
   renderAdjunct,
   renderComplements,
@@ -42,7 +43,7 @@ function extractFrontedPhrase(roles: Roles, context: Context): string | undefine
   if (isFronted(subject)) return undefined;
   if (isFronted(predicate)) {
     roles.predicate = undefined;
-    return renderPredicate(predicate, roles, assertiveContext).replace('what kind', 'how');
+    return renderPredicate(predicate, roles, assertiveContext);
   }
   if (isFronted(object)) {
     roles.object = undefined;
@@ -55,9 +56,7 @@ function extractFrontedPhrase(roles: Roles, context: Context): string | undefine
   if (!adjunct) return undefined;
   if (!roles.adjuncts.includes(adjunct)) roles.indirectObject = undefined;
   roles.adjuncts = removePhrases(roles.adjuncts, adjunct);
-  return renderAdjunct(adjunct, assertiveContext)
-    .replace('from where', 'where')
-    .replace(/^in which$/, 'in which');
+  return renderAdjunct(adjunct, assertiveContext).replace('from where', 'where');
 }
 
 function extractAdjuncts(roles: Roles, matches: (phrase: Phrase) => boolean): Phrase[] {
@@ -111,7 +110,9 @@ function renderPreverbalAdverbs(roles: Roles, context: Context): string[] {
     roles.predicate,
     ...roles.adjuncts,
   ];
-  const hasAdditive = phrases.some((phrase) => /^(પણ|ય|યે)$/.test(phrase?.particle ?? ''));
+  const hasAdditive = phrases.some(
+    (phrase) => phrase && /^(પણ|ય|યે)$/.test(phrase.particle ?? '') && !isConcessive(phrase),
+  );
   return hasAdditive ? [...adverbs, roles.features.isNegative ? 'even' : 'also'] : adverbs;
 }
 
@@ -223,6 +224,7 @@ export function renderFiniteClause(
     ...outer,
     verb: roles.verb,
     isPerfect: roles.features.isPerfect,
+    isPast: roles.features.tense === 'past',
     isNonAssertive,
     thirdPersonPronoun: outer.discourse.personPronoun,
   };

@@ -1,6 +1,6 @@
 import { inflect, isUncountableNoun } from '@/common/english/inflect';
 import { getIndefiniteArticle } from '@/common/english/indefinite-article';
-import { hasCategory, isAnimate, isNominalWord } from '../phrases';
+import { hasCategory, isAnimate, isDuration, isNominalWord } from '../phrases';
 import {
   INVARIANT_UNITS,
   MEASURE_NOUNS,
@@ -40,7 +40,8 @@ function renderDeterminer(determiner: Phrase, noun: Phrase, context: Context): s
   const isCounted = isPlural(noun) && !isUncountableNoun(noun.head.english);
   const text = (isCounted && PLURAL_DETERMINERS[english]) || english;
   if (text === 'such' && !isCounted && !isUncountableNoun(noun.head.english)) return 'such a';
-  return (context.isNonAssertive && NON_ASSERTIVE_FORMS.get(text)) || text;
+  const isIndefinite = context.isNonAssertive && /^(કોઈ|કંઈ)/.test(determiner.head.lemma);
+  return (isIndefinite && NON_ASSERTIVE_FORMS.get(text)) || text;
 }
 
 /** Returns whether English puts `possessor` first, with 's. */
@@ -107,6 +108,13 @@ function addModifier(
     hasCategory(modifier.dependents[0], 'numeral')
   ) {
     parts.premodifiers.push(`${modifier.dependents.map(renderModifier).join(' ')}-year-old`);
+  } else if (
+    modifier.marker === GENITIVE &&
+    isDuration(modifier) &&
+    /^(leave|holiday|experience|salary|rent|notice|time)$/.test(noun.head.english)
+  ) {
+    const span = renderNounPhrase(modifier, 'oblique', context);
+    parts.determiners.push(span.endsWith('s') ? `${span}'` : `${span}'s`);
   } else if (modifier.marker) {
     parts.postmodifiers.unshift(
       renderPrepositionalPhrase(modifier, {
@@ -136,7 +144,12 @@ function renderCompoundPart({ head, label }: Phrase, noun: Phrase): string {
     MEASURE_NOUNS.has(head.english) &&
     noun.dependents.some((other) => hasCategory(other, 'numeral', 'determiner'))
   ) {
-    const isCounted = isPlural({ ...noun, head }) && !INVARIANT_UNITS.has(head.english);
+    if (head.english === 'percent' && !noun.head.isPlural) return head.english;
+    if (noun.dependents.some((other) => other.head.english === 'half'))
+      return `a ${head.english} of`;
+    const isCounted =
+      isPlural({ ...noun, head: { ...head, isPlural: false } }) &&
+      !INVARIANT_UNITS.has(head.english);
     return `${isCounted ? inflect(head.english, 'plural') : head.english} of`;
   }
   if (/^(rupee|dollar|euro)$/.test(head.english)) return inflect(head.english, 'plural');

@@ -1,5 +1,5 @@
 import { isPersonalPronoun } from '../phrases';
-import { PLURAL_NOUNS } from '../tables/noun-classes';
+import { PLURAL_NOUNS, TIME_UNITS } from '../tables/noun-classes';
 import { ENGLISH_PRONOUN_FORMS, NON_ASSERTIVE_FORMS } from '../tables/pronouns';
 import type { Phrase } from '../tree';
 import type { Context, Role } from './context';
@@ -11,6 +11,11 @@ const REFLEXIVE_COLUMN = 3;
 export function isPlural({ head, dependents, coordination }: Phrase): boolean {
   if (coordination?.conjunction === 'and') return true;
   if (head.lemma === 'સમય') return false;
+  if (
+    TIME_UNITS.has(head.english) &&
+    dependents.some((other) => /^(a lot of|some|so much|how much)$/.test(other.head.english))
+  )
+    return true;
   if (head.category === 'numeral') return head.english !== 'one' && !/^\d/.test(head.english);
   return (
     head.category !== 'name' &&

@@ -148,6 +148,15 @@ function renderSegment(segments: LinkedSegment[], index: number, context: Contex
     isCondition: CONDITION_PATTERN.test(conjunction),
     followsCondition: CONDITION_PATTERN.test(previous?.conjunction ?? ''),
   };
+  const isReportedCommand =
+    conjunction === 'that' &&
+    roles.features.isSubjunctive &&
+    !roles.subject &&
+    previous?.phrases[0]?.head.lemma === 'કહેવું';
+  if (isReportedCommand) {
+    const verb = { ...source.verb, nonFiniteForm: 'infinitive' as const };
+    return context.renderEmbeddedClause({ ...clause, verb }, context, false);
+  }
   const alternative = source.verb.hasAlternative && isQuestion && 'or not';
   return joinWords(conjunction, renderFiniteClause(clause, roles, style, context), alternative);
 }

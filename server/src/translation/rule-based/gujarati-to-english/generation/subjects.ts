@@ -8,7 +8,7 @@ import { getPronounFor } from './pronouns';
 
 /** Verbs whose subject તે is more often a thing than a person. */
 const IMPERSONAL_VERBS = parseWordSet(`
-  be become seem look happen include contain mean cost cause depend occur allow provide remain hurt`);
+  be become seem look happen include contain mean cost cause depend occur allow provide remain hurt ripen break work dry`);
 const HUMAN_ADJECTIVES = parseWordSet(`
   ill sick pregnant happy sad angry tired hungry busy absent present married unconscious asleep poor rich honest tall young clever smart ready alone`);
 

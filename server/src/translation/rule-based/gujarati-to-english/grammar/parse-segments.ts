@@ -16,6 +16,7 @@ import {
 } from './noun-phrases';
 import { groupVerbs } from './verb-groups';
 import { CLAUSE_RESUMERS } from '../tables/pronouns';
+import { MONTHS, WEEKDAYS } from '../tables/noun-classes';
 
 interface ParserState {
   segments: Segment[];
@@ -46,7 +47,9 @@ function closeFragment(state: ParserState): void {
 /** A demonstrative that modifies no noun is a pronoun. */
 function convertStrayDeterminers(stack: Phrase[]): void {
   stack.forEach((phrase, index) => {
-    if (hasCategory(phrase, 'determiner') && /^(તે|એ|આ|કોઈ|જે|શું|બધું|દરેક)$/.test(phrase.head.lemma))
+    if (phrase.head.lemma === 'કેવું')
+      phrase.head = { ...phrase.head, category: 'adjective', english: 'how' };
+    if (hasCategory(phrase, 'determiner') && /^(તે|એ|આ|કોઈ|કંઈ|જે|શું|બધું|દરેક)$/.test(phrase.head.lemma))
       stack[index] = convertToPronoun(phrase);
   });
 }
@@ -141,6 +144,17 @@ function shiftModifier(state: ParserState, phrase: Phrase, next: Phrase | undefi
 
 function shiftNoun({ stack }: ParserState, noun: Phrase, next: Phrase | undefined): void {
   const phrase = attachModifiers(stack, noun);
+  const top = stack.at(-1);
+  if (
+    top?.marker === 'થી' &&
+    !phrase.marker &&
+    [WEEKDAYS, MONTHS].some(
+      (names) => names.has(top.head.english) && names.has(phrase.head.english),
+    )
+  ) {
+    stack[stack.length - 1] = { ...phrase, coordination: { conjunction: 'to', items: [top] } };
+    return;
+  }
   stack.push(
     attachConjuncts(stack, hasCategory(next, 'postposition') ? phrase : inferNumber(phrase)),
   );

@@ -105,7 +105,8 @@ function endsClause(next: Word | undefined): boolean {
 function findNonFiniteForm(verb: Word, next: Word | undefined): [Form, NonFiniteForm] | undefined {
   const row = NON_FINITE_FORMS.find(([form]) => findForm(verb, form));
   if (verb.marker || next?.category === 'postposition') return row ?? ['perfective', 'perfective'];
-  if (row?.[0] === 'conjunctive' || row?.[1] === 'agentive') return row;
+  const isImmediate = row?.[1] === 'imperfective' && next?.text === 'જ' && /તાં?$/.test(verb.text);
+  if (isImmediate || row?.[0] === 'conjunctive' || row?.[1] === 'agentive') return row;
   const isCoordinated = row?.[1] === 'infinitive' && /^(,|અને|અથવા|કે|પણ|જ)$/.test(next?.text ?? '');
   const isResumed =
     next?.category === 'pronoun' && CLAUSE_RESUMERS.has(next.lemma) && row?.[1] !== 'infinitive';
@@ -180,6 +181,10 @@ function matchVerbGroup(words: Word[], start: number): GroupMatch | undefined {
     end += 2;
   }
   const phrase = finishGroup(group, { head, verb, copula }, words[end]);
+  // કરી દે, લઈ લે: at the end of a sentence, the familiar command and not the subjunctive.
+  const isFinal = /^[.!]?$/.test(words[end]?.text ?? '');
+  if (group.isSubjunctive && isFinal && !group.isNegative && findForm(verb, 'imperative'))
+    Object.assign(group, { isImperative: true, isSubjunctive: false });
   // નહીં with the subjunctive negates the future: નહીં આપે.
   if (group.isSubjunctive && hasFutureNegation)
     Object.assign(group, { tense: 'future', isSubjunctive: false });

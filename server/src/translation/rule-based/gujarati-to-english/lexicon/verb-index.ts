@@ -37,10 +37,13 @@ function convertMeaning(english: string, meaning: Meaning, score: number): VerbS
 }
 
 function parseSenses(row: string): VerbSense[] {
-  return row.split('|').map((text, rank) => {
-    const [english = '', frame = '', objectMarker] = text.split(/[:+]/);
-    return { english, frame, objectMarker, score: TABLE_SCORE - rank / 10 };
-  });
+  return row
+    .split('|')
+    .filter(Boolean)
+    .map((text, rank) => {
+      const [english = '', frame = '', objectMarker] = text.split(/[:+]/);
+      return { english, frame, objectMarker, score: TABLE_SCORE - rank / 10 };
+    });
 }
 
 function setSenses(expression: string, senses: VerbSense[]): void {

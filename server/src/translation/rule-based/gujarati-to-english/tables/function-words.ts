@@ -15,7 +15,7 @@ const DETERMINERS = parseTable(`
   ઘણું, ઘણું બધું, ઘણા બધા, ઘણી બધી, પુષ્કળ, બહુ, ખૂબ = a lot of; અનેક, કેટલાય = many
   થોડું, થોડુંક, થોડાક, થોડીક = some; વધુ, વધારે = more; ઓછું = less; પૂરતું = enough
   આવું, એવું, તેવું = such; કેવું = what kind of; શું, શી, શો = what; આટલું, એટલું, તેટલું = so much
-  આ જ, એ જ, તે જ, એક જ = the same; સૌથી વધુ, સૌથી વધારે = the most; બીજું કોઈ = any other
+  આ જ, એ જ, તે જ = the same; સૌથી વધુ, સૌથી વધારે = the most; બીજું કોઈ = any other
   મોટા ભાગનું, મોટાભાગનું = most; વધુ પડતું, વધારે પડતું = too much; હજી એક, વધુ એક = one more
   હજારો = thousands of; સેંકડો = hundreds of; લાખો = millions of; કરોડો = crores of
   ડઝનેક = dozens of; અડધું = half`);
@@ -67,7 +67,9 @@ const ADVERBS = parseTable(`
   અગાઉથી = in advance
   આખી રાત = all night; આખો દિવસ = all day; એક સાથે, એકસાથે = together; એક સમયે, એક વખતે = at a time
   દિવસમાં બે વાર = twice a day; દિવસમાં એક વાર = once a day; દિવસમાં ત્રણ વાર = three times a day; પગપાળા = on foot
-  ધોધમાર = heavily`);
+  ધોધમાર = heavily
+  થોડી વારમાં, થોડીવારમાં = in a little while; ફરી ક્યારેક = some other time
+  બહારથી = from outside; અંદરથી = from inside; રસ્તામાં = on the way`);
 
 /** The English is empty where the word only resumes an earlier conjunction. */
 const CONJUNCTIONS = parseTable(`

@@ -18,7 +18,11 @@ const WORDS_BY_CLASS: [NounClass, Iterable<string>][] = [
   ['event', parseWordSet('meeting class exam match party wedding conference')],
   ['group', parseWordSet('court company government team bank university')],
   ['person', parseWordSet('people police man woman child baby sir madam staff person')],
-  ['location', parseWordSet('school college office hospital market station house home shop')],
+  [
+    'location',
+    parseWordSet(`school college office hospital market station house home shop airport hotel
+ temple clinic library museum beach park`),
+  ],
 ];
 
 /** Classes that differ from the commonest sense in WordNet. */
@@ -40,7 +44,7 @@ export const INVARIANT_UNITS = parseWordSet("percent o'clock km kg cm mm ml mg d
 export const ZERO_ARTICLE_NOUNS = parsePhraseSet(`today, tomorrow, yesterday, o'clock, sir, madam,
   breakfast, lunch, dinner, mom, dad, mum, grandma, grandpa, god, cricket, football, yoga, time,
   life, nature, love, death, history, science, society, parking, entry, smoking, pain, diabetes,
-  cancer, asthma, malaria, jaundice, winter, summer, space, diarrhea, diarrhoea, trouble, difficulty, childhood, pregnancy, dengue, constipation,
+  cancer, asthma, malaria, jaundice, winter, summer, space, small change, cumin, fennel, tobacco, recruitment, grocery, fishing, diarrhea, diarrhoea, trouble, difficulty, childhood, pregnancy, dengue, constipation,
   treatment, leave, experience, admission, attendance, stress, maths,
   permission, interest`);
 

@@ -33,7 +33,7 @@ export const TIME_PREPOSITIONS = parseTable('થી = since; એ = on; આસપ
 export const LOCATIVE_PREPOSITIONS = parseTable(`
   morning, evening, afternoon, month, year, way, manner, direction, language, world = in
   night, o'clock, noon, time, midnight, age, end, price, speed, moment, airport, level, rate = at
-  day, occasion, floor, side, road, agenda, farm, page, island, list, phone, television, basis = on`);
+  day, occasion, floor, side, road, agenda, farm, page, island, list, map, phone, television, basis = on`);
 
 /** Rows of `verb postposition`. An empty preposition makes the phrase a direct object. */
 export const GOVERNED_PREPOSITIONS = parseTable(`
@@ -48,19 +48,20 @@ export const GOVERNED_PREPOSITIONS = parseTable(`
   fill થી, cover થી, cut થી, wash થી, write થી, eat થી, clean થી, keep પાસે, agree થી = with
   pay થી, travel થી, go થી, affect થી, surround થી, cause થી, know થી = by; pass માંથી = through
   make થી, make માંથી, die થી, fear થી = of; sit સામે, stand સામે, be સામે, park સામે = in front of
-  talk નું = about
+  talk નું = about; discuss વિશે, discuss પર, discuss અંગે, consider પર=
   upset થી, angry થી, happy થી, satisfied થી, full થી, angry પર, filled થી = with
   careful થી, beware થી, afraid થી, be afraid થી, aware થી, tired થી, get tired થી, proud પર = of
   key નું, answer નું, solution નું, allergy નું, flight નું, bus નું, train નું, visit નું, trip નું = to
   reason નું, ticket નું, medicine નું, need નું, appointment નું, application નું, order નું = for
   permission નું, demand નું, request નું, receipt નું, bill નું, preparation નું, charge નું = for
   congratulations બદલ, congratulations માટે, impact નું, ban નું, spend માં, spend પાછળ = on
-  bring માં, welcome માં, similar જેવું, similar સાથે, married સાથે, connected સાથે, close નું = to`);
+  bring માં, welcome માં, similar જેવું, similar સાથે, married સાથે, connected સાથે, close નું = to
+  prefer કરતાં, prefer કરતા, postpone પર, postpone સુધી = to`);
 
 /** The preposition before the object of an English verb that takes no direct object. */
 export const OBJECT_PREPOSITIONS = parseTable(`
-  wait, look, search, apply, apologize, pray, hope, long, care, prepare oneself = for
-  listen, reply, respond, object, belong, refer, talk, speak, happen, adapt, contribute, appeal = to
+  wait, look, search, apologize, pray, hope, long, care, prepare oneself = for
+  listen, reply, respond, object, belong, refer, talk, happen, adapt, contribute, appeal = to
   depend, rely, focus, insist, concentrate, comment = on; laugh, stare, smile, shout, arrive = at
   take care, be afraid, take a photo = of; pay attention = to; be interested = in
   knock = on; think, worry, be worried, complain, dream, inquire, enquire = about; agree, deal, cope, compete, comply = with
@@ -86,7 +87,7 @@ export const FINITE_CONJUNCTIONS = parseTable(`
 
 /** Nouns after which -માં is not "in" but the preposition of `LOCATIVE_PREPOSITIONS`. */
 export const SURFACE_NOUNS = parseWordSet(
-  'list phone television page island road agenda farm airport',
+  'list map phone television page island road agenda farm airport',
 );
 
 /** Nouns after which પર is "at". */

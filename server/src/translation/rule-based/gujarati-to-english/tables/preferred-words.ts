@@ -2,7 +2,7 @@ import { parseTable } from '../../parse-table';
 
 /** The English for common nouns whose best-ranked headword is not their usual sense. */
 export const PREFERRED_NOUNS = parseTable(`
-  વાગ્યું = o'clock; રૂપિયો, રૂ = rupee; પૈસા, પૈસો = money; લોકો = people; ટકા = percent
+  વાગ્યું = o'clock; રૂપિયો = rupee; પૈસા, પૈસો = money; લોકો = people; ટકા = percent
   વાર, વખત, સમય = time; આજ = today; કાલ, આવતીકાલ = tomorrow; ગઈકાલ = yesterday
   સ્થળ, સ્થાન = place; પ્રકાર = type; રસ્તો = road; ટોળું = crowd; જથ્થો = quantity
   ઘટાડો = decrease; સ્થિતિ = condition; ખ્યાલ = idea; ક્ષેત્ર = field; પગલું = step
@@ -91,12 +91,13 @@ export const PREFERRED_NOUNS = parseTable(`
   આભાર = thank you; એસી = AC; ડેમ = dam; મોલ = mall; અન્ન = food; ચેક = cheque; મોબાઇલ ફોન, મોબાઈલ ફોન = mobile phone
   હાજરી = attendance; ધોરણ = standard; મરચું = chilli; ફોલ્લી = rash; બચ્ચું = baby; મગ = moong; સર્વે = survey
   ઘી = ghee; કિલોમીટર = kilometre; લિટર = litre; રંગ = colour; કેન્દ્ર = centre; પડોશી = neighbour; ટાયર = tyre
-  મીઠું = salt; વસ્ત્ર = clothes; છૂટા, છૂટા પૈસા = change; હાર્ટ એટેક = heart attack; અવાજ = voice
+  મીઠું = salt; વસ્ત્ર = clothes; છૂટા, છૂટા પૈસા = small change; હાર્ટ એટેક = heart attack; અવાજ = voice
   ચોરી = theft; શરત = condition; ચટણી = chutney; પેટ્રોલ પંપ = petrol pump; એટીએમ = ATM; હોળી = Holi
   ગણિત = maths; કઠોળ = pulses; ચણા = chickpeas; ગામડું = village
   જીરું = cumin; દીપડો = leopard; કામવાળી = maid; સંકોચ = hesitation; કમળો = jaundice; ઝાડા = diarrhoea
   પંચર = puncture; રોપવે = ropeway; એક્સ રે = X-ray; ઓટીપી = OTP; જીવાત = insects; મોજાં = socks; ચંપલ = slippers
-  સેન્ડલ = sandals; ઝઘડો = quarrel; હાલત = condition; ખેતર = field; સરકારી શાળા = government school`);
+  સેન્ડલ = sandals; ઝઘડો = quarrel; હાલત = condition; ખેતર = field; સરકારી શાળા = government school
+  રેલવે સ્ટેશન = railway station`);
 
 export const PREFERRED_ADJECTIVES = parseTable(`
   બીજું, અન્ય = other; પહેલું, પ્રથમ = first; ગયું, છેલ્લું, ગત = last; આખું = whole

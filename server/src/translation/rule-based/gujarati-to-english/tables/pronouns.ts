@@ -50,3 +50,7 @@ export const NEGATIVE_FORMS = parseTable(`
 
 /** Words that make the finite clause before them part of the next clause: આવે તે, દેખાય એવો. */
 export const CLAUSE_RESUMERS = parseWordSet('તે એ તેઓ એવું તેવું એમ તેમ');
+
+/** What a quantifier means without a noun, by its form or its lemma. */
+export const QUANTIFIER_PRONOUNS = parseTable(`
+  બધા, બધાં, બધાએ, બધાને, દરેક = everyone; બધું = everything; કંઈ = something`);

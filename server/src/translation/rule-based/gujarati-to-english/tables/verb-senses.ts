@@ -24,7 +24,7 @@ const SIMPLE_VERBS = `
   ઉઠાવવું = raise:t; ભાગવું = run away:i; વિસ્તરવું = extend:i; જાગવું = wake up:i; ચડવું = climb:i
   જગાડવું = wake up:t; નાહવું, નહાવું = bathe:i; બગડવું = go bad:i; ડરવું = be afraid:i
   નોંધાવવું = register:t; પતાવવું = finish:t; પાકવું = ripen:i; સમારવું = chop:t; વીતવું = pass:i
-  ચલાવવું = run:t; ભણવું = study:t; નીકળવું = leave:h|come out:i; પાડવું = make:t; રોકાવું = stay:i
+  ચલાવવું = run:tn|drive:i; ભણવું = study:t; નીકળવું = leave:h|come out:i; પાડવું = make:t; રોકાવું = stay:i
   મગાવવું, મંગાવવું = order:t; થાકવું = get tired:i; ખોવાવું = get lost:i; બેસવું = sit:i
   ભરવું = fill:t; ફસાવું = get stuck:i; જોડવું = connect:t; નોંધવું = note:t; પામવું = get:t
   ધરાવવું = have:t; જાણવું = know:t; માનવું = believe:c|consider:a|consider:+ને|believe:t
@@ -35,7 +35,8 @@ const SIMPLE_VERBS = `
   પલળવું = get wet:i; ગભરાવું = panic:i; પધારવું = come:i; ચૂંટવું = elect:t; કરાવવું = get:t
   શોધવું = find:t; વાવવું = plant:t; દુખવું = have pain:d|hurt:i; વગાડવું = play:t; કરડવું = bite:t
   યોજાવું = be held:i; ડંખવું = pinch:t; શોભવું = suit:t; ટપકવું = leak:i; ખરવું = fall out:i; પોસાવું = afford:d
-  જીતવું = win:t; ભણાવવું = teach:t; ફૂટવું = break:i`;
+  જીતવું = win:t; ભણાવવું = teach:t; ફૂટવું = break:i
+  લગાવવું = apply:t`;
 
 const COMPLEX_VERBS = `
   લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = go to sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
@@ -92,11 +93,19 @@ const COMPLEX_VERBS = `
   સ્વાગત કરવું = welcome:t; પ્રવેશ કરવું = enter:i; બીમાર પડવું = fall ill:i; ઓછું થવું = decrease:i; ઓછું કરવું = reduce:t
   પરત કરવું = return:t; સંશોધન કરવું = do research:i
   સંમત હોવું, સહમત હોવું, સંમત થવું, સહમત થવું = agree:i; દંડ કરવું = fine:t; શીખવા મળવું = learn:d
-  તપાસ કરવું = investigate:+નું|check:t`;
+  તપાસ કરવું = investigate:+નું|check:t
+  પૈસા ચૂકવવું = pay:i; વાત સમજાવું = understand:d; વાત સમજવું = understand:t; શાંતિ રાખવું = keep quiet:i
+  વાત સાંભળવું, વાત માનવું = listen:t
+  સગાઈ થવું = get engaged:i; ભરતી કરવું = recruit:t; નિરીક્ષણ કરવું = inspect:t
+  સાચું બોલવું, સાચું કહેવું = tell the truth:i; વિદેશ જવું = go abroad:i; ખાલી કરવું = vacate:t`;
 
-export const VERB_SENSES = parseTable(SIMPLE_VERBS + COMPLEX_VERBS);
+/** Pairs that the lexicon lists as one verb, but that read better word by word. */
+const LITERAL_PAIRS = `
+  દવા આપવું, ભાષણ આપવું, વળતર આપવું, ઇનામ આપવું, ભેટ આપવું, પાણી આપવું, નામ આપવું, ઘરે આવવું =`;
 
-/** Senses that depend on the object, or else the subject. Rows of `verb noun` or `verb class`. */
+export const VERB_SENSES = parseTable(SIMPLE_VERBS + COMPLEX_VERBS + LITERAL_PAIRS);
+
+/** Senses that depend on the object, or else the subject. Rows of `verb noun`, `verb class` or `verb clause`. */
 export const COLLOCATIONS = parseTable(`
   do mistake, do decision, do effort, do noise, do plan, do change, do payment, do progress = make
   do arrangement, do statement, do announcement, do comment, do call, do attempt, do bill = make
@@ -125,4 +134,9 @@ export const COLLOCATIONS = parseTable(`
   take lunch, take dinner, take breakfast, take tea, take coffee = have; make tooth = pull out
   fill toll, fill deposit, fill loan = pay; fill return = file; shake finger, shake hand, shake leg = move
   kill stamp, kill coin = put; count sum = solve; stop machine = get stuck; happen cloud = form
-  get glasses, get key, get wallet, get purse = find`);
+  get glasses, get key, get wallet, get purse = find
+  make house, make building, make temple, make bridge, make road, make fort, make dam = build
+  come down plane, come down flight = land; climb train, climb bus = board; play horn = blow; apply machine = install
+  do phone call, do video call = make; give order = place
+  close clause, leave clause = stop; choose clause = prefer; break flower = pluck; connect file = attach
+  connect copy, connect document, connect photo = attach`);

@@ -41,6 +41,20 @@ function refineFeatures(features: VerbGroup, subject: Phrase | undefined): VerbG
   return features;
 }
 
+/** A perfective verb agrees with its object, and can show a plural that the noun does not. */
+function inferObjectNumber(object: Phrase, { isPerfective, agreements }: VerbGroup): Phrase {
+  const { head } = object;
+  const matching = agreements.filter(({ gender }) => gender === head.gender);
+  const isPlural =
+    isPerfective &&
+    !head.marker &&
+    head.category === 'noun' &&
+    !isAnimate(object) &&
+    matching.length > 0 &&
+    matching.every((agreement) => agreement.isPlural);
+  return isPlural ? { ...object, head: { ...head, isPlural } } : object;
+}
+
 function isQuantity({ head }: Phrase): boolean {
   return /^(a lot|a little|more|less|too much|so)$/.test(head.english);
 }
@@ -77,9 +91,11 @@ function promoteObject(roles: Roles, { sense }: VerbChoice, setting: ClauseSetti
   return { ...promoted, features: { ...features, isPassive: true }, isUncertain: true };
 }
 
-function selectCollocation({ verb, object, subject }: Roles): string {
+function selectCollocation({ verb, object, subject, adjuncts }: Roles): string {
   const { english, nounClass } = (object ?? subject)?.head ?? {};
-  return COLLOCATIONS.get(`${verb} ${english}`) ?? COLLOCATIONS.get(`${verb} ${nounClass}`) ?? verb;
+  const hasClause = !object && adjuncts.at(-1)?.verb?.nonFiniteForm === 'infinitive';
+  const keys = [hasClause && 'clause', english, english?.split(' ').at(-1), nounClass];
+  return keys.flatMap((key) => COLLOCATIONS.get(`${verb} ${key}`) ?? [])[0] ?? verb;
 }
 
 /** Puts the person who is allowed between the verbs: તેને જવા દો, "let him go". */
@@ -116,7 +132,7 @@ function assignVerbalRoles(choice: VerbChoice, features: VerbGroup, setting: Cla
   });
   const otherPhrases = removePhrases(allPhrases, subject);
   const lacksObject =
-    /^[td]$/.test(sense.frame) &&
+    /^(tn?|d)$/.test(sense.frame) &&
     !features.isPassive &&
     !possessor &&
     !setting.hasComplement &&
@@ -135,7 +151,7 @@ function assignVerbalRoles(choice: VerbChoice, features: VerbGroup, setting: Cla
       verb: sense.english,
       features: refineFeatures(features, subject),
       subject: subject && removeMarker(subject),
-      object: object && removeMarker(object),
+      object: object && removeMarker(inferObjectNumber(object, features)),
       indirectObject: indirectObject && removeMarker(indirectObject),
       predicate,
       adjuncts: removePhrases(
@@ -156,7 +172,12 @@ function assignVerbalRoles(choice: VerbChoice, features: VerbGroup, setting: Cla
     !roles.features.isPassive &&
     !features.nonFiniteForm &&
     !setting.hasComplement &&
-    !roles.adjuncts.some((phrase) => phrase.verb || isRelativePhrase(phrase) || isQuantity(phrase));
+    !roles.adjuncts.some(
+      (phrase) =>
+        (phrase.verb && phrase.verb.nonFiniteForm !== 'conjunctive') ||
+        isRelativePhrase(phrase) ||
+        isQuantity(phrase),
+    );
   if (lacksPronoun && OBJECT_REQUIRING_VERBS.has(verb))
     roles.object = createPhrase(createWord('', 'pronoun', { english: 'it' }));
 

@@ -72,6 +72,11 @@ function isFollowedByPredicate(subject: Phrase, phrases: Phrase[]): boolean {
 function isComplete(phrases: Phrase[]): boolean {
   const count = phrases.filter((phrase) => isDirectNominal(phrase) || isPredicative(phrase)).length;
   const nominal = phrases.find(isDirectNominal);
+  const startsWithPronoun =
+    phrases[0]?.dependents[0]?.head.english === 'that' && nominal?.head.nounClass === 'person';
+  if (count === 1 && startsWithPronoun) return false;
+  // વાપરવાની મનાઈ છે is complete: the nouns inside belong to the infinitive.
+  if (nominal?.dependents.some(({ verb }) => verb?.nonFiniteForm === 'infinitive')) return true;
   if (count > 1 || !nominal) return count > 1 && nominal !== undefined;
   return (
     phrases.length > 1 &&

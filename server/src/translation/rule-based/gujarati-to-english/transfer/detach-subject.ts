@@ -34,8 +34,10 @@ function splitPhrase(phrase: Phrase, needsAgent: boolean): [Phrase, Phrase] | un
     const isName =
       hasCategory(dependents[index + 1] ?? phrase, 'name') &&
       (hasCategory(noun, 'name') || noun?.head.nounClass === 'person');
-    const isCompared = phrase.marker.startsWith('કરતા') && !needsAgent;
-    if (noun && (!isName || isCompared) && (!needsAgent || isAnimate(noun))) {
+    // Two names in a row are one name, unless nothing else can be the subject.
+    const splitsNames =
+      phrase.marker !== '' && !phrase.isAttributive && !needsAgent && hasCategory(noun, 'name');
+    if (noun && (!isName || splitsNames) && (!needsAgent || isAnimate(noun))) {
       const subject = { ...noun, dependents: dependents.slice(0, index) };
       return [subject, { ...phrase, dependents: dependents.slice(index + 1) }];
     }
@@ -72,7 +74,7 @@ function splitDirection(phrase: Phrase): Phrase[] | undefined {
 function splitObject(phrase: Phrase): Phrase[] | undefined {
   const first = phrase.dependents[0];
   const canHoldObject = phrase.verb
-    ? phrase.marker !== '' && !phrase.isAttributive && phrase.verb.nonFiniteForm === 'perfective'
+    ? phrase.marker !== '' && !phrase.isAttributive && phrase.verb.nonFiniteForm !== 'infinitive'
     : phrase.marker !== '';
   if (!first || !canHoldObject) return undefined;
   const hasNoun = phrase.dependents.some((other) => hasCategory(other, 'noun') && !other.marker);

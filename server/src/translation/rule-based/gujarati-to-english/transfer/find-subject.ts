@@ -59,6 +59,7 @@ function findMarkedSubject({ phrases, sense, features }: Evidence): Phrase | und
 /** Returns whether the only direct noun phrase of a clause is its subject and not its object. */
 function isSoleArgumentSubject(phrase: Phrase, evidence: Evidence): boolean {
   const { features, sense, phrases, possessor, hasComplement } = evidence;
+  if (sense.frame === 'p') return !isTime(phrase);
   if (features.isPassive || isIntransitive(sense)) return true;
   if (sense.frame.includes('d') || features.nonFiniteForm || phrase.verb) return false;
   const hasObject = phrases.some(

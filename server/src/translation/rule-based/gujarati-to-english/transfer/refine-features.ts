@@ -71,7 +71,9 @@ function refineAspect(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
       (phrase.marker === 'થી' && (isDuration(phrase) || phrase.head.nounClass === 'time')) ||
       phrase.head.lemma === 'ક્યારથી',
   );
-  const hasEnd = adjuncts.some(({ marker }) => marker === 'સુધી');
+  const hasEnd =
+    adjuncts.some(({ marker }) => marker === 'સુધી') ||
+    /^(start|begin|open|close|apply|change)$/.test(roles.verb);
   if (
     hasOnset &&
     !hasEnd &&
@@ -99,7 +101,8 @@ function refineMood(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
   const { features, subject } = roles;
   const { isQuestion, isCondition, omitsSubject } = style;
   const isFuture = features.tense === 'future';
-  if (features.isImperative) return { isImperative: !isCondition && !(subject && isQuestion) };
+  if (features.isImperative)
+    return { isImperative: !isCondition && (!subject || (hasPerson(roles, 2) && !isQuestion)) };
   if (features.modality === 'conditional' && isCondition)
     return { modality: undefined, tense: 'past', isPerfect: true };
   if (isFuture && isCondition) return { tense: 'present' };

@@ -34,6 +34,9 @@ const MEASURED_PROPERTIES = parseWordSet(`
 /** The verb whose passive describes the result of an intransitive one: આવેલું છે, "is located". */
 const STATE_VERBS = parseTable('come = locate; become = make; join = connect');
 
+const FEELINGS = parseWordSet(`
+  hungry thirsty tired cold hot afraid dizzy bored angry late worried glad sorry surprised sick`);
+
 function createAdjective(english: string, dependents: Phrase[] = []): Phrase {
   return createPhrase(createWord(english, 'adjective'), dependents);
 }
@@ -125,7 +128,13 @@ function convertRuling(roles: Roles): Roles | undefined {
 /** Without an experiencer, જરૂર નથી is "there is no need". */
 function convertImpersonalNeed(roles: Roles): Roles | undefined {
   const { verb, subject, object, features } = roles;
-  if (verb !== 'need' || subject || !object || !features.isNegative || object.head.marker === '')
+  if (
+    verb !== 'need' ||
+    subject ||
+    !object ||
+    !features.isNegative ||
+    (!object.verb && object.head.marker === '')
+  )
     return undefined;
   const need = createPhrase(createWord('જરૂર', 'noun', { english: 'need' }), [
     { ...object, marker: object.verb ? '' : GENITIVE, isAttributive: true },
@@ -200,7 +209,60 @@ function convertResultative(roles: Roles): Roles | undefined {
   };
 }
 
+/** મને સ્ટેશન લઈ જાઓ: the dative is the object, and the bare noun is a destination. */
+function convertDestination(roles: Roles): Roles | undefined {
+  const { verb, object, indirectObject, adjuncts } = roles;
+  const isPlace =
+    object &&
+    (object.head.nounClass === 'location' || (hasCategory(object, 'name') && !isAnimate(object)));
+  if (!/^(take|bring|drop|send)$/.test(verb) || !indirectObject || !isPlace) return undefined;
+  return {
+    ...roles,
+    object: indirectObject,
+    indirectObject: undefined,
+    adjuncts: [...adjuncts, { ...object, marker: DATIVE }],
+  };
+}
+
+/** With a bare copula, કેમ is "how": તબિયત કેમ છે. */
+function convertStateQuestion(roles: Roles): Roles | undefined {
+  const question = roles.adjuncts.at(-1);
+  if (
+    roles.verb !== 'be' ||
+    roles.predicate ||
+    question?.head.lemma !== 'કેમ' ||
+    roles.features.isNegative
+  )
+    return undefined;
+  const predicate = { ...question, head: { ...question.head, english: 'how' } };
+  return {
+    ...roles,
+    predicate,
+    isExistential: false,
+    adjuncts: removePhrases(roles.adjuncts, question),
+  };
+}
+
+/** બહુ ભૂખ લાગી છે is the present state "am very hungry". */
+function convertFeeling(roles: Roles): Roles | undefined {
+  const [, copula, adjective] = /^(be|feel|get) ([a-z]+)$/.exec(roles.verb) ?? [];
+  if (!adjective || !FEELINGS.has(adjective)) return undefined;
+  const degree = roles.adjuncts.find(({ head }) => /^(a lot|a little)$/.test(head.english));
+  const verb = degree
+    ? `${copula} ${degree.head.english.replace('a lot', 'very')} ${adjective}`
+    : roles.verb;
+  return {
+    ...roles,
+    verb,
+    features: { ...roles.features, isPerfect: roles.features.isPerfect && copula === 'get' },
+    adjuncts: removePhrases(roles.adjuncts, degree),
+  };
+}
+
 const RULES: Rule[] = [
+  convertStateQuestion,
+  convertFeeling,
+  convertDestination,
   convertResultative,
   convertInability,
   convertMeasureQuestion,

@@ -114,6 +114,7 @@ function releaseModifiers(noun: Phrase): Pick<VerbChoice, 'phrases' | 'possessor
     if (/^(એક|કોઈ.*|એવું)$/.test(phrase.head.lemma)) return [];
     const isQuantity =
       hasCategory(phrase, 'determiner') &&
+      phrase.head.lemma !== 'કંઈ' &&
       !/^(this|that|all|what|which)$/.test(phrase.head.english);
     if (isQuantity) return [convertToAdverb(phrase)];
     if (hasCategory(phrase, 'determiner')) return [convertToPronoun(phrase)];
@@ -174,6 +175,8 @@ function fitsClause(
 ): boolean {
   const { sense, phrases, possessor } = choice;
   if (sense.frame === 'd') return matchesFrame(sense, { ...evidence, phrases });
+  if (hasCategory(word, 'adverb') && sense.frame === 't')
+    return phrases.filter(isNominal).length > (evidence.features.isImperative ? 0 : 1);
   if (!hasCategory(word, 'noun')) return true;
   const isPlainVerb = verb === ACTIVE_VERB || verb === 'થવું' || choice.isPassive;
   if (possessor) return Boolean(isPlainVerb || possessor.verb) || sense.objectMarker === GENITIVE;
@@ -236,6 +239,19 @@ export function selectVerb({ head }: Phrase, evidence: FrameEvidence): VerbChoic
   for (const word of phrases.slice(-SEARCH_DISTANCE).reverse()) {
     const choice = joinVerb(word, head.lemma, evidence);
     if (choice) return { isCausative, ...choice };
+  }
+  // જીભ બહાર કાઢો: the postposition of a bare noun can be the first part of the verb.
+  const last = phrases.at(-1);
+  const particleSenses =
+    last?.marker && !last.head.marker && !last.verb
+      ? findVerbSenses(`${last.marker} ${head.lemma}`)
+      : [];
+  if (last && getBestScore(particleSenses) > TABLE_SCORE - 1 && particleSenses[0]) {
+    return {
+      sense: particleSenses[0],
+      phrases: [...phrases.slice(0, -1), removeMarker(last)],
+      isCausative,
+    };
   }
   const simpleSenses = findVerbSenses(head.lemma);
   const compoundSenses = features.vector ? findVerbSenses(`${head.text} ${features.vector}`) : [];

@@ -36,10 +36,7 @@ const FRAME_TESTS: Record<string, (evidence: FrameEvidence) => boolean> = {
     hasComplement || phrases.some(({ verb }) => verb && !verb.nonFiniteForm),
   a: ({ phrases }) =>
     phrases.some(
-      (phrase) =>
-        (hasCategory(phrase, 'adjective') && !phrase.marker) ||
-        phrase.marker === 'જેવું' ||
-        phrase.head.lemma === 'કેવું',
+      (phrase) => (hasCategory(phrase, 'adjective') && !phrase.marker) || phrase.marker === 'જેવું',
     ),
   n: ({ phrases }) => listDirectNominals(phrases).length > 0,
   o: ({ phrases }) => listDirectNominals(phrases).length > 1,
