@@ -10,6 +10,7 @@ import { createWord } from './phrases';
 import { linkSegments } from './transfer/link-segments';
 import { selectSenses } from './analysis/select-senses';
 import { listOmissions } from './generation/list-omissions';
+import { hasDoubtfulWords } from './transfer/assess-reliability';
 
 const CLOSING_MARKS: Record<string, string> = {
   '(': ')',
@@ -19,8 +20,6 @@ const CLOSING_MARKS: Record<string, string> = {
   '‘': '’',
   "'": "'",
 };
-/** Beyond this many words, some attachment is usually wrong. */
-const MAXIMUM_RELIABLE_WORD_COUNT = 14;
 
 /** Returns the index of the mark that closes the span at `start`, or -1 if it is never closed. */
 function findClosingMark(tokens: Token[], start: number, mark: string): number {
@@ -60,8 +59,7 @@ function translateEnclosedSpans(tokens: Token[], discourse: Discourse): Input[] 
 
 function translateTokens(tokens: Token[], discourse: Discourse): string {
   const words = selectSenses(selectReadings(translateEnclosedSpans(tokens, discourse)));
-  if (words.length > MAXIMUM_RELIABLE_WORD_COUNT || words.some(({ isGuess }) => isGuess))
-    discourse.isApproximate = true;
+  if (hasDoubtfulWords(words)) discourse.isApproximate = true;
   const segments = linkSegments(parseSegments(words));
   const text = renderSegments(segments, { discourse, renderEmbeddedClause });
   const omissions = listOmissions(words, text);

@@ -56,6 +56,8 @@ export interface Word extends CaseMarking {
   clitic?: string;
   /** The reading comes from sound or word formation, not from the lexicon. */
   isGuess?: boolean;
+  /** Context chose this reading over a likelier one of another word. */
+  isContested?: boolean;
   /** The reading is an English word that sounds like `text`. */
   isLoanword?: boolean;
   /** The word occurs only in conjunct verbs: શરૂ. */

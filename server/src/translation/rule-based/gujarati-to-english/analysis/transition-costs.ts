@@ -64,7 +64,7 @@ function getPostpositionCost(previous: Word, { lemma }: Word): number {
 }
 
 function getConjunctionCost(previous: Word, { lemma, english }: Word): number {
-  if (endsClause(previous)) return lemma === 'માટે' ? 0.6 : -0.8;
+  if (endsClause(previous)) return lemma === 'માટે' ? 0.6 : /^(and|or)$/.test(english) ? -0.1 : -0.8;
   if (is(previous, 'verb')) return 2;
   if (CORRELATIVES.test(lemma)) return previous.text === ',' && lemma === 'તો' ? -0.5 : 1.5;
   if (isBoundary(previous)) return -0.5;
@@ -90,7 +90,7 @@ function getCostAfter(previous: Word, next: Word): number {
         ? -0.7
         : 2;
     case 'adjective':
-      if (is(next, 'noun') || next.lemma === COPULA) return -0.4;
+      if (is(next, 'noun') || next.lemma === COPULA || next.nounClass === 'time') return -0.4;
       return is(next, 'pronoun', 'adverb') ? 0.5 : 0;
     case 'numeral':
       if (is(next, 'noun', 'numeral')) return -0.4;

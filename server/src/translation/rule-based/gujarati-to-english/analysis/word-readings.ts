@@ -8,6 +8,7 @@ import { listVerbReadings } from './verb-readings';
 const CACHE_CAPACITY = 10_000;
 /** A word whose best reading costs more than this can also be a name or a loanword. */
 const DOUBTFUL_COST = 2.2;
+const FUNCTION_WORD_COST = 1;
 const SEPARATE_SUFFIX_PATTERN = /^(માં)?(નો|ની|નું|ના|નાં)$|^(નુ|મા|વાળ(ો|ી|ું|ા|ાં))$/;
 
 const readingsByText = new Map<string, Word[]>();
@@ -22,11 +23,13 @@ export function listLexicalReadings(text: string): Word[] {
   ]);
   // A listed word is likelier than a passive or causative that is spelled like it: મનાઈ.
   const isListed = readings.some(({ lemma, category }) => lemma === text && category !== 'verb');
-  const isFunctionWord = readings.some(({ lemma, cost }) => lemma === text && cost <= 1);
+  const isFunctionWord = readings.some(
+    ({ lemma, cost }) => lemma === text && cost <= FUNCTION_WORD_COST,
+  );
   return readings
     .filter(({ derivation }) => !isListed || !derivation)
     .map((word) =>
-      isFunctionWord && word.category === 'verb' && word.cost > 1
+      isFunctionWord && word.category === 'verb' && word.cost > FUNCTION_WORD_COST
         ? { ...word, cost: word.cost + 1 }
         : word,
     );
@@ -56,12 +59,23 @@ function analyzeWord(text: string): Word[] {
     : [...readings, ...listGuessedReadings(text)];
 }
 
+function markContestedReadings(readings: Word[]): Word[] {
+  const contentReadings = readings.filter(({ category }) => /^(noun|name|verb)$/.test(category));
+  return readings.map((word) => {
+    const hasRival = contentReadings.some(
+      (rival) =>
+        rival.category !== word.category && rival.lemma !== word.lemma && rival.cost < word.cost,
+    );
+    return hasRival && word.cost > FUNCTION_WORD_COST ? { ...word, isContested: true } : word;
+  });
+}
+
 /** Returns every reading of one Gujarati word. There is always at least one. */
 export function listWordReadings(text: string): Word[] {
   const cachedReadings = readingsByText.get(text);
   if (cachedReadings) return cachedReadings;
   if (readingsByText.size >= CACHE_CAPACITY) readingsByText.clear();
-  const readings = analyzeWord(text);
+  const readings = markContestedReadings(analyzeWord(text));
   readingsByText.set(text, readings);
   return readings;
 }

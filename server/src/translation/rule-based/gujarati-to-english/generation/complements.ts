@@ -4,7 +4,7 @@ import { hasCategory, isAnimate, isNominal, isTime } from '../phrases';
 import { OBJECT_PREPOSITIONS } from '../tables/postpositions';
 import { NON_ASSERTIVE_FORMS } from '../tables/pronouns';
 import type { Roles } from '../transfer/roles';
-import { DATIVE, ERGATIVE, GENITIVE, type Phrase } from '../tree';
+import { GENITIVE, type Phrase } from '../tree';
 import type { Context } from './context';
 import { convertToAdverb, renderComparedModifier, renderModifier } from './modifiers';
 import { renderNounPhrase, renderPrepositionalPhrase } from './noun-phrases';
@@ -41,9 +41,6 @@ export function renderAdjunct(phrase: Phrase, context: Context): string {
   if (isConcessive(phrase) && phrase.marker !== 'છતાં')
     return `even ${renderAdjunct({ ...phrase, particle: undefined }, context)}`;
   if (phrase.verb) return context.renderEmbeddedClause(phrase, context, false);
-  // An agent or a recipient that found no role shows that the verb was misread.
-  const isStranded = (phrase.marker === ERGATIVE || phrase.marker === DATIVE) && isAnimate(phrase);
-  if (isStranded && context.verb) context.discourse.isApproximate = true;
   if (phrase.marker) return renderPrepositionalPhrase(phrase, context);
   if (isNominal(phrase)) {
     if (phrase.head.english === 'oneself') return getReflexive(context);
@@ -54,8 +51,8 @@ export function renderAdjunct(phrase: Phrase, context: Context): string {
     if (!isTime(phrase)) context.discourse.isApproximate = true;
     return joinWords(isDuration && 'for', renderNounPhrase(phrase, 'oblique', context));
   }
-  const { english, category, isGuess } = phrase.head;
-  if (isGuess || category === 'conjunction' || category === 'postposition')
+  const { english, category } = phrase.head;
+  if (category === 'conjunction' || category === 'postposition')
     context.discourse.isApproximate = true;
   if (english === 'oneself') return getReflexive(context);
   if (phrase.head.lemma === 'પછી' && context.verb) return 'later';
@@ -98,7 +95,6 @@ export function renderPredicate(predicate: Phrase, roles: Roles, context: Contex
       ? inflect(adverb.replace('well', 'good'), 'comparative')
       : adverb;
   }
-  if (predicate.head.isGuess) context.discourse.isApproximate = true;
   const complement =
     predicate.complement && renderPrepositionalPhrase(predicate.complement, context);
   return joinWords(renderComparedModifier(predicate, isCompared), complement);

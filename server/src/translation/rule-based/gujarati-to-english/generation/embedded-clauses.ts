@@ -16,6 +16,7 @@ import { renderCoordination } from './modifiers';
 import { joinWords } from './orthography';
 import { renderNonFiniteVerb } from './verb-phrases';
 import { isQuestionPhrase, isRelativePhrase, removePhrases } from '../phrases';
+import { hasDoubtfulRoles } from '../transfer/assess-reliability';
 
 /** Verbs and adjectives after which -વામાં is an infinitive: "help to do". */
 const INFINITIVE_GOVERNORS = /^(help|fail|be|take|succeed)$/;
@@ -168,6 +169,7 @@ function renderSingleClause(clause: Phrase, context: Context, isModifier: boolea
       Boolean(clause.verb.nonFiniteForm) ||
       (isModifier && !clause.dependents.some(isRelativePhrase)),
   });
+  if (hasDoubtfulRoles(clause, roles)) context.discourse.isApproximate = true;
   if (!clause.verb.nonFiniteForm) return renderFiniteDependent(clause, roles, context, isModifier);
   if (isModifier && (!clause.marker || clause.verb.nonFiniteForm === 'infinitive'))
     return renderModifyingClause(clause, roles, context);

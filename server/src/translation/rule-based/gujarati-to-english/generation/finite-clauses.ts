@@ -24,6 +24,7 @@ import { joinWords } from './orthography';
 import { inferSubject, registerSubject, selectThirdPerson } from './subjects';
 import { conjugateVerb, renderNonFiniteVerb } from './verb-phrases';
 import { isHortative, refineFeatures, type ClauseStyle } from '../transfer/refine-features';
+import { hasDoubtfulRoles } from '../transfer/assess-reliability';
 
 const LEADING_ADVERB_PATTERN =
   /^(please|come on|then|perhaps|for example|in addition|meanwhile|as a result|in fact|since then|unfortunately|fortunately|in this way)$/;
@@ -228,7 +229,7 @@ export function renderFiniteClause(
     isNonAssertive,
     thirdPersonPronoun: outer.discourse.personPronoun,
   };
-  if (roles.isUncertain) context.discourse.isApproximate = true;
+  if (hasDoubtfulRoles(clause, roles)) context.discourse.isApproximate = true;
 
   const leadingTexts = extractLeadingAdjuncts(roles, clause, style).map((phrase) => {
     const isVocative = phrase.hasComma && !phrase.marker && isNominal(phrase) && !phrase.verb;

@@ -19,6 +19,10 @@ function isOmitted(word: Word, text: string): boolean {
 
 /** Returns the English of each name, number and negation of `words` that `text` lacks. */
 export function listOmissions(words: Word[], text: string): string[] {
-  const omissions = words.filter((word) => isOmitted(word, text));
+  // An unknown word before a verb can be part of that verb.
+  const omissions = words.filter(
+    (word, index) =>
+      isOmitted(word, text) && !(word.isGuess && words[index + 1]?.category === 'verb'),
+  );
   return [...new Set(omissions.map((word) => (isNegation(word) ? 'not' : word.english)))];
 }

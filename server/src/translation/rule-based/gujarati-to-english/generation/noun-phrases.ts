@@ -190,7 +190,6 @@ function isPartOfHead({ head }: Phrase): (dependent: Phrase) => boolean {
 }
 
 function renderSimpleNounPhrase(phrase: Phrase, role: Role, context: Context): string {
-  if (phrase.head.isGuess) context.discourse.isApproximate = true;
   const timeExpression = renderTimeExpression(phrase);
   if (timeExpression) return timeExpression;
   const parts: NounPhraseParts = { determiners: [], premodifiers: [], postmodifiers: [] };

@@ -27,7 +27,8 @@ const CONDITION_PATTERN = /\b(if|when|whenever|until|before|after|as|unless|time
 
 /** Renders phrases without a finite verb: the noun phrase first, then what follows it in English. */
 function renderFragment(phrases: Phrase[], context: Context): string {
-  if (phrases.length > 3) context.discourse.isApproximate = true;
+  if (phrases.filter(({ hasComma }) => !hasComma).length > 2 || phrases.some(({ verb }) => verb))
+    context.discourse.isApproximate = true;
   const groups: Phrase[][] = [[]];
   for (const phrase of phrases) {
     groups.at(-1)?.push(phrase);
