@@ -19,5 +19,9 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
       `A release build needs EXPO_PUBLIC_API_URL to be the server's https:// address, received ${apiUrl ?? 'no value'}`,
     );
   }
-  return config;
+  return {
+    ...config,
+    // Only the development build may answer the exp+tarjumo links of Expo CLI.
+    plugins: [...(config.plugins ?? []), ['expo-dev-client', { addGeneratedScheme: false }]],
+  };
 }
