@@ -148,7 +148,13 @@ test('feedback is given in words, to a screen reader and by touch', async () => 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     `Not quite. ${english}: ${gujarati}`,
   );
-  expect(services.haptics.playImpact).toHaveBeenCalledTimes(1);
+  expect(services.haptics.playNotification.mock.calls).toEqual([['error']]);
+});
+
+test('a correct answer plays the success haptic', async () => {
+  const { services } = await renderApp(createServices(), '/practice/listen');
+  await press(getSpokenWord(services).gujarati);
+  expect(services.haptics.playNotification.mock.calls).toEqual([['success']]);
 });
 
 test('a wrong pair counts once against its word, and a pair can start on either side', async () => {

@@ -33,7 +33,7 @@ export function createFakeServices(collections: Partial<Collections> = {}) {
     keyValueStore: new MemoryKeyValueStore(collections),
     connectivity: createFakeConnectivity(),
     clipboard: { readText: jest.fn(async () => ''), writeText: jest.fn(async () => {}) },
-    haptics: { playImpact: jest.fn() },
+    haptics: { playImpact: jest.fn(), playNotification: jest.fn() },
     textSharer: { shareText: jest.fn(async () => {}) },
     speechSynthesizer: {
       maxInputLength: 4000,

@@ -45,7 +45,6 @@ export function usePracticeSession<Question>(
 
   /** Returns whether `answer` is the first for its word. */
   function recordAnswer(answer: Answer): boolean {
-    haptics.playImpact();
     if (answers.some(({ word }) => word === answer.word)) return false;
     setAnswers([...answers, answer]);
     const increments = { answerCount: 1, correctCount: Number(answer.isCorrect) };
@@ -56,11 +55,13 @@ export function usePracticeSession<Question>(
   }
 
   function recordGameAnswer(answer: Answer): void {
+    haptics.playNotification(answer.isCorrect ? 'success' : 'error');
     if (!recordAnswer(answer) || answer.isCorrect) return;
     void userData.update('reviews', (reviews) => markDue(reviews, answer.word, getToday()));
   }
 
   function recordGrade(flashcard: Flashcard, grade: Grade): void {
+    haptics.playImpact();
     if (!recordAnswer({ word: flashcard.word, isCorrect: grade !== 'forgot' })) return;
     const review = scheduleReview(flashcard, grade, clock.getCurrentTime());
     void userData.update('reviews', (reviews) => upsertRecord(reviewsCollection, reviews, review));

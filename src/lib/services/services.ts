@@ -23,6 +23,7 @@ export interface Clipboard {
 
 export interface Haptics {
   playImpact(): void;
+  playNotification(type: 'success' | 'error'): void;
 }
 
 export interface TextSharer {
