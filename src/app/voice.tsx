@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '@/src/lib/components/offline-banner';
@@ -23,6 +24,8 @@ export default function VoiceScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen>
+      {/* On iOS 26, a thumb that drifts off the record button would start the back swipe. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <StackHeader title={t('voice.title')} />
       <OfflineBanner message={t('voice.offlineBanner')} />
       <VoiceContent />

@@ -22,7 +22,12 @@ export function CropStep({ session, image }: CropStepProps): ReactElement {
 
   return (
     <>
-      <View testID="crop-area" onLayout={onLayout} className="flex-1 items-center justify-center">
+      {/* The margin keeps the side handles out of the zone of Android's back gesture. */}
+      <View
+        testID="crop-area"
+        onLayout={onLayout}
+        className="flex-1 items-center justify-center android:mx-4"
+      >
         {width > 0 && (
           <CropEditor
             image={image}
