@@ -169,7 +169,7 @@ describe('crop', () => {
 
   test('a screen reader adjusts an edge as a slider', async () => {
     const services = await openCropStep();
-    const handle = screen.getByRole('slider', { name: 'Top edge of the crop' });
+    const handle = screen.getByRole('adjustable', { name: 'Top edge of the crop' });
 
     fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@/src/lib/theme/palette';
-import { AppText } from './app-text';
+import { AlertText } from './alert-text';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 
@@ -22,9 +22,9 @@ export function MessageCard({
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <Icon name={icon} color={iconColor} />
-        <AppText role="alert" aria-live="polite" weight="medium" className="flex-1">
+        <AlertText weight="medium" className="flex-1">
           {message}
-        </AppText>
+        </AlertText>
       </View>
       {children}
     </Card>

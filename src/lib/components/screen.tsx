@@ -1,7 +1,7 @@
-import { useKeyboard } from '@react-native-community/hooks';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '@/src/lib/hooks/use-keyboard-height';
 import { ErrorBoundary } from './error-boundary';
 import { StorageBanner } from './storage-banner';
 
@@ -18,12 +18,12 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { keyboardShown } = useKeyboard();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   const padding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isTab || keyboardShown ? 0 : insets.bottom,
+    paddingBottom: isTab || isKeyboardOpen ? 0 : insets.bottom,
   };
   return (
     <View testID="screen" className={`flex-1 ${backgroundClassName}`}>

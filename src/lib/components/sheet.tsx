@@ -4,15 +4,19 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackPress } from '@/src/lib/hooks/use-back-press';
-import { usePalette } from '@/src/lib/theme/theme-context';
+import { useRequiredContext } from '@/src/lib/hooks/use-required-context';
+import { SheetBackground, SheetHandle } from './sheet-parts';
 
 const ANIMATION_CONFIG = { duration: 220 };
 const MAX_HEIGHT_RATIO = 0.85;
+
+/** Counts a sheet as open, and returns the function that counts it as closed. */
+export const RegisterSheetContext = createContext<(() => () => void) | null>(null);
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +33,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 
 /** A modal bottom sheet that fits its content. It is open for as long as it is mounted. */
 export function Sheet({ onClose, children }: PropsWithChildren<{ onClose(): void }>): ReactElement {
-  const palette = usePalette();
+  const registerSheet = useRequiredContext(RegisterSheetContext, 'RegisterSheetContext');
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -38,6 +42,7 @@ export function Sheet({ onClose, children }: PropsWithChildren<{ onClose(): void
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
+  useEffect(registerSheet, [registerSheet]);
   useBackPress(true, onClose);
 
   return (
@@ -47,8 +52,8 @@ export function Sheet({ onClose, children }: PropsWithChildren<{ onClose(): void
       accessible={false}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: palette.surface, borderRadius: 20 }}
-      handleIndicatorStyle={{ backgroundColor: palette.border, width: 36 }}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
       onDismiss={onClose}
     >

@@ -1,8 +1,8 @@
-import { useKeyboard } from '@react-native-community/hooks';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
+import { useKeyboardHeight } from '@/src/lib/hooks/use-keyboard-height';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Touchable } from './touchable';
@@ -18,13 +18,16 @@ const TABS = [
 /** Five labels share the width of the screen, so they cannot follow a large system font fully. */
 const MAX_LABEL_SCALE = 1.15;
 
+/** iOS has a trait for the "tabbar" role only, which Android does not accept. */
+const ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
-  const { keyboardShown } = useKeyboard();
-  if (keyboardShown) return null;
+  if (useKeyboardHeight() > 0) return null;
 
   return (
-    <View role="tablist" className="flex-row bg-surface" style={{ paddingBottom: insets.bottom }}>
+    <View {...ROLE_PROPS} className="flex-row bg-surface" style={{ paddingBottom: insets.bottom }}>
       {TABS.map(({ routeName, titleKey, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? 'accent' : 'muted';

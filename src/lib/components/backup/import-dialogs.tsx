@@ -19,44 +19,49 @@ interface ImportChoiceProps {
   onClose(): void;
 }
 
-function ImportChoice({ file, onImport, onClose }: ImportChoiceProps): ReactElement {
+function ReplaceRow({ onReplace }: { onReplace(): void }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const [isConfirmingReplace, setIsConfirmingReplace] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <Sheet onClose={onClose}>
-        <AppText role="heading" variant="heading">
-          {t('backup.importTitle', { date: formatDate(new Date(file.exportedAt)) })}
-        </AppText>
-        <RecordCounts records={file.records} />
-        <View className="mt-1 overflow-hidden rounded-xl bg-background">
-          <LinkRow
-            icon="call-merge"
-            label={t('backup.merge')}
-            description={t('backup.mergeDescription')}
-            onPress={() => onImport('merge')}
-          />
-        </View>
-        <View className="overflow-hidden rounded-xl bg-background">
-          <LinkRow
-            isDestructive
-            icon="file-replace-outline"
-            label={t('backup.replace')}
-            description={t('backup.replaceDescription')}
-            onPress={() => setIsConfirmingReplace(true)}
-          />
-        </View>
-      </Sheet>
+    <View className="overflow-hidden rounded-xl bg-background">
+      <LinkRow
+        isDestructive
+        icon="file-replace-outline"
+        label={t('backup.replace')}
+        description={t('backup.replaceDescription')}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmDialog
-        isOpen={isConfirmingReplace}
+        isOpen={isConfirming}
         title={t('backup.replaceTitle')}
         message={t('backup.replaceMessage')}
         confirmLabel={t('backup.replaceConfirm')}
-        onConfirm={() => onImport('replace')}
-        onClose={() => setIsConfirmingReplace(false)}
+        onConfirm={onReplace}
+        onClose={() => setIsConfirming(false)}
       />
-    </>
+    </View>
+  );
+}
+
+function ImportChoice({ file, onImport, onClose }: ImportChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <Sheet onClose={onClose}>
+      <AppText role="heading" variant="heading">
+        {t('backup.importTitle', { date: formatDate(new Date(file.exportedAt)) })}
+      </AppText>
+      <RecordCounts records={file.records} />
+      <View className="mt-1 overflow-hidden rounded-xl bg-background">
+        <LinkRow
+          icon="call-merge"
+          label={t('backup.merge')}
+          description={t('backup.mergeDescription')}
+          onPress={() => onImport('merge')}
+        />
+      </View>
+      <ReplaceRow onReplace={() => onImport('replace')} />
+    </Sheet>
   );
 }
 

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,6 +7,7 @@ import {
 } from '@/src/lib/hooks/use-translate-draft';
 import { AppThemeProvider } from './app-theme-provider';
 import { LanguageProvider } from './language-provider';
+import { SheetProvider } from './sheet-provider';
 import { SnackbarProvider } from './snackbar-provider';
 import { SpeechProvider } from './speech-provider';
 import { UserDataProvider } from './user-data-provider';
@@ -34,7 +34,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
                 <SnackbarProvider>
                   <TranslateDraftContext value={draftStore}>
                     {/* Sheets render here, so they see only the contexts above this line. */}
-                    <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                    <SheetProvider>{children}</SheetProvider>
                   </TranslateDraftContext>
                 </SnackbarProvider>
               </SpeechProvider>

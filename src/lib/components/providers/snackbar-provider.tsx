@@ -1,8 +1,8 @@
-import { useKeyboard } from '@react-native-community/hooks';
 import { useSegments } from 'expo-router';
 import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '@/src/lib/hooks/use-keyboard-height';
 import {
   SnackbarContext,
   type ShowSnackbar,
@@ -32,9 +32,9 @@ function Snackbar({
   onClose(): void;
 }): ReactElement | null {
   const insets = useSafeAreaInsets();
-  const { keyboardShown, keyboardHeight } = useKeyboard();
+  const keyboardHeight = useKeyboardHeight();
   const tabBarHeight = useSegments()[0] === '(tabs)' ? TAB_BAR_HEIGHT : 0;
-  const coveredHeight = keyboardShown ? keyboardHeight : insets.bottom + tabBarHeight;
+  const coveredHeight = keyboardHeight > 0 ? keyboardHeight : insets.bottom + tabBarHeight;
   if (!content) return null;
   const { message, action } = content;
 
@@ -45,6 +45,7 @@ function Snackbar({
 
   return (
     <View
+      testID="snackbar"
       className="absolute inset-x-3 min-h-12 flex-row items-center rounded-xl bg-text"
       style={{ bottom: coveredHeight + BOTTOM_CONTROLS_HEIGHT }}
     >

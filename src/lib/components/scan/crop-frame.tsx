@@ -59,7 +59,8 @@ function EdgeHandle({ edge, size, crop, onChange }: EdgeProps): ReactElement {
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives role="slider" no trait, so VoiceOver would not offer the adjustment.
+      accessibilityRole="adjustable"
       accessibilityLabel={t(`scan.edges.${edge}`)}
       aria-valuemin={0}
       aria-valuemax={100}

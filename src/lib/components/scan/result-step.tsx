@@ -4,7 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ImageFile } from '@/src/lib/services/services';
-import { PALETTES, type ColorScheme } from '@/src/lib/theme/palette';
+import type { ColorScheme } from '@/src/lib/theme/palette';
+import { SheetBackground, SheetHandle } from '../sheet-parts';
 import { ThemeScope } from '../theme-scope';
 import { CroppedPhoto } from './cropped-photo';
 
@@ -20,7 +21,6 @@ interface ResultStepProps extends PropsWithChildren {
 
 /** The photo, under a sheet that fits `children`. The photo takes the space that the sheet leaves. */
 export function ResultStep({ image, sheetScheme, children }: ResultStepProps): ReactElement {
-  const palette = PALETTES[sheetScheme];
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetTop = useSharedValue(0);
@@ -42,13 +42,8 @@ export function ResultStep({ image, sheetScheme, children }: ResultStepProps): R
           animationConfigs={ANIMATION_CONFIG}
           // An accessible container would hide the controls inside it from VoiceOver.
           accessible={false}
-          backgroundStyle={{
-            backgroundColor: palette.surface,
-            borderTopLeftRadius: 20,
-            borderTopRightRadius: 20,
-            borderRadius: 0,
-          }}
-          handleIndicatorStyle={{ backgroundColor: palette.border, width: 36 }}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
         >
           <BottomSheetScrollView>
             <View

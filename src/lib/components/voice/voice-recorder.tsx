@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useVoiceSession, type VoiceSession } from '@/src/lib/hooks/use-voice-session';
+import { AlertText } from '../alert-text';
 import { AppText } from '../app-text';
 import { ScrollBody } from '../scroll-body';
 import { RecordButton } from './record-button';
@@ -16,15 +17,9 @@ function RecordHint({ session }: { session: VoiceSession }): ReactElement {
 
   if (!isRecording && recordingError) {
     return (
-      <AppText
-        role="alert"
-        aria-live="polite"
-        color="danger"
-        weight="semibold"
-        className="text-center"
-      >
+      <AlertText color="danger" weight="semibold" className="text-center">
         {t(ERROR_KEYS[recordingError])}
-      </AppText>
+      </AlertText>
     );
   }
   return (
