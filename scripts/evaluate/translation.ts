@@ -5,22 +5,15 @@
 import { parseArgs } from 'node:util';
 import type { Direction } from '@/common/api/contract';
 import { glossWords } from '@/server/src/translation/rule-based/gloss-words';
-import { translateSentence } from '@/server/src/translation/rule-based/translate-sentence';
+import { IN_PROCESS_ENGINE } from '@/server/src/translation/rule-based/in-process-engine';
 import { translateText } from '@/server/src/translation/translate-text';
-import type { Translation, TranslationEngine } from '@/server/src/translation/translation-engine';
+import type { Translation } from '@/server/src/translation/translation-engine';
 import { readTsv, type TsvRow } from '../support/tsv';
 import { computeChrf } from './translation/chrf';
 
 const COLUMNS: Record<Direction, [source: string, reference: string]> = {
   'en-gu': ['english', 'gujarati'],
   'gu-en': ['gujarati', 'english'],
-};
-
-const IN_PROCESS_ENGINE: TranslationEngine = {
-  name: 'rule-based',
-  translateSentences: async (sentences, direction) =>
-    sentences.map((sentence) => translateSentence(sentence, direction)),
-  close: async () => {},
 };
 
 function selectDirections(option: string | undefined): Direction[] {

@@ -1,9 +1,10 @@
 import type { Translation } from '../../translation-engine';
 import { analyzeTokens } from './analysis/analyze-tokens';
 import { tokenize } from './analysis/tokenize';
+import { isComplete } from './completeness';
 import { isReliableParse } from './confidence';
 import { generateFragment } from './generation/fragments';
-import { parseSentence } from './grammar/parse-sentence';
+import { parseSentence, type Fragment } from './grammar/parse-sentence';
 
 /** A sentence of this many words is taken to be written prose rather than conversation. */
 const MINIMUM_FORMAL_WORD_COUNT = 14;
@@ -36,8 +37,15 @@ export function translateEnglishSentence(sentence: string): Translation {
     return translation.text;
   };
   const isFormal = tokens.filter(({ kind }) => kind === 'word').length >= MINIMUM_FORMAL_WORD_COUNT;
-  const texts = parses.map(({ value }) =>
-    generateFragment(value, { translateText, markApproximate, isFormal }),
-  );
-  return { text: simplifyVowels(tidyPunctuation(texts.join(' '))), isApproximate };
+  const generateText = (fragments: Fragment[]): string =>
+    fragments
+      .map((fragment) => generateFragment(fragment, { translateText, markApproximate, isFormal }))
+      .join(' ');
+
+  let text = generateText(parses.map(({ value }) => value));
+  if (!isComplete(tokens, parses, text)) {
+    text = generateText(tokens.map((token) => ({ kind: 'token', token })));
+    markApproximate();
+  }
+  return { text: simplifyVowels(tidyPunctuation(text)), isApproximate };
 }

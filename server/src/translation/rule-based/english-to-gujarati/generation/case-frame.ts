@@ -6,8 +6,9 @@ import type { Nominal } from '../../clause';
 import { getHead } from '../sentence-tree';
 import { NON_ERGATIVE_VERBS } from '../tables/verb-senses';
 import type { ClausePlan } from '../transfer/clause-plan';
-import { OBLIGATIVE } from '../transfer/copula-constructions';
+import { OBLIGATIVE } from '../transfer/possession-constructions';
 import { getAgreement, getNounClass, isAnimate } from '../transfer/nouns';
+import { transferClause } from '../transfer/transfer-clause';
 
 export interface CaseFrame {
   subjectPostposition: string;
@@ -41,7 +42,8 @@ function isPerfective({
 /** A person as the object takes ને, unless it is indefinite: મને જોયો, but એક ડૉક્ટર જોઈએ. */
 function selectObjectPostposition(plan: ClausePlan, object: Nominal | undefined): string {
   const { objectPostposition, nounAgreement, transitivity } = plan.gujaratiVerb;
-  if (objectPostposition) return objectPostposition;
+  if (objectPostposition && !(objectPostposition === DATIVE && plan.indirectObject))
+    return objectPostposition;
   if (transitivity === 'dative' || plan.indirectObject) return '';
   if (nounAgreement && transitivity === 'transitive')
     return inflectModifier(GENITIVE, nounAgreement);
@@ -54,7 +56,7 @@ function selectObjectPostposition(plan: ClausePlan, object: Nominal | undefined)
 
 /** The agreement of the noun of a conjunct verb where that is the object, or else of the object. */
 function getObjectAgreement(
-  { gujaratiVerb }: ClausePlan,
+  { gujaratiVerb, complement }: ClausePlan,
   object: Nominal | undefined,
 ): VerbAgreement {
   const { nounAgreement, objectPostposition, prefix, subjectPostposition } = gujaratiVerb;
@@ -62,7 +64,16 @@ function getObjectAgreement(
   if (gujaratiVerb.transitivity === 'intransitive' && objectPostposition) return DEFAULT_AGREEMENT;
   const isNeuterConjunct =
     prefix !== '' && (objectPostposition !== undefined || subjectPostposition === GENITIVE);
-  return isNeuterConjunct ? DEFAULT_AGREEMENT : getAgreement(object);
+  if (isNeuterConjunct) return DEFAULT_AGREEMENT;
+  // A verb of liking agrees with its infinitive: ચા પીવી ગમે છે.
+  if (
+    gujaratiVerb.infinitive === 'ગમવું' &&
+    complement?.type === 'clause' &&
+    complement.nonFiniteForm
+  ) {
+    return getObjectAgreement(transferClause(complement), complement.object);
+  }
+  return getAgreement(object);
 }
 
 function selectPassiveFrame(plan: ClausePlan): CaseFrame {

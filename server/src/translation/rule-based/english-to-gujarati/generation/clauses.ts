@@ -1,7 +1,5 @@
 import { inflectModifier } from '@/common/gujarati/morphology/nominal-inflection';
-import { GENITIVE_SUFFIXES } from '@/common/gujarati/morphology/postpositions';
 import type { Clause, Nominal, Sentence } from '../../clause';
-import { isVariableModifier } from '../../lexicon/lexicon';
 import { getFirstClause, getHead, updateAllClauses } from '../sentence-tree';
 import { RELATIVE_PRONOUN } from '../tables/pronouns';
 import { BENEFACTIVE_VERBS, REPORTING_VERBS } from '../tables/verb-frames';
@@ -15,6 +13,7 @@ import {
   type AdjunctPosition,
 } from './adjuncts';
 import { selectCaseFrame, type CaseFrame } from './case-frame';
+import { generateVerb, hasNounAsSubject } from './clause-verb';
 import {
   createScope,
   joinWords,
@@ -25,7 +24,7 @@ import {
 } from './context';
 import { generateAdjective, inflectPhrase } from './modifiers';
 import { generateNominal } from './nominals';
-import { conjugateVerb, inflectNonFiniteVerb, type VerbGroup } from './verb-group';
+import { isNonFinite } from './noun-core';
 import { selectWordOrder } from './word-order';
 
 /** Gives a relative pronoun the features of its antecedent, which select senses and agreement. */
@@ -50,7 +49,18 @@ function generatePredicate(
     isPredicate: true,
   };
   if (predicate.type === 'adjective') return generateAdjective(predicate, target, context);
-  const text = generateNominal(predicate, '', context);
+  // A relative clause on a predicate follows the verb: આ તે જગ્યા છે જ્યાં …
+  const isIdentified =
+    predicate.type === 'noun' &&
+    predicate.determiner === 'the' &&
+    predicate.postmodifiers?.some(
+      (modifier) => modifier.type === 'relative' && !isNonFinite(modifier),
+    );
+  const text = generateNominal(
+    isIdentified ? { ...predicate, determiner: 'that' } : predicate,
+    '',
+    context,
+  );
   // "Mine", "which" and "how much" agree with the subject.
   const isModifier =
     predicate.type === 'noun' &&
@@ -74,12 +84,16 @@ function generateNonFiniteComplement(plan: ClausePlan, context: GenerationContex
   }
   if (getFirstClause(complement).mood === 'question')
     return joinWords(generateSentence(complement, context, { ending: 'direct' }), 'તે');
+  // "Happy to see you" gives the cause of a feeling: તમને જોઈને ખુશ.
+  const isEmotion =
+    /^(happy|glad|sad|pleased|surprised|shocked|sorry|delighted)$/.test(getHead(plan.predicate)) ||
+    /^(આનંદ|નવાઈ)$/.test(gujaratiVerb.prefix);
   const genitive = inflectModifier(
     'નું',
     gujaratiVerb.nounAgreement ?? { gender: 'neuter', isPlural: false },
   );
   return generateSentence(complement, context, {
-    ending: COMPLEMENT_ENDINGS.get(verb) ?? genitive,
+    ending: isEmotion ? 'conjunctive' : (COMPLEMENT_ENDINGS.get(verb) ?? genitive),
   });
 }
 
@@ -112,34 +126,6 @@ function generateReportedClause(
   return complement.quotationMark ? `, ${text}` : `કે ${text}`;
 }
 
-/** A variable adjective in a conjunct verb agrees: ઊભી રહી, પૂરો કર્યો. */
-function inflectPrefix(
-  { gujaratiVerb }: ClausePlan,
-  frame: CaseFrame,
-  options: ClauseOptions,
-): string {
-  const { prefix, nounAgreement } = gujaratiVerb;
-  if (nounAgreement) return prefix;
-  const agreement =
-    options.ending === 'attributive' && options.headAgreement
-      ? options.headAgreement
-      : frame.predicateAgreement;
-  return prefix
-    .split(' ')
-    .map((word) => (isVariableModifier(word) ? inflectModifier(word, agreement) : word))
-    .join(' ');
-}
-
-function isNarrated(
-  plan: ClausePlan,
-  options: ClauseOptions,
-  { isFormal }: GenerationContext,
-): boolean {
-  const isSimplePast =
-    plan.tense === 'past' && !plan.modality && !plan.isProgressive && !options.isSubjunctive;
-  return isFormal && isSimplePast && plan.gujaratiVerb.infinitive !== 'હોવું';
-}
-
 /** શું marks a yes-no question, but not a request or a proposal, nor the second of two questions. */
 function selectSentenceParticle(plan: ClausePlan, options: ClauseOptions): string {
   if (options.isContinuation) return '';
@@ -147,45 +133,6 @@ function selectSentenceParticle(plan: ClausePlan, options: ClauseOptions): strin
   const isRequest =
     plan.modality === 'proposal' || (plan.tense === 'future' && getHead(plan.subject) === 'you');
   return plan.isYesNoQuestion && !options.isEmbedded && !isRequest ? 'શું' : '';
-}
-
-/** The noun of the conjunct verb follows the genitive that it governs: તેનો જન્મ 1990માં થયો. */
-function hasNounAsSubject(
-  { subject, isPassive, nonFiniteForm }: ClausePlan,
-  { subjectPostposition }: CaseFrame,
-): boolean {
-  return (
-    subject !== undefined &&
-    !isPassive &&
-    !nonFiniteForm &&
-    GENITIVE_SUFFIXES.includes(subjectPostposition)
-  );
-}
-
-function generateVerb(
-  plan: ClausePlan,
-  frame: CaseFrame,
-  options: ClauseOptions,
-  context: GenerationContext,
-): string {
-  const group: VerbGroup = {
-    ...plan,
-    infinitive: plan.gujaratiVerb.infinitive,
-    isNegative: plan.isNegative || context.scope.isNegated,
-    agreement: frame.verbAgreement,
-    infinitiveAgreement: frame.infinitiveAgreement,
-    isPerfect: plan.isPerfect || isNarrated(plan, options, context),
-    isHabitual: plan.adjuncts.some((adjunct) =>
-      /^(always|often|usually|frequently|sometimes|daily|every day)$/.test(getHead(adjunct)),
-    ),
-    isSubjunctive: options.isSubjunctive,
-    isCounterfactual: options.isCounterfactual,
-  };
-  const verb = plan.nonFiniteForm ? inflectNonFiniteVerb(group, options) : conjugateVerb(group);
-  return joinWords(
-    !hasNounAsSubject(plan, frame) && inflectPrefix(plan, frame, options),
-    !plan.isVerbless && verb,
-  );
 }
 
 function generateLeadingAdjuncts(

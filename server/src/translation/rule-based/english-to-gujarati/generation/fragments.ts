@@ -7,6 +7,7 @@ import { getFirstClause } from '../sentence-tree';
 import { COORDINATORS } from '../tables/conjunctions';
 import { parseTable } from '../../parse-table';
 import { NEGATIVE_WORDS } from '../tables/pronouns';
+import { translateHead } from '../transfer/nouns';
 import { transliterateName } from '../transfer/transliterate-name';
 import { generateAdjunct } from './adjuncts';
 import { generateSentence } from './clauses';
@@ -23,9 +24,12 @@ function glossToken({ kind, text, key, readings }: Token, context: GenerationCon
   if (kind === 'bracket')
     return text.charAt(0) + context.translateText(text.slice(1, -1)) + text.slice(-1);
   if (kind !== 'word') return text;
+  const [reading] = readings;
+  if (reading?.partOfSpeech === 'name')
+    return translateHead({ type: 'noun', category: 'name', head: reading.lemma }).text;
   const [entry] = [key, ...readings.map(({ lemma }) => lemma)].flatMap(findEntries);
   const gloss = GRAMMAR_WORD_GLOSSES.get(key) ?? COORDINATORS.get(key) ?? entry?.meanings[0]?.text;
-  if (key !== 'not' && NEGATIVE_WORDS.has(key) && !gloss?.includes('ન'))
+  if (key !== 'not' && NEGATIVE_WORDS.has(key) && !gloss?.includes('નહીં'))
     context.scope.isNegated = true;
   return gloss ?? transliterateName(text);
 }

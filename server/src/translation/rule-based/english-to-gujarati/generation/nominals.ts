@@ -1,3 +1,4 @@
+import { ERGATIVE_SUFFIX } from '@/common/gujarati/morphology/postpositions';
 import type {
   Apposition,
   Nominal,
@@ -16,6 +17,7 @@ import {
 import { LIMITERS } from '../tables/determiners';
 import { RELATIVE_PRONOUN } from '../tables/pronouns';
 import { getHeadAgreement, isAnimate } from '../transfer/nouns';
+import { OBLIGATIVE } from '../transfer/possession-constructions';
 import { joinWords, quote, translateConjunction, type GenerationContext } from './context';
 import { generateCore, isNonFinite } from './noun-core';
 import {
@@ -211,6 +213,9 @@ export function generateNominal(
   if (nominal.type === 'noun') return generateNounPhrase(nominal, postposition, context);
   if (nominal.type === 'nounCoordination')
     return generateCoordination(nominal, postposition, context);
+  // An action is a cause rather than an agent: ચાલવાથી.
+  if (postposition === OBLIGATIVE || postposition === ERGATIVE_SUFFIX)
+    return generateNominal(nominal, 'થી', context);
   return context.generateSentence(nominal, context, {
     ending: isDirectCase(postposition)
       ? 'direct'

@@ -81,6 +81,8 @@ function selectAttributivePostposition(phrase: NounPhrase, modifier: Preposition
     phrase.category === 'number' ||
     (phrase.category === 'pronoun' && QUANTIFIER_PRONOUNS.has(phrase.head)) ||
     (phrase.head === '' && !phrase.modifiers);
+  // "all of them" → તેઓ બધા
+  if (preposition === 'of' && /^(all|both)$/.test(phrase.head)) return '';
   if (preposition === 'of' && isPartitive) return 'માંથી';
   const isSuperlative = phrase.modifiers?.some(
     (word) => word.type === 'adjective' && word.degree === 'superlative',

@@ -6,7 +6,7 @@ import { COUNTING_DETERMINERS } from '../tables/determiners';
 import { TIME_UNITS } from '../tables/noun-kinds';
 import { MEASURE_NOUNS, UNMARKED_PLURALS } from '../tables/noun-senses';
 import { parseTable } from '../../parse-table';
-import { OBLIGATIVE } from '../transfer/copula-constructions';
+import { OBLIGATIVE } from '../transfer/possession-constructions';
 import { getNounClass, translateHead, type GujaratiNoun } from '../transfer/nouns';
 import { NO_POSTPOSITION } from '../transfer/postpositions';
 import { joinWords } from './context';

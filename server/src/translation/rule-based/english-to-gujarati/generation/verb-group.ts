@@ -62,12 +62,9 @@ function conjugateTense(group: VerbGroup): string {
     return group.isPerfect && !group.isCounterfactual
       ? conjugateTense({ ...group, infinitive: group.isNegative ? 'થવું' : 'રહેવું' })
       : conjugateCopula(group);
-  if (
-    group.isProgressive &&
-    (tense === 'past' || infinitive === 'રહેવું' || isNegative || group.isSubjunctive)
-  )
+  if (group.isProgressive && (tense === 'past' || isNegative || group.isSubjunctive))
     return joinWords(inflect('imperfective'), conjugateCopula(group));
-  if (group.isProgressive)
+  if (group.isProgressive && infinitive !== 'રહેવું')
     return joinWords(
       inflect('connective'),
       inflectVerb('રહેવું', 'perfective', agreement),

@@ -1,7 +1,8 @@
 import type { VerbFeatures } from '../../clause';
 import type { VerbForm } from '../analysis/token';
+import { getHead } from '../sentence-tree';
 import type { VerbPhrase } from './symbols';
-import { word } from './terminals';
+import { verbWord } from './terminals';
 
 interface Auxiliary {
   /** Each spelling, with the forms that it is. */
@@ -61,15 +62,30 @@ const AUXILIARIES: Auxiliary[] = [
   describeModal(['might'], { modality: 'possibility' }),
   describeModal(['should', 'ought to', 'must', 'had better'], { modality: 'advice' }),
   describeModal(['would', "'d"], { modality: 'conditional' }),
+  describeModal(['would rather', "'d rather"], { modality: 'desire' }),
   describeModal(['need'], { modality: 'need' }),
   describeModal(['used to'], { modality: 'habit', tense: 'past' }),
 ];
 
-export const AUXILIARY = word(...new Set(AUXILIARIES.flatMap(({ forms }) => Object.keys(forms))));
+export const AUXILIARY = verbWord(
+  ...new Set(AUXILIARIES.flatMap(({ forms }) => Object.keys(forms))),
+);
 
 function findAuxiliary(spelling: string, phrase: VerbPhrase): Auxiliary | undefined {
   return AUXILIARIES.find(
     ({ forms, governs }) => spelling in forms && phrase.verbForms.includes(governs),
+  );
+}
+
+/** "Must have gone" and "must be tired" are inferences, not obligations. */
+function isInference({ isPerfect, isProgressive, verb, predicate }: VerbPhrase): boolean {
+  return (
+    isPerfect ||
+    isProgressive ||
+    (verb === 'be' &&
+      /^(tired|hungry|thirsty|busy|wrong|ill|sick|asleep|happy|new|true|expensive)$/.test(
+        getHead(predicate),
+      ))
   );
 }
 
@@ -87,8 +103,12 @@ export function applyAuxiliary(
     ...phrase,
     tense: verbForms.includes('past') ? 'past' : 'present',
     ...auxiliary.features,
-    // "Must have gone" is an inference, not an obligation.
-    ...(spelling === 'must' && phrase.isPerfect && { modality: 'possibility' }),
+
+    ...(spelling === 'must' &&
+      isInference(phrase) && {
+        modality: phrase.isPerfect ? 'possibility' : undefined,
+        tense: 'future',
+      }),
     verbForms,
     isNegative: isNegative || phrase.isNegative,
   };

@@ -43,7 +43,14 @@ function getAttachmentCost(
   if (!acceptsPostmodifier(phrase) || !object) return Infinity;
   // A phrase attaches to the nearest noun rather than to an earlier one.
   const distanceCost = phrase.postmodifiers?.length ? 0.2 : 0;
-  if (NOUN_PREPOSITIONS.has(`${phrase.head} ${preposition}`)) return distanceCost;
+  const isSuperlative = phrase.modifiers?.some(
+    (word) => word.type === 'adjective' && word.degree === 'superlative',
+  );
+  if (
+    NOUN_PREPOSITIONS.has(`${phrase.head} ${preposition}`) ||
+    (isSuperlative && preposition === 'in')
+  )
+    return distanceCost;
   return (
     (NOUN_ATTACHMENT_COSTS[preposition] ?? 0.9) +
     distanceCost +
@@ -102,7 +109,7 @@ export const POSTMODIFIERS = [
   defineExtension(
     sequence([word('only'), BOUNDARY], (limiter) => limiter),
     (phrase: NounPhrase, limiter) => ({ ...phrase, limiter }),
-    () => 0.2,
+    (phrase) => (phrase.limiter ? Infinity : 0.2),
   ),
   // "60 rupees a dozen"
   defineExtension(

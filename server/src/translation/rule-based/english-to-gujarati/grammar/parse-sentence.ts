@@ -86,6 +86,8 @@ const SET_PHRASE: EnglishParser<Fragment> = ({ tokens }, start) => {
         .join(' '),
     );
     const next = tokens[end];
+    // After a request, "please" is an adverb of that request.
+    if (start > 0 && tokens[start]?.key === 'please') break;
     const isDelimited = !next || next.kind === 'punctuation';
     const precedesName = next?.readings.some(
       ({ partOfSpeech, cost }) => partOfSpeech === 'name' && cost === 0,
@@ -216,5 +218,10 @@ function parsePart(tokens: Token[]): Parse<Fragment>[] {
 
 /** Returns the cheapest series of fragments that covers `tokens`, each with its cost. */
 export function parseSentence(tokens: Token[]): Parse<Fragment>[] {
-  return divideTokens(tokens).flatMap((part) => parsePart(part));
+  let offset = 0;
+  return divideTokens(tokens).flatMap((part) => {
+    const parses = parsePart(part).map((parse) => ({ ...parse, end: offset + parse.end }));
+    offset += part.length;
+    return parses;
+  });
 }

@@ -3,6 +3,7 @@ import { defineRule, optional, sequence } from '../../parsing/combinators';
 import type { Token } from '../analysis/token';
 import {
   addAdjunct,
+  createPrepositionalPhrase,
   createPronoun,
   getFirstClause,
   getHead,
@@ -31,10 +32,10 @@ import {
   type Rule,
   type VerbPhrase,
 } from './symbols';
-import { reading, word } from './terminals';
+import { reading, verbWord, word } from './terminals';
 import { createVerbPhrase, NOT, withComplements } from './verb-rules';
 
-const FINITE_BE = word('am', 'is', 'are', 'was', 'were', "'s");
+const FINITE_BE = verbWord('am', 'is', 'are', 'was', 'were', "'s");
 
 const QUESTION_NOMINAL = defineRule<Token, Nominal>(() => [
   sequence(
@@ -219,6 +220,15 @@ export const QUESTION_RULES: Rule[] = [
     [QUESTION_NOMINAL, FINITE_PREDICATE],
     (subject, predicate) => convertToQuestion(addSubject(subject, predicate)),
     (_, predicate) => (getFirstClause(predicate).predicate?.type === 'noun' ? 1.2 : 0.2),
+  ),
+
+  // "What about you?" → તમારું શું છે?
+  QUESTION.createRule([word('what about', 'how about'), NOMINAL], (_, object) =>
+    convertToQuestion({
+      ...createVerbPhrase('be'),
+      predicate: createPronoun('what'),
+      adjuncts: [createPrepositionalPhrase('of', object)],
+    }),
   ),
 
   ...defineQuestionWordRules(EMBEDDED_QUESTION, STATEMENT),

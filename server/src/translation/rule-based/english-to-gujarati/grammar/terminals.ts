@@ -4,6 +4,7 @@ import type { Reading, Token } from '../analysis/token';
 import type { EnglishParser } from './symbols';
 
 const QUOTATION_BONUS = 1.5;
+const CONTRACTION_HOST_PATTERN = /^(he|she|it|that|there|here|what|who|where|when|how|why)$/;
 
 /** Matches a word or an expression that has a reading in `partOfSpeech`. */
 export function reading(
@@ -66,5 +67,18 @@ export function quotable<Value extends { quotationMark?: string }>(
         ? { end, value: { ...parse.value, quotationMark }, cost: parse.cost - QUOTATION_BONUS }
         : parse,
     );
+  };
+}
+
+/** Matches verb forms like `word`. After a noun, 's is more likely possessive than a verb. */
+export function verbWord(...forms: string[]): EnglishParser<string> {
+  const parser = word(...forms);
+  return (input, start) => {
+    const followsNoun =
+      input.tokens[start]?.key === "'s" &&
+      !CONTRACTION_HOST_PATTERN.test(input.tokens[start - 1]?.key ?? '');
+    return followsNoun
+      ? parser(input, start).map((parse) => ({ ...parse, cost: 3 }))
+      : parser(input, start);
   };
 }

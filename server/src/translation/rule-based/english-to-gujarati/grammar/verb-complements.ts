@@ -4,10 +4,12 @@ import { findEntry } from '../../lexicon/lexicon';
 import { defineExtension, optional, sequence, type Extension } from '../../parsing/combinators';
 import type { Token } from '../analysis/token';
 import { addAdjunct, createLiteral, getFirstClause, getHead, isPronoun } from '../sentence-tree';
+import { TIME_UNITS } from '../tables/noun-kinds';
 import { PARTICLES } from '../tables/prepositions';
 import { PERSONAL_PRONOUNS, SUBJECT_PRONOUNS } from '../tables/pronouns';
 import * as frames from '../tables/verb-frames';
 import { VERB_PREPOSITIONS } from '../tables/verb-prepositions';
+import { listObjectKinds } from '../transfer/postpositions';
 import { acceptsObject, isStranded, STRANDING_COST } from './gaps';
 import {
   ADJECTIVE_PHRASE,
@@ -63,11 +65,20 @@ function getNominalCost(phrase: VerbPhrase, nominal: Nominal): number {
   if (isClosed(phrase) || phrase.predicate || phrase.indirectObject || hasPhraseAdjunct(phrase))
     return Infinity;
   if (SUBJECT_PRONOUNS.has(getHead(nominal))) return Infinity;
-  const orderCost = phrase.adjuncts.length > 0 && phrase.verb !== 'be' ? 1.5 : 0;
+  // "Wait a minute" and "leave next week" have an adverbial, not an object.
+  const isAdverbial =
+    TIME_UNITS.has(getHead(nominal)) &&
+    !/^(time|second)$/.test(getHead(nominal)) &&
+    !frames.TIME_OBJECT_VERBS.has(phrase.verb);
+  const orderCost = (phrase.adjuncts.length > 0 && phrase.verb !== 'be') || isAdverbial ? 2 : 0;
   if (nominal.type === 'clause' && nominal.nonFiniteForm) return 2.5 + orderCost;
   if (isNounPredicate(phrase)) return orderCost + (phrase.object ? 1.2 : 0.2);
   // "Live on the farm" has a place, not the phrasal verb "live on" with an object.
-  if (!phrase.object && PLACE_PHRASAL_VERB_PATTERN.test(phrase.verb)) return orderCost + 2;
+  const isTimePhrase =
+    / (for|in|on|at|by|after)$/.test(phrase.verb) &&
+    listObjectKinds(nominal).some((kind) => /duration|day|date|clockTime/.test(kind));
+  if (!phrase.object && (isTimePhrase || PLACE_PHRASAL_VERB_PATTERN.test(phrase.verb)))
+    return orderCost + 2;
   if (!phrase.object) return orderCost + (acceptsObject(phrase.verb) ? 0 : 2);
   if (!frames.DITRANSITIVE_VERBS.has(phrase.verb)) return Infinity;
   return (
@@ -92,6 +103,8 @@ function getAdjunctCost(phrase: VerbPhrase, adjunct: Adjunct): number {
   if (phrase.complement || (phrase.adjuncts.some(isStranded) && adjunct.type === 'subordinate'))
     return Infinity;
   if (isClosed(phrase)) return 2;
+  // After a linking verb, "well" is the adjective.
+  if (getHead(adjunct) === 'well' && /^(be|feel|look)$/.test(phrase.verb)) return 6;
   if (adjunct.type !== 'preposition') return ADJUNCT_COST;
   const isAdjacent =
     !hasPhraseAdjunct(phrase) &&
@@ -111,11 +124,15 @@ function getInfinitiveCost(phrase: VerbPhrase): number {
   if (phrase.predicate) return 0.5;
   if (phrase.object)
     return frames.OBJECT_INFINITIVE_VERBS.has(phrase.verb)
-      ? isLikelyPerson(phrase.object)
+      ? isLikelyPerson(phrase.object) || /^(cause|allow|enable|force)$/.test(phrase.verb)
         ? 0
         : 1.6
       : Infinity;
-  if (frames.INFINITIVE_VERBS.has(phrase.verb)) return -0.3;
+  const isGoingTo =
+    phrase.verb === 'go' &&
+    phrase.verbForms.includes('presentParticiple') &&
+    phrase.adjuncts.length === 0;
+  if (isGoingTo || frames.INFINITIVE_VERBS.has(phrase.verb)) return -0.3;
   return frames.OBJECT_INFINITIVE_VERBS.has(phrase.verb) ? 0.2 : Infinity;
 }
 
@@ -206,6 +223,18 @@ export const VERB_COMPLEMENTS: Extension<Token, VerbPhrase>[] = [
     if (phrase.object) return /^(see|hear|watch|find|keep)$/.test(phrase.verb) ? 0.5 : Infinity;
     return frames.GERUND_VERBS.has(phrase.verb) ? -0.5 : Infinity;
   }),
+  // "get the shirt washed"
+  defineExtension(PARTICIPLE_CLAUSE, attachComplement, (phrase, clause) =>
+    /^(get|have)$/.test(phrase.verb) &&
+    phrase.object &&
+    clause.isPassive &&
+    !isClosed(phrase) &&
+    !hasPhraseAdjunct(phrase)
+      ? phrase.verb === 'get'
+        ? -0.5
+        : 1.5
+      : Infinity,
+  ),
   defineExtension(BARE_INFINITIVE, attachComplement, (phrase) =>
     frames.BARE_INFINITIVE_VERBS.has(phrase.verb) &&
     !isClosed(phrase) &&

@@ -24,7 +24,7 @@ import {
   type Rule,
   type VerbPhrase,
 } from './symbols';
-import { BOUNDARY, COMMA, lookahead, reading, word } from './terminals';
+import { BOUNDARY, COMMA, lookahead, reading, verbWord, word } from './terminals';
 import { VERB_COMPLEMENTS } from './verb-complements';
 
 export const NOT = optional(word('not'));
@@ -47,7 +47,7 @@ export function withComplements(verb: EnglishParser<VerbPhrase>): EnglishParser<
 const MAIN_VERB = defineRule<Token, VerbPhrase>(
   () => [
     sequence([reading('verb')], ({ lemma, verbForms }) => createVerbPhrase(lemma, verbForms)),
-    sequence([word(...Object.keys(BE_FORMS)), NOT], (be, not) => ({
+    sequence([verbWord(...Object.keys(BE_FORMS)), NOT], (be, not) => ({
       ...createVerbPhrase('be', BE_FORMS[be]),
       isNegative: not !== undefined,
     })),
@@ -182,6 +182,12 @@ export const VERB_RULES: Rule[] = [
         ? coordinateClauses(first, conjunction, shareAuxiliaries(first, second))
         : undefined,
     (first, _, second) => (first.tense === shareAuxiliaries(first, second)?.tense ? 0.7 : 1.8),
+  ),
+  FINITE_PREDICATE.createRule(
+    [word('neither'), VERB_PHRASE, word('nor'), VERB_PHRASE],
+    (_, first, __, second) =>
+      coordinateClauses({ ...first, isNegative: true }, 'and', { ...second, isNegative: true }),
+    -1,
   ),
   FINITE_PREDICATE.createRule(
     [VERB_PHRASE, COMMA, FINITE_PREDICATE],

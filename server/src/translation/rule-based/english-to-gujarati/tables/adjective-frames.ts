@@ -56,4 +56,5 @@ export const ADJECTIVE_SENSES = parseTable(`
   worth/gerund = જેવું; busy/gerund = વ્યસ્ત; off/predicate = બંધ; on/predicate = ચાલુ
   dark/cloud = કાળું; dark/predicate = ઘેરું
   dark/colour, dark/color = ઘેરું
+  well/predicate/person = મજામાં
 `);

@@ -20,6 +20,7 @@ export const ADVERB_MEANINGS = parseTable(`
   these days = આજકાલ; so far = અત્યાર સુધી; for free, free of charge = મફત; quickly = જલદી; again = ફરી; immediately = તરત
   the day after tomorrow, day after tomorrow = પરમ દિવસે; the day before yesterday, day before yesterday = ગયા પરમ દિવસે; perhaps = કદાચ; online = ઓનલાઇન; earlier = પહેલાં; at the bottom = નીચે; at the top = ઉપર; at the back = પાછળ; at a time = એક સમયે
   than expected = ધાર્યા કરતાં; than usual = સામાન્ય કરતાં; than before = પહેલાં કરતાં; exactly = બરાબર; completely = સાવ; very well = ખૂબ સારી રીતે; late at night = મોડી રાત્રે; early in the morning = વહેલી સવારે; heavily = ખૂબ
+  on my way, on the way = રસ્તામાં; that is why, that 's why, this is why = એટલે જ
 `);
 
 export const QUESTION_ADVERBS = parsePhraseSet(`

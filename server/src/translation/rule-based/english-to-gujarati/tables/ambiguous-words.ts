@@ -6,7 +6,7 @@ import { parseWordSet } from '@/common/english/word-list';
 
 export const AMBIGUOUS_NOUNS = parseWordSet(`
   account area article balance band bar base bat board boot break capital case cell change character charge
-  check coach compass counter court cover credit current degree draft drip drive duty entry fan figure file
+  check coach compass counter court cover credit current degree draft drip drive duty entry fan figure
   form glass head interest iron issue lead letter light line lot mark match model nail net note notice paper
   pass period piece pitch plant play plot point post power quarter quotation range rest return right ring
   roll round row run scale sentence set share sheet shot sign slide slip spring stage stamp state statement

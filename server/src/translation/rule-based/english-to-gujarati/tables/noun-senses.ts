@@ -25,6 +25,7 @@ export const NOUN_SENSES = parseTable(`
   interest/modifier, interest/simple, interest/compound = વ્યાજ:n; balance/account, balance/bank = બેલેન્સ:n
   change/exact, change/my, change/your = છૂટા પૈસા:mp; order/ascending, order/descending, order/alphabetical = ક્રમ:m; order/court = આદેશ:m; branch/tree = ડાળી:f
   term/new, term/next, term/this, term/ordinal = સત્ર:n; letter/capital, letter/small, letter/big = અક્ષર:m; note/rupee, note/torn = નોટ:f; play/modifier = રમત:f; emergency/modifier = ઇમરજન્સી:f
+  idea/no, idea/any = ખ્યાલ:m
 `);
 
 /** Nouns that precede what they measure, without a genitive: એક કપ ચા. */

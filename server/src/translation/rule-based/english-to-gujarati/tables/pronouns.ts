@@ -6,7 +6,7 @@ export const PRONOUN_MEANINGS = parseTable(`
   i, me = હું:m; we, us = અમે:mp; inclusive we = આપણે:mp; you = તમે:mp
   he, him = તે:m; she, her = તે:f; it, that = તે:n; they, them, those, those people = તેઓ:mp
   this = આ:n; these = આ:np; who, whom = કોણ:n; what = શું:n; which, which one = કયું:n
-  someone, somebody, anyone, anybody, nobody, no one = કોઈ:n; none = કોઈ પણ:n
+  someone, somebody, anyone, anybody, nobody, no one = કોઈ:n; none = કોઈ:n
   something = કંઈક:n; anything, nothing = કંઈ:n; everything = બધું:n; everyone, everybody, all = બધા:mp
   something else, anything else, nothing else = બીજું કંઈ:n; what else = બીજું શું:n
   someone else, anyone else, somebody else, no one else = બીજું કોઈ:n; who else = બીજું કોણ:n
@@ -21,7 +21,7 @@ export const PRONOUN_MEANINGS = parseTable(`
 
 /** Pronouns that are determiners in the first place, and so cost more as a noun phrase. */
 export const QUANTIFIER_PRONOUNS = parsePhraseSet(`
-  all, both, each, either, any, neither, some, several, a few, many, few, most, much, a lot, more,
+  all, both, each, none, either, any, neither, some, several, a few, many, few, most, much, a lot, more,
   less, a little, enough, half, another, how much, how many, which, this, that, these, those`);
 
 export const SUBJECT_PRONOUNS = parseWordSet('i he she we they');

@@ -12,4 +12,5 @@ export const SET_PHRASES = parseTable(`
   have a nice day, have a good day = તમારો દિવસ શુભ રહે; have a safe journey, have a good trip = તમારી યાત્રા શુભ રહે
   what time is it, what is the time, what 's the time = કેટલા વાગ્યા છે; what is the matter, what is wrong = શું થયું
   yes = હા; no = ના; please = કૃપા કરીને; help = મદદ કરો; of course = ચોક્કસ; well done = શાબાશ; me too = હું પણ; not yet = હજી નહીં
+  me neither, neither do i, neither am i = હું પણ નહીં; so am i, so do i = હું પણ; why not = કેમ નહીં
 `);

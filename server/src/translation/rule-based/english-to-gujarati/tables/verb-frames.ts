@@ -71,3 +71,8 @@ export const REPORTING_ADJECTIVES = parseWordSet(`
 export const STATIVE_PASSIVE_VERBS = parseWordSet(`
   write keep put close lock attach tear break cover fill connect park print hang tie pack reserve
   book wash cook surround build hide place fit link divide mark`);
+
+/** Verbs whose object can be a period of time: "it takes an hour". */
+export const TIME_OBJECT_VERBS = parseWordSet(
+  'be take spend have need give waste lose save get want enjoy',
+);

@@ -7,7 +7,7 @@ import { parseTable } from '../../parse-table';
  */
 export const VERB_SENSES = parseTable(`
   be = હોવું:i; be/imperative = રહેવું:i; be/nonFinite = હોવું:i; become/adjective = થઈ જવું:i; become = બનવું:i
-  have = હોવું:d@પાસે; have/food, have/imperative, have/breakfast, have/lunch, have/dinner = લેવું:t
+  have = હોવું:d@પાસે; have/food = ખાવું:t; have/milk, have/water, have/juice = પીવું:t; have/imperative, have/breakfast, have/lunch, have/dinner = લેવું:t
   have/tea, have/coffee, have/drink = પીવું:t; have/accident, have/operation, have/surgery = થવું:d@નું
   do = કરવું:t; do/well = કરવું:t
   get = મળવું:d; get/imperative, get/indirectObject = લાવવું:t; get/nonFinite, get/desire, get/obligation, get/advice = મેળવવું:t
@@ -49,7 +49,7 @@ export const VERB_SENSES = parseTable(`
   try/thing, try/food = અજમાવવું:t; live/life = જીવવું:i; stay/+at, stay/+for = રોકાવું:i; speak/+to, speak/+with = વાત કરવી:t
   put/food, put/substance, add/food, add/substance = નાખવું:t; apply/transitive = લગાવવું:t; apply/+for = અરજી કરવી:t
   catch/cold, catch/fever = થવું:d; wear = પહેરવું:t; drive = ચલાવવું:t; drive/intransitive = ગાડી ચલાવવી:t; ride = ચલાવવું:t
-  drop/person = ઉતારવું:t; hold/meeting, hold/election, hold/event = યોજવું:t; pass/exam = પાસ કરવું:t; pass/food = આપવું:t
+  drop/person = ઉતારવું:t; hold/meeting, hold/election, hold/conference, hold/ceremony = યોજવું:t; hold/breath = રોકવું:t; pass/exam = પાસ કરવું:t; pass/food = આપવું:t
   answer/transitive = જવાબ આપવો:t+નો; visit = મુલાકાત લેવી:t+ની; visit/person = મળવા જવું:i+ને
   bear/passive = જન્મ થવો:i; locate/passive, situate/passive = આવેલું હોવું:i; kill/passive = માર્યું જવું:i; injure/passive = ઘાયલ થવું:i
   rain = વરસાદ પડવો:i; snow = બરફ પડવો:i; belong = હોવું:i; contain = હોવું:d@માં; include = સમાવેશ થવો:d+નો@માં; include/passive = સામેલ હોવું:i
@@ -77,6 +77,7 @@ export const VERB_SENSES = parseTable(`
   apply/subject:thing = લાગુ પડવું:i; fail/+in = નાપાસ થવું:i; turn down/volume, turn down/music, turn down/fan, turn down/gas = ધીમું કરવું:t
   teach/howTo = શીખવવું:t; teach/person = ભણાવવું:t; like/adjective, like/resultative = લાગવું:d; go on/subject:thing = ચાલવું:i; charge/intransitive = પૈસા લેવા:t
   agree with = સંમત હોવું:i+સાથે; serve/passive = પીરસવું:t; go up/subject:thing = વધવું:i; go down/subject:thing = ઘટવું:i; ride/animal = સવારી કરવી:t+પર; pass/urine = કરવું:t; revise/intransitive = પુનરાવર્તન કરવું:t
+  wait = રાહ જોવી:t+ની; rise/subject:sun, rise/subject:moon = ઊગવું:i; set/subject:sun = આથમવું:i; charge/subject:thing = ચાર્જ થવું:i; mean/infinitive = ઇરાદો હોવો:i; turn/intransitive = વળવું:i
 `);
 
 /** How a verb joins its non-finite complement, where that is not the genitive: જવા દો, કરવામાં મદદ. */

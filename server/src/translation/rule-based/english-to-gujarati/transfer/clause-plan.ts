@@ -16,7 +16,7 @@ export interface ClausePlan extends Clause {
 export type DraftPlan = Clause & Partial<ClausePlan>;
 
 export interface Construction<Plan = DraftPlan> {
-  /** An English example and its translation. */
+  /** An English sentence, an arrow and its translation. A test runs each example. */
   example: string;
   /** Returns undefined if the clause is not an instance of the construction. */
   rewrite: (clause: Plan) => Plan | undefined;

@@ -1,4 +1,4 @@
-/** English clauses with "be" or "have" that are not a plain copula in Gujarati. */
+/** English clauses with "be" that are not a plain copula in Gujarati. */
 import type { AdjectivePhrase, Clause, NounPhrase } from '../../clause';
 import { findPhrase, getFirstClause, getHead, isPronoun } from '../sentence-tree';
 import {
@@ -6,13 +6,10 @@ import {
   RESULT_ADJECTIVES,
   STATE_ADJECTIVES,
 } from '../tables/adjective-frames';
-import { CONDITIONS, ENGAGEMENTS, RELATIVES, WEEKDAYS } from '../tables/noun-kinds';
+import { WEEKDAYS } from '../tables/noun-kinds';
 import type { Construction, DraftPlan } from './clause-plan';
 import { getNounClass, isAnimate } from './nouns';
 import { parseVerb } from './verbs';
-
-/** The postposition of the subject of an obligation or a kinship: મારે. */
-export const OBLIGATIVE = 'obligative';
 
 function getAdjective({ verb, predicate, object }: Clause): AdjectivePhrase | undefined {
   const isLinking = /^(be|feel|get|become)$/.test(verb) && !object;
@@ -54,28 +51,6 @@ function convertAdjectiveToVerb(
   return { ...clause, subject, predicate: undefined, object, adjuncts, gujaratiVerb };
 }
 
-function selectPossessorPostposition({ subject, object }: Clause): string {
-  const head = getHead(object?.type === 'nounCoordination' ? object.items[0] : object);
-  if (
-    !isAnimate(subject) &&
-    !/^(company|government|team|shop|bank)$/.test(getHead(subject)) &&
-    !(subject?.type === 'noun' && subject.category === 'name')
-  )
-    return 'માં';
-  if (
-    CONDITIONS.has(head) ||
-    /ache$|pain$|attack$/.test(head) ||
-    getNounClass(object) === 'condition'
-  )
-    return 'ને';
-  if (RELATIVES.has(head)) return /^(i|we|you)$/.test(getHead(subject)) ? OBLIGATIVE : 'ને';
-  return ENGAGEMENTS.has(head) ||
-    getNounClass(object) === 'event' ||
-    getNounClass(object) === 'body'
-    ? 'નું'
-    : 'પાસે';
-}
-
 function isTimeOfDay(predicate: Clause['predicate']): predicate is NounPhrase {
   return predicate?.type === 'noun' && predicate.category === 'clockTime';
 }
@@ -107,9 +82,13 @@ export const COPULA_CONSTRUCTIONS: Construction[] = [
         (clause.adjuncts.length > 0 ||
           !!getAdjective(clause)?.intensifiers ||
           !/^(hot|warm|cold)$/.test(getHead(clause.predicate)));
-      return isAmbient
+      const plan = isAmbient
         ? convertAdjectiveToVerb({ ...clause, subject: undefined }, AMBIENT_ADJECTIVES)
         : undefined;
+      // "It is getting dark" is a change.
+      return plan?.gujaratiVerb && clause.verb !== 'be'
+        ? { ...plan, gujaratiVerb: { ...plan.gujaratiVerb, infinitive: 'થવું' } }
+        : plan;
     },
   },
   {
@@ -117,7 +96,8 @@ export const COPULA_CONSTRUCTIONS: Construction[] = [
     rewrite: (clause) => {
       const isImpersonal =
         /^(rain|snow)$/.test(clause.verb) ||
-        (clause.verb === 'take' && getNounClass(clause.object) === 'time') ||
+        (clause.verb === 'take' && (!clause.object || getNounClass(clause.object) === 'time')) ||
+        (clause.verb === 'hurt' && !clause.object) ||
         (clause.verb === 'be' &&
           (WEEKDAYS.has(getHead(clause.predicate)) ||
             /^(time|birthday|holiday|anniversary)$/.test(getHead(clause.predicate))));
@@ -149,6 +129,47 @@ export const COPULA_CONSTRUCTIONS: Construction[] = [
     },
   },
   {
+    example: 'Today is Monday → આજે સોમવાર છે',
+    rewrite: (clause) => {
+      const head = getHead(clause.subject);
+      if (
+        clause.verb !== 'be' ||
+        !/^(today|tomorrow|yesterday|tonight)$/.test(head) ||
+        clause.predicate?.type !== 'noun'
+      )
+        return undefined;
+      return {
+        ...clause,
+        subject: clause.predicate,
+        predicate: undefined,
+        isExistential: true,
+        adjuncts: [{ type: 'adverb', head }, ...clause.adjuncts],
+      };
+    },
+  },
+  {
+    example: 'What is wrong with the fan? → પંખાને શું થયું છે?',
+    rewrite: (clause) => {
+      const sufferer = findPhrase(clause, 'with')?.object;
+      if (
+        clause.verb !== 'be' ||
+        getHead(clause.predicate) !== 'wrong' ||
+        !sufferer ||
+        !isPronoun(clause.subject)
+      )
+        return undefined;
+      return {
+        ...clause,
+        subject: sufferer,
+        object: clause.subject,
+        predicate: undefined,
+        adjuncts: clause.adjuncts.filter(({ type }) => type !== 'preposition'),
+        isPerfect: true,
+        gujaratiVerb: parseVerb('થવું:d'),
+      };
+    },
+  },
+  {
     example: 'How old are you? → તમારી ઉંમર કેટલી છે?',
     rewrite: (clause) => {
       const adjective = getAdjective(clause);
@@ -162,7 +183,7 @@ export const COPULA_CONSTRUCTIONS: Construction[] = [
     },
   },
   {
-    example: 'How much is this? → આની કિંમત કેટલી છે?',
+    example: 'How much is this pen? → આ પેનની કિંમત કેટલી છે?',
     rewrite: (clause) => {
       const asksAmount =
         getHead(clause.predicate ?? clause.object) === 'how much' &&
@@ -193,9 +214,9 @@ export const COPULA_CONSTRUCTIONS: Construction[] = [
   {
     example: 'I will be back → હું પાછો આવીશ',
     rewrite: (clause) => {
-      const isBack = [clause.predicate, ...clause.adjuncts].some(
-        (phrase) => getHead(phrase) === 'back',
-      );
+      const isBack = clause.predicate
+        ? clause.predicate.type === 'adjective' && clause.predicate.head === 'back'
+        : clause.adjuncts.some((adjunct) => getHead(adjunct) === 'back');
       if (clause.verb !== 'be' || !isBack) return undefined;
       const adjuncts = clause.adjuncts.filter((adjunct) => getHead(adjunct) !== 'back');
       return {
@@ -259,39 +280,11 @@ export const COPULA_CONSTRUCTIONS: Construction[] = [
           isPerfect:
             plan.isPerfect ||
             (clause.verb === 'be' &&
-              clause.tense !== 'future' &&
+              (clause.tense !== 'future' || getHead(clause.predicate) !== 'late') &&
               !clause.modality &&
               plan.gujaratiVerb?.infinitive !== 'હોવું'),
         }
       );
-    },
-  },
-  {
-    example: 'I have a fever → મને તાવ છે',
-    rewrite: (clause) => {
-      const isEating =
-        getNounClass(clause.object) === 'food' &&
-        clause.mood !== 'question' &&
-        (clause.tense !== 'present' || clause.modality || clause.isProgressive || clause.isPerfect);
-      const isMeal = /^(breakfast|lunch|dinner|accident|operation|surgery|dream|fun)$/.test(
-        getHead(clause.object),
-      );
-      if (
-        clause.verb !== 'have' ||
-        !clause.object ||
-        isEating ||
-        isMeal ||
-        clause.mood === 'imperative' ||
-        clause.mood === 'hortative'
-      )
-        return undefined;
-      if (clause.modality === 'ability' || clause.modality === 'permission')
-        return { ...clause, verb: 'get' };
-      return {
-        ...clause,
-        isPerfect: false,
-        gujaratiVerb: parseVerb(`હોવું:d@${selectPossessorPostposition(clause)}`),
-      };
     },
   },
 ];

@@ -49,7 +49,7 @@ function defineModal(
 
 export const MODAL_CONSTRUCTIONS: Construction[] = [
   {
-    example: 'I would like tea → મને ચા જોઈએ છે',
+    example: 'I would like tea → મારે ચા જોઈએ છે',
     rewrite: (clause) =>
       /^(like|love)$/.test(clause.verb) && clause.modality === 'conditional'
         ? { ...clause, verb: 'want', modality: undefined }
@@ -101,7 +101,7 @@ export const MODAL_CONSTRUCTIONS: Construction[] = [
         : undefined,
   },
   {
-    example: 'Prices tend to rise → ભાવ વધે છે',
+    example: 'Prices tend to rise → કિંમતો વધે છે',
     rewrite: (clause) =>
       /^(tend|get|happen)$/.test(clause.verb) ? raiseComplement(clause, {}) : undefined,
   },
@@ -119,7 +119,7 @@ export const MODAL_CONSTRUCTIONS: Construction[] = [
     },
   },
   {
-    example: 'Could I sit here? → હું અહીં બેસી શકું?',
+    example: 'Could I sit here? → શું હું અહીં બેસી શકું?',
     rewrite: (clause) =>
       clause.mood === 'question' &&
       clause.modality === 'ability' &&
@@ -128,7 +128,7 @@ export const MODAL_CONSTRUCTIONS: Construction[] = [
         : undefined,
   },
   {
-    example: 'How do I pay? → હું કેવી રીતે ચૂકવું?',
+    example: 'How do I open it? → હું તે કેવી રીતે ખોલું?',
     rewrite: (clause) => {
       const asksForAdvice =
         clause.mood === 'question' &&
@@ -146,6 +146,20 @@ export const MODAL_CONSTRUCTIONS: Construction[] = [
       return /^(get|find)$/.test(clause.verb) && clause.object
         ? { ...clause, tense: 'future' }
         : { ...clause, modality: 'proposal' };
+    },
+  },
+  {
+    example: 'I cannot come tomorrow → હું કાલે આવી નહીં શકું',
+    rewrite: (clause) => {
+      const isAhead = clause.adjuncts.some((adjunct) =>
+        /^(today|tonight|tomorrow)$/.test(getHead(adjunct)),
+      );
+      return clause.modality === 'ability' &&
+        clause.tense === 'present' &&
+        clause.mood === 'statement' &&
+        isAhead
+        ? { ...clause, tense: 'future' }
+        : undefined;
     },
   },
   {
@@ -171,7 +185,7 @@ export const MODAL_CONSTRUCTIONS: Construction[] = [
     },
   },
   {
-    example: 'Prices keep rising → ભાવ વધતા રહે છે',
+    example: 'Prices keep rising → કિંમતો વધતી રહે છે',
     rewrite: (clause) =>
       /^keep( on)?$/.test(clause.verb)
         ? raiseComplement(clause, { phase: 'continuative' })

@@ -115,6 +115,7 @@ export function getNounClass(nominal: Nominal | undefined): NounClass | undefine
   if (NOUN_CLASS_CORRECTIONS.has(head))
     return (NOUN_CLASS_CORRECTIONS.get(head) || undefined) as NounClass | undefined;
   if (LANGUAGES.has(head.toLowerCase()) && !nominal.determiner) return undefined;
+  if (TITLES.has(head.toLowerCase().replace('.', ''))) return 'person';
   if (category !== 'name') return findEntry(head, 'noun')?.nounClass;
   const entry = findEntry(head, 'name');
   if (entry?.nounClass) return entry.nounClass;

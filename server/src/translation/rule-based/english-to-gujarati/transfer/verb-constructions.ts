@@ -98,7 +98,7 @@ export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
     },
   },
   {
-    example: 'Prices keep rising → ભાવ વધતા રહે છે',
+    example: 'Prices keep rising → કિંમતો વધતી રહે છે',
     rewrite: (plan) => {
       const { phase, gujaratiVerb } = plan;
       if (!phase) return undefined;

@@ -1,6 +1,7 @@
 import type { Agreement } from '@/common/gujarati/morphology/features';
 import { AGREEMENTS } from '@/common/gujarati/morphology/features';
 import { getAgreementEnding } from '@/common/gujarati/morphology/nominal-inflection';
+import { deriveVerb } from '@/common/gujarati/morphology/verb-derivation';
 import { getVerbStem, INFINITIVE_ENDING } from '@/common/gujarati/morphology/verb-inflection';
 import type { Meaning, Transitivity } from '@/common/lexicon/lexicon-entry';
 import { parseMeanings } from '@/common/lexicon/parse-meanings';
@@ -99,6 +100,7 @@ function listSenseConditions(clause: Clause): string[] {
         ? [`${hasObject ? 'object' : ''}+${adjunct.preposition}`, `+${adjunct.preposition}`]
         : [],
     ),
+    adjuncts.some((adjunct) => getHead(adjunct) === 'how long') ? 'time' : '',
     clause.indirectObject ? 'indirectObject' : '',
     ...listNominalConditions(object ?? (clause.isPassive ? subject : undefined)),
     ...subjectConditions.map((condition) => `subject:${condition}`),
@@ -144,4 +146,12 @@ export function translateVerb(clause: Clause): GujaratiVerb {
     AMBIGUOUS_VERBS.has(clause.verb) || (clause.verb.includes(' ') && meanings.length > 3);
   if (meaning) return { ...createVerb(meaning), isGuess: isAmbiguous };
   return { ...parseVerb(`${transliterateName(clause.verb)} કરવું:t`), isGuess: true };
+}
+
+export function convertToCausative(verb: GujaratiVerb): GujaratiVerb {
+  return {
+    ...verb,
+    infinitive: deriveVerb(verb.infinitive, 'causative'),
+    transitivity: 'transitive',
+  };
 }
