@@ -4,7 +4,7 @@ import { press, renderApp, translateText } from '../support/render-app';
 
 const mockInsets = { top: 24, bottom: 48, left: 0, right: 0 };
 jest.mock('react-native-safe-area-context', () => ({
-  ...require('react-native-safe-area-context/jest/mock').default,
+  ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
   useSafeAreaInsets: () => mockInsets,
 }));
 
