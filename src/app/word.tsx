@@ -21,7 +21,11 @@ function UnknownWord({ text }: { text: string }): ReactElement {
     <>
       <StackHeader title={title} />
       <ScrollBody>
-        {matches.length > 0 ? <MatchList matches={matches} query={text} /> : <NoEntryState />}
+        {matches.length > 0 ? (
+          <MatchList matches={matches} query={text} />
+        ) : (
+          <NoEntryState query={text} />
+        )}
         {title === text && <MoreDefinitions isInitiallyOpen word={text} />}
       </ScrollBody>
     </>

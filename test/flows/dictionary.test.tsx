@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 import { FAKE_DEFINITION } from '@/dev/fakes/fake-translator-api';
 import { createFakeServices } from '../support/fake-services';
 import { createFavorite, createSettings } from '../support/records';
@@ -27,6 +28,24 @@ test('a misspelling offers near matches', async () => {
 test.each(['?!', '🙏', 'q'.repeat(5000)])('query %# has no entry', async (query) => {
   await search(query);
   expect(screen.getByText('No entry found')).toBeOnTheScreen();
+});
+
+test('romanised matches count toward the limit of 20 rows', async () => {
+  await search('man');
+  expect(screen.getAllByRole('button', { name: /^(man|મ)\S*( \S+)*$/i })).toHaveLength(20);
+});
+
+test('a new query scrolls the list to its best match', async () => {
+  await search('pa');
+  jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+  await typeText('Search English or ગુજરાતી', 'pan');
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
+});
+
+test('a submitted sentence can go on to Translate', async () => {
+  await openWord('Where is the station');
+  await press('Translate it');
+  expect(screen.getByLabelText('Text to translate')).toHaveDisplayValue('Where is the station');
 });
 
 test('an inflected Gujarati word leads to its English headwords', async () => {

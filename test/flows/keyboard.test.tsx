@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 import { createFakeServices } from '../support/fake-services';
-import { createNote } from '../support/records';
+import { createNote, createSettings } from '../support/records';
 import { advanceTime, press, readStored, renderApp, typeText } from '../support/render-app';
 
 const LINE = 'Type in English letters';
@@ -85,6 +85,30 @@ describe('in Translate', () => {
     expectValue(INPUT, 'તમે કેમ છો? હું આજે ઘરે નથી, કાલે આવજો');
   });
 
+  test('a pasted message is converted whole after the panel closes', async () => {
+    await openPanel();
+    fireEvent.changeText(screen.getByLabelText(LINE), 'tame kem cho? hu aaje ghare nathi');
+    fireEvent.press(screen.getByRole('button', { name: 'Close Gujarati keyboard' }));
+    await advanceTime();
+    await advanceTime();
+    expectValue(INPUT, 'તમે કેમ છો? હું આજે ઘરે નથી');
+  });
+
+  test('Return does not send a partly converted message', async () => {
+    const { translatorApi } = await openPanel();
+    fireEvent.changeText(screen.getByLabelText(LINE), 'tame kem cho? hu aaje ghare nathi');
+    fireEvent(screen.getByLabelText(LINE), 'submitEditing');
+    await advanceTime();
+    expect(translatorApi.translate).not.toHaveBeenCalled();
+  });
+
+  test('candidates follow the text size', async () => {
+    await renderApp(createFakeServices({ settings: createSettings({ textSize: 28 }) }));
+    await press('Gujarati keyboard');
+    await typeText(LINE, 'pani');
+    expect(screen.getByText('પાની')).toHaveStyle({ fontSize: 29 });
+  });
+
   test('Swap closes the panel', async () => {
     await openPanel();
     await press('Swap');
@@ -129,6 +153,16 @@ describe('in the Note Editor', () => {
     fireEvent(screen.getByLabelText(LINE), 'submitEditing');
     await typeText(LINE, 'chokha');
     expectValue('Note', 'દૂધ\nચોખા');
+  });
+
+  test('a selection that is reported before the focus event is kept', async () => {
+    await openNotePanel();
+    fireEvent(screen.getByLabelText('Title'), 'selectionChange', {
+      nativeEvent: { selection: { start: 0, end: 0 } },
+    });
+    fireEvent(screen.getByLabelText('Title'), 'focus');
+    await typeText(LINE, 'ek');
+    expectValue('Title', 'એક યાદી');
   });
 
   test('the panel types into the field that last had focus', async () => {

@@ -95,6 +95,20 @@ test.each([
   expect(await readStored(services, 'notes')).toHaveLength(expectedCount);
 });
 
+test('Undo restores a deleted note with its dates', async () => {
+  const services = await openEditor();
+  await press('Delete note');
+  await press('Delete');
+  await press('Undo');
+  expect(await readStored(services, 'notes')).toEqual([createNote(1)]);
+});
+
+test('a new note is ready for typing', async () => {
+  await renderNotes([]);
+  await press('New note');
+  expect(screen.getByLabelText('Note').props.autoFocus).toBe(true);
+});
+
 test('the colour filter shows only its notes', async () => {
   await renderNotes();
   await press('Blue', 'radio');

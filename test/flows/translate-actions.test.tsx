@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { createFakeServices } from '../support/fake-services';
 import {
   advanceTime,
@@ -89,4 +90,30 @@ test('a tapped word of the result shows its dictionary entry', async () => {
   await renderResult();
   fireEvent.press(screen.getByText('સ્ટેશન'));
   expect(await screen.findByText('station')).toBeOnTheScreen();
+});
+
+test('Undo restores a long message after Clear', async () => {
+  const message = 'Take one tablet after food. '.repeat(5);
+  await renderApp();
+  await typeText(INPUT, message);
+  await press('Clear');
+  await press('Undo');
+  expect(screen.getByLabelText(INPUT).props.value).toBe(message);
+});
+
+test('the number warning of a long result precedes its text', async () => {
+  const { services } = await renderApp();
+  services.translatorApi.translate.mockResolvedValueOnce({ text: 'ગોળી લો. '.repeat(50) });
+  await translateText('Take 2 tablets');
+  expect(screen.getAllByText(/^Check the numbers|^ગોળી લો/)[0]).toHaveTextContent(/^Check/);
+});
+
+test('a screen reader announces a new result', async () => {
+  await renderResult();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('સ્ટેશન ક્યાં છે?');
+});
+
+test('the words of a result are not separate links for a screen reader', async () => {
+  await renderResult();
+  expect(screen.getByText('સ્ટેશન').props.accessibilityRole).toBe('none');
 });

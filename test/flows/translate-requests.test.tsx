@@ -131,3 +131,17 @@ test('Retry makes a real attempt while the phone reports no connection', async (
   await press('Retry');
   expect(screen.getByText('સ્ટેશન ક્યાં છે?')).toBeOnTheScreen();
 });
+
+test('a failed repeat request leaves the current result on screen', async () => {
+  const { services } = await renderApp();
+  await translateText('Where is the station?');
+  services.apiMode = 'server-error';
+  await press('Translate');
+  expect(screen.getByTestId('result')).toHaveTextContent('સ્ટેશન ક્યાં છે?');
+});
+
+test('after a failure, a sentence gets word meanings', async () => {
+  await renderWithApiMode('server-error');
+  await translateText('Bring some water');
+  expect(screen.getByText(/^પાણી/)).toBeOnTheScreen();
+});

@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getDirectionFrom } from '@/common/api/direction';
-import { detectLanguage } from '@/common/text/detect-language';
-import { Button } from '@/src/lib/components/button';
+import type { ScrollView } from 'react-native';
 import { MatchList } from '@/src/lib/components/dictionary/match-list';
 import { NoEntryState } from '@/src/lib/components/dictionary/no-entry-state';
 import { openWord } from '@/src/lib/components/dictionary/open-word';
@@ -14,35 +12,25 @@ import { TabHeader } from '@/src/lib/components/screen-header';
 import { ScrollBody } from '@/src/lib/components/scroll-body';
 import { SearchField } from '@/src/lib/components/search-field';
 import { useDictionarySearch } from '@/src/lib/hooks/use-dictionary-search';
-import { useOpenInTranslate } from '@/src/lib/hooks/use-translate-draft';
 
 function SearchResults({ typedQuery }: { typedQuery: string }): ReactElement {
-  const { t } = useTranslation();
   const { query, matches } = useDictionarySearch(typedQuery);
-  const openInTranslate = useOpenInTranslate();
 
   if (query === '') return <RecentLookups />;
   if (matches.length > 0) return <MatchList matches={matches} query={query} />;
-  const language = detectLanguage(query);
-  return (
-    <NoEntryState>
-      {language && (
-        <Button
-          variant="secondary"
-          icon="translate"
-          label={t('dictionary.translateInstead')}
-          onPress={() =>
-            openInTranslate({ sourceText: query, direction: getDirectionFrom(language) })
-          }
-        />
-      )}
-    </NoEntryState>
-  );
+  return <NoEntryState query={query} />;
 }
 
 export default function DictionaryScreen(): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const scrollRef = useRef<ScrollView>(null);
+
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
   return (
     <Screen isTab>
       <TabHeader title={t('tabs.dictionary')}>
@@ -52,13 +40,13 @@ export default function DictionaryScreen(): ReactElement {
           onPress={() => router.push('/favorites')}
         />
       </TabHeader>
-      <ScrollBody keyboardDismissMode="on-drag">
+      <ScrollBody ref={scrollRef} keyboardDismissMode="on-drag">
         <SearchResults typedQuery={query} />
       </ScrollBody>
       <SearchField
         placeholder={t('dictionary.search')}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={changeQuery}
         onSubmitEditing={() => query.trim() !== '' && openWord(query.trim())}
       />
     </Screen>

@@ -22,6 +22,9 @@ const CONVERTIBLE_PARTS_OF_SPEECH: Record<EnglishBaseForm['partOfSpeech'], PartO
   adjective: [],
 };
 
+/** The ending of a contraction that was typed without its apostrophe: dont, im, youre. */
+const CONTRACTION_ENDING_PATTERN = /(?:(?<=n)t|(?<=^i)m|(?<=^(?:i|you|they))(?:re|ve|ll))$/;
+
 function findMatches(keys: string[], kind: MatchKind): WordMatch[] {
   const index = getWordIndex('en');
   return keys
@@ -30,9 +33,10 @@ function findMatches(keys: string[], kind: MatchKind): WordMatch[] {
 }
 
 function listVariants(key: string): string[] {
-  return key.includes(' ')
-    ? [...listSpellingVariants(key), key.replaceAll(' ', '')]
-    : listSpellingVariants(key);
+  const otherForm = key.includes(' ')
+    ? key.replaceAll(' ', '')
+    : key.replace(CONTRACTION_ENDING_PATTERN, "'$&");
+  return otherForm === key ? listSpellingVariants(key) : [...listSpellingVariants(key), otherForm];
 }
 
 /** Returns the matches of `base` or of its variant spelling, restricted to `partsOfSpeech`. */

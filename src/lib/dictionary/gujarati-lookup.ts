@@ -21,6 +21,9 @@ const INFORMAL_ENDINGS: [pattern: RegExp, ending: string][] = [
   [/ઇ(?=$|ને$|શ|એ$)/, 'ઈ'],
 ];
 
+/** Conjuncts that look or sound like ધ, and are commonly typed as it: વિધાર્થી, યુધ. */
+const DHA_CONJUNCTS = ['દ્ય', 'દ્ધ'];
+
 function listAgreeingForms(infinitive: string): string[] {
   if (!infinitive.endsWith(INFINITIVE_ENDING)) return [infinitive];
   const stem = infinitive.slice(0, -INFINITIVE_ENDING.length);
@@ -108,6 +111,11 @@ export function lookUpGujaratiKey(key: string): WordMatch[] {
       findBaseFormMatches(
         [...new Set([...listBaseForms(standardizeEnding(key)), ...baseForms])],
         findVariantKeys,
+      ),
+    () =>
+      createMatches(
+        DHA_CONJUNCTS.flatMap((conjunct) => findVariantKeys(key.replace(/ધ(?:્ધ)?/, conjunct))),
+        'spellingVariant',
       ),
   ];
   for (const findMatches of strategies) {

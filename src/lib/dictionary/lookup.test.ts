@@ -15,6 +15,8 @@ describe('English lookup', () => {
     ['happier', 'happy'],
     ['teacher’s', 'teacher'],
     ['gave up', 'give up'],
+    ['dont', "don't"],
+    ['im', "I'm"],
     ['twenty three', 'twenty-three'],
   ])('finds %j as %s', (query, expected) => {
     expect(lookUpWords(query)).toContain(expected);
@@ -62,6 +64,8 @@ describe('Gujarati lookup', () => {
     ['મદદ કરી', 'મદદ કરવી'],
     ['રાહ જુએ છે', 'રાહ જોવી'],
     ['મુસાફરિ', 'મુસાફરી'],
+    ['વિધાર્થી', 'વિદ્યાર્થી'],
+    ['યુધ્ધ', 'યુદ્ધ'],
     ['લખ્યુ', 'લખવું'],
     ['જોઇને', 'જોવું'],
     ['શરૂ', 'શરૂ કરવું'],
@@ -124,4 +128,19 @@ describe('searchDictionary', () => {
       kind: 'exact',
     });
   });
+});
+
+test.each([
+  ['to run', 'run'],
+  ['an apple', 'apple'],
+  ['meaning of happy', 'happy'],
+  ['Happy meaning in Gujarati', 'happy'],
+  ['પાણી in English', 'પાણી'],
+  ['a lot', 'a lot'],
+])('the first row for %j is %s', (query, expected) => {
+  expect(searchDictionary(query)[0].word).toBe(expected);
+});
+
+test.each(['1', '૫'])('the number %s has no near matches', (query) => {
+  expect(searchDictionary(query)).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 import { lookUpWord, searchDictionary, type WordMatch } from '@/src/lib/dictionary';
+import { MAX_SUGGESTIONS } from '@/src/lib/dictionary/suggestions';
 import { removeDuplicateMatches } from '@/src/lib/dictionary/word-index';
 import { findKnownWords } from '@/src/lib/transliteration/known-words';
 import { transliterateText } from '@/src/lib/transliteration/transliterate-text';
@@ -33,7 +34,11 @@ function findMatches(query: string): WordMatch[] {
   if (query === '') return [];
   const ownMatches = lookUpWord(query);
   const romanizedMatches = findRomanizedMatches(query, ownMatches.length > 0);
-  return removeDuplicateMatches([...ownMatches, ...romanizedMatches, ...searchDictionary(query)]);
+  return removeDuplicateMatches([
+    ...ownMatches,
+    ...romanizedMatches,
+    ...searchDictionary(query),
+  ]).slice(0, MAX_SUGGESTIONS);
 }
 
 export function useDictionarySearch(typedQuery: string): DictionarySearch {

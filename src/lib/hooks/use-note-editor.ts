@@ -76,14 +76,12 @@ export function useNoteEditor(id: string): NoteEditor {
   }
 
   function deleteNote(): void {
-    const deletedContent = content;
+    saveEdits();
+    const deletedNotes = userData.getRecords('notes').filter((note) => note.id === id);
     removeNote();
     showSnackbar(t('notes.deleted'), {
       label: t('common.undo'),
-      onPress: () =>
-        void userData.update('notes', (notes) =>
-          upsertNote(notes, id, deletedContent, clock.getCurrentTime()),
-        ),
+      onPress: () => void userData.merge('notes', deletedNotes),
     });
   }
 

@@ -17,6 +17,8 @@ export interface PhoneticKeyboard {
   isOpen: boolean;
   /** Null until something is typed, and after the field's text has changed in another way. */
   composition: Composition | null;
+  /** True while words of a pasted message remain unconverted. Closing does not stop their conversion. */
+  isConverting: boolean;
   /** For the field that the panel types into. */
   fieldProps: Pick<TextInputProps, 'value' | 'onChangeText' | 'onSelectionChange'> & {
     onFocus(): void;
@@ -26,6 +28,8 @@ export interface PhoneticKeyboard {
   typeLine(line: string): void;
   choose(candidate: string): void;
   insertLineBreak(): void;
+  /** Records where the next composition starts, if the field then holds `fieldText`. */
+  setCursor(fieldText: string, selection: Selection): void;
 }
 
 /** Connects the phonetic panel to a controlled field whose value is `text`. */
@@ -37,8 +41,13 @@ export function usePhoneticKeyboard(
   const [lastComposition, setLastComposition] = useState<Composition | null>(null);
   const composition =
     lastComposition && getFieldText(lastComposition) === text ? lastComposition : null;
+  const isConverting = composition !== null && hasUnconvertedWords(composition.tokens);
   /** The field's selection. It applies only while the field still holds this text. */
   const cursorRef = useRef<{ text: string; selection: Selection } | null>(null);
+
+  function setCursor(fieldText: string, selection: Selection): void {
+    cursorRef.current = { text: fieldText, selection };
+  }
 
   function getOrStartComposition(): Composition {
     const cursor = cursorRef.current;
@@ -70,11 +79,11 @@ export function usePhoneticKeyboard(
     setLastComposition(null);
     if (!composition) return;
     const index = getTextBeforeCursor(composition).length;
-    cursorRef.current = { text, selection: { start: index, end: index } };
+    setCursor(text, { start: index, end: index });
   }
 
   function close(): void {
-    endComposition();
+    if (!isConverting) endComposition();
     setIsOpen(false);
   }
 
@@ -87,27 +96,28 @@ export function usePhoneticKeyboard(
 
   const convertNextBatch = useEffectEvent(() => typeLine(getLatinLine(getOrStartComposition())));
   useEffect(() => {
-    if (!composition || !hasUnconvertedWords(composition.tokens)) return;
+    if (!isConverting) return;
     const timer = setTimeout(() => convertNextBatch());
     return () => clearTimeout(timer);
-  }, [composition]);
+  }, [composition, isConverting]);
 
   useBackPress(isOpen, close);
 
   return {
     isOpen,
     composition,
+    isConverting,
     fieldProps: {
       value: text,
       onChangeText: changeFieldText,
       onFocus: () => setLastComposition(null),
-      onSelectionChange: ({ nativeEvent: { selection } }) =>
-        (cursorRef.current = { text, selection }),
+      onSelectionChange: ({ nativeEvent }) => setCursor(text, nativeEvent.selection),
     },
     open: () => setIsOpen(true),
     close,
     typeLine,
     choose,
     insertLineBreak,
+    setCursor,
   };
 }

@@ -27,6 +27,7 @@ export interface TranslateSession {
   /** False while `result` belongs to an earlier input or direction. */
   isResultCurrent: boolean;
   isPending: boolean;
+  /** Null while the result is current, so that a failed repeat request does not hide it. */
   errorKind: ApiErrorKind | null;
   /** The meanings of a single word, shown when the request gave no result. */
   dictionaryMeanings: string[];
@@ -46,7 +47,7 @@ export function useTranslateSession(): TranslateSession {
   const direction = useSetting('lastDirection');
   const updateSettings = useUpdateSettings();
   const recordHistory = useRecordHistory();
-  const { send, cancel, isPending, errorKind } = useTranslationRequest();
+  const { send, cancel, isPending, errorKind: requestErrorKind } = useTranslationRequest();
   const pauseTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const provisionalIdRef = useRef<string | null>(null);
   const isFocusedRef = useRef(true);
@@ -56,6 +57,7 @@ export function useTranslateSession(): TranslateSession {
   const isTooLong = characterCount > MAX_TEXT_LENGTH;
   const canTranslate = text !== '' && !isTooLong;
   const isResultCurrent = result?.sourceText.trim() === text && result.direction === direction;
+  const errorKind = isResultCurrent ? null : requestErrorKind;
   const dictionaryMeanings = errorKind ? translateHeadword(text, getSourceLanguage(direction)) : [];
 
   function finalizeHistoryItem(): void {
@@ -66,7 +68,10 @@ export function useTranslateSession(): TranslateSession {
     clearTimeout(pauseTimerRef.current);
     if (!canTranslate) return;
     const translation = await send({ text, direction }, { isRetry: trigger === 'retry' });
-    if (!translation) return;
+    if (!translation) {
+      if (trigger === 'button' && isResultCurrent) finalizeHistoryItem();
+      return;
+    }
     draftStore.setState({ result: translation });
     const id = recordHistory(translation, 'text', provisionalIdRef.current);
     provisionalIdRef.current = trigger === 'pause' && isFocusedRef.current ? id : null;

@@ -76,6 +76,14 @@ describe('listCandidates', () => {
     );
   });
 
+  it('gives a long word the same candidates whether it is typed or pasted', () => {
+    const word = 'antarrashtriyakaranmanthi';
+    listCandidates('k');
+    const expected = listCandidates(word);
+    const typedCandidates = [...word].map((_, index) => listCandidates(word.slice(0, index + 1)));
+    expect(typedCandidates.at(-1)).toEqual(expected);
+  });
+
   it('gives the literal spelling of a word of 5,000 letters', () => {
     expect(listCandidates('ka'.repeat(2500))).toEqual(['ક'.repeat(2500)]);
   });

@@ -42,6 +42,10 @@ it('separates a new word from the word before the cursor', () => {
   expect(getFieldText(typeLine('kem ', 'તમે છો', 3))).toBe('તમે કેમ છો');
 });
 
+it('separates a pending word from the word after the cursor', () => {
+  expect(getFieldText(typeLine('kem', 'તમે છો', 4))).toBe('તમે કેમ છો');
+});
+
 it('attaches punctuation to the word before the cursor', () => {
   expect(getFieldText(typeLine('?', 'કેમ છો'))).toBe('કેમ છો?');
 });

@@ -49,7 +49,10 @@ export function getTextBeforeCursor({ textBefore, textAfter, tokens }: Compositi
 }
 
 export function getFieldText(composition: Composition): string {
-  return getTextBeforeCursor(composition) + composition.textAfter;
+  const { tokens, textAfter } = composition;
+  const needsTrailingSpace =
+    /[A-Za-z]$/.test(tokens.at(-1)?.source ?? '') && /^[A-Za-z\u0a85-\u0ab9]/.test(textAfter);
+  return getTextBeforeCursor(composition) + (needsTrailingSpace ? ' ' : '') + textAfter;
 }
 
 /** Gives each word that an edit left in place its earlier output, which the user may have chosen. */

@@ -12,6 +12,9 @@ import {
 /** A beam keeps at most this many spellings, none costlier than the best by more than the margin. */
 const BEAM_WIDTH = 36;
 const BEAM_MARGIN = 10.5;
+/** A longer word gets a narrow beam, so that the search of a pasted one fits a frame. */
+const MAX_WIDE_BEAM_WORD_LENGTH = 20;
+const NARROW_BEAM_WIDTH = 3;
 
 export interface Spelling {
   text: string;
@@ -28,6 +31,10 @@ type Beam = Spelling[];
 /** The beams of the last word by prefix length. The next keystroke's word shares most of them. */
 let lastSearch: { word: string; beams: Beam[] } | undefined;
 
+function getBeamWidth(word: string): number {
+  return word.length > MAX_WIDE_BEAM_WORD_LENGTH ? NARROW_BEAM_WIDTH : BEAM_WIDTH;
+}
+
 function createInitialBeam(): Beam {
   const { node } = advanceLetterModel(
     getKeyboardData().letterModel,
@@ -38,7 +45,7 @@ function createInitialBeam(): Beam {
   return [{ text: '', ruleCost: 0, modelState, isAwaitingVowel: false, searchCost: 0 }];
 }
 
-function pruneBeam(spellings: Spelling[], maxCost: number): Beam {
+function pruneBeam(spellings: Spelling[], maxCost: number, width: number): Beam {
   const sortedSpellings = spellings
     .filter(({ searchCost }) => searchCost <= maxCost)
     .sort((first, second) => first.searchCost - second.searchCost);
@@ -46,7 +53,7 @@ function pruneBeam(spellings: Spelling[], maxCost: number): Beam {
   for (const spelling of sortedSpellings) {
     const key = spelling.isAwaitingVowel ? `${spelling.text}-` : spelling.text;
     if (!keptSpellings.has(key)) keptSpellings.set(key, spelling);
-    if (keptSpellings.size === BEAM_WIDTH) break;
+    if (keptSpellings.size === width) break;
   }
   return [...keptSpellings.values()];
 }
@@ -65,7 +72,10 @@ function listExtensions(beams: Beam[], prefix: string, isFinal: boolean): [Beam,
   return extensions;
 }
 
-function createBeam(beams: Beam[], prefix: string, isFinal: boolean): Beam {
+/** Returns the beam of the shortest prefix of `word` that `beams` lacks. */
+function createBeam(beams: Beam[], word: string): Beam {
+  const prefix = word.slice(0, beams.length);
+  const isFinal = prefix === word;
   const { letterModel } = getKeyboardData();
   const spellings: Spelling[] = [];
   let maxCost = Infinity;
@@ -84,12 +94,13 @@ function createBeam(beams: Beam[], prefix: string, isFinal: boolean): Beam {
       }
     }
   }
-  return pruneBeam(spellings, maxCost);
+  return pruneBeam(spellings, maxCost, getBeamWidth(word));
 }
 
 /** Returns the beams of the last search that are also those of proper prefixes of `word`. */
 function getReusableBeams(word: string): Beam[] {
-  if (!lastSearch) return [createInitialBeam()];
+  if (!lastSearch || getBeamWidth(lastSearch.word) !== getBeamWidth(word))
+    return [createInitialBeam()];
   const lastWord = lastSearch.word;
   return lastSearch.beams.filter(
     (_, length) => length < word.length && word.startsWith(lastWord.slice(0, length)),
@@ -99,8 +110,7 @@ function getReusableBeams(word: string): Beam[] {
 /** Beam search for the spellings of a non-empty word of Latin letters, led by the letter model. */
 export function searchSpellings(word: string): Spelling[] {
   const beams = getReusableBeams(word);
-  while (beams.length < word.length)
-    beams.push(createBeam(beams, word.slice(0, beams.length), false));
+  while (beams.length < word.length) beams.push(createBeam(beams, word));
   lastSearch = { word, beams };
-  return createBeam(beams, word, true);
+  return createBeam(beams, word);
 }

@@ -26,6 +26,8 @@ export function TappableText({ text, disabled }: TappableTextProps): ReactElemen
       ) : (
         <Text
           key={index}
+          // The default role is link, which makes each word a stop for a screen reader.
+          accessibilityRole="none"
           style={index === selectedIndex ? selectedStyle : undefined}
           onPress={() => setSelection({ index, word })}
         >

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { Token } from '@/src/lib/transliteration/tokens';
-import { AppText } from '../app-text';
+import { ContentText } from '../app-text';
 import { Touchable } from '../touchable';
 
 interface CandidateKeyProps {
@@ -25,9 +25,9 @@ function CandidateKey({
       onPress={() => onChoose(text)}
       className={`min-h-12 min-w-12 grow items-center justify-center rounded-2xl px-3 ${isSelected ? 'bg-accent' : 'bg-background'}`}
     >
-      <AppText variant="heading" weight="regular" color={isSelected ? 'on-accent' : 'text'}>
+      <ContentText scale={1.05} color={isSelected ? 'on-accent' : 'text'}>
         {text}
-      </AppText>
+      </ContentText>
     </Touchable>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
 import type { PhoneticKeyboard } from '@/src/lib/hooks/use-phonetic-keyboard';
 import { getLatinLine, getPreview } from '@/src/lib/transliteration/composition';
-import { AppText } from '../app-text';
+import { AppText, ContentText } from '../app-text';
 import { IconButton } from '../icon-button';
 import { TextField } from '../text-field';
 import { CandidateRow } from './candidate-row';
@@ -22,9 +22,15 @@ function Preview({ text }: { text: string }): ReactElement {
       className="max-w-[50%] grow-0"
       contentContainerClassName="items-center"
     >
-      <AppText testID="keyboard-preview" color="accent" weight="medium" numberOfLines={1}>
+      <ContentText
+        testID="keyboard-preview"
+        scale={0.9}
+        color="accent"
+        weight="medium"
+        numberOfLines={1}
+      >
         {text}
-      </AppText>
+      </ContentText>
     </ScrollView>
   );
 }
@@ -40,8 +46,8 @@ export function KeyboardPanel({ keyboard, onSubmit }: KeyboardPanelProps): React
   const { t } = useTranslation();
   const lineRef = useRef<TextInput>(null);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
-  const { composition } = keyboard;
-  const candidates = composition?.candidates ?? [];
+  const { composition, isConverting } = keyboard;
+  const candidates = composition && !isConverting ? composition.candidates : [];
   const pendingToken = candidates.length > 0 ? composition?.tokens.at(-1) : undefined;
 
   function closeHelp(): void {
@@ -60,7 +66,7 @@ export function KeyboardPanel({ keyboard, onSubmit }: KeyboardPanelProps): React
       ) : (
         <View className="flex-row items-center pl-4 pr-1">
           <AppText variant="small" color="muted" className="flex-1">
-            {t('keyboard.hint')}
+            {t(isConverting ? 'keyboard.converting' : 'keyboard.hint')}
           </AppText>
           <IconButton
             icon="help-circle-outline"
@@ -86,7 +92,7 @@ export function KeyboardPanel({ keyboard, onSubmit }: KeyboardPanelProps): React
             submitBehavior="submit"
             value={composition ? getLatinLine(composition) : ''}
             onChangeText={keyboard.typeLine}
-            onSubmitEditing={onSubmit ?? keyboard.insertLineBreak}
+            onSubmitEditing={isConverting ? undefined : (onSubmit ?? keyboard.insertLineBreak)}
             style={{ flex: 1, minHeight: 48 }}
           />
           <Preview text={composition ? getPreview(composition) : ''} />

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { NoteContent } from '@/src/lib/data/notes';
+import { View, type TextInput } from 'react-native';
+import { isNoteEmpty, type NoteContent } from '@/src/lib/data/notes';
 import type { PhoneticKeyboard } from '@/src/lib/hooks/use-phonetic-keyboard';
 import { useContentFontSize } from '../app-text';
 import { TextField, type TextFieldProps } from '../text-field';
@@ -26,6 +26,7 @@ export function NoteFields({
   keyboard,
 }: NoteFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const bodyRef = useRef<TextInput>(null);
   const titleFontSize = useContentFontSize(1.2);
   const bodyFontSize = useContentFontSize();
 
@@ -35,6 +36,9 @@ export function NoteFields({
       value: content[field],
       onChangeText: (text) => onEdit({ [field]: text }),
       onFocus: () => onActivate(field),
+      // A tap can report its selection before the render that makes the field active.
+      onSelectionChange: ({ nativeEvent }) =>
+        keyboard.setCursor(content[field], nativeEvent.selection),
     };
   }
 
@@ -45,6 +49,9 @@ export function NoteFields({
         placeholder={t('notes.title')}
         placeholderColor="icon"
         {...getFieldProps('title')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => bodyRef.current?.focus()}
         fontSize={titleFontSize}
         weight="semibold"
         style={{ minHeight: 48 }}
@@ -55,7 +62,9 @@ export function NoteFields({
         </View>
       )}
       <TextField
+        ref={bodyRef}
         multiline
+        autoFocus={isNoteEmpty(content)}
         accessibilityLabel={t('notes.body')}
         placeholder={t('notes.bodyPlaceholder')}
         placeholderColor="icon"

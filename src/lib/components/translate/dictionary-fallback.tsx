@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getSourceLanguage } from '@/common/api/direction';
 import { listWordMeanings } from '@/src/lib/dictionary/word-meanings';
+import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
 import type { TranslateSession } from '@/src/lib/hooks/use-translate-session';
 import type { ApiErrorKind } from '@/src/lib/services/translator-api';
 import { AppText, ContentText } from '../app-text';
@@ -64,6 +65,7 @@ interface DictionaryFallbackProps {
 export function DictionaryFallback({ session, errorKind }: DictionaryFallbackProps): ReactElement {
   const { input, direction, dictionaryMeanings } = session;
   const isOffline = errorKind === 'offline';
+  useAnnouncement(dictionaryMeanings.join(', '));
   const errorCard = (
     <RequestErrorCard errorKind={errorKind} onRetry={() => session.translate('retry')} />
   );
@@ -72,7 +74,7 @@ export function DictionaryFallback({ session, errorKind }: DictionaryFallbackPro
     return (
       <>
         {errorCard}
-        {isOffline && <WordMeaningList session={session} />}
+        <WordMeaningList session={session} />
       </>
     );
   }

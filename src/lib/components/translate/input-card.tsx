@@ -6,6 +6,7 @@ import { getSourceLanguage } from '@/common/api/direction';
 import { detectLanguage } from '@/common/text/detect-language';
 import { useFormatters } from '@/src/lib/hooks/use-formatters';
 import type { PhoneticKeyboard } from '@/src/lib/hooks/use-phonetic-keyboard';
+import { useSnackbar } from '@/src/lib/hooks/use-snackbar';
 import { useTextActions } from '@/src/lib/hooks/use-text-actions';
 import type { TranslateSession } from '@/src/lib/hooks/use-translate-session';
 import { AppText, useContentFontSize } from '../app-text';
@@ -17,6 +18,8 @@ import { ScriptOffer } from './script-offer';
 
 /** A long input scrolls inside the card, so that the result stays within reach. */
 const MAX_HEIGHT_RATIO = 0.3;
+/** Clearing at least this many characters offers Undo. */
+const MIN_UNDO_LENGTH = 60;
 
 interface InputCardProps {
   session: TranslateSession;
@@ -29,15 +32,26 @@ export function InputCard({ session, keyboard, onConvert }: InputCardProps): Rea
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { readClipboardText } = useTextActions();
+  const showSnackbar = useSnackbar();
   const { height } = useWindowDimensions();
   const fontSize = useContentFontSize(1.1);
   const { input, direction, characterCount, isTooLong, setInput } = session;
   const sourceLanguage = getSourceLanguage(direction);
   const inputLanguage = isTooLong ? null : detectLanguage(input);
+  const isComposing = keyboard.isOpen && keyboard.composition !== null;
 
   async function pasteText(): Promise<void> {
     const text = await readClipboardText();
     if (text !== null) setInput(/\S$/.test(input) ? `${input} ${text}` : input + text);
+  }
+
+  function clearText(): void {
+    setInput('');
+    if (characterCount < MIN_UNDO_LENGTH) return;
+    showSnackbar(t('translate.cleared'), {
+      label: t('common.undo'),
+      onPress: () => setInput(input),
+    });
   }
 
   return (
@@ -52,10 +66,10 @@ export function InputCard({ session, keyboard, onConvert }: InputCardProps): Rea
           style={{ flex: 1, minHeight: 92, maxHeight: height * MAX_HEIGHT_RATIO, marginTop: 9 }}
         />
         {input !== '' && (
-          <IconButton icon="close" label={t('translate.clear')} onPress={() => setInput('')} />
+          <IconButton icon="close" label={t('translate.clear')} onPress={clearText} />
         )}
       </View>
-      {inputLanguage !== null && !keyboard.composition && (
+      {inputLanguage !== null && !isComposing && (
         <ScriptOffer session={session} inputLanguage={inputLanguage} onConvert={onConvert} />
       )}
       <View className="flex-row items-center pb-1 pl-1 pr-4">

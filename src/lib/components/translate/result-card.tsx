@@ -15,6 +15,9 @@ import { Skeleton } from '../skeleton';
 import { ResultActions } from './result-actions';
 import { RoughLabel } from './rough-label';
 
+/** The end of a longer result is off screen, so its warning and actions go above it. */
+const MAX_SHORT_RESULT_LENGTH = 200;
+
 interface ResultFrameProps extends PropsWithChildren {
   direction: Direction;
   badge?: ReactNode;
@@ -74,20 +77,27 @@ export function ResultCard({
   const spinner = (
     <ActivityIndicator aria-label={t('translate.translating')} color={palette.accent} />
   );
+  const isLong = resultText.length > MAX_SHORT_RESULT_LENGTH;
+  const warning = missingNumbers.length > 0 && (
+    <Banner
+      icon="alert-outline"
+      message={t('translate.missingNumbers', { numbers: missingNumbers.join(', ') })}
+    />
+  );
+  const actions = (
+    <ResultActions translation={translation} disabled={isStale} onAction={onAction} />
+  );
 
   return (
     <ResultFrame direction={direction} badge={isUpdating ? spinner : badge}>
-      <View testID="result" aria-live="polite" style={{ opacity }}>
+      {isLong && <View className="mb-2">{actions}</View>}
+      {isLong && warning}
+      <View testID="result" style={{ opacity }}>
         <TappableText text={resultText} disabled={isStale} />
       </View>
       {direction === 'en-gu' && <RomanizedText text={resultText} style={{ opacity }} />}
-      {missingNumbers.length > 0 && (
-        <Banner
-          icon="alert-outline"
-          message={t('translate.missingNumbers', { numbers: missingNumbers.join(', ') })}
-        />
-      )}
-      <ResultActions translation={translation} disabled={isStale} onAction={onAction} />
+      {!isLong && warning}
+      {!isLong && actions}
     </ResultFrame>
   );
 }
