@@ -114,7 +114,7 @@ function listHeadwordReadings(words: string[], canBeName: boolean): Reading[] {
   if (name) readings.push({ partOfSpeech: 'name', lemma: name.headword, tokenCount, cost: 0 });
   if (
     findEntry(phrase, 'phrase') &&
-    POSTPOSITIONS.has(words[0] ?? '') &&
+    (POSTPOSITIONS.has(words[0] ?? '') || phrase.startsWith('out of')) &&
     !LITERAL_PLACE_PATTERN.test(phrase)
   ) {
     readings.push({ partOfSpeech: 'adverb', lemma: phrase, tokenCount, cost: 0.5 });

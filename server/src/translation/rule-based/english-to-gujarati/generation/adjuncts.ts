@@ -34,7 +34,7 @@ function isTimePhrase({ object }: PrepositionalPhrase): boolean {
   );
 }
 
-export function getAdjunctPosition(adjunct: Adjunct, clause: Clause): AdjunctPosition {
+function getAdjunctPosition(adjunct: Adjunct, clause: Clause): AdjunctPosition {
   switch (adjunct.type) {
     case 'apposition':
       return 'final';
@@ -55,9 +55,25 @@ export function getAdjunctPosition(adjunct: Adjunct, clause: Clause): AdjunctPos
         /^(because of|due to|according to|despite)$/.test(adjunct.preposition)
       )
         return 'initial';
-      if (isTimePhrase(adjunct)) return 'time';
+      if (isTimePhrase(adjunct) || namesHour(adjunct)) return 'time';
       return /^(as|into|like)$/.test(adjunct.preposition) ? 'preverbal' : 'middle';
   }
+}
+
+function namesHour(adjunct: Adjunct): boolean {
+  const object = adjunct.type === 'preposition' ? adjunct.object : undefined;
+  return (
+    object?.type === 'noun' &&
+    adjunct.type === 'preposition' &&
+    (object.category === 'clockTime' || isHour(adjunct.preposition, object))
+  );
+}
+
+/** Returns the adjuncts in one position. An hour follows its day: સોમવારે પાંચ વાગ્યે. */
+export function selectAdjuncts(clause: Clause, position: AdjunctPosition): Adjunct[] {
+  return clause.adjuncts
+    .filter((adjunct) => getAdjunctPosition(adjunct, clause) === position)
+    .sort((first, second) => Number(namesHour(first)) - Number(namesHour(second)));
 }
 
 function generateNonFiniteAdjunct(

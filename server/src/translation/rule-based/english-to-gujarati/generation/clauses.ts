@@ -8,7 +8,7 @@ import type { ClausePlan } from '../transfer/clause-plan';
 import { transferClause } from '../transfer/transfer-clause';
 import {
   generateAdjunct,
-  getAdjunctPosition,
+  selectAdjuncts,
   type AdjunctHost,
   type AdjunctPosition,
 } from './adjuncts';
@@ -172,7 +172,9 @@ function generateClause(
     subject: resolveRelativePronoun(clause.subject ?? options.impliedSubject, context),
     object: resolveRelativePronoun(clause.object, context),
   });
-  if (plan.gujaratiVerb.isGuess) context.markApproximate();
+  // A verb of experience cannot be commanded, so its imperative is at best odd.
+  const isOddCommand = plan.mood === 'imperative' && plan.gujaratiVerb.transitivity === 'dative';
+  if (plan.gujaratiVerb.isGuess || isOddCommand) context.markApproximate();
   const { subject } = plan;
   const frame = selectCaseFrame(plan);
   const host = {
@@ -182,9 +184,7 @@ function generateClause(
     subjectAgreement: frame.subjectPostposition === '' ? frame.subjectAgreement : undefined,
   };
   const generateAdjuncts = (position: AdjunctPosition): string[] =>
-    plan.adjuncts
-      .filter((adjunct) => getAdjunctPosition(adjunct, plan) === position)
-      .map((adjunct) => generateAdjunct(adjunct, host, context, true));
+    selectAdjuncts(plan, position).map((adjunct) => generateAdjunct(adjunct, host, context, true));
 
   const generateArgument = (
     nominal: Nominal | undefined,

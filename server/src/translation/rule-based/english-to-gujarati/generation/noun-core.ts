@@ -10,6 +10,7 @@ import { ATTRIBUTIVE_POSTPOSITIONS } from '../tables/prepositions';
 import { NEGATIVE_WORDS, QUANTIFIER_PRONOUNS } from '../tables/pronouns';
 import {
   findMeasuredNominal,
+  getAgreement,
   getHeadAgreement,
   getNounClass,
   isAnimate,
@@ -152,7 +153,16 @@ export function generateCore(
   const { possessor, quantity, modifiers = [], postmodifiers = [] } = phrase;
   const measured = findMeasuredNominal(phrase);
   if (measured) {
-    const measure = generateCore({ ...phrase, postmodifiers: postmodifiers.slice(1) }, '', context);
+    const measure = generateCore(
+      { ...phrase, postmodifiers: postmodifiers.slice(1) },
+      TIME_UNITS.has(phrase.head)
+        ? inflectPhrase(GENITIVE, {
+            agreement: getAgreement(measured),
+            nominalCase: selectCase(phrase, postposition),
+          })
+        : '',
+      context,
+    );
     return joinWords(measure, context.generateNominal(measured, postposition, context));
   }
   if (

@@ -52,7 +52,7 @@ function omitsPluralSuffix(phrase: NounPhrase): boolean {
     phrase.quantity !== undefined || COUNTING_DETERMINERS.has(phrase.determiner ?? '');
   // A masculine in -ો shows its plural in -ા alone: ફોટા.
   const { text } = translateHead(phrase);
-  const hasPluralStem = text.endsWith('ો') || UNMARKED_PLURALS.has(text);
+  const hasPluralStem = text.endsWith('ો') || UNMARKED_PLURALS.has(text.split(' ').at(-1) ?? '');
   return (
     isCounted ||
     hasPluralStem ||

@@ -41,6 +41,16 @@ function isDefinite(nominal: Nominal | undefined): boolean {
   return /^(this|these|that|those|my|your|his|her|our|their)$/.test(nominal.determiner ?? '');
 }
 
+/** The English subject is a thing, and in Gujarati only the genitive of the conjunct verb's noun. */
+function hasGenitiveTopic({ subject, gujaratiVerb, mood }: ClausePlan): boolean {
+  return (
+    mood !== 'question' &&
+    !isAnimate(subject) &&
+    gujaratiVerb.transitivity === 'intransitive' &&
+    gujaratiVerb.nounAgreement !== undefined
+  );
+}
+
 /** What is known comes early, and what is new or asked about stands next to the verb. */
 const MOVEMENTS: Movement[] = [
   {
@@ -61,10 +71,13 @@ const MOVEMENTS: Movement[] = [
     example: 'મંદિરમાં ફોટોગ્રાફીની મનાઈ છે',
     moves: 'middle',
     before: 'subject',
-    applies: ({ subject, gujaratiVerb }) =>
-      !isAnimate(subject) &&
-      gujaratiVerb.transitivity === 'intransitive' &&
-      gujaratiVerb.nounAgreement !== undefined,
+    applies: hasGenitiveTopic,
+  },
+  {
+    example: 'અંદર ફોટોગ્રાફીની મનાઈ છે',
+    moves: 'preverbal',
+    before: 'subject',
+    applies: hasGenitiveTopic,
   },
   {
     example: 'આ પત્ર ટેબલ પર મૂકો',

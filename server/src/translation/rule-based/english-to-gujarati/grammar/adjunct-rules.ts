@@ -56,6 +56,15 @@ function getObjectCost(preposition: string, object: Nominal): number {
     !object.isPlural &&
     !object.determiner &&
     !object.possessor;
+  // "After washing" has the verb, although "washing" is also a noun.
+  if (
+    isBare &&
+    object.head.endsWith('ing') &&
+    !object.modifiers &&
+    !DAY_PARTS.has(object.head) &&
+    !/^(building|meeting|wedding|training|parking)$/.test(object.head)
+  )
+    return 1.5;
   if (preposition === 'to' && isBare && !/^(work|school|bed)$/.test(object.head)) return 1;
   return GERUND_PREPOSITIONS.has(preposition) ? Infinity : 0;
 }

@@ -6,6 +6,7 @@ import type { Reading } from '../analysis/token';
 import { createLiteral, createPronoun, isPronoun } from '../sentence-tree';
 import { NOMINAL_ADVERBS } from '../tables/adverbs';
 import { LIMITERS, PLURAL_DETERMINERS, SINGULAR_DETERMINERS } from '../tables/determiners';
+import { TIME_UNITS } from '../tables/noun-kinds';
 import { POSSESSIVE_PRONOUNS, QUANTIFIER_PRONOUNS, QUESTION_WORDS } from '../tables/pronouns';
 import { NUMBERED_NOUNS } from '../tables/noun-frames';
 import { addModifier, POSTMODIFIERS } from './noun-postmodifiers';
@@ -41,6 +42,11 @@ function createName({ lemma }: Reading): NounPhrase {
 
 function addLabel(phrase: NounPhrase, label: string): NounPhrase {
   return { ...phrase, label };
+}
+
+/** "Next week" takes no further modifier, so a word before it belongs to another phrase. */
+function isDeicticTime({ head, modifiers }: NounPhrase): boolean {
+  return TIME_UNITS.has(head) && /^(next|last)$/.test(modifiers?.[0]?.head ?? '');
 }
 
 function getCompoundCost(modifier: Reading, group: NounPhrase): number {
@@ -115,7 +121,7 @@ export const NOUN_RULES: Rule[] = [
     0.5,
   ),
   NOUN_GROUP.createRule([ATTRIBUTIVE_ADJECTIVE, NOUN_GROUP], addModifier, (_, group) =>
-    group.category === 'name' ? 0.8 : 0.2,
+    isDeicticTime(group) ? 4 : group.category === 'name' ? 0.8 : 0.2,
   ),
   NOUN_GROUP.createRule(
     [ATTRIBUTIVE_ADJECTIVE, COMMA, NOUN_GROUP],

@@ -9,18 +9,20 @@ import {
   NOUN_GROUP,
   PARTICIPLE_CLAUSE,
   PREPOSITIONAL_PHRASE,
+  TIME_ADVERBIAL,
   VERBLESS_CLAUSE,
   type Rule,
 } from './symbols';
 import { word } from './terminals';
 import { createVerbPhrase } from './verb-rules';
 
-const PLACE = defineRule<Token, Adjunct>(() => [
+const PLACE_OR_TIME = defineRule<Token, Adjunct>(() => [
   sequence([word('ahead', 'here', 'inside', 'outside', 'upstairs')], (head): Adjunct => ({
     type: 'adverb',
     head,
   })),
   sequence([PREPOSITIONAL_PHRASE], (phrase): Adjunct => phrase, 0.3),
+  TIME_ADVERBIAL,
 ]);
 
 function createCopulaClause(subject: Nominal, fields: Partial<Clause>): Clause {
@@ -42,7 +44,7 @@ export const SIGN_RULES: Rule[] = [
   ),
   // "Rooms available"
   VERBLESS_CLAUSE.createRule(
-    [NOMINAL, ADJECTIVE_PHRASE, optional(PLACE)],
+    [NOMINAL, ADJECTIVE_PHRASE, optional(PLACE_OR_TIME)],
     (subject, predicate, place) =>
       createCopulaClause(subject, { predicate, adjuncts: place ? [place] : [] }),
     1.5,
@@ -59,7 +61,7 @@ export const SIGN_RULES: Rule[] = [
   // "No smoking", "No entry without permission"
   VERBLESS_CLAUSE.createRule([word('no'), GERUND], (_, clause) => createProhibition(clause), -0.5),
   VERBLESS_CLAUSE.createRule(
-    [word('no'), NOUN_GROUP, optional(PLACE), optional(word('allowed'))],
+    [word('no'), NOUN_GROUP, optional(PLACE_OR_TIME), optional(word('allowed'))],
     (_, group, place, allowed) =>
       allowed || /^(entry|admission|photography)$|ing$/.test(group.head)
         ? createProhibition(group, place)

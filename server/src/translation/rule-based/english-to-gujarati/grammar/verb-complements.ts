@@ -4,6 +4,7 @@ import { findEntry } from '../../lexicon/lexicon';
 import { defineExtension, optional, sequence, type Extension } from '../../parsing/combinators';
 import type { Token } from '../analysis/token';
 import { addAdjunct, createLiteral, getFirstClause, getHead, isPronoun } from '../sentence-tree';
+import { RESULT_ADJECTIVES, STATE_ADJECTIVES } from '../tables/adjective-frames';
 import { TIME_UNITS } from '../tables/noun-kinds';
 import { PARTICLES } from '../tables/prepositions';
 import { PERSONAL_PRONOUNS, SUBJECT_PRONOUNS } from '../tables/pronouns';
@@ -81,6 +82,14 @@ function getNominalCost(phrase: VerbPhrase, nominal: Nominal): number {
     return orderCost + 2;
   if (!phrase.object) return orderCost + (acceptsObject(phrase.verb) ? 0 : 2);
   if (!frames.DITRANSITIVE_VERBS.has(phrase.verb)) return Infinity;
+  // In "left her studies", "her" is a determiner.
+  if (
+    getHead(phrase.object) === 'her' &&
+    nominal.type === 'noun' &&
+    !nominal.determiner &&
+    !/^(give|send|show)$/.test(phrase.verb)
+  )
+    return 2;
   return (
     orderCost + (isLikelyPerson(phrase.object) ? (isPronoun(phrase.object) ? -0.2 : 0.4) : 3.5)
   );
@@ -95,6 +104,18 @@ function getAdjectiveCost(phrase: VerbPhrase, { head }: AdjectivePhrase): number
     return 4;
   if (isClosed(phrase) || phrase.predicate || hasPhraseAdjunct(phrase)) return Infinity;
   if (phrase.object) return frames.RESULTATIVE_VERBS.has(phrase.verb) ? 0.5 : 4;
+  // "Is being fried" and "must be renewed" are passives, although the lexicon has the adjectives.
+  const isEvent =
+    phrase.verb === 'be' &&
+    head.endsWith('ed') &&
+    /^(base|presentParticiple|pastParticiple)$/.test(phrase.verbForms[0] ?? '');
+  if (
+    isEvent &&
+    !RESULT_ADJECTIVES.has(head) &&
+    !STATE_ADJECTIVES.has(head) &&
+    !/^(closed|married)$/.test(head)
+  )
+    return 1.5;
   if (frames.LINKING_VERBS.has(phrase.verb)) return phrase.verb === 'be' ? -0.2 : 0;
   return frames.RESULTATIVE_VERBS.has(phrase.verb) ? 1.5 : 4;
 }

@@ -33,6 +33,7 @@ export const STATE_ADJECTIVES = parseTable(`
   banned = પ્રતિબંધ હોવો:i@પર; welcome/person = સ્વાગત હોવું:i@નું
   used to/gerund = ટેવ હોવી:d+ની
   crowded = ભીડ હોવી:d@માં; itchy = ખંજવાળ આવવી:d@માં
+  afraid/imperative, scared/imperative = ડરવું:i+થી; worried/imperative = ચિંતા કરવી:t+ની; late/imperative = મોડું કરવું:t
 `);
 
 /** "It is" with one of these is about the weather or the time: it is hot → ગરમી છે. */

@@ -21,6 +21,7 @@ export const ADVERB_MEANINGS = parseTable(`
   the day after tomorrow, day after tomorrow = પરમ દિવસે; the day before yesterday, day before yesterday = ગયા પરમ દિવસે; perhaps = કદાચ; online = ઓનલાઇન; earlier = પહેલાં; at the bottom = નીચે; at the top = ઉપર; at the back = પાછળ; at a time = એક સમયે
   than expected = ધાર્યા કરતાં; than usual = સામાન્ય કરતાં; than before = પહેલાં કરતાં; exactly = બરાબર; completely = સાવ; very well = ખૂબ સારી રીતે; late at night = મોડી રાત્રે; early in the morning = વહેલી સવારે; heavily = ખૂબ
   on my way, on the way = રસ્તામાં; that is why, that 's why, this is why = એટલે જ
+  on your right, to your right = તમારી જમણી બાજુએ; on your left, to your left = તમારી ડાબી બાજુએ; frankly = સ્પષ્ટ; strictly = સખત; slowly = ધીમે
 `);
 
 export const QUESTION_ADVERBS = parsePhraseSet(`

@@ -14,6 +14,7 @@ export const NOUN_PREPOSITIONS = parseTable(`
   problem with = માં; meeting with, relationship with, appointment with, contact with = સાથે
   room for, table for = માટે; damage to, threat to = ને; room with = વાળું; tea with, coffee with = વાળું
   essay on, book on, report on, speech on, lecture on, talk on, article on = વિશે; opinion on, advice on = વિશે; appointment for, order for, change for, statement for = નું; opinion about = વિશે
+  
 `);
 
 /** Nouns with an infinitive: "time to leave". */

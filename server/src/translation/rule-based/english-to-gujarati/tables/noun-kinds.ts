@@ -18,7 +18,7 @@ export const TIME_MODIFIERS = parseTable(`
   next, coming = આવતું; last = ગયું; every, each = દર; this = આ; that = તે; all, whole = આખું`);
 
 export const VEHICLES = parsePhraseSet(`
-  bus, train, car, taxi, rickshaw, auto, auto-rickshaw, plane, flight, metro, boat, ship, cab, air`);
+  bus, train, car, taxi, rickshaw, auto, auto-rickshaw, plane, flight, metro, boat, ferry, ship, cab, air`);
 
 export const INSTRUMENTS = parsePhraseSet(`
   knife, pen, pencil, soap, water, hand, spoon, card, cash, key, cloth, towel, brush, scissors, cheque,

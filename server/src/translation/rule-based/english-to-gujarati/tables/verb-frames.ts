@@ -19,7 +19,7 @@ export const NOUN_LINKING_VERBS = parseWordSet('be become remain seem');
 
 /** Verbs with an adjective that describes the object: "keep the door closed". */
 export const RESULTATIVE_VERBS = parseWordSet(
-  'make keep find consider leave get paint declare want like turn prove serve drink',
+  'make keep find consider leave get paint declare want turn prove serve drink',
 );
 
 /** Verbs with a noun that describes the object: "call it a success". */

@@ -75,9 +75,10 @@ export const VERB_SENSES = parseTable(`
   spend/intransitive = ખર્ચ કરવો:t; work/subject:person = કામ કરવું:t
   collect/thing = લેવું:t; teach/intransitive = ભણાવવું:t; burn/passive = બળી જવું:i; move/subject:thing = ખસવું:i; cover/kilometre = કાપવું:t; require/passive = જરૂરી હોવું:i; deduct/passive = કપાવું:i; sell/passive = વેચાવું:i
   apply/subject:thing = લાગુ પડવું:i; fail/+in = નાપાસ થવું:i; turn down/volume, turn down/music, turn down/fan, turn down/gas = ધીમું કરવું:t
-  teach/howTo = શીખવવું:t; teach/person = ભણાવવું:t; like/adjective, like/resultative = લાગવું:d; go on/subject:thing = ચાલવું:i; charge/intransitive = પૈસા લેવા:t
+  teach/howTo = શીખવવું:t; teach/person = ભણાવવું:t; like/resultative = લાગવું:d; go on/subject:thing = ચાલવું:i; charge/intransitive = પૈસા લેવા:t
   agree with = સંમત હોવું:i+સાથે; serve/passive = પીરસવું:t; go up/subject:thing = વધવું:i; go down/subject:thing = ઘટવું:i; ride/animal = સવારી કરવી:t+પર; pass/urine = કરવું:t; revise/intransitive = પુનરાવર્તન કરવું:t
   wait = રાહ જોવી:t+ની; rise/subject:sun, rise/subject:moon = ઊગવું:i; set/subject:sun = આથમવું:i; charge/subject:thing = ચાર્જ થવું:i; mean/infinitive = ઇરાદો હોવો:i; turn/intransitive = વળવું:i
+  pick up/person = લેવા આવવું:i+ને; pick up/phone = ઉપાડવું:t; shift/intransitive = રહેવા જવું:i; know/way = ખબર હોવી:d+ની
 `);
 
 /** How a verb joins its non-finite complement, where that is not the genitive: જવા દો, કરવામાં મદદ. */

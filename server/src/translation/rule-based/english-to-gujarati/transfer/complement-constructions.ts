@@ -195,6 +195,13 @@ export const COMPLEMENT_CONSTRUCTIONS: Construction[] = [
     },
   },
   {
+    example: 'We are allowed to enter → અમને પ્રવેશવાની છૂટ છે',
+    rewrite: (clause) =>
+      /^(allow|permit)$/.test(clause.verb) && clause.isPassive && clause.complement
+        ? { ...clause, isPassive: false, gujaratiVerb: parseVerb('છૂટ હોવી:d') }
+        : undefined,
+  },
+  {
     example: 'I hate waiting → મને રાહ જોવી ગમતી નથી',
     rewrite: (clause) =>
       /^(hate|dislike)$/.test(clause.verb) &&

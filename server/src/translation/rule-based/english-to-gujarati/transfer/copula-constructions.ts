@@ -31,6 +31,7 @@ function convertAdjectiveToVerb(
   if (!adjective) return undefined;
   const { head, complement, intensifiers = [] } = adjective;
   const keys = [
+    `${head}/${clause.mood}`,
     `${head}/${clause.verb}`,
     isAnimate(clause.subject) ? `${head}/person` : '',
     hasDummySubject(clause) ? `${head}/dummy` : '',

@@ -3,6 +3,7 @@ import type { Clause, Modality } from '../../clause';
 import { getHead } from '../sentence-tree';
 import type { Construction, DraftPlan } from './clause-plan';
 import { isAnimate } from './nouns';
+import { parseVerb } from './verbs';
 
 /** Replaces the clause's verb by its non-finite complement, or by an infinitive of purpose. */
 function raiseComplement(clause: Clause, features: Partial<DraftPlan>): DraftPlan | undefined {
@@ -189,6 +190,13 @@ export const MODAL_CONSTRUCTIONS: Construction[] = [
     rewrite: (clause) =>
       /^keep( on)?$/.test(clause.verb)
         ? raiseComplement(clause, { phase: 'continuative' })
+        : undefined,
+  },
+  {
+    example: 'She is standing here → તે અહીં ઊભી છે',
+    rewrite: (clause) =>
+      clause.verb === 'stand' && clause.isProgressive && !clause.nonFiniteForm && !clause.isPerfect
+        ? { ...clause, isProgressive: false, gujaratiVerb: parseVerb('ઊભું હોવું:i') }
         : undefined,
   },
   {

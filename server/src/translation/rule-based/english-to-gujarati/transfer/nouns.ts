@@ -11,7 +11,13 @@ import { getHead } from '../sentence-tree';
 import { NOMINAL_ADVERBS } from '../tables/adverbs';
 import { AMBIGUOUS_NOUNS } from '../tables/ambiguous-words';
 import { MEASURE_NOUNS, NOUN_CLASS_CORRECTIONS, NOUN_SENSES } from '../tables/noun-senses';
-import { ABBREVIATIONS, HONORIFIC_NOUNS, LANGUAGES, TITLES } from '../tables/noun-kinds';
+import {
+  ABBREVIATIONS,
+  HONORIFIC_NOUNS,
+  LANGUAGES,
+  TIME_UNITS,
+  TITLES,
+} from '../tables/noun-kinds';
 import { PERSONAL_PRONOUNS, PRONOUN_MEANINGS } from '../tables/pronouns';
 import { transliterateName } from './transliterate-name';
 
@@ -73,7 +79,7 @@ function findNounSense(phrase: NounPhrase): string | undefined {
         ) && modifier.type === 'adjective',
     ) && 'ordinal',
     phrase.isModifier && 'modifier',
-    /^(the|your|my)$/.test(phrase.determiner ?? '') && !phrase.postmodifiers && 'side',
+    phrase.determiner === 'the' && !phrase.postmodifiers && 'side',
     phrase.quantity && 'quantity',
     phrase.isPlural && 'plural',
   ];
@@ -131,9 +137,17 @@ export function isAnimate(nominal: Nominal | undefined): boolean {
 export function findMeasuredNominal(phrase: NounPhrase): Nominal | undefined {
   const [first] = phrase.postmodifiers ?? [];
   const isMeasure =
-    MEASURE_NOUNS.has(phrase.head) &&
+    (MEASURE_NOUNS.has(phrase.head) || TIME_UNITS.has(phrase.head)) &&
     (phrase.quantity || /^(a|an|half.*|how many)$/.test(phrase.determiner ?? ''));
-  return isMeasure && first?.type === 'preposition' && first.preposition === 'of'
+  return isMeasure &&
+    first?.type === 'preposition' &&
+    first.preposition === 'of' &&
+    !(
+      TIME_UNITS.has(phrase.head) &&
+      (first.object?.type !== 'noun' ||
+        first.object.determiner ||
+        first.object.category !== 'common')
+    )
     ? first.object
     : undefined;
 }

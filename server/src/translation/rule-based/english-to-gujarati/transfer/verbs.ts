@@ -92,7 +92,7 @@ function listSenseConditions(clause: Clause): string[] {
   return [
     describeComplement(clause),
     predicate && (object || clause.isPassive) ? 'resultative' : getHead(predicate),
-    predicate?.type === 'adjective' ? 'adjective' : '',
+    predicate?.type === 'adjective' && !object ? 'adjective' : '',
     clause.isPassive ? 'passive' : '',
     getHead(object),
     ...adjuncts.flatMap((adjunct) =>
