@@ -126,13 +126,16 @@ function generateReportedClause(
   return complement.quotationMark ? `, ${text}` : `કે ${text}`;
 }
 
-/** શું marks a yes-no question, but not a request or a proposal, nor the second of two questions. */
+/** શું marks a yes-no question, but not a request or a proposal, nor one that follows another clause. */
 function selectSentenceParticle(plan: ClausePlan, options: ClauseOptions): string {
   if (options.isContinuation) return '';
   if (plan.mood === 'hortative') return 'ચાલો';
   const isRequest =
     plan.modality === 'proposal' || (plan.tense === 'future' && getHead(plan.subject) === 'you');
-  return plan.isYesNoQuestion && !options.isEmbedded && !isRequest ? 'શું' : '';
+  const startsWithClause = selectAdjuncts(plan, 'initial').some(
+    ({ type }) => type === 'subordinate',
+  );
+  return plan.isYesNoQuestion && !options.isEmbedded && !isRequest && !startsWithClause ? 'શું' : '';
 }
 
 function generateLeadingAdjuncts(

@@ -9,6 +9,7 @@ import { findEntry } from '../../lexicon/lexicon';
 import { getHead } from '../sentence-tree';
 import { ADJECTIVE_PREPOSITIONS, ADJECTIVE_SENSES } from '../tables/adjective-frames';
 import { ADVERB_MEANINGS, INTENSIFIERS } from '../tables/adverbs';
+import { AMBIGUOUS_ADJECTIVES } from '../tables/ambiguous-words';
 import { NEGATIVE_WORDS } from '../tables/pronouns';
 import { getNounClass, isAnimate } from '../transfer/nouns';
 import { selectPostposition } from '../transfer/postpositions';
@@ -109,7 +110,8 @@ function translateAdjective(
   const text =
     ADJECTIVE_SENSES.get(key ?? head) ??
     (findEntry(head, 'adjective') ?? findEntry(head, 'numeral'))?.meanings[0]?.text;
-  if (text === undefined) context.markApproximate();
+  if (text === undefined || (key === undefined && AMBIGUOUS_ADJECTIVES.has(head)))
+    context.markApproximate();
   return text ?? transliterateName(head);
 }
 

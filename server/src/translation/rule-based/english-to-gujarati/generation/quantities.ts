@@ -1,6 +1,6 @@
 import type { NounPhrase } from '../../clause';
 import { findEntry } from '../../lexicon/lexicon';
-import { QUANTITY_BOUNDS } from '../tables/determiners';
+import { DETERMINER_MEANINGS, QUANTITY_BOUNDS } from '../tables/determiners';
 import { parseTable } from '../../parse-table';
 import { joinWords } from './context';
 
@@ -17,7 +17,12 @@ function fuseNumerals(text: string): string {
 }
 
 export function translateNumeral(numeral: string): string {
-  return QUANTITY_WORDS.get(numeral) ?? findEntry(numeral, 'numeral')?.meanings[0]?.text ?? numeral;
+  return (
+    QUANTITY_WORDS.get(numeral) ??
+    (numeral.endsWith(' of') ? DETERMINER_MEANINGS.get(numeral) : undefined) ??
+    findEntry(numeral, 'numeral')?.meanings[0]?.text ??
+    numeral
+  );
 }
 
 export function generateQuantity(quantity: string[]): string {

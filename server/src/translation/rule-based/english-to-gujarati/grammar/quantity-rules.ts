@@ -53,6 +53,11 @@ export const QUANTITY_RULES: Rule[] = [
     (numeral, scale, _, rest) => [numeral, scale, ...rest],
     -1,
   ),
+  QUANTITY.createRule(
+    [word('hundreds of', 'thousands of', 'millions of')],
+    (scale) => [scale],
+    0.2,
+  ),
   // "two more"
   QUANTITY.createRule([NUMERAL, word('more')], (numeral, more) => [more, numeral], -0.7),
   // "two or three", "5 to 10"

@@ -63,7 +63,7 @@ export function include<Value>(
     : symbol.createRule([parser], (value: Value) => value, cost);
 }
 
-export function getVerbPhraseSignature(phrase: VerbPhrase): string {
+function getVerbPhraseSignature(phrase: VerbPhrase): string {
   return `${phrase.verbForms[0]}${phrase.verbForms.length}${hasGap(phrase)}`;
 }
 

@@ -5,13 +5,21 @@
 import { parseWordSet } from '@/common/english/word-list';
 
 export const AMBIGUOUS_NOUNS = parseWordSet(`
-  account area article balance band bar base bat board boot break capital case cell change character charge
-  check coach compass counter court cover credit current degree draft drip drive duty entry fan figure
-  form glass head interest iron issue lead letter light line lot mark match model nail net note notice paper
-  pass period piece pitch plant play plot point post power quarter quotation range rest return right ring
-  roll round row run scale sentence set share sheet shot sign slide slip spring stage stamp state statement
-  stock stroke subject sum term tip track treat trial turn volume will`);
+  account admission application area article balance band bar base bat bench block board body boot
+  break capital case cell change character charge check chest club coach column compass condition
+  counter course court cover credit current degree deposit determination draft drip drive duty
+  entry face fan field figure flat floor form glass ground hall head heart interest iron issue
+  lead letter light line lot mark master match mine model mouse nail net note notice paper party
+  pass performance period piece pitch plant play plot point pool position post power present press
+  quarter quotation race range record register rest return ride right ring roll round row run
+  scale sentence service set share sheet shift shot shower sign sink slide slip spot spring square
+  stage stamp stand state statement stick stock strike stroke study subject sum tank tap term tie
+  tip title touch track treat trial trip trunk turn unit view volume wave will word`);
 
 export const AMBIGUOUS_VERBS = parseWordSet(`
-  admit apply beat blow bounce catch charge cover draw drop fire fix hold issue lead lie mark miss pass pick
-  pinch press raise run serve set settle shoot stick strike treat turn`);
+  admit apply beat blow bounce break catch charge clear cover draw drop file fire fit fix hang hit
+  hold issue lay lead lie mark miss move pass pick pinch press push raise rise run serve set
+  settle shoot spare stick strike treat turn`);
+
+export const AMBIGUOUS_ADJECTIVES = parseWordSet(`
+  due dull fair fine flat hard light odd outstanding plain rough sharp sound spare strong`);

@@ -33,7 +33,8 @@ export const COUNTING_DETERMINERS = parsePhraseSet('how many, a few, both, a cou
 
 /** Words that limit a noun phrase. `_` stands for the phrase with its postposition. */
 export const LIMITERS = parseTable(`
-  only, just = ફક્ત _; even, also, too = _ પણ; about, around, approximately, roughly, nearly, almost = લગભગ _
+  only, just = ફક્ત _; even, also, too = _ પણ
+  about, around, approximately, roughly, nearly, almost = લગભગ _
   at least = ઓછામાં ઓછા _; at most = વધુમાં વધુ _; exactly = બરાબર _; especially = ખાસ કરીને _
 `);
 

@@ -12,8 +12,11 @@ export const NOUN_PREPOSITIONS = parseTable(`
   effect on, impact on, attack on, ban on, research on, discount on, tax on = પર
   information about, information on, question about, news about, story about, book about = વિશે
   problem with = માં; meeting with, relationship with, appointment with, contact with = સાથે
-  room for, table for = માટે; damage to, threat to = ને; room with = વાળું; tea with, coffee with = વાળું
-  essay on, book on, report on, speech on, lecture on, talk on, article on = વિશે; opinion on, advice on = વિશે; appointment for, order for, change for, statement for = નું; opinion about = વિશે
+  room for, table for = માટે; damage to, threat to = ને; room with = વાળું
+  tea with, coffee with = વાળું
+  essay on, book on, report on, speech on, lecture on, talk on, article on = વિશે
+  opinion on, advice on = વિશે; appointment for, order for, change for, statement for = નું
+  opinion about = વિશે
   
 `);
 

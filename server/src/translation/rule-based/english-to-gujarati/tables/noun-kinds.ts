@@ -18,10 +18,12 @@ export const TIME_MODIFIERS = parseTable(`
   next, coming = આવતું; last = ગયું; every, each = દર; this = આ; that = તે; all, whole = આખું`);
 
 export const VEHICLES = parsePhraseSet(`
-  bus, train, car, taxi, rickshaw, auto, auto-rickshaw, plane, flight, metro, boat, ferry, ship, cab, air`);
+  bus, train, car, taxi, rickshaw, auto, auto-rickshaw, plane, flight, metro, boat, ferry, ship, cab,
+  air`);
 
 export const INSTRUMENTS = parsePhraseSet(`
-  knife, pen, pencil, soap, water, hand, spoon, card, cash, key, cloth, towel, brush, scissors, cheque,
+  knife, pen, pencil, soap, water, hand, spoon, card, cash, key, cloth, towel, brush, scissors,
+  cheque,
   credit card, debit card, hammer, stick, post, email, phone, mistake, care, finger, rope, upi`);
 
 /** Places that take the locative -ે as a goal: ઘરે, શાળાએ. */
@@ -29,7 +31,8 @@ export const LOCATIVE_DESTINATIONS = parsePhraseSet(`
   home, house, school, office, station, temple, place, railway station, work, shop, village`);
 
 export const BUILDINGS = parsePhraseSet(`
-  hospital, hotel, bank, market, restaurant, library, college, university, clinic, room, kitchen, park,
+  hospital, hotel, bank, market, restaurant, library, college, university, clinic, room, kitchen,
+  park,
   museum, mall, store, class, party, meeting, wedding, garden, pharmacy, building, cinema, gym, city`);
 
 export const SIDES = parseWordSet('left right side');
@@ -37,18 +40,23 @@ export const RATES = parseWordSet('rate speed price cost level corner');
 
 /** Those whom one has, rather than owns: મારે બે ભાઈ છે. */
 export const RELATIVES = parseWordSet(`
-  brother sister son daughter child kid baby wife husband friend uncle aunt cousin grandchild sibling`);
+  brother sister son daughter child kid baby wife husband friend uncle aunt cousin grandchild
+  sibling`);
 
 /** Conditions that one has in the dative: મને તાવ છે. */
 export const CONDITIONS = parsePhraseSet(`
-  fever, cold, cough, pain, headache, stomach ache, stomachache, toothache, backache, ache, diabetes, asthma,
-  allergy, cancer, infection, flu, malaria, diarrhoea, diarrhea, disease, illness, blood pressure, rash,
-  high blood pressure, sore throat, problem, trouble, difficulty, doubt, interest, idea, hope, faith, habit,
+  fever, cold, cough, pain, headache, stomach ache, stomachache, toothache, backache, ache, diabetes,
+  asthma,
+  allergy, cancer, infection, flu, malaria, diarrhoea, diarrhea, disease, illness, blood pressure,
+  rash,
+  high blood pressure, sore throat, problem, trouble, difficulty, doubt, interest, idea, hope, faith,
+  habit,
   experience, objection, swelling, injury, constipation, acidity, dengue, symptom, confidence, right`);
 
 /** Engagements that one has in the genitive: મારી પરીક્ષા છે. */
 export const ENGAGEMENTS = parsePhraseSet(`
-  exam, examination, test, meeting, appointment, class, interview, reservation, booking, flight, holiday,
+  exam, examination, test, meeting, appointment, class, interview, reservation, booking, flight,
+  holiday,
   birthday, question, complaint, request, account, match, lecture, day off, shop`);
 
 /** Elders and professionals, of whom one speaks in the plural. */
@@ -58,9 +66,12 @@ export const HONORIFIC_NOUNS = parseWordSet(`
 
 /** Units and titles that are written in short. */
 export const ABBREVIATIONS = parseTable(`
-  mr = શ્રી; mrs = શ્રીમતી; ms, miss = કુ.; dr = ડૉ.; prof = પ્રો.; st = સેન્ટ; jr = જુનિયર; etc = વગેરે
-  km = કિમી; kg = કિલો; g, gm = ગ્રામ; mg = મિલિગ્રામ; ml = મિલી; cm = સેમી; mm = મિમી; m = મીટર; ft = ફૂટ
-  mi = માઇલ; sq = ચોરસ; mph = માઇલ પ્રતિ કલાક; kph, km/h, kmph = કિમી પ્રતિ કલાક; min, mins = મિનિટ; hr, hrs = કલાક; lb, lbs = પાઉન્ડ
+  mr = શ્રી; mrs = શ્રીમતી; ms, miss = કુ.; dr = ડૉ.; prof = પ્રો.; st = સેન્ટ; jr = જુનિયર
+  etc = વગેરે
+  km = કિમી; kg = કિલો; g, gm = ગ્રામ; mg = મિલિગ્રામ; ml = મિલી; cm = સેમી; mm = મિમી; m = મીટર
+  ft = ફૂટ
+  mi = માઇલ; sq = ચોરસ; mph = માઇલ પ્રતિ કલાક; kph, km/h, kmph = કિમી પ્રતિ કલાક; min, mins = મિનિટ
+  hr, hrs = કલાક; lb, lbs = પાઉન્ડ
 `);
 
 export const TITLES = parseWordSet('mr mrs ms dr prof');

@@ -3,7 +3,8 @@ import { parsePhraseSet } from '../../parse-table';
 
 /** Verbs with two objects: "give me water". */
 export const DITRANSITIVE_VERBS = parseWordSet(`
-  give send show tell bring lend offer pay teach ask buy get pass hand sell write read owe promise wish
+  give send show tell bring lend offer pay teach ask buy get pass hand sell write read owe promise
+  wish
   serve cost charge make find book grant award feed leave save order email text take`);
 
 /** Verbs whose recipient is "for", not "to": "bring me tea" → મારા માટે. */
@@ -11,7 +12,8 @@ export const BENEFACTIVE_VERBS = parseWordSet('bring buy get make find book save
 
 /** Verbs with an adjective that describes the subject: "looks tired". */
 export const LINKING_VERBS = parsePhraseSet(`
-  be, become, get, feel, look, seem, appear, sound, taste, smell, stay, remain, keep, turn, grow, go, fall,
+  be, become, get, feel, look, seem, appear, sound, taste, smell, stay, remain, keep, turn, grow, go,
+  fall,
   prove, turn out`);
 
 /** Linking verbs that also take a noun. */
@@ -27,11 +29,15 @@ export const NAMING_VERBS = parseWordSet('call name consider declare elect appoi
 
 /** Verbs with a reported clause, with or without "that". */
 export const REPORTING_VERBS = parsePhraseSet(`
-  say, tell, think, know, believe, hope, feel, hear, guess, suppose, wish, mean, seem, realize, realise,
+  say, tell, think, know, believe, hope, feel, hear, guess, suppose, wish, mean, seem, realize,
+  realise,
   remember, forget, understand, promise, claim, report, announce, state, add, note, explain, suggest,
-  show, find, find out, make sure, ensure, agree, admit, confirm, warn, argue, insist, decide, notice, see,
-  learn, discover, reveal, indicate, expect, assume, ask, wonder, check, doubt, fear, write, reply, estimate,
-  predict, deny, inform, remind, appear, mention, conclude, declare, recommend, prove, look like, let know,
+  show, find, find out, make sure, ensure, agree, admit, confirm, warn, argue, insist, decide,
+  notice, see,
+  learn, discover, reveal, indicate, expect, assume, ask, wonder, check, doubt, fear, write, reply,
+  estimate,
+  predict, deny, inform, remind, appear, mention, conclude, declare, recommend, prove, look like,
+  let know,
   teach, shout, comment, imagine, point out, keep in mind`);
 
 /** Verbs whose object is the person addressed. */
@@ -41,9 +47,12 @@ export const ADDRESSING_VERBS = parseWordSet(
 
 /** Verbs with an infinitive: "try to sleep". After other verbs, one expresses purpose. */
 export const INFINITIVE_VERBS = parsePhraseSet(`
-  want, need, have, like, love, hate, prefer, try, begin, start, continue, decide, forget, remember, learn,
-  plan, hope, promise, agree, refuse, fail, manage, seem, appear, tend, expect, intend, choose, wish, attempt,
-  turn out, prove, offer, help, aim, seek, afford, get, happen, mean, deserve, threaten, claim, propose`);
+  want, need, have, like, love, hate, prefer, try, begin, start, continue, decide, forget, remember,
+  learn,
+  plan, hope, promise, agree, refuse, fail, manage, seem, appear, tend, expect, intend, choose, wish,
+  attempt,
+  turn out, prove, offer, help, aim, seek, afford, get, happen, mean, deserve, threaten, claim,
+  propose`);
 
 /** Verbs with an object and an infinitive: "ask him to wait". */
 export const OBJECT_INFINITIVE_VERBS = parseWordSet(`
@@ -55,8 +64,10 @@ export const BARE_INFINITIVE_VERBS = parseWordSet('let make help see hear watch'
 
 /** Verbs with a gerund: "stop talking". */
 export const GERUND_VERBS = parsePhraseSet(`
-  start, begin, stop, keep, keep on, continue, finish, like, love, hate, enjoy, avoid, mind, prefer, try, go,
-  consider, suggest, recommend, quit, give up, feel like, practise, practice, remember, deny, involve, include`);
+  start, begin, stop, keep, keep on, continue, finish, like, love, hate, enjoy, avoid, mind, prefer,
+  try, go,
+  consider, suggest, recommend, quit, give up, feel like, practise, practice, remember, deny,
+  involve, include`);
 
 /** Verbs of motion, whose goal takes the locative or no postposition. */
 export const MOTION_VERBS = parsePhraseSet(`

@@ -12,8 +12,10 @@ export const VERB_PREPOSITIONS = parseTable(`
   make of, make from, choose from, remove from, take from = માંથી; fall from = પરથી
   help with, arrive in, succeed in, add to, translate into, divide into, admit to, turn into = માં
   depend on, rely on, focus on, shout at, click on, work on, throw at, base on = પર
-  spend on = પાછળ; think of, think about, hear of, know of, dream of = વિશે; accuse of, consist of = નું
-  belong to = નું; reply to, respond to = ને; happen to = ને; apply for, vote for, prepare for, use for = માટે
+  spend on = પાછળ; think of, think about, hear of, know of, dream of = વિશે
+  accuse of, consist of = નું
+  belong to = નું; reply to, respond to = ને; happen to = ને
+  apply for, vote for, prepare for, use for = માટે
     ask about = વિશે; lead to = તરફ; know as, refer to = તરીકે
   say to, give to, offer to, hand to, provide to, submit to, report to, donate to, award to, send to, show to, explain to, sell to, tell to, pay to, write to, lend to, teach to = ને
   beware of = થી; leave with = પાસે; charge with = નું; result in = માં; contribute to = માં

@@ -154,7 +154,7 @@ export function findMeasuredNominal(phrase: NounPhrase): Nominal | undefined {
 
 function isHonorific({ head, modifiers = [] }: NounPhrase): boolean {
   return (
-    HONORIFIC_NOUNS.has(head) ||
+    HONORIFIC_NOUNS.has(head.split(' ').at(-1) ?? '') ||
     /^[A-Z].{2,}(bhai|ben|ji)$/.test(head) ||
     modifiers.some((modifier) => TITLES.has(getHead(modifier).replace('.', '')))
   );

@@ -3,14 +3,15 @@ import type { Clause } from '../../clause';
 import { findPhrase, getHead } from '../sentence-tree';
 import { CONDITIONS, ENGAGEMENTS, RELATIVES } from '../tables/noun-kinds';
 import type { Construction } from './clause-plan';
-import { getNounClass, isAnimate } from './nouns';
+import { findMeasuredNominal, getNounClass, isAnimate } from './nouns';
 import { parseVerb } from './verbs';
 
 /** The postposition of the subject of an obligation or a kinship: મારે. */
 export const OBLIGATIVE = 'obligative';
 
 function selectPossessorPostposition({ subject, object }: Clause): string {
-  const head = getHead(object?.type === 'nounCoordination' ? object.items[0] : object);
+  const first = object?.type === 'nounCoordination' ? object.items[0] : object;
+  const head = getHead((first?.type === 'noun' ? findMeasuredNominal(first) : undefined) ?? first);
   if (
     !isAnimate(subject) &&
     !/^(company|government|team|shop|bank)$/.test(getHead(subject)) &&
