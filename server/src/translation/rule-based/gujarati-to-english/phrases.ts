@@ -1,3 +1,4 @@
+import { TIME_UNITS } from './tables/noun-classes';
 import {
   HUMAN_PRONOUNS,
   PARADIGM_PRONOUNS,
@@ -7,7 +8,6 @@ import {
   RELATIVE_PRONOUNS,
 } from './tables/pronouns';
 import { ERGATIVE, type Category, type Phrase, type Word } from './tree';
-import { TIME_UNITS } from './tables/noun-classes';
 
 const NOMINAL_CATEGORIES: Category[] = ['noun', 'name', 'pronoun'];
 const ANIMATE_CLASSES = ['person', 'animal', 'group'];

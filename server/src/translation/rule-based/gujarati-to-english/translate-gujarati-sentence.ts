@@ -1,17 +1,18 @@
 import type { Translation } from '../../translation-engine';
 import { selectReadings, type Input } from './analysis/select-readings';
+import { selectSenses } from './analysis/select-senses';
 import { tokenize, type Token } from './analysis/tokenize';
 import type { Discourse } from './generation/context';
 import { renderEmbeddedClause } from './generation/embedded-clauses';
+import { listOmissions } from './generation/list-omissions';
 import { capitalize, tidyPunctuation } from './generation/orthography';
 import { renderSegments } from './generation/sentences';
 import { parseSegments } from './grammar/parse-segments';
 import { createWord } from './phrases';
-import { linkSegments } from './transfer/link-segments';
-import { selectSenses } from './analysis/select-senses';
-import { listOmissions } from './generation/list-omissions';
 import { hasDoubtfulWords } from './transfer/assess-reliability';
+import { linkSegments } from './transfer/link-segments';
 
+const MINIMUM_NARRATIVE_LENGTH = 14;
 const CLOSING_MARKS: Record<string, string> = {
   '(': ')',
   '[': ']',
@@ -71,7 +72,9 @@ function translateTokens(tokens: Token[], discourse: Discourse): string {
 }
 
 export function translateGujaratiSentence(sentence: string): Translation {
-  const discourse: Discourse = { isApproximate: false };
-  const text = capitalize(translateTokens(tokenize(sentence), discourse));
+  const tokens = tokenize(sentence);
+  const isNarrative = tokens.length >= MINIMUM_NARRATIVE_LENGTH;
+  const discourse: Discourse = { isApproximate: false, isNarrative };
+  const text = capitalize(translateTokens(tokens, discourse));
   return { text, isApproximate: discourse.isApproximate };
 }

@@ -6,10 +6,10 @@ import {
 import { findSenses, type Sense } from '../lexicon/reverse-index';
 import { TABLE_SCORE } from '../lexicon/score-meaning';
 import { createWord } from '../phrases';
+import { KINSHIP_NOUNS, PLURAL_NOUNS } from '../tables/noun-classes';
 import { HUMAN_PRONOUNS, PARADIGM_PRONOUNS, PERSONAL_PRONOUNS } from '../tables/pronouns';
 import { ERGATIVE, GENITIVE, type Category, type Word } from '../tree';
 import { convertSuffix, type Segmentation } from './segment-suffixes';
-import { KINSHIP_NOUNS, PLURAL_NOUNS } from '../tables/noun-classes';
 
 const PRONOUN_COST = 0.6;
 /** આપ and its forms are more often forms of આપવું. */
@@ -53,9 +53,10 @@ function getLexicalCost({ lemma, score, category, english }: Sense): number {
   if (score === TABLE_SCORE && (category === 'noun' || category === 'adjective'))
     return PREFERRED_WORD_COST;
   if (score === TABLE_SCORE) return getSenseCost(score);
+  if (category === 'numeral') return PREFERRED_WORD_COST;
   if (category === 'name') return lemma.length > 4 ? NAME_COST : SHORT_NAME_COST;
   const isDescription = lemma.includes(' ') && !english.includes(' ');
-  const isGenitive = category === 'adjective' && lemma.endsWith(GENITIVE) && lemma.length > 5;
+  const isGenitive = category === 'adjective' && lemma.endsWith(GENITIVE) && lemma.length > 4;
   return (
     getSenseCost(score) +
     (isDescription ? EXPRESSION_COST - Math.max(score, 0) / 5 : 0) +
@@ -108,11 +109,14 @@ export function listModifierReadings(text: string, part: Segmentation): Word[] {
     findSenses(lemma)
       .filter(({ category }) => category !== 'noun' && category !== 'name')
       .filter(({ category }) => lemma === part.host || VARIABLE_CATEGORIES.includes(category))
+      .filter(({ category }) => category !== 'numeral' || !part.clitic || part.marker !== ERGATIVE)
       .filter(({ category }) => !part.marker || MARKABLE_CATEGORIES.includes(category))
       .filter((sense) => sense.lemma.length > 3 || sense.lemma === part.host || sense.score < 19)
       .map((sense) => {
         const word = createReading(text, lemma, sense, part);
-        const isModifier = word.category === 'adjective' || word.category === 'adverb';
+        const isModifier =
+          /^(adjective|adverb)$/.test(word.category) ||
+          (word.category === 'numeral' && lemma.length < 3);
         if (part.marker && isModifier) word.cost += MARKED_MODIFIER_COST;
         // પહેલાં is nearly always "before", not the neuter plural of "first".
         if (word.category === 'adjective' && text === 'પહેલાં') word.cost += MARKED_MODIFIER_COST;

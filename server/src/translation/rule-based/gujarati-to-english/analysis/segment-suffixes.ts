@@ -32,7 +32,7 @@ function listSegmentations(text: string, baseCost: number): Segmentation[] {
 
 /** Returns each division of `text` into a host and suffixes, also where an anusvara is omitted. */
 export function segmentSuffixes(text: string): Segmentation[] {
-  const standardSpelling = text.replace(/(?<=..)(નુ|મા)(થી)?$/, '$1ં$2');
+  const standardSpelling = text.replace(/(?<=..)(ુ$|મા(?=થી$|$))/, '$1ં');
   const variants =
     standardSpelling === text ? [] : listSegmentations(standardSpelling, MISSPELLED_SUFFIX_COST);
   // The ablative can follow the locative: બારીએથી, ઘરેથી.

@@ -1,10 +1,10 @@
+import { formatOrdinal } from '../generation/orthography';
 import { startsExpression } from '../lexicon/reverse-index';
 import { createWord } from '../phrases';
 import type { Word } from '../tree';
 import type { Token } from './tokenize';
 import { getTransitionCost } from './transition-costs';
 import { listLexicalReadings, listWordReadings } from './word-readings';
-import { formatOrdinal } from '../generation/orthography';
 
 /** A token, or a word that an earlier stage has made of a bracketed or quoted span. */
 export type Input = Token | Word;
@@ -17,6 +17,7 @@ interface Path {
 
 const MAXIMUM_EXPRESSION_LENGTH = 4;
 const BOUNDARY = createWord('', 'punctuation');
+const YEAR_PATTERN = /^(1[1-9]|20)\d\d$/;
 const ORDINAL_SUFFIX_PATTERN = /^(મ|લ|જ|થ|ઠ્ઠ|ઠ)(ો|ી|ું|ા|ાં|ે)$/;
 
 function isWordToken(input: Input | undefined): input is Token {
@@ -25,7 +26,13 @@ function isWordToken(input: Input | undefined): input is Token {
 
 function listTokenReadings(input: Input, previous: Input | undefined): Word[] {
   if (!('kind' in input)) return [input];
-  if (input.kind === 'number') return [createWord(input.text, 'numeral')];
+  if (input.kind === 'number') {
+    return [
+      createWord(input.text, 'numeral', {
+        nounClass: YEAR_PATTERN.test(input.text) ? 'time' : undefined,
+      }),
+    ];
+  }
   if (input.kind === 'literal') return [createWord(input.text, 'name')];
   if (input.kind === 'punctuation') return [createWord(input.text, 'punctuation')];
   const readings = listWordReadings(input.text);

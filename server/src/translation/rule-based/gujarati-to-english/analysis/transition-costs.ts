@@ -1,9 +1,9 @@
+import { findVerbSenses } from '../lexicon/verb-index';
 import { isNominalWord } from '../phrases';
 import { COPULA, findAuxiliaryRule } from '../tables/auxiliaries';
 import { DATIVE_POSTPOSITIONS, DEPENDENT_POSTPOSITIONS } from '../tables/postpositions';
-import { DATIVE, ERGATIVE, GENITIVE, type Category, type Word } from '../tree';
 import { CLAUSE_RESUMERS, QUESTION_WORDS } from '../tables/pronouns';
-import { findVerbSenses } from '../lexicon/verb-index';
+import { DATIVE, ERGATIVE, GENITIVE, type Category, type Word } from '../tree';
 
 const IMPOSSIBLE = 8;
 const COORDINATORS = ['and', 'or', 'as well as', 'that', 'such as', 'that is'];

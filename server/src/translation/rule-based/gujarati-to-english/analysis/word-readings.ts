@@ -1,4 +1,5 @@
 import { createWord } from '../phrases';
+import { PREPOSITIONS } from '../tables/postpositions';
 import type { Word } from '../tree';
 import { listGuessedReadings } from './guessed-readings';
 import { listModifierReadings, listNounReadings, listPronounReadings } from './nominal-readings';
@@ -42,6 +43,7 @@ function listSuffixReadings(text: string): Word[] {
   return [
     createWord(text, 'postposition', {
       lemma: marker,
+      english: PREPOSITIONS.get(marker) ?? '',
       isAttributive,
       cost: text === 'મા' ? 2.6 : 1.2,
     }),

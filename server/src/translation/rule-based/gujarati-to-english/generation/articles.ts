@@ -2,7 +2,6 @@ import { getIndefiniteArticle } from '@/common/english/indefinite-article';
 import { isUncountableNoun } from '@/common/english/inflect';
 import { parseWordSet } from '@/common/english/word-list';
 import { hasCategory } from '../phrases';
-import { ENGLISH_PRONOUN_FORMS } from '../tables/pronouns';
 import {
   BODY_PARTS,
   KINSHIP_NOUNS,
@@ -10,6 +9,7 @@ import {
   ZERO_ARTICLE_NOUNS,
 } from '../tables/noun-classes';
 import { BARE_LOCATIONS, INSTRUMENTS } from '../tables/postpositions';
+import { ENGLISH_PRONOUN_FORMS } from '../tables/pronouns';
 import { GENITIVE, type Phrase } from '../tree';
 import type { Context, Role } from './context';
 
@@ -37,6 +37,12 @@ function isDefinite(phrase: Phrase, role: Role, isMass: boolean, { verb = '' }: 
   const hasAdjective = dependents.some((modifier) => hasCategory(modifier, 'adjective'));
   const isRestricted = dependents.some((modifier) => modifier.marker === GENITIVE || modifier.verb);
   if (role === 'existential' || marker === 'તરીકે' || marker === 'વગર') return false;
+  if (
+    role === 'object' &&
+    (isMass || head.nounClass === 'food') &&
+    dependents.some((modifier) => modifier.head.nounClass === 'food')
+  )
+    return false;
   if (role === 'predicate') return isRestricted && !hasAdjective;
   if (role === 'object' && INTRODUCING_VERBS.has(verb)) {
     return isRestricted && !/^(have|need|want)$/.test(verb);
@@ -65,7 +71,13 @@ export function selectArticle(phrase: Phrase, text: string, role: Role, context:
     const possessive = ENGLISH_PRONOUN_FORMS.get(context.discourse.subjectPronoun ?? '')?.[1];
     if (possessive && possessive !== 'its') return possessive;
   }
-  if (isBare && KINSHIP_NOUNS.has(english) && role !== 'predicate') return 'my';
+  if (
+    isBare &&
+    KINSHIP_NOUNS.has(english) &&
+    role !== 'predicate' &&
+    !context.discourse.isNarrative
+  )
+    return 'my';
   if (isBare && role === 'oblique' && BARE_LOCATIONS.has(english)) return '';
   if (isBare && ZERO_ARTICLE_NOUNS.has(english)) return '';
   if (phrase.marker === 'દીઠ') return '';

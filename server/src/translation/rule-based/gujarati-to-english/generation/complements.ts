@@ -1,3 +1,4 @@
+import { inflect } from '@/common/english/inflect';
 import { parseWordSet } from '@/common/english/word-list';
 import { parsePhraseSet } from '../../parse-table';
 import { hasCategory, isAnimate, isNominal, isTime } from '../phrases';
@@ -10,7 +11,6 @@ import { convertToAdverb, renderComparedModifier, renderModifier } from './modif
 import { renderNounPhrase, renderPrepositionalPhrase } from './noun-phrases';
 import { joinWords } from './orthography';
 import { getReflexive } from './pronouns';
-import { inflect } from '@/common/english/inflect';
 
 const DOUBLE_OBJECT_VERBS = parseWordSet(
   'give tell show send teach ask offer lend pay bring call wish take',

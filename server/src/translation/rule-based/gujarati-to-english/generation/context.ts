@@ -6,6 +6,8 @@ export type Role =
 /** What the generator has learnt so far in one sentence. */
 export interface Discourse {
   isApproximate: boolean;
+  /** The sentence is long, so an unnamed subject or possessor is hardly the speaker or a person. */
+  isNarrative?: boolean;
   /** The pronoun that stands for the latest subject. */
   subjectPronoun?: string;
   /** The pronoun that stands for the latest person in the third person singular. */

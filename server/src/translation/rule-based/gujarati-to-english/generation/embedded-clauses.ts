@@ -1,11 +1,14 @@
 import { inflect } from '@/common/english/inflect';
+import { isQuestionPhrase, isRelativePhrase, removePhrases } from '../phrases';
 import { COPULA } from '../tables/auxiliaries';
 import {
   CLAUSE_CONJUNCTIONS,
   CLAUSE_PREPOSITIONS,
   FINITE_CONJUNCTIONS,
+  GOVERNED_INTRODUCERS,
   PREPOSITIONS,
 } from '../tables/postpositions';
+import { hasDoubtfulRoles } from '../transfer/assess-reliability';
 import { assignRoles } from '../transfer/assign-roles';
 import type { Roles } from '../transfer/roles';
 import { GENITIVE, type Phrase, type VerbGroup } from '../tree';
@@ -15,13 +18,6 @@ import { renderFiniteClause } from './finite-clauses';
 import { renderCoordination } from './modifiers';
 import { joinWords } from './orthography';
 import { renderNonFiniteVerb } from './verb-phrases';
-import { isQuestionPhrase, isRelativePhrase, removePhrases } from '../phrases';
-import { hasDoubtfulRoles } from '../transfer/assess-reliability';
-
-/** Verbs and adjectives after which -વામાં is an infinitive: "help to do". */
-const INFINITIVE_GOVERNORS = /^(help|fail|be|take|succeed)$/;
-const GERUND_GOVERNORS =
-  /^(stop|avoid|leave|enjoy|keep|finish|quit|consider|continue|start|like|practi[sc]e)$/;
 
 function renderVerbPhrase(roles: Roles, context: Context, form?: 'presentParticiple'): string {
   const verb = joinWords(
@@ -63,6 +59,11 @@ function renderWithTense(
   return text;
 }
 
+function getPastParticiple(verb: string): string {
+  if (verb === 'become') return 'made';
+  return verb.startsWith('be ') ? verb.slice('be '.length) : inflect(verb, 'pastParticiple');
+}
+
 /** Renders a participle or an infinitive that modifies a noun. */
 function renderModifyingClause(clause: Phrase, roles: Roles, context: Context): string {
   const { nonFiniteForm, isProgressive, isPassive, isNegative } = roles.features;
@@ -81,12 +82,7 @@ function renderModifyingClause(clause: Phrase, roles: Roles, context: Context): 
   if (roles.verb === 'have') return renderComplements('with', roles, context);
   const isPassiveParticiple = isPassive || (nonFiniteForm === 'perfective' && !isProgressive);
   if (!isPassiveParticiple) return renderVerbPhrase(roles, context, 'presentParticiple');
-  const participle =
-    roles.verb === 'become'
-      ? 'made'
-      : roles.verb.startsWith('be ')
-        ? roles.verb.slice('be '.length)
-        : inflect(roles.verb, 'pastParticiple');
+  const participle = getPastParticiple(roles.verb);
   const complements = {
     ...roles,
     object: roles.object ?? roles.subject,
@@ -99,28 +95,13 @@ function renderModifyingClause(clause: Phrase, roles: Roles, context: Context): 
 }
 
 function selectIntroducer({ marker, verb }: Phrase, governor: string): string {
-  if (marker === 'માં' && INFINITIVE_GOVERNORS.test(governor)) return 'to';
-  if (marker === 'થી' && /^(be afraid|stop|prevent|avoid)/.test(governor))
-    return governor === 'be afraid' ? 'of' : governor === 'avoid' ? '' : 'from';
-  if (marker) return CLAUSE_PREPOSITIONS.get(marker) ?? PREPOSITIONS.get(marker) ?? '';
-  switch (verb?.nonFiniteForm) {
-    case 'infinitive':
-      return GERUND_GOVERNORS.test(governor) ? '' : 'to';
-    case 'imperfective':
-      return /^(learn|know|take|teach)$/.test(governor)
-        ? 'to'
-        : /^(see|hear)$/.test(governor)
-          ? ''
-          : /^(stop|prevent)$/.test(governor)
-            ? 'from'
-            : 'while';
-    case 'conjunctive':
-      return /^be (glad|sorry|surprised)$/.test(governor) ? 'to' : 'by';
-    case 'gerund':
-      return /^(want|need|like|try|know)$/.test(governor) ? 'to' : '';
-    default:
-      return '';
-  }
+  const link = marker || (verb?.nonFiniteForm ?? '');
+  return (
+    GOVERNED_INTRODUCERS.get(`${governor} ${link}`) ??
+    CLAUSE_PREPOSITIONS.get(link) ??
+    PREPOSITIONS.get(link) ??
+    ''
+  );
 }
 
 /** Renders a relative clause, or a clause that a pronoun resumed: "before he comes". */

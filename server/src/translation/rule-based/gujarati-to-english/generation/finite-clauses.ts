@@ -7,24 +7,17 @@ import {
   isTime,
   removePhrases,
 } from '../phrases';
-import { OBJECT_PREPOSITIONS } from '../tables/postpositions';
-import { NEGATIVE_FORMS } from '../tables/pronouns';
+import { hasDoubtfulRoles } from '../transfer/assess-reliability';
+import { isHortative, refineFeatures, type ClauseStyle } from '../transfer/refine-features';
 import type { Roles } from '../transfer/roles';
-import { DATIVE, type Phrase } from '../tree';
-import {
-  isConcessive,
-  PREVERBAL_ADVERBS,
-  renderAdjunct,
-  renderComplements,
-  renderPredicate,
-} from './complements';
+import { type Phrase } from '../tree';
+import { isConcessive, PREVERBAL_ADVERBS, renderAdjunct, renderComplements } from './complements';
 import type { Context } from './context';
 import { renderNounPhrase } from './noun-phrases';
 import { joinWords } from './orthography';
-import { inferSubject, registerSubject, selectThirdPerson } from './subjects';
-import { conjugateVerb, renderNonFiniteVerb } from './verb-phrases';
-import { isHortative, refineFeatures, type ClauseStyle } from '../transfer/refine-features';
-import { hasDoubtfulRoles } from '../transfer/assess-reliability';
+import { renderStatement } from './statements';
+import { registerSubject, selectThirdPerson } from './subjects';
+import { renderNonFiniteVerb } from './verb-phrases';
 
 const LEADING_ADVERB_PATTERN =
   /^(please|come on|then|perhaps|for example|in addition|meanwhile|as a result|in fact|since then|unfortunately|fortunately|in this way)$/;
@@ -33,31 +26,6 @@ const LONG_CLAUSE_LENGTH = 9;
 
 function countWords(phrase: Phrase): number {
   return phrase.dependents.reduce((count, dependent) => count + countWords(dependent), 1);
-}
-
-/** Removes the interrogative or relative phrase from `roles`, and returns its English. */
-function extractFrontedPhrase(roles: Roles, context: Context): string | undefined {
-  const isFronted = (phrase?: Phrase): phrase is Phrase =>
-    phrase !== undefined && (isQuestionPhrase(phrase) || isRelativePhrase(phrase));
-  const { subject, object, indirectObject, predicate } = roles;
-  const assertiveContext = { ...context, isNonAssertive: false };
-  if (isFronted(subject)) return undefined;
-  if (isFronted(predicate)) {
-    roles.predicate = undefined;
-    return renderPredicate(predicate, roles, assertiveContext);
-  }
-  if (isFronted(object)) {
-    roles.object = undefined;
-    roles.verb = joinWords(roles.verb, OBJECT_PREPOSITIONS.get(roles.verb));
-    return renderNounPhrase(object, 'object', assertiveContext);
-  }
-  const adjunct =
-    roles.adjuncts.find(isFronted) ??
-    (isFronted(indirectObject) ? { ...indirectObject, marker: DATIVE } : undefined);
-  if (!adjunct) return undefined;
-  if (!roles.adjuncts.includes(adjunct)) roles.indirectObject = undefined;
-  roles.adjuncts = removePhrases(roles.adjuncts, adjunct);
-  return renderAdjunct(adjunct, assertiveContext).replace('from where', 'where');
 }
 
 function extractAdjuncts(roles: Roles, matches: (phrase: Phrase) => boolean): Phrase[] {
@@ -88,14 +56,6 @@ function extractLeadingAdjuncts(roles: Roles, clause: Phrase, style: ClauseStyle
   });
 }
 
-/** Moves a negation into an indefinite subject: "no one came", "there is no water". */
-function negateSubject(text: string, isExistential: boolean | undefined): string | undefined {
-  const [first = '', ...others] = text.split(' ');
-  const negativeForm = NEGATIVE_FORMS.get(first);
-  if (negativeForm) return joinWords(negativeForm, ...others);
-  return isExistential ? joinWords('no', /^an?$/.test(first) ? '' : first, ...others) : undefined;
-}
-
 function renderPreverbalAdverbs(roles: Roles, context: Context): string[] {
   const adverbs = extractAdjuncts(
     roles,
@@ -124,60 +84,6 @@ function renderCommand(roles: Roles, adverbs: string[], context: Context): strin
     ...adverbs,
     renderComplements(verb, roles, context),
   );
-}
-
-/** Moves a clause that is the subject of an adjective to the end: "it is safe to travel". */
-function extraposeSubject(roles: Roles): Phrase | undefined {
-  const { subject, predicate } = roles;
-  if (!subject?.verb || !hasCategory(predicate, 'adjective') || roles.verb !== 'be') return subject;
-  const nonFiniteForm = subject.verb.nonFiniteForm && 'infinitive';
-  roles.adjuncts = [...roles.adjuncts, { ...subject, verb: { ...subject.verb, nonFiniteForm } }];
-  return undefined;
-}
-
-function renderStatement(
-  roles: Roles,
-  adverbs: string[],
-  style: ClauseStyle,
-  context: Context,
-): string {
-  const { isExistential, features } = roles;
-  const subject = extraposeSubject(roles);
-  const subjectContext = {
-    ...context,
-    isNonAssertive: style.isQuestion,
-    thirdPersonPronoun: selectThirdPerson(roles, context),
-  };
-  let subjectText =
-    subject && renderNounPhrase(subject, isExistential ? 'existential' : 'subject', subjectContext);
-  const pronoun = subject
-    ? registerSubject(subject, subjectContext)
-    : style.omitsSubject
-      ? (context.discourse.subjectPronoun ?? 'it')
-      : inferSubject(roles, context, style.isQuestion ?? false);
-  if (!subject && pronoun !== 'it') context.discourse.subjectPronoun = pronoun;
-  const negatedSubject =
-    features.isNegative && subjectText ? negateSubject(subjectText, isExistential) : undefined;
-  subjectText = negatedSubject ?? subjectText ?? (style.omitsSubject ? '' : pronoun);
-  const isNever = features.isNegative && !negatedSubject && adverbs.includes('ever');
-  const hasNot = Boolean(features.isNegative) && !negatedSubject && !isNever;
-  const frontedText = extractFrontedPhrase(roles, context);
-  const isInverted =
-    Boolean(style.isQuestion) && !(subject && isQuestionPhrase(subject)) && subjectText !== '';
-  const { operator, rest } = conjugateVerb(roles.verb, features, pronoun, hasNot || isInverted);
-  const isSubjectFirst = !isExistential || (subject !== undefined && isQuestionPhrase(subject));
-  const leader = isSubjectFirst ? subjectText : 'there';
-  return joinWords(
-    frontedText,
-    ...(isInverted ? [operator, leader] : [leader, operator]),
-    hasNot && 'not',
-    ...adverbs.map((adverb) => (isNever && adverb === 'ever' ? 'never' : adverb)),
-    renderComplements(
-      joinWords(rest, isExistential && (isSubjectFirst ? 'there' : subjectText)),
-      roles,
-      context,
-    ),
-  ).replace(/\bcan not\b/, 'cannot');
 }
 
 /** Renders કરીને clauses as predicates that precede the main verb and share its tense. */

@@ -1,6 +1,6 @@
-import { inflect, isUncountableNoun } from '@/common/english/inflect';
 import { getIndefiniteArticle } from '@/common/english/indefinite-article';
-import { hasCategory, isAnimate, isDuration, isNominalWord } from '../phrases';
+import { inflect, isUncountableNoun } from '@/common/english/inflect';
+import { hasCategory, isNominalWord } from '../phrases';
 import {
   INVARIANT_UNITS,
   MEASURE_NOUNS,
@@ -9,14 +9,14 @@ import {
   TITLES,
 } from '../tables/noun-classes';
 import { NON_ASSERTIVE_FORMS } from '../tables/pronouns';
+import { classifyGenitive } from '../transfer/classify-genitive';
 import { GENITIVE, type Phrase } from '../tree';
 import { selectArticle } from './articles';
 import type { Context, Role } from './context';
 import { renderCoordination, renderModifier } from './modifiers';
 import { capitalize, joinWords } from './orthography';
 import { selectPreposition } from './prepositions';
-import { isPlural, renderPronoun } from './pronouns';
-import { GOVERNED_PREPOSITIONS } from '../tables/postpositions';
+import { isPlural, renderPronoun, selectPossessorPronoun } from './pronouns';
 import { renderTimeExpression } from './time-expressions';
 
 interface NounPhraseParts {
@@ -24,6 +24,8 @@ interface NounPhraseParts {
   premodifiers: string[];
   postmodifiers: string[];
 }
+
+type NounPhrasePart = [position: keyof NounPhraseParts, text: string];
 
 const PLURAL_DETERMINERS: Record<string, string> = {
   this: 'these',
@@ -44,99 +46,60 @@ function renderDeterminer(determiner: Phrase, noun: Phrase, context: Context): s
   return (isIndefinite && NON_ASSERTIVE_FORMS.get(text)) || text;
 }
 
-/** Returns whether English puts `possessor` first, with 's. */
-function takesPossessiveEnding(possessor: Phrase): boolean {
-  if (hasCategory(possessor, 'pronoun')) return true;
-  if (possessor.coordination || possessor.label) return false;
-  if (/^(today|tomorrow|yesterday)$/.test(possessor.head.english)) return true;
-  const isShort = possessor.dependents.every(
-    (other) => !other.verb && (!other.marker || hasCategory(other, 'pronoun')),
-  );
-  const isPerson =
-    possessor.head.nounClass === 'person' ||
-    (isAnimate(possessor) &&
-      hasCategory(possessor, 'name') &&
-      possessor.head.nounClass === undefined);
-  return isShort && isPerson && !possessor.head.isPlural;
-}
-
 function renderPossessor(possessor: Phrase, noun: Phrase, context: Context): string {
-  if (hasCategory(possessor, 'pronoun')) {
-    const { personPronoun, subjectPronoun } = context.discourse;
-    const belongsToPerson =
-      isAnimate(noun) ||
-      noun.head.nounClass === 'body' ||
-      !subjectPronoun ||
-      /^(I|we|you)$/.test(subjectPronoun);
-    const thirdPersonPronoun = personPronoun ?? (belongsToPerson ? 'he' : 'it');
-    return renderNounPhrase(possessor, 'possessor', { ...context, thirdPersonPronoun });
+  if (!hasCategory(possessor, 'pronoun'))
+    return `${renderNounPhrase(possessor, 'subject', context)}'s`;
+  const thirdPersonPronoun = selectPossessorPronoun(noun, context);
+  return renderNounPhrase(possessor, 'possessor', { ...context, thirdPersonPronoun });
+}
+
+function renderGovernedPhrase(phrase: Phrase, governor: Phrase, context: Context): string {
+  return renderPrepositionalPhrase(phrase, {
+    ...context,
+    verb: undefined,
+    governor: governor.head.english,
+  });
+}
+
+function renderGenitive(genitive: Phrase, noun: Phrase, context: Context): NounPhrasePart {
+  switch (classifyGenitive(genitive, noun)) {
+    case 'possessive':
+      return ['determiners', renderPossessor(genitive, noun, context)];
+    case 'duration':
+      return [
+        'determiners',
+        `${renderNounPhrase(genitive, 'oblique', context)}'s`.replace(/s's$/, "s'"),
+      ];
+    case 'compound':
+      return ['premodifiers', genitive.head.english];
+    case 'age':
+      return ['premodifiers', `${genitive.dependents.map(renderModifier).join(' ')}-year-old`];
+    case 'region':
+      return ['postmodifiers', `, ${renderNounPhrase(genitive, 'oblique', context)}`];
+    case 'preposition':
+      return ['postmodifiers', renderGovernedPhrase(genitive, noun, context)];
   }
-  return `${renderNounPhrase(possessor, 'subject', context)}'s`;
 }
 
-/** Returns whether a genitive names a kind or a material, as in "card machine". */
-function formsCompound(possessor: Phrase, noun: Phrase): boolean {
-  const isBare = possessor.dependents.length === 0 && !possessor.coordination && !possessor.label;
-  if (!isBare || !hasCategory(possessor, 'noun') || possessor.head.isPlural) return false;
-  if (noun.dependents.at(-1) !== possessor || isAnimate(possessor)) return false;
-  return (
-    !GOVERNED_PREPOSITIONS.has(`${noun.head.english} ${GENITIVE}`) &&
-    !/^(shortage|reason|example|copy|map|model|meaning|effect|symptom|kind|type|part|number|amount|end|use|lack|size|top|beginning|form|group|piece|cause|level|history|result|side|middle|area|rest|cost|price|date|name|quality|colou?r|list)$/.test(
-      noun.head.english,
-    )
-  );
-}
-
-function addModifier(
-  parts: NounPhraseParts,
-  modifier: Phrase,
-  noun: Phrase,
-  context: Context,
-): void {
+function renderDependent(modifier: Phrase, noun: Phrase, context: Context): NounPhrasePart {
   if (modifier.verb) {
     const text = context.renderEmbeddedClause(modifier, context, true);
-    if (/ |^$/.test(text)) parts.postmodifiers.unshift(text);
-    else parts.premodifiers.push(text);
-  } else if (modifier.marker === GENITIVE && takesPossessiveEnding(modifier)) {
-    parts.determiners.push(renderPossessor(modifier, noun, context));
-  } else if (modifier.marker === GENITIVE && formsCompound(modifier, noun)) {
-    parts.premodifiers.push(modifier.head.english);
-  } else if (
-    modifier.marker === GENITIVE &&
-    modifier.head.english === 'year' &&
-    isAnimate(noun) &&
-    hasCategory(modifier.dependents[0], 'numeral')
-  ) {
-    parts.premodifiers.push(`${modifier.dependents.map(renderModifier).join(' ')}-year-old`);
-  } else if (
-    modifier.marker === GENITIVE &&
-    isDuration(modifier) &&
-    /^(leave|holiday|experience|salary|rent|notice|time)$/.test(noun.head.english)
-  ) {
-    const span = renderNounPhrase(modifier, 'oblique', context);
-    parts.determiners.push(span.endsWith('s') ? `${span}'` : `${span}'s`);
-  } else if (modifier.marker) {
-    parts.postmodifiers.unshift(
-      renderPrepositionalPhrase(modifier, {
-        ...context,
-        verb: undefined,
-        governor: noun.head.english,
-      }),
-    );
-  } else if (modifier.complement) {
-    const complement = renderPrepositionalPhrase(modifier.complement, {
-      ...context,
-      verb: undefined,
-      governor: modifier.head.english,
-    });
-    parts.postmodifiers.unshift(`${renderModifier(modifier)} ${complement}`);
-  } else if (hasCategory(modifier, 'determiner')) {
-    parts.determiners.push(renderDeterminer(modifier, noun, context));
-  } else if (isNominalWord(modifier.head)) {
-    parts.premodifiers.push(renderCompoundPart(modifier, noun));
-  } else if (modifier.head.lemma === 'બીજું' && RANKED_NOUNS.has(noun.head.english)) {
-    parts.premodifiers.push(noun.head.english === 'day' ? 'next' : 'second');
-  } else parts.premodifiers.push(renderModifier(modifier));
+    return [text.includes(' ') ? 'postmodifiers' : 'premodifiers', text];
+  }
+  if (modifier.marker === GENITIVE) return renderGenitive(modifier, noun, context);
+  if (modifier.marker) return ['postmodifiers', renderGovernedPhrase(modifier, noun, context)];
+  if (modifier.complement) {
+    return [
+      'postmodifiers',
+      `${renderModifier(modifier)} ${renderGovernedPhrase(modifier.complement, modifier, context)}`,
+    ];
+  }
+  if (hasCategory(modifier, 'determiner'))
+    return ['determiners', renderDeterminer(modifier, noun, context)];
+  if (isNominalWord(modifier.head)) return ['premodifiers', renderCompoundPart(modifier, noun)];
+  const isOrdinal = modifier.head.lemma === 'બીજું' && RANKED_NOUNS.has(noun.head.english);
+  if (isOrdinal) return ['premodifiers', noun.head.english === 'day' ? 'next' : 'second'];
+  return ['premodifiers', renderModifier(modifier)];
 }
 
 function renderCompoundPart({ head, label }: Phrase, noun: Phrase): string {
@@ -189,12 +152,26 @@ function isPartOfHead({ head }: Phrase): (dependent: Phrase) => boolean {
     !isNominalWord(head) && !dependent.marker && hasCategory(dependent, 'degree', 'numeral');
 }
 
+/** Applies the fixed forms of English: "another", "such a big", "two more". */
+function reorderDeterminers(text: string): string {
+  return text
+    .replace(/^an other\b/, 'another')
+    .replace(
+      /^(?:an?|the) so (\S+)/,
+      (_, word: string) => `such ${getIndefiniteArticle(word)} ${word}`,
+    )
+    .replace(/^(?:more|other) (two|three|four|five|\d+) /, '$1 more ');
+}
+
 function renderSimpleNounPhrase(phrase: Phrase, role: Role, context: Context): string {
   const timeExpression = renderTimeExpression(phrase);
   if (timeExpression) return timeExpression;
   const parts: NounPhraseParts = { determiners: [], premodifiers: [], postmodifiers: [] };
   const modifiers = phrase.dependents.filter((dependent) => !isPartOfHead(phrase)(dependent));
-  for (const modifier of modifiers) addModifier(parts, modifier, phrase, context);
+  for (const modifier of modifiers) {
+    const [position, text] = renderDependent(modifier, phrase, context);
+    parts[position].push(text);
+  }
   const numeral = modifiers.find(
     (modifier) => hasCategory(modifier, 'numeral') && !modifier.marker,
   );
@@ -218,20 +195,13 @@ function renderSimpleNounPhrase(phrase: Phrase, role: Role, context: Context): s
   );
   const relativeClause =
     phrase.relativeClause && context.renderEmbeddedClause(phrase.relativeClause, context, true);
-  return joinWords(
-    article,
-    ...determiners,
-    text,
-    phrase.label,
-    ...parts.postmodifiers,
+  const postmodifiers = [
+    ...parts.postmodifiers.reverse(),
     relativeClause && `, ${relativeClause},`,
-  )
-    .replace(/^an other\b/, 'another')
-    .replace(
-      /^(?:an?|the) so (\S+)/,
-      (_, adjective: string) => `such ${getIndefiniteArticle(adjective)} ${adjective}`,
-    )
-    .replace(/^(?:more|other) (two|three|four|five|\d+) /, '$1 more ');
+  ];
+  return reorderDeterminers(
+    joinWords(article, ...determiners, text, phrase.label, ...postmodifiers),
+  );
 }
 
 export function renderNounPhrase(phrase: Phrase, role: Role, context: Context): string {

@@ -13,6 +13,7 @@ export function joinWords(...words: (string | false | undefined)[]): string {
 export function tidyPunctuation(text: string): string {
   return text
     .replace(/\s+/g, ' ')
+    .replace(/^ ?(["“‘(]) /, '$1')
     .replace(/ (?=[,.;:?!)](?!\d))/g, '')
     .replace(/,+(?=[,.;:?!)])|^,|,$/g, '')
     .replace(/\.\.(?!\.)(?<!\.\.\.)/g, '.')

@@ -3,10 +3,10 @@ import { MONTHS, TIME_UNITS } from '../tables/noun-classes';
 import {
   GOVERNED_PREPOSITIONS,
   INSTRUMENTS,
-  STOPPING_POINTS,
-  SURFACE_NOUNS,
   LOCATIVE_PREPOSITIONS,
   PREPOSITIONS,
+  STOPPING_POINTS,
+  SURFACE_NOUNS,
   TIME_PREPOSITIONS,
 } from '../tables/postpositions';
 import { ERGATIVE, GENITIVE, type Phrase } from '../tree';
@@ -17,7 +17,12 @@ const DEICTIC_PATTERN = /^(this|that|last|next|every|which)$/;
 function selectTimePreposition({ head, marker, dependents, label }: Phrase): string | undefined {
   const hasNumeral = dependents.some((other) => hasCategory(other, 'numeral', 'determiner'));
   const isDuration = TIME_UNITS.has(head.english) && hasNumeral;
-  if (isDuration && /^(પહેલા|અગાઉ|પૂર્વે)/.test(marker)) return 'ago';
+  const isCounted =
+    hasNumeral &&
+    !MONTHS.has(head.english) &&
+    !/^(o'clock|date)$/.test(head.english) &&
+    !dependents.some((other) => DEICTIC_PATTERN.test(other.head.english));
+  if (isCounted && /^(પહેલા|અગાઉ|પૂર્વે)/.test(marker)) return 'ago';
   if (isDuration && (marker === 'થી' || marker === 'સુધી')) return 'for';
   const isDeictic = dependents.some((other) => DEICTIC_PATTERN.test(other.head.english));
   if (marker === ERGATIVE && isDeictic && head.lemma !== 'સમય') return '';

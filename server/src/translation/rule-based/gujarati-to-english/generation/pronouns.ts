@@ -1,4 +1,4 @@
-import { isPersonalPronoun } from '../phrases';
+import { isAnimate, isPersonalPronoun } from '../phrases';
 import { PLURAL_NOUNS, TIME_UNITS } from '../tables/noun-classes';
 import { ENGLISH_PRONOUN_FORMS, NON_ASSERTIVE_FORMS } from '../tables/pronouns';
 import type { Phrase } from '../tree';
@@ -77,4 +77,13 @@ export function renderPronoun(phrase: Phrase, role: Role, context: Context): str
   const text = (context.isNonAssertive && NON_ASSERTIVE_FORMS.get(pronoun)) || pronoun;
   if (role !== 'possessor') return text;
   return text === 'this' ? 'its' : `${text}'s`;
+}
+
+/** Returns the pronoun behind તેનું before `noun`: "he" for "his", "it" for "its". */
+export function selectPossessorPronoun(noun: Phrase, { discourse }: Context): string {
+  if (discourse.personPronoun) return discourse.personPronoun;
+  if (isAnimate(noun) || noun.head.nounClass === 'body') return 'he';
+  const followsThirdPerson = !/^(I|we|you|)$/.test(discourse.subjectPronoun ?? '');
+  const isProperty = /^(price|cost|colour|use|meaning)$/.test(noun.head.english);
+  return discourse.isNarrative || followsThirdPerson || isProperty ? 'it' : 'he';
 }

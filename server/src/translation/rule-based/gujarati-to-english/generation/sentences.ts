@@ -1,3 +1,4 @@
+import { parseWordSet } from '@/common/english/word-list';
 import {
   containsWord,
   hasCategory,
@@ -6,6 +7,7 @@ import {
   isRelativePhrase,
   removePhrases,
 } from '../phrases';
+import { COPULA } from '../tables/auxiliaries';
 import { assignRoles } from '../transfer/assign-roles';
 import { getClause, type LinkedSegment } from '../transfer/link-segments';
 import type { Phrase } from '../tree';
@@ -14,8 +16,6 @@ import type { Context } from './context';
 import { renderFiniteClause } from './finite-clauses';
 import { renderNounPhrase } from './noun-phrases';
 import { joinWords } from './orthography';
-import { parseWordSet } from '@/common/english/word-list';
-import { COPULA } from '../tables/auxiliaries';
 
 const SUBORDINATE_PATTERN =
   /\b(if|when|whenever|where|until|since|before|after|as|although|because|so that|unless)$/;

@@ -48,11 +48,14 @@ export function inferSubject(
   const { agreements } = features;
   if (agreements.every(({ person }) => person === 1)) return agreements[0]?.isPlural ? 'we' : 'I';
   if (agreements.every(({ person }) => person === 2)) return 'you';
+  // આવીશ is both "I will come" and "will you come".
+  if (agreements.every(({ person }) => person < 3)) return isQuestion ? 'you' : 'I';
   if (IMPERSONAL_VERBS.has(verb.split(' ')[0] ?? '') || features.isPassive || verb === 'rain')
     return 'it';
   if (verb === 'take' && object?.head.nounClass === 'time') return 'it';
   if (context.discourse.subjectPronoun) return context.discourse.subjectPronoun;
   context.discourse.isApproximate = true;
+  if (context.discourse.isNarrative && !isQuestion) return features.modality ? 'it' : 'they';
   if (isQuestion || features.modality === 'obligation' || features.modality === 'advice')
     return 'you';
   return features.tense === 'past' ||

@@ -84,6 +84,16 @@ export function reduceRelativeClause(stack: Phrase[], verb: Phrase): boolean {
   if (!antecedent || !hasCategory(antecedent, 'noun', 'name')) return false;
   const isAdjacent = !antecedent.marker && hasCategory(stack[start], 'pronoun');
   if (!antecedent.hasComma && !hasConjunction && !isAdjacent) return false;
+  const pronoun = stack[start];
+  if (pronoun?.head.lemma === 'જે') {
+    const { nounClass, isPlural } = antecedent.head;
+    pronoun.head = {
+      ...pronoun.head,
+      english: nounClass === 'person' ? 'who' : 'which',
+      nounClass,
+      isPlural,
+    };
+  }
   antecedent.relativeClause = { ...verb, dependents: stack.slice(start) };
   stack.length = antecedentIndex + 1;
   return true;

@@ -1,5 +1,13 @@
 import { inflect } from '@/common/english/inflect';
-import { createPhrase, hasCategory, isAnimate, isNominal, isNominalWord, isTime } from '../phrases';
+import {
+  createPhrase,
+  hasCategory,
+  isAnimate,
+  isNominal,
+  isNominalWord,
+  isRelativePhrase,
+  isTime,
+} from '../phrases';
 import { MEASURE_NOUNS, MONTHS, TIME_UNITS } from '../tables/noun-classes';
 import { CORRELATIVE_PRONOUNS } from '../tables/pronouns';
 import { ERGATIVE, GENITIVE, type Phrase } from '../tree';
@@ -9,7 +17,8 @@ const COORDINATORS = ['and', 'or', 'as well as'];
 
 /** Returns whether the noun `phrase` is the first part of a compound with the noun `next`. */
 export function startsCompound(phrase: Phrase, next: Phrase | undefined): boolean {
-  if (!next || phrase.marker || phrase.particle || phrase.hasComma) return false;
+  if (!next || phrase.marker || phrase.particle || phrase.hasComma || phrase.relativeClause)
+    return false;
   if (!hasCategory(phrase, 'noun', 'name') || !hasCategory(next, 'noun', 'name')) return false;
   if (isTime(next) && next.marker === ERGATIVE) return false;
   if (hasCategory(phrase, 'name')) return true;
@@ -43,14 +52,38 @@ function isModifier(phrase: Phrase, noun: Phrase, modifiers: Phrase[]): boolean 
   return phrase.dependents.length === 0 && startsCompound(phrase, following);
 }
 
+/** -નો and -નું agree with a noun in the direct case, so they skip a noun with a postposition. */
+function isDirectGenitive({ marker, head, hasComma, verb }: Phrase): boolean {
+  return (
+    marker === GENITIVE && head.marker === GENITIVE && !hasComma && !verb && /(ો|ું)$/.test(head.text)
+  );
+}
+
 /** Moves the modifiers at the top of `stack` into `noun`. */
-export function attachModifiers(stack: Phrase[], noun: Phrase): Phrase {
+export function attachModifiers(
+  stack: Phrase[],
+  noun: Phrase,
+  isOblique = noun.marker !== '',
+): Phrase {
   const modifiers: Phrase[] = [];
   for (let top = stack.at(-1); top && isModifier(top, noun, modifiers); top = stack.at(-1)) {
+    if (isOblique && isDirectGenitive(top) && !modifiers.some(({ head }) => isNominalWord(head)))
+      break;
     modifiers.unshift(top);
     stack.pop();
   }
-  return { ...noun, dependents: [...modifiers, ...noun.dependents] };
+  // A genitive can stand apart from its noun: નોટિસનો ગુજરાતીમાં અનુવાદ.
+  const index =
+    isOblique || modifiers.some(({ marker }) => marker === GENITIVE)
+      ? -1
+      : stack.findLastIndex(isDirectGenitive);
+  const isStranded =
+    index >= 0 &&
+    stack.slice(index + 1).every((other) => other.marker || hasCategory(other, 'adverb'));
+  return {
+    ...noun,
+    dependents: [...(isStranded ? stack.splice(index, 1) : []), ...modifiers, ...noun.dependents],
+  };
 }
 
 /** Marks a noun as plural where only its modifier shows the number: મારા પગ, નવાં ઘર. */
@@ -62,7 +95,8 @@ export function inferNumber(noun: Phrase): Phrase {
     !modifier ||
     modifier.verb ||
     head.category !== 'noun' ||
-    head.gender === 'feminine'
+    head.gender === 'feminine' ||
+    head.lemma.endsWith('ા')
   )
     return noun;
   const isVariable = modifier.marker === GENITIVE || modifier.head.lemma.endsWith('ું');
@@ -141,7 +175,13 @@ export function isLabel(
   phrase: Phrase,
   next: Phrase | undefined,
 ): boolean {
-  if (!noun || noun.marker || noun.label || !hasCategory(noun, 'noun', 'name')) return false;
+  const isYear =
+    noun &&
+    MONTHS.has(noun.head.english) &&
+    /^\d\d?$/.test(noun.label ?? '') &&
+    /^\d{4}$/.test(phrase.head.english);
+  if (!noun || noun.marker || (noun.label && !isYear) || !hasCategory(noun, 'noun', 'name'))
+    return false;
   if (!/^\d/.test(phrase.head.english) || !hasCategory(phrase, 'numeral')) return false;
   if (next?.head.lemma === 'થી') return false;
   if (MONTHS.has(noun.head.english) || noun.head.english === 'number') return true;
@@ -153,8 +193,9 @@ export function isLabel(
 }
 
 function canCoordinate(first: Phrase, last: Phrase): boolean {
-  if (first.marker && first.marker !== last.marker) return false;
-  if (first.verb || last.verb) return first.verb?.nonFiniteForm === last.verb?.nonFiniteForm;
+  if ((first.marker && first.marker !== last.marker) || isRelativePhrase(last)) return false;
+  if (first.verb && last.verb) return first.verb.nonFiniteForm === last.verb.nonFiniteForm;
+  if (first.verb || last.verb) return false;
   if (!isNominalWord(last.head)) return first.head.category === last.head.category;
   if (last.marker === GENITIVE && !first.marker) {
     const hasPossessor = first.dependents.some(({ marker }) => marker === GENITIVE);

@@ -1,10 +1,12 @@
 import { convertToPronoun, createPhrase, createWord, hasCategory } from '../phrases';
+import { MONTHS, WEEKDAYS } from '../tables/noun-classes';
+import { CLAUSE_RESUMERS } from '../tables/pronouns';
+import { GENITIVE, type Phrase, type Segment, type Word } from '../tree';
 import {
   reduceNonFiniteClause,
   reduceRelativeClause,
   reduceResumedClause,
 } from './dependent-clauses';
-import { GENITIVE, type Phrase, type Segment, type Word } from '../tree';
 import {
   attachComplement,
   attachConjuncts,
@@ -15,8 +17,6 @@ import {
   startsCompound,
 } from './noun-phrases';
 import { groupVerbs } from './verb-groups';
-import { CLAUSE_RESUMERS } from '../tables/pronouns';
-import { MONTHS, WEEKDAYS } from '../tables/noun-classes';
 
 interface ParserState {
   segments: Segment[];
@@ -105,7 +105,9 @@ function shiftConjunction(state: ParserState, phrase: Phrase): void {
   if (state.stack.length > 0 && (isPhraseLevel || english === 'such as')) {
     return void state.stack.push(phrase);
   }
-  const isMobile = /^(જો$|જ્યા|જાણે|ભલે|જોકે|જો કે)/.test(lemma);
+  const followsNoun = state.stack.at(-1)?.head.lemma === 'કે';
+  if (followsNoun) state.stack.pop();
+  const isMobile = /^(જો$|જ્યા|જાણે|ભલે|જોકે|જો કે)/.test(lemma) && !followsNoun;
   if (state.stack.length > 0 && !isMobile) closeFragment(state);
   state.conjunctions.push(phrase.head);
 }
@@ -130,8 +132,13 @@ function attachRange({ stack }: ParserState, phrase: Phrase): boolean {
 function shiftModifier(state: ParserState, phrase: Phrase, next: Phrase | undefined): void {
   const { stack } = state;
   const top = stack.at(-1);
-  if (top && isLabel(top, phrase, next)) {
-    Object.assign(top, { label: phrase.head.english, hasComma: false });
+  if (top?.relativeClause && !top.marker && /^(તે|એ)$/.test(phrase.head.text)) {
+    top.hasComma = false;
+  } else if (top && isLabel(top, phrase, next)) {
+    top.label = top.label ? `${top.label}, ${phrase.head.english}` : phrase.head.english;
+    top.hasComma = false;
+  } else if (phrase.head.english === 'both' && phrase.marker && top?.coordination && !top.marker) {
+    Object.assign(top, { marker: phrase.marker, isAttributive: phrase.isAttributive });
   } else if (!attachRange(state, phrase)) {
     const graded = attachDegreeWords(stack, phrase);
     const modifier = hasCategory(next, 'noun', 'name', 'adjective')
@@ -143,7 +150,11 @@ function shiftModifier(state: ParserState, phrase: Phrase, next: Phrase | undefi
 }
 
 function shiftNoun({ stack }: ParserState, noun: Phrase, next: Phrase | undefined): void {
-  const phrase = attachModifiers(stack, noun);
+  const phrase = attachModifiers(
+    stack,
+    noun,
+    noun.marker !== '' || hasCategory(next, 'postposition'),
+  );
   const top = stack.at(-1);
   if (
     top?.marker === 'થી' &&

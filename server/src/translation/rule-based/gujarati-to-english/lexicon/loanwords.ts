@@ -1,7 +1,7 @@
 import { createSpellingKey } from '@/common/gujarati/morphology/spelling-key';
+import { findEntry } from '../../lexicon/lexicon';
 import { readGeneratedJson } from '../../lexicon/read-generated';
 import { createSoundKey, foldConsonant } from './sound-key';
-import { findEntry } from '../../lexicon/lexicon';
 
 export interface Loanword {
   english: string;
@@ -78,4 +78,10 @@ export function findLoanword(word: string): Loanword | undefined {
     bestRank = rank;
   }
   return best;
+}
+
+/** Returns whether `word` is the English word `english` in Gujarati script. */
+export function isLoanwordOf(word: string, english: string): boolean {
+  const isCandidate = ROWS_BY_KEY.get(createSoundKey(word))?.includes(`${english} `) ?? false;
+  return isCandidate && findLoanword(word)?.english === english;
 }

@@ -1,4 +1,6 @@
+import { inflect } from '@/common/english/inflect';
 import { createSpellingKey } from '@/common/gujarati/morphology/spelling-key';
+import { romanizeText } from '@/common/gujarati/script/romanize';
 import type { Gender, Meaning, PartOfSpeech } from '@/common/lexicon/lexicon-entry';
 import { findEntry, TRANSLATION_ENTRIES } from '../../lexicon/lexicon';
 import type { NounClass, TranslationEntry } from '../../lexicon/translation-entry';
@@ -7,11 +9,9 @@ import { NOUN_CLASSES } from '../tables/noun-classes';
 import { PREPOSITIONS } from '../tables/postpositions';
 import { PREFERRED_ADJECTIVES, PREFERRED_NOUNS } from '../tables/preferred-words';
 import type { Category } from '../tree';
+import { isLoanwordOf } from './loanwords';
 import { scoreMeaning, TABLE_SCORE } from './score-meaning';
-import { inflect } from '@/common/english/inflect';
 import { listConjunctWords } from './verb-index';
-import { findLoanword } from './loanwords';
-import { romanizeText } from '@/common/gujarati/script/romanize';
 
 /** The best English word for one Gujarati word in one category. */
 export interface Sense {
@@ -78,9 +78,8 @@ function outranks(sense: Sense, rival: Sense): boolean {
     if (isAlike !== isRivalAlike) return isAlike ?? false;
   }
   if (sense.score === TABLE_SCORE || sense.category !== 'noun') return sense.score > rival.score;
-  const source = findLoanword(sense.lemma)?.english.toLowerCase();
-  if (source === rival.english.toLowerCase()) return false;
-  return source === sense.english.toLowerCase() || sense.score > rival.score;
+  if (isLoanwordOf(rival.lemma, rival.english)) return false;
+  return sense.score > rival.score || isLoanwordOf(sense.lemma, sense.english);
 }
 
 function addSense(sense: Sense): void {

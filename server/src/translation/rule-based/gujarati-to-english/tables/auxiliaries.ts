@@ -10,6 +10,8 @@ export interface AuxiliaryRule {
   form: VerbForm;
   /** The postposition of that verb. */
   marker?: string;
+  /** The agreement ending of that verb, where it is fixed. */
+  ending?: string;
   auxiliaries: string[];
   features: Partial<VerbGroup>;
 }
@@ -40,7 +42,7 @@ const AUXILIARY_RULES: AuxiliaryRule[] = [
   { form: 'infinitive', auxiliaries: ['મળવું'], features: { catenative: 'get to' } },
   { form: 'imperfective', auxiliaries: ['રહેવું'], features: { catenative: 'keep' } },
   { form: 'imperfective', auxiliaries: ['જવું'], features: { isProgressive: true } },
-  { form: 'perfective', auxiliaries: ['કરવું'], features: { catenative: 'keep' } },
+  { form: 'perfective', ending: 'ા', auxiliaries: ['કરવું'], features: { catenative: 'keep' } },
 ];
 
 /** Returns the rule by which the verb `next` is an auxiliary of `verb`. */
@@ -49,8 +51,9 @@ export function findAuxiliaryRule(verb: Word, next: Word): AuxiliaryRule | undef
     verb?.replace(/^ચુક/, 'ચૂક').replace(/^ઈચ્છ/, 'ઇચ્છ').replace(/^મુક/, 'મૂક'),
   );
   return AUXILIARY_RULES.find(
-    ({ form, marker = '', auxiliaries }) =>
+    ({ form, marker = '', ending = '', auxiliaries }) =>
       verb.marker === marker &&
+      verb.text.endsWith(ending) &&
       verb.forms?.some((reading) => reading.form === form) &&
       (auxiliaries.includes(infinitive) || (form === 'connective' && auxiliaries.includes(lemma))),
   );

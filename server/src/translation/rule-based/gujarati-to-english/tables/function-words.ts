@@ -79,7 +79,7 @@ const CONJUNCTIONS = parseTable(`
   જ્યાં = where; ત્યાં = there; જ્યાં સુધી = as long as; ત્યાં સુધી, ત્યાં સુધીમાં = until then
   જ્યારથી = since; ત્યારથી = since then; જેથી, જેથી કરીને = so that; નહીંતર, નહીં તો, નહિતર = otherwise
   જોકે, જો કે, તેમ છતાં, છતાં, છતાં પણ, તેમ છતાં પણ = however; તોપણ, તો પણ, તોય = still
-  ભલે = even if; જાણે, જાણે કે = as if; જેમ કે, જેમકે = such as; એટલે કે, એટલેકે = that is; જેમ, જેમ જેમ = as
+  ભલે = even if; જાણે, જાણે કે = as if; જેમ કે, જેમકે, જેવા કે, જેવાકે, જેવી કે, જેવાં કે = such as; એટલે કે, એટલેકે = that is; જેમ, જેમ જેમ = as
   જ્યારે પણ = whenever
   કે તરત, કે તરત જ = immediately; સિવાય કે = unless; કાં તો = either; જેના કારણે, જેને કારણે = due to which`);
 

@@ -1,6 +1,6 @@
 import { parseWordSet } from '@/common/english/word-list';
-import { parsePhraseSet } from '../../parse-table';
 import type { NounClass } from '../../lexicon/translation-entry';
+import { parsePhraseSet } from '../../parse-table';
 
 export const MONTHS = parseWordSet(`
   January February March April May June July August September October November December`);
@@ -42,7 +42,8 @@ export const INVARIANT_UNITS = parseWordSet("percent o'clock km kg cm mm ml mg d
 
 /** Nouns that take no article, beyond the uncountable nouns of the shared tables. */
 export const ZERO_ARTICLE_NOUNS = parsePhraseSet(`today, tomorrow, yesterday, o'clock, sir, madam,
-  breakfast, lunch, dinner, mom, dad, mum, grandma, grandpa, god, cricket, football, yoga, time,
+  breakfast, lunch, dinner, mom, dad, mum, grandma, grandpa, god, cricket, football, kabaddi, garba, chess, hockey,
+  tennis, golf, tuition, popularity, energy, yoga, time,
   life, nature, love, death, history, science, society, parking, entry, smoking, pain, diabetes,
   cancer, asthma, malaria, jaundice, winter, summer, space, small change, cumin, fennel, tobacco, recruitment, grocery, fishing, diarrhea, diarrhoea, trouble, difficulty, childhood, pregnancy, dengue, constipation,
   treatment, leave, experience, admission, attendance, stress, maths,

@@ -56,7 +56,8 @@ export const GOVERNED_PREPOSITIONS = parseTable(`
   permission નું, demand નું, request નું, receipt નું, bill નું, preparation નું, charge નું = for
   congratulations બદલ, congratulations માટે, impact નું, ban નું, spend માં, spend પાછળ = on
   bring માં, welcome માં, similar જેવું, similar સાથે, married સાથે, connected સાથે, close નું = to
-  prefer કરતાં, prefer કરતા, postpone પર, postpone સુધી = to`);
+  prefer કરતાં, prefer કરતા, postpone પર, postpone સુધી = to
+  join સાથે, accuse પર, support ને =`);
 
 /** The preposition before the object of an English verb that takes no direct object. */
 export const OBJECT_PREPOSITIONS = parseTable(`
@@ -68,13 +69,14 @@ export const OBJECT_PREPOSITIONS = parseTable(`
   participate, believe, succeed, live = in; suffer, escape, recover, resign = from`);
 
 /** Nouns that take no article after a preposition. */
-export const BARE_LOCATIONS = parsePhraseSet(`home, school, college, work, bed, class, night, noon,
+export const BARE_LOCATIONS = parsePhraseSet(`home, school, college, work, class, night, noon,
   midnight, time, lunch, dinner, breakfast, town, rent, sale, cash, hand, foot, use, example,  credit`);
 
-/** How a non-finite clause is introduced: by "to", or by a word before the -ing form. */
+/** What introduces a non-finite clause, by its marker or else its form. All but "to" take -ing. */
 export const CLAUSE_PREPOSITIONS = parseTable(`
   માટે, ને, એ, અર્થે, સારુ = to; થી = by; વખતે, સમયે, દરમિયાન = while; સાથે = on; કરતાં, કરતા = than
-  જેવું = worth; છતાં = despite`);
+  જેવું = worth; છતાં = despite
+  infinitive = to; imperfective = while; conjunctive = by`);
 
 /** The conjunction of a non-finite clause that has a subject of its own. */
 export const CLAUSE_CONJUNCTIONS = parseTable(`
@@ -98,3 +100,13 @@ export const STOPPING_POINTS = parseWordSet(`
 export const INSTRUMENTS = parseTable(`
   bus, train, car, card, hand, cheque, email, post, plane, taxi, rickshaw, courier, mistake = by
   water, soap, pen, pencil, knife, spoon, scissors, milk, oil, cloth, care, love = with`);
+
+/** The introducers that an English verb requires. Rows of `verb marker` or `verb form`. */
+export const GOVERNED_INTRODUCERS = parseTable(`
+  help માં, fail માં, be માં, take માં, learn imperfective, know imperfective, take imperfective = to
+  teach imperfective, be glad conjunctive, be sorry conjunctive, be surprised conjunctive = to
+  want gerund, need gerund, like gerund, try gerund, know gerund = to; be afraid થી = of
+  stop થી, prevent થી, stop imperfective, prevent imperfective = from
+  avoid થી, see imperfective, hear imperfective, stop infinitive, avoid infinitive =
+  leave infinitive, enjoy infinitive, keep infinitive, finish infinitive, quit infinitive =
+  consider infinitive, continue infinitive, start infinitive, like infinitive =`);

@@ -36,7 +36,8 @@ const SIMPLE_VERBS = `
   શોધવું = find:t; વાવવું = plant:t; દુખવું = have pain:d|hurt:i; વગાડવું = play:t; કરડવું = bite:t
   યોજાવું = be held:i; ડંખવું = pinch:t; શોભવું = suit:t; ટપકવું = leak:i; ખરવું = fall out:i; પોસાવું = afford:d
   જીતવું = win:t; ભણાવવું = teach:t; ફૂટવું = break:i
-  લગાવવું = apply:t`;
+  લગાવવું = apply:t
+  જોડાવું = join:i; ડૂબવું = sink:i; તરવું = swim:h|float:i`;
 
 const COMPLEX_VERBS = `
   લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = go to sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
@@ -97,7 +98,9 @@ const COMPLEX_VERBS = `
   પૈસા ચૂકવવું = pay:i; વાત સમજાવું = understand:d; વાત સમજવું = understand:t; શાંતિ રાખવું = keep quiet:i
   વાત સાંભળવું, વાત માનવું = listen:t
   સગાઈ થવું = get engaged:i; ભરતી કરવું = recruit:t; નિરીક્ષણ કરવું = inspect:t
-  સાચું બોલવું, સાચું કહેવું = tell the truth:i; વિદેશ જવું = go abroad:i; ખાલી કરવું = vacate:t`;
+  સાચું બોલવું, સાચું કહેવું = tell the truth:i; વિદેશ જવું = go abroad:i; ખાલી કરવું = vacate:t
+  આનંદ હોવું, ખુશી હોવું = be glad:d; શોધ કરવું = discover:t; હસ્તાક્ષર કરવું = sign:+પર|sign:t
+  ઉપયોગમાં લેવું = use:t; પસંદગી કરવું = select:t; ઉદ્ભવ થવું = originate:i; ગોઠવણ કરવું, વ્યવસ્થા કરવું = arrange:t`;
 
 /** Pairs that the lexicon lists as one verb, but that read better word by word. */
 const LITERAL_PAIRS = `

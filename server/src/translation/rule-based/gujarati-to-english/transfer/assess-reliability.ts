@@ -13,7 +13,7 @@ const VAGUE_SENSES = parsePhraseSet(`કરવું do, થવું happen, �
   ફરવું go around, ઊતરવું come down, ઉપાડવું pick up, ગણવું count, બનવું happen, મળવું be available`);
 
 /** Words of constructions that have no rule: જેટલું ... એટલું, જેમ ... તેમ. */
-const UNSUPPORTED_WORDS = parsePhraseSet('જેટલું, જેમ, તેમ, જ્યાં, ત્યાં, ખરું');
+const UNSUPPORTED_WORDS = parsePhraseSet('જેટલું, જેમ, તેમ, જ્યાં, ખરું');
 
 /** Returns whether the choice of readings, or the length of the sentence, makes errors likely. */
 export function hasDoubtfulWords(words: Word[]): boolean {
@@ -21,8 +21,7 @@ export function hasDoubtfulWords(words: Word[]): boolean {
   return (
     contentWords.length > MAXIMUM_RELIABLE_WORD_COUNT ||
     contentWords.some(
-      ({ isGuess, isContested, lemma, category }) =>
-        isGuess || isContested || (UNSUPPORTED_WORDS.has(lemma) && category !== 'adverb'),
+      ({ isGuess, isContested, lemma }) => isGuess || isContested || UNSUPPORTED_WORDS.has(lemma),
     )
   );
 }

@@ -1,34 +1,31 @@
+import { inflect } from '@/common/english/inflect';
+import { parseWordSet } from '@/common/english/word-list';
 import {
-  isAnimate,
   createPhrase,
   createWord,
   isRelativePhrase,
-  hasCategory,
-  isArgument,
-  isDuration,
   removeMarker,
   removePhrases,
 } from '../phrases';
 import { COLLOCATIONS } from '../tables/verb-senses';
-import { DATIVE, ERGATIVE, GENITIVE, type Phrase, type VerbGroup } from '../tree';
+import { DATIVE, ERGATIVE, type Phrase, type VerbGroup } from '../tree';
 import { assignCopularRoles } from './copular-roles';
+import { detachDestination } from './detach-phrases';
+import { findComplements } from './find-complements';
 import { agreesWithSpeechParticipant, findSubject } from './find-subject';
+import { restructureClause } from './restructure-clause';
 import type { ClauseSetting, Roles } from './roles';
 import { selectVerb, type VerbChoice } from './select-verb';
 import { isIntransitive } from './verb-frames';
-import { inflect } from '@/common/english/inflect';
-import { detachDestination, detachObject } from './detach-subject';
-import { restructureClause } from './restructure-clause';
-import { parseWordSet } from '@/common/english/word-list';
 
+const MOTION_VERBS = ['go', 'come', 'reach', 'stop', 'return'];
 const COPULAR_VERBS = ['be', 'become', 'seem', 'remain', 'look'];
 /** English verbs that take "it" where Gujarati leaves the object out. */
 const OBJECT_REQUIRING_VERBS = parseWordSet(`
   give take get bring keep put send use buy like find make do show return reduce fix repair wear`);
-const DURATION_VERB_PATTERN = /^(take|spend|need|last|give)$/;
 
 /** Resolves forms whose meaning depends on the case of the subject: હું જવાનો છું, મારે જવાનું છે. */
-function refineFeatures(features: VerbGroup, subject: Phrase | undefined): VerbGroup {
+function resolveModality(features: VerbGroup, subject: Phrase | undefined): VerbGroup {
   if (
     features.modality === 'intention' &&
     (subject ? subject.marker : !agreesWithSpeechParticipant(features))
@@ -41,41 +38,21 @@ function refineFeatures(features: VerbGroup, subject: Phrase | undefined): VerbG
   return features;
 }
 
-/** A perfective verb agrees with its object, and can show a plural that the noun does not. */
-function inferObjectNumber(object: Phrase, { isPerfective, agreements }: VerbGroup): Phrase {
-  const { head } = object;
-  const matching = agreements.filter(({ gender }) => gender === head.gender);
-  const isPlural =
-    isPerfective &&
-    !head.marker &&
-    head.category === 'noun' &&
-    !isAnimate(object) &&
-    matching.length > 0 &&
-    matching.every((agreement) => agreement.isPlural);
-  return isPlural ? { ...object, head: { ...head, isPlural } } : object;
+/** Supplies "it" for a verb that cannot stand without an object in English. */
+function supplyObject(roles: Roles, setting: ClauseSetting): Roles {
+  const { verb, object, predicate, features, adjuncts } = roles;
+  const isComplete =
+    object || predicate || features.isPassive || features.nonFiniteForm || setting.hasComplement;
+  if (isComplete || !OBJECT_REQUIRING_VERBS.has(verb) || adjuncts.some(standsForObject))
+    return roles;
+  return { ...roles, object: createPhrase(createWord('', 'pronoun', { english: 'it' })) };
 }
 
-function isQuantity({ head }: Phrase): boolean {
-  return /^(a lot|a little|more|less|too much|so)$/.test(head.english);
-}
-
-function findObject(
-  { sense, possessor }: VerbChoice,
-  phrases: Phrase[],
-  dative?: Phrase,
-): Phrase | undefined {
-  const direct =
-    phrases.findLast((phrase) => isArgument(phrase) && !(phrase.hasComma && isAnimate(phrase))) ??
-    phrases.findLast(
-      (phrase) => !phrase.marker && isDuration(phrase) && DURATION_VERB_PATTERN.test(sense.english),
-    );
-  if (possessor) return possessor.verb && direct ? direct : possessor;
-  const hasFrame =
-    sense.objectMarker && sense.objectMarker !== GENITIVE && sense.objectMarker !== DATIVE;
-  const framed = hasFrame
-    ? phrases.findLast(({ marker, verb }) => marker === sense.objectMarker && !verb)
-    : undefined;
-  return framed ?? direct ?? (isIntransitive(sense) ? undefined : dative);
+function standsForObject(phrase: Phrase): boolean {
+  if (phrase.verb) return phrase.verb.nonFiniteForm !== 'conjunctive';
+  return (
+    isRelativePhrase(phrase) || /^(a lot|a little|more|less|too much|so)$/.test(phrase.head.english)
+  );
 }
 
 /** Makes the object the subject where the clause names no agent: દાંત પાડવો પડશે. */
@@ -120,69 +97,32 @@ function assignPermissionRoles(clause: Phrase, group: VerbGroup, setting: Clause
 }
 
 function assignVerbalRoles(choice: VerbChoice, features: VerbGroup, setting: ClauseSetting): Roles {
-  const { sense, possessor, isCausative } = choice;
-  const dependents = /^(go|come|reach|stop|return)$/.test(sense.english)
+  const { sense } = choice;
+  const dependents = MOTION_VERBS.includes(sense.english)
     ? detachDestination(choice.phrases)
     : choice.phrases;
-  const { subject, phrases: allPhrases } = findSubject({
+  const { subject, phrases } = findSubject({
     ...choice,
     ...setting,
     features,
     phrases: dependents,
   });
-  const otherPhrases = removePhrases(allPhrases, subject);
-  const lacksObject =
-    /^(tn?|d)$/.test(sense.frame) &&
-    !features.isPassive &&
-    !possessor &&
-    !setting.hasComplement &&
-    choice.lacksNoun &&
-    !otherPhrases.some((phrase) => isArgument(phrase) || (phrase.verb && !phrase.marker));
-  const phrases = (lacksObject && detachObject(otherPhrases)) || otherPhrases;
-  const dative = phrases.find(({ marker, verb }) => marker === DATIVE && !verb);
-  const object = findObject(choice, phrases, dative);
-  const indirectObject =
-    dative === object || (isIntransitive(sense) && sense.frame !== 'p') ? undefined : dative;
-  const predicate = phrases.findLast(
-    (phrase) => hasCategory(phrase, 'adjective') && !phrase.marker,
-  );
-  const roles = promoteObject(
-    {
-      verb: sense.english,
-      features: refineFeatures(features, subject),
-      subject: subject && removeMarker(subject),
-      object: object && removeMarker(inferObjectNumber(object, features)),
-      indirectObject: indirectObject && removeMarker(indirectObject),
-      predicate,
-      adjuncts: removePhrases(
-        [...phrases, ...(possessor ? [possessor] : [])],
-        object,
-        indirectObject,
-        predicate,
-      ),
-      isUncertain: sense.score < 0,
-    },
-    choice,
-    setting,
-  );
-  const verb = selectCollocation(roles);
-  const lacksPronoun =
-    !roles.object &&
-    !roles.predicate &&
-    !roles.features.isPassive &&
-    !features.nonFiniteForm &&
-    !setting.hasComplement &&
-    !roles.adjuncts.some(
-      (phrase) =>
-        (phrase.verb && phrase.verb.nonFiniteForm !== 'conjunctive') ||
-        isRelativePhrase(phrase) ||
-        isQuantity(phrase),
-    );
-  if (lacksPronoun && OBJECT_REQUIRING_VERBS.has(verb))
-    roles.object = createPhrase(createWord('', 'pronoun', { english: 'it' }));
-
-  if (!isCausative || !roles.object) return restructureClause({ ...roles, verb });
-  return { ...roles, verb: 'get', resultVerb: inflect(verb, 'pastParticiple') };
+  const possessor = choice.possessor === subject ? undefined : choice.possessor;
+  const literalRoles: Roles = {
+    ...findComplements(
+      { ...choice, possessor, phrases: removePhrases(phrases, subject) },
+      features,
+      setting,
+    ),
+    verb: sense.english,
+    features: resolveModality(features, subject),
+    subject: subject && removeMarker(subject),
+    isUncertain: sense.score < 0,
+  };
+  const promotedRoles = promoteObject(literalRoles, choice, setting);
+  const roles = supplyObject({ ...promotedRoles, verb: selectCollocation(promotedRoles) }, setting);
+  if (!choice.isCausative || !roles.object) return restructureClause(roles);
+  return { ...roles, verb: 'get', resultVerb: inflect(roles.verb, 'pastParticiple') };
 }
 
 /** Removes એવું and એમ, which only announce a following clause with કે. */

@@ -1,3 +1,4 @@
+import { parseWordSet } from '@/common/english/word-list';
 import {
   hasCategory,
   isAnimate,
@@ -9,10 +10,9 @@ import {
   removePhrases,
 } from '../phrases';
 import { DATIVE, ERGATIVE, GENITIVE, type Phrase, type VerbGroup } from '../tree';
-import { detachSubject } from './detach-subject';
+import { detachSubject } from './detach-phrases';
 import { agreesWithSpeechParticipant } from './find-subject';
 import type { ClauseSetting, Roles } from './roles';
-import { parseWordSet } from '@/common/english/word-list';
 
 const DEMONSTRATIVE_PATTERN = /^(this|that|which|what|who)$/;
 const PREDICATIVE_ADVERB_PATTERN =

@@ -1,10 +1,10 @@
+import { parseWordSet } from '@/common/english/word-list';
 import { hasCategory, isAnimate, isArgument, isPersonalPronoun, isTime } from '../phrases';
 import { DATIVE, ERGATIVE, type Phrase, type VerbGroup } from '../tree';
-import { detachSubject } from './detach-subject';
+import { detachSubject } from './detach-phrases';
 import type { ClauseSetting } from './roles';
 import type { VerbChoice } from './select-verb';
 import { isIntransitive } from './verb-frames';
-import { parseWordSet } from '@/common/english/word-list';
 
 interface Evidence extends VerbChoice, ClauseSetting {
   features: VerbGroup;
@@ -31,7 +31,7 @@ export function agreesWithSpeechParticipant({ agreements, isImperative }: VerbGr
   return Boolean(isImperative) || agreements.every(({ person }) => person < 3);
 }
 
-function findMarkedSubject({ phrases, sense, features }: Evidence): Phrase | undefined {
+function findMarkedSubject({ phrases, sense, features, isSimple }: Evidence): Phrase | undefined {
   const nounPhrases = phrases.filter((phrase) => !phrase.verb && !isTime(phrase));
   const ergatives = nounPhrases.filter(({ marker }) => marker === ERGATIVE);
   const dative = nounPhrases.find(({ marker }) => marker === DATIVE);
@@ -51,7 +51,8 @@ function findMarkedSubject({ phrases, sense, features }: Evidence): Phrase | und
   if (features.nonFiniteForm || features.isImperative)
     return ergatives.find((phrase) => isAnimate(phrase) && !phrase.head.isGuess);
   if (!features.isPerfective || features.isPassive) return ergatives.find(isPersonalPronoun);
-  if (isIntransitive(sense)) return hasArgument ? ergatives.find(isPersonalPronoun) : agent;
+  if (isIntransitive(sense) && hasArgument) return ergatives.find(isPersonalPronoun);
+  if (isIntransitive(sense) && isSimple) return agent;
   const agents = ergatives.filter(({ head }) => head.nounClass !== 'body');
   return agent ?? agents.find(({ head }) => head.nounClass !== 'location') ?? agents[0];
 }
@@ -88,8 +89,12 @@ function findDirectSubject(evidence: Evidence): Phrase | undefined {
 /** Returns the subject, and the dependents, which differ if the subject was split off a phrase. */
 export function findSubject(evidence: Evidence): { subject?: Phrase; phrases: Phrase[] } {
   const { phrases, features, sense, possessor, canOmitSubject } = evidence;
-  const subject = findMarkedSubject(evidence) ?? findDirectSubject(evidence);
   const hasNoObject = features.isPassive || isIntransitive(sense);
+  // In તેમનું અવસાન થયું, the possessor is the subject.
+  const isImpersonal = features.isPassive || evidence.lightVerb === 'થવું';
+  if (possessor && !possessor.verb && hasNoObject && isImpersonal)
+    return { subject: possessor, phrases };
+  const subject = findMarkedSubject(evidence) ?? findDirectSubject(evidence);
   const needsNoSubject =
     features.nonFiniteForm ||
     agreesWithSpeechParticipant(features) ||

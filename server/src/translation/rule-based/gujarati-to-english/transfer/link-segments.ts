@@ -51,6 +51,21 @@ function findResumptivePronoun(clause: Phrase): Phrase | undefined {
   return candidates.find((phrase) => phrase && CORRELATIVE_PRONOUNS.has(phrase.head.lemma));
 }
 
+/** Returns the phrase that is, or that directly contains, the relative word of `phrase`. */
+function findRelativeNoun(phrase: Phrase): Phrase | undefined {
+  const relative = phrase.dependents.find(isRelativePhrase);
+  if (!relative || hasCategory(relative, 'determiner')) return relative && phrase;
+  return RELATIVE_PRONOUNS.has(relative.head.lemma) ? relative : findRelativeNoun(relative);
+}
+
+function replacePhrase(phrase: Phrase, target: Phrase, replacement: Phrase): Phrase {
+  if (phrase === target) return replacement;
+  return {
+    ...phrase,
+    dependents: phrase.dependents.map((other) => replacePhrase(other, target, replacement)),
+  };
+}
+
 /** Makes "જે N ... V" the noun phrase "the N that ...", and "જે ... V" the clause "what ...". */
 function convertToNounPhrase(
   clause: Phrase,
@@ -78,10 +93,7 @@ function convertToNounPhrase(
       isPlural: isPlural && english !== 'what',
     }),
   };
-  const relativeClause = {
-    ...clause,
-    dependents: clause.dependents.map((phrase) => (phrase === relative ? pronoun : phrase)),
-  };
+  const relativeClause = replacePhrase(clause, relative, pronoun);
   if (!determiner && !isPerson) return relativeClause;
   if (!determiner)
     return createPhrase(createWord('તેઓ', 'determiner', { english: 'those', nounClass, isPlural }), [
@@ -100,9 +112,16 @@ function mergeRelativeClause(
   followsClause: boolean,
 ): boolean {
   const [relativeClause, mainClause] = [getClause(previous), getClause(segment)];
-  const relative = relativeClause?.dependents.find(isRelativePhrase);
+  const relative = relativeClause && findRelativeNoun(relativeClause);
   const pronoun = mainClause && findResumptivePronoun(mainClause);
-  if (!relativeClause || !mainClause || !relative || !pronoun || segment.conjunctions.length > 0)
+  if (
+    !relativeClause ||
+    !mainClause ||
+    !relative ||
+    relative.verb ||
+    !pronoun ||
+    segment.conjunctions.length > 0
+  )
     return false;
   // After a complete clause, જે refers back to it.
   if (followsClause && hasCategory(relative, 'pronoun')) return false;

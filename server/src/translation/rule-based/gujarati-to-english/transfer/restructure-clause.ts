@@ -10,36 +10,22 @@ import {
   removeMarker,
   removePhrases,
 } from '../phrases';
-import { DATIVE, ERGATIVE, GENITIVE, type Phrase, type VerbGroup } from '../tree';
+import { DATIVE, GENITIVE, type VerbGroup } from '../tree';
 import type { Roles } from './roles';
-import { parseWordSet } from '@/common/english/word-list';
+import {
+  convertFeeling,
+  convertMeasureQuestion,
+  convertResultative,
+  convertRuling,
+  convertState,
+  convertStateQuestion,
+} from './state-rules';
 
 /** Returns new roles where the rule applies. */
 type Rule = (roles: Roles) => Roles | undefined;
 
 /** The transitive verb for an intransitive one whose cause is in -થી. */
 const CAUSATIVE_VERBS = parseTable('happen, climb = cause; decrease = reduce; increase = increase');
-
-/** Nouns that, with the copula, English expresses as an adjective: ભીડ છે, "it is crowded". */
-const STATE_ADJECTIVES = parseTable(`
-  crowd = crowded; heat = hot; cold = cold; darkness = dark; wind = windy; noise = noisy
-  peace = quiet; humidity = humid; sunlight = sunny`);
-
-/** Nouns that, with the copula, say what is allowed, each with its participle. */
-const RULING_PARTICIPLES = parseTable('ban, prohibition = prohibited; permission = allowed');
-
-const MEASURED_PROPERTIES = parseWordSet(`
-  age rate price number temperature speed length height weight distance population size`);
-
-/** The verb whose passive describes the result of an intransitive one: આવેલું છે, "is located". */
-const STATE_VERBS = parseTable('come = locate; become = make; join = connect');
-
-const FEELINGS = parseWordSet(`
-  hungry thirsty tired cold hot afraid dizzy bored angry late worried glad sorry surprised sick`);
-
-function createAdjective(english: string, dependents: Phrase[] = []): Phrase {
-  return createPhrase(createWord(english, 'adjective'), dependents);
-}
 
 /** તમાકુથી કેન્સર થાય છે, "tobacco causes cancer". */
 function promoteCause(roles: Roles): Roles | undefined {
@@ -75,54 +61,6 @@ function convertOccurrence(roles: Roles): Roles | undefined {
     (other) => other.marker === GENITIVE || /^(this|that|which)$/.test(other.head.english),
   );
   return isDefinite ? undefined : { ...roles, verb: 'be', isExistential: true };
-}
-
-/** બજારમાં બહુ ભીડ છે, "the market is very crowded". */
-function convertState(roles: Roles): Roles | undefined {
-  const { verb, subject, predicate, adjuncts } = roles;
-  const adjective = STATE_ADJECTIVES.get(subject?.head.english ?? '');
-  if (verb !== 'be' || predicate || !subject || !adjective) return undefined;
-  if (!subject.dependents.every((other) => hasCategory(other, 'determiner'))) return undefined;
-  const degrees = subject.dependents.map(({ head }) => {
-    const english = head.english
-      .replace('a lot of', 'very')
-      .replace(' much', '')
-      .replace('some', 'a little');
-    return createPhrase({ ...head, category: 'degree', english });
-  });
-  const location =
-    adjective === 'crowded'
-      ? adjuncts.find(({ marker }) => marker === 'માં' || marker === 'પર')
-      : undefined;
-  return {
-    ...roles,
-    isExistential: false,
-    subject: location && removeMarker(location),
-    predicate: createAdjective(adjective, degrees),
-    adjuncts: removePhrases(adjuncts, location),
-  };
-}
-
-/** થેલીઓ પર પ્રતિબંધ છે, "bags are prohibited". */
-function convertRuling(roles: Roles): Roles | undefined {
-  const { verb, subject, predicate, adjuncts } = roles;
-  const participle = RULING_PARTICIPLES.get(subject?.head.english ?? '');
-  if (verb !== 'be' || predicate || !subject || !participle) return undefined;
-  const topic =
-    subject.dependents.find(({ isAttributive }) => isAttributive) ??
-    adjuncts.findLast(({ marker }) => marker === 'પર');
-  if (!topic) return undefined;
-  const gerund = topic.verb && { ...topic.verb, nonFiniteForm: 'gerund' as const };
-  const strictness = subject.dependents.some((other) => hasCategory(other, 'adjective'))
-    ? 'strictly '
-    : '';
-  return {
-    ...roles,
-    isExistential: false,
-    subject: { ...removeMarker(topic), verb: gerund },
-    predicate: createPhrase(createWord(strictness + participle, 'adverb')),
-    adjuncts: removePhrases(adjuncts, topic),
-  };
 }
 
 /** Without an experiencer, જરૂર નથી is "there is no need". */
@@ -178,37 +116,6 @@ function convertInability(roles: Roles): Roles | undefined {
   };
 }
 
-/** ઉંમર કેટલી છે asks "what", not "how much". */
-function convertMeasureQuestion(roles: Roles): Roles | undefined {
-  const { subject, predicate } = roles;
-  if (
-    predicate?.head.english !== 'how much' ||
-    !MEASURED_PROPERTIES.has(subject?.head.english ?? '')
-  )
-    return undefined;
-  return { ...roles, predicate: { ...predicate, head: { ...predicate.head, english: 'what' } } };
-}
-
-/** ખુરશી તૂટેલી છે is "is broken", and ગાય બેઠી છે is "is sitting". */
-function convertResultative(roles: Roles): Roles | undefined {
-  const { verb, features, subject, object } = roles;
-  if (!features.isResultative || !subject || object || subject.head.marker === ERGATIVE)
-    return undefined;
-  const state = { ...features, isPerfect: false };
-  if (/^(sit|sleep|lie|hang)/.test(verb))
-    return { ...roles, features: { ...state, isProgressive: true } };
-  const isEvent = features.isPassive
-    ? !roles.isUncertain
-    : /^(happen|be\b|get|go|increase|decrease|start|begin|end)/.test(verb);
-  if (isEvent || (subject.head.nounClass === 'person' && !features.isPassive)) return undefined;
-  return {
-    ...roles,
-    verb: STATE_VERBS.get(verb) ?? verb,
-    features: { ...state, isPassive: true },
-    isUncertain: false,
-  };
-}
-
 /** મને સ્ટેશન લઈ જાઓ: the dative is the object, and the bare noun is a destination. */
 function convertDestination(roles: Roles): Roles | undefined {
   const { verb, object, indirectObject, adjuncts } = roles;
@@ -224,42 +131,52 @@ function convertDestination(roles: Roles): Roles | undefined {
   };
 }
 
-/** With a bare copula, કેમ is "how": તબિયત કેમ છે. */
-function convertStateQuestion(roles: Roles): Roles | undefined {
-  const question = roles.adjuncts.at(-1);
-  if (
-    roles.verb !== 'be' ||
-    roles.predicate ||
-    question?.head.lemma !== 'કેમ' ||
-    roles.features.isNegative
-  )
+/** પોલીસનું કહેવું છે કે, "the police say that". */
+function promoteSpeaker(roles: Roles): Roles | undefined {
+  const speaker = roles.adjuncts.findLast(({ marker }) => marker === GENITIVE);
+  if (!speaker || roles.features.modality !== 'desire' || !/^(say|believe)$/.test(roles.verb))
     return undefined;
-  const predicate = { ...question, head: { ...question.head, english: 'how' } };
+  const adjuncts = removePhrases(
+    [...(roles.subject ? [roles.subject] : []), ...roles.adjuncts],
+    speaker,
+  );
   return {
     ...roles,
-    predicate,
-    isExistential: false,
-    adjuncts: removePhrases(roles.adjuncts, question),
+    subject: removeMarker(speaker),
+    features: { ...roles.features, modality: undefined },
+    adjuncts,
   };
 }
 
-/** બહુ ભૂખ લાગી છે is the present state "am very hungry". */
-function convertFeeling(roles: Roles): Roles | undefined {
-  const [, copula, adjective] = /^(be|feel|get) ([a-z]+)$/.exec(roles.verb) ?? [];
-  if (!adjective || !FEELINGS.has(adjective)) return undefined;
-  const degree = roles.adjuncts.find(({ head }) => /^(a lot|a little)$/.test(head.english));
-  const verb = degree
-    ? `${copula} ${degree.head.english.replace('a lot', 'very')} ${adjective}`
-    : roles.verb;
+/** મીઠું ઓછું ખાઓ, "eat less salt". */
+function attachQuantity(roles: Roles): Roles | undefined {
+  const { object, adjuncts } = roles;
+  const quantity = adjuncts.at(-1);
+  if (
+    !object ||
+    !quantity ||
+    quantity.marker ||
+    !/^(more|less|too much)$/.test(quantity.head.english)
+  )
+    return undefined;
+  if (object.head.nounClass !== 'food' && object.head.nounClass !== 'substance') return undefined;
+  if (
+    object.dependents.some((other) => !hasCategory(other, 'adjective')) ||
+    object.coordination ||
+    /^(like|prefer)$/.test(roles.verb)
+  )
+    return undefined;
+  const determiner = createPhrase({ ...quantity.head, category: 'determiner' });
   return {
     ...roles,
-    verb,
-    features: { ...roles.features, isPerfect: roles.features.isPerfect && copula === 'get' },
-    adjuncts: removePhrases(roles.adjuncts, degree),
+    object: { ...object, dependents: [determiner, ...object.dependents] },
+    adjuncts: adjuncts.slice(0, -1),
   };
 }
 
 const RULES: Rule[] = [
+  promoteSpeaker,
+  attachQuantity,
   convertStateQuestion,
   convertFeeling,
   convertDestination,

@@ -26,6 +26,8 @@ export interface VerbChoice {
   isCausative?: boolean;
   /** No dependent has joined the verb. */
   isSimple?: boolean;
+  /** The Gujarati verb of a conjunct verb. */
+  lightVerb?: string;
   /** No noun has joined the verb, so the object position is free. */
   lacksNoun?: boolean;
 }
@@ -220,10 +222,18 @@ function joinVerb(word: Phrase, verb: string, evidence: FrameEvidence): VerbChoi
       !released.phrases.every(canBeAdverb))
   )
     return undefined;
+  if (
+    sense.frame === 'd' &&
+    hasCategory(word, 'adjective') &&
+    !word.head.isBound &&
+    !matchesFrame(sense, { ...evidence, phrases })
+  )
+    return undefined;
   const choice = {
     ...voice,
     sense,
     phrases,
+    lightVerb: verb,
     lacksNoun: !hasCategory(word, 'noun', 'verb'),
     possessor: released.possessor,
   };

@@ -1,17 +1,17 @@
+import { parseTable } from '../../parse-table';
 import {
   convertToPronoun,
   createPhrase,
   createWord,
-  removeMarker,
   hasCategory,
   isAnimate,
   isNominal,
   isNominalWord,
   isTime,
+  removeMarker,
 } from '../phrases';
 import { CORRELATIVE_PRONOUNS } from '../tables/pronouns';
 import type { Phrase } from '../tree';
-import { parseTable } from '../../parse-table';
 
 /** Returns the leading dependents of `phrase` that form a noun phrase by themselves, and the rest. */
 function splitPhrase(phrase: Phrase, needsAgent: boolean): [Phrase, Phrase] | undefined {
