@@ -48,6 +48,15 @@ test('a submitted sentence can go on to Translate', async () => {
   expect(screen.getByLabelText('Text to translate')).toHaveDisplayValue('Where is the station');
 });
 
+test('the query follows the text size', async () => {
+  await renderApp(
+    createFakeServices({ settings: createSettings({ textSize: 28 }) }),
+    '/dictionary',
+  );
+  await typeText('Search English or ગુજરાતી', 'પાણી');
+  expect(screen.getByLabelText('Search English or ગુજરાતી')).toHaveStyle({ fontSize: 25 });
+});
+
 test('an inflected Gujarati word leads to its English headwords', async () => {
   await search('ઘરમાં');
   await press('ઘર');

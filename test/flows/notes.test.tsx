@@ -1,5 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter, Keyboard } from 'react-native';
 import { createFakeServices } from '../support/fake-services';
 import { createNote } from '../support/records';
 import {
@@ -107,6 +107,28 @@ test('a new note is ready for typing', async () => {
   await renderNotes([]);
   await press('New note');
   expect(screen.getByLabelText('Note').props.autoFocus).toBe(true);
+});
+
+test('opening a note from a search dismisses the keyboard', async () => {
+  await renderNotes();
+  await press('Search notes');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await press('Title 1');
+  expect(dismiss).toHaveBeenCalled();
+});
+
+test('the editor has a button that dismisses the keyboard', async () => {
+  await openEditor();
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  const event = { endCoordinates: { screenX: 0, screenY: 500, width: 390, height: 300 } };
+  act(() =>
+    ['keyboardWillShow', 'keyboardDidShow'].forEach((name) => DeviceEventEmitter.emit(name, event)),
+  );
+  await press('Hide keyboard');
+  act(() =>
+    ['keyboardWillHide', 'keyboardDidHide'].forEach((name) => DeviceEventEmitter.emit(name, event)),
+  );
+  expect(dismiss).toHaveBeenCalled();
 });
 
 test('the colour filter shows only its notes', async () => {

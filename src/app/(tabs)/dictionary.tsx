@@ -1,12 +1,13 @@
-import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { useContentFontSize } from '@/src/lib/components/app-text';
 import { MatchList } from '@/src/lib/components/dictionary/match-list';
 import { NoEntryState } from '@/src/lib/components/dictionary/no-entry-state';
 import { openWord } from '@/src/lib/components/dictionary/open-word';
 import { RecentLookups } from '@/src/lib/components/dictionary/recent-lookups';
 import { IconButton } from '@/src/lib/components/icon-button';
+import { openScreen } from '@/src/lib/components/open-screen';
 import { Screen } from '@/src/lib/components/screen';
 import { TabHeader } from '@/src/lib/components/screen-header';
 import { ScrollBody } from '@/src/lib/components/scroll-body';
@@ -24,6 +25,7 @@ function SearchResults({ typedQuery }: { typedQuery: string }): ReactElement {
 export default function DictionaryScreen(): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const queryFontSize = useContentFontSize(0.9);
   const scrollRef = useRef<ScrollView>(null);
 
   function changeQuery(nextQuery: string): void {
@@ -37,7 +39,7 @@ export default function DictionaryScreen(): ReactElement {
         <IconButton
           icon="star-outline"
           label={t('dictionary.favorites')}
-          onPress={() => router.push('/favorites')}
+          onPress={() => openScreen('/favorites')}
         />
       </TabHeader>
       <ScrollBody ref={scrollRef} keyboardDismissMode="on-drag">
@@ -46,6 +48,8 @@ export default function DictionaryScreen(): ReactElement {
       <SearchField
         placeholder={t('dictionary.search')}
         value={query}
+        // The placeholder keeps the default size, at which it fits a narrow screen.
+        fontSize={query === '' ? undefined : queryFontSize}
         onChangeText={changeQuery}
         onSubmitEditing={() => query.trim() !== '' && openWord(query.trim())}
       />

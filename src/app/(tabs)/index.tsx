@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -6,6 +5,7 @@ import { Banner } from '@/src/lib/components/banner';
 import { IconButton } from '@/src/lib/components/icon-button';
 import { ConversionCard } from '@/src/lib/components/keyboard/conversion-card';
 import { KeyboardPanel } from '@/src/lib/components/keyboard/keyboard-panel';
+import { openScreen } from '@/src/lib/components/open-screen';
 import { Screen } from '@/src/lib/components/screen';
 import { TabHeader } from '@/src/lib/components/screen-header';
 import { ScrollBody } from '@/src/lib/components/scroll-body';
@@ -50,7 +50,7 @@ function TranslateContent(): ReactElement {
         <IconButton
           icon="history"
           label={t('history.title')}
-          onPress={() => router.push('/history')}
+          onPress={() => openScreen('/history')}
         />
       </TabHeader>
       <ScrollBody>

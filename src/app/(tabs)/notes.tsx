@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/lib/components/button';
@@ -6,6 +5,7 @@ import { EmptyState } from '@/src/lib/components/empty-state';
 import { IconButton } from '@/src/lib/components/icon-button';
 import { ColorFilter } from '@/src/lib/components/notes/color-filter';
 import { NoteGrid } from '@/src/lib/components/notes/note-grid';
+import { openScreen } from '@/src/lib/components/open-screen';
 import { Screen } from '@/src/lib/components/screen';
 import { TabHeader } from '@/src/lib/components/screen-header';
 import { ScrollBody } from '@/src/lib/components/scroll-body';
@@ -27,7 +27,7 @@ export default function NotesScreen(): ReactElement {
   function createNote(): void {
     // The new note must be visible in the grid when the editor closes.
     setColor(null);
-    router.push({ pathname: '/note/[id]', params: { id: createId() } });
+    openScreen({ pathname: '/note/[id]', params: { id: createId() } });
   }
 
   return (

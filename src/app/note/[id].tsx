@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { ConfirmDialog } from '@/src/lib/components/confirm-dialog';
 import { IconButton } from '@/src/lib/components/icon-button';
 import { KeyboardPanel } from '@/src/lib/components/keyboard/keyboard-panel';
@@ -12,6 +12,7 @@ import { NoteFields, type NoteField } from '@/src/lib/components/notes/note-fiel
 import { Screen } from '@/src/lib/components/screen';
 import { navigateBack, StackHeader } from '@/src/lib/components/screen-header';
 import { isNoteEmpty } from '@/src/lib/data/notes';
+import { useKeyboardHeight } from '@/src/lib/hooks/use-keyboard-height';
 import { useNoteEditor } from '@/src/lib/hooks/use-note-editor';
 import { usePhoneticKeyboard } from '@/src/lib/hooks/use-phonetic-keyboard';
 import { useTextActions } from '@/src/lib/hooks/use-text-actions';
@@ -21,6 +22,7 @@ export default function NoteEditorScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { content, edit, deleteNote } = useNoteEditor(id);
   const { shareText } = useTextActions();
+  const isSystemKeyboardOpen = useKeyboardHeight() > 0;
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const [activeField, setActiveField] = useState<NoteField>('body');
   const keyboard = usePhoneticKeyboard(content[activeField], (text) =>
@@ -35,6 +37,13 @@ export default function NoteEditorScreen(): ReactElement {
   return (
     <Screen backgroundClassName={NOTE_BACKGROUNDS[content.color]}>
       <StackHeader>
+        {isSystemKeyboardOpen && (
+          <IconButton
+            icon="check"
+            label={t('notes.hideKeyboard')}
+            onPress={() => Keyboard.dismiss()}
+          />
+        )}
         <KeyboardToggle keyboard={keyboard} />
         <IconButton
           icon="share-variant"

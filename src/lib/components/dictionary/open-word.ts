@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
-import { Keyboard } from 'react-native';
+import { openScreen } from '../open-screen';
 
 /** Opens Word Detail for an English or Gujarati word, in any inflected form. */
 export function openWord(text: string): void {
-  Keyboard.dismiss();
-  router.push({ pathname: '/word', params: { text } });
+  openScreen({ pathname: '/word', params: { text } });
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { truncateText } from '@/common/text/truncate-text';
 import type { Note } from '@/src/lib/data/notes';
 import { useFormatters } from '@/src/lib/hooks/use-formatters';
 import { AppText, ContentText } from '../app-text';
+import { openScreen } from '../open-screen';
 import { Touchable } from '../touchable';
 import { NOTE_BACKGROUNDS } from './note-backgrounds';
 
@@ -21,7 +21,7 @@ export function NoteCard({ note }: { note: Note }): ReactElement {
     <Touchable
       testID="note-card"
       accessibilityHint={t(`notes.colors.${note.color}`)}
-      onPress={() => router.push({ pathname: '/note/[id]', params: { id: note.id } })}
+      onPress={() => openScreen({ pathname: '/note/[id]', params: { id: note.id } })}
       className={`m-[5px] min-h-36 grow gap-0.5 rounded-xl px-3.5 py-3 ${NOTE_BACKGROUNDS[note.color]}`}
     >
       {note.title !== '' && (

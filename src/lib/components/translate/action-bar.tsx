@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../button';
 import { IconButton } from '../icon-button';
+import { openScreen } from '../open-screen';
 
 interface ActionBarProps {
   canTranslate: boolean;
@@ -18,13 +18,13 @@ export function ActionBar({ canTranslate, onTranslate }: ActionBarProps): ReactE
         variant="soft"
         icon="microphone"
         label={t('translate.openVoice')}
-        onPress={() => router.push('/voice')}
+        onPress={() => openScreen('/voice')}
       />
       <IconButton
         variant="soft"
         icon="camera"
         label={t('translate.openScan')}
-        onPress={() => router.push('/scan')}
+        onPress={() => openScreen('/scan')}
       />
       <Button
         isPill

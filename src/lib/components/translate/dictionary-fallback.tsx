@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getSourceLanguage } from '@/common/api/direction';
 import { listWordMeanings } from '@/src/lib/dictionary/word-meanings';
-import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
 import type { TranslateSession } from '@/src/lib/hooks/use-translate-session';
 import type { ApiErrorKind } from '@/src/lib/services/translator-api';
 import { AppText, ContentText } from '../app-text';
@@ -65,7 +64,6 @@ interface DictionaryFallbackProps {
 export function DictionaryFallback({ session, errorKind }: DictionaryFallbackProps): ReactElement {
   const { input, direction, dictionaryMeanings } = session;
   const isOffline = errorKind === 'offline';
-  useAnnouncement(dictionaryMeanings.join(', '));
   const errorCard = (
     <RequestErrorCard errorKind={errorKind} onRetry={() => session.translate('retry')} />
   );

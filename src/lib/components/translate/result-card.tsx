@@ -5,6 +5,7 @@ import type { Direction } from '@/common/api/contract';
 import { getTargetLanguage } from '@/common/api/direction';
 import { findMissingNumbers } from '@/common/text/digits';
 import type { Translation } from '@/src/lib/data/history';
+import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
 import { LANGUAGE_NAMES } from '@/src/lib/i18n';
 import { usePalette } from '@/src/lib/theme/theme-context';
 import { AppText } from '../app-text';
@@ -73,6 +74,7 @@ export function ResultCard({
     () => findMissingNumbers(sourceText, resultText),
     [sourceText, resultText],
   );
+  useAnnouncement(isStale ? undefined : resultText);
   const opacity = isStale ? 0.45 : 1;
   const spinner = (
     <ActivityIndicator aria-label={t('translate.translating')} color={palette.accent} />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_TEXT_LENGTH } from '@/common/api/contract';
-import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
 import type { TranslateSession } from '@/src/lib/hooks/use-translate-session';
 import { MessageCard } from '../message-card';
 import { DictionaryFallback } from './dictionary-fallback';
@@ -12,7 +11,6 @@ import { WelcomeState } from './welcome-state';
 export function TranslateOutput({ session }: { session: TranslateSession }): ReactElement {
   const { t } = useTranslation();
   const { input, direction, result, errorKind } = session;
-  useAnnouncement(result?.resultText);
 
   if (session.isTooLong) {
     const count = session.characterCount - MAX_TEXT_LENGTH;
