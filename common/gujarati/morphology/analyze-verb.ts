@@ -31,6 +31,9 @@ interface ParadigmCell {
 const MAXIMUM_SUFFIX_LENGTH = 5;
 /** One stem of each kind that spells suffixes differently: consonant, ા, other vowel. */
 const MODEL_STEMS = ['કર', 'ગા', 'જો'];
+const FIRST_PERSON_PLURAL_AGREEMENTS = VERB_AGREEMENTS.filter(
+  ({ person, isPlural }) => person === 1 && isPlural,
+);
 
 function listParadigmCells(form: VerbForm): ParadigmCell[] {
   const cells = new Map<string, ParadigmCell>();
@@ -91,14 +94,22 @@ function indexIrregularForms(): Map<string, VerbReading[]> {
 const CELLS_BY_SPELLING = indexCellsBySpelling();
 const IRREGULAR_FORMS = indexIrregularForms();
 
+/** Returns the readings of a first-person plural future in -શું, which is built like -શો: રાખશું. */
+function analyzeShortFuture(word: string, analyze: (word: string) => VerbReading[]): VerbReading[] {
+  if (!word.endsWith('શું')) return [];
+  return analyze(word.replace(/ું$/, 'ો'))
+    .filter(({ form }) => form === 'future')
+    .map((reading) => ({ ...reading, agreements: FIRST_PERSON_PLURAL_AGREEMENTS }));
+}
+
 /** Returns the readings of `word` as a form of an irregular verb. These are certain to be words. */
 export function analyzeIrregularVerb(word: string): VerbReading[] {
-  return IRREGULAR_FORMS.get(word) ?? [];
+  return IRREGULAR_FORMS.get(word) ?? analyzeShortFuture(word, analyzeIrregularVerb);
 }
 
 /** Returns each regular verb form that is spelled `word`, longest suffix first. */
 export function analyzeRegularVerb(word: string): VerbReading[] {
-  const readings: VerbReading[] = [];
+  const readings = analyzeShortFuture(word, analyzeRegularVerb);
   for (let length = Math.min(MAXIMUM_SUFFIX_LENGTH, word.length - 2); length >= 0; length--) {
     const stem = word.slice(0, word.length - length);
     const infinitive = stem + INFINITIVE_ENDING;

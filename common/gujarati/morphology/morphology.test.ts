@@ -46,6 +46,8 @@ test.each(['કરવું', 'ગાવું', 'જવું', 'લેવુ�
 test.each([
   ['વાપરવું', 'passive', 'વપરાવું'],
   ['જોવું', 'passive', 'જોવાવું'],
+  ['બનાવવું', 'passive', 'બનાવાવું'],
+  ['સ્વીકારવું', 'passive', 'સ્વીકારાવું'],
   ['કરવું', 'causative', 'કરાવવું'],
   ['ખાવું', 'causative', 'ખવડાવવું'],
 ] as const)('derives from %s the %s', (infinitive, derivation, expected) => {
@@ -100,6 +102,35 @@ test.each([
   ['નહીં', 'નહિ'],
   ['ડૉક્ટર', 'ડોક્ટર'],
   ['સેન્ટર', 'સેંટર'],
+  ['શુધ્ધ', 'શુદ્ધ'],
+  ['પથ્થર', 'પત્થર'],
+  ['દ્રશ્ય', 'દૃશ્ય'],
+  ['હ્રદય', 'હૃદય'],
+  ['પ્રવૃતિ', 'પ્રવૃત્તિ'],
+  ['જયારે', 'જ્યારે'],
+  ['પ્રોજેકટ', 'પ્રોજેક્ટ'],
+  ['જલ્દી', 'જલદી'],
+  ['અદભુત', 'અદ્ભુત'],
+  ['વ્હાલું', 'વહાલું'],
+  ['યથાવત', 'યથાવત્'],
 ])('gives %s and %s one spelling key', (first, second) => {
   expect(createSpellingKey(first)).toBe(createSpellingKey(second));
+});
+
+test.each([
+  ['દિન', 'દાન'],
+  ['કર્મ', 'કરમ'],
+  ['સત્તા', 'સતા'],
+])('gives %s and %s different spelling keys', (first, second) => {
+  expect(createSpellingKey(first)).not.toBe(createSpellingKey(second));
+});
+
+test.each([
+  ['રાખશું', 'રાખવું'],
+  ['જશું', 'જવું'],
+])('analyses %s as a first-person plural future', (word, baseForm) => {
+  const agreements = VERB_AGREEMENTS.filter(({ person, isPlural }) => person === 1 && isPlural);
+  expect(analyzeGujaratiWord(word)).toContainEqual(
+    expect.objectContaining({ baseForm, form: 'future', agreements }),
+  );
 });
