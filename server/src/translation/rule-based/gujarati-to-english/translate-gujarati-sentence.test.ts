@@ -12,6 +12,7 @@ const ROWS_BY_TOPIC: Record<string, Row[]> = {
     ['હું રોજ દોડતો હતો.', 'I used to run every day.'],
     ['તેઓ ત્રણ વર્ષથી અહીં કામ કરે છે.', 'They have been working here for three years.'],
     ['હું તમારી રાહ જોઉં છું.', 'I am waiting for you.'],
+    ['હું કાલે આવ્યો હતો.', 'I came yesterday.'],
     ['બારી તૂટેલી છે.', 'The window is broken.'],
     ['મંદિર ગામમાં આવેલું છે.', 'The temple is located in the village.'],
     ['તેઓ સૂઈ ગયા હશે.', 'They must have gone to sleep.'],
@@ -84,6 +85,7 @@ const ROWS_BY_TOPIC: Record<string, Row[]> = {
   ],
   comparison: [
     ['ટ્રેન બસ કરતાં સસ્તી છે.', 'The train is cheaper than the bus.'],
+    ['મને આનાથી મોટી થેલી આપો.', 'Give me a bag bigger than this.'],
     ['આ સૌથી ઊંચો પર્વત છે.', 'This is the highest mountain.'],
   ],
   'questions and commands': [
@@ -106,6 +108,7 @@ const ROWS_BY_TOPIC: Record<string, Row[]> = {
     ['મને લાગે છે કે તેઓ આવશે.', 'I think that they will come.'],
     ['બસ આવી છે કે નહીં તે પૂછો.', 'Ask whether the bus has come.'],
     ['જે માણસ ગઈકાલે આવ્યો હતો તે મારો મિત્ર છે.', 'The man who came yesterday is my friend.'],
+    ['હું જે ગામમાં રહું છું ત્યાં બેંક નથી.', 'There is no bank in the village in which I live.'],
     ['મારો ભાઈ, જે દિલ્હીમાં રહે છે, તે ડૉક્ટર છે.', 'My brother, who lives in Delhi, is a doctor.'],
   ],
   'non-finite clauses': [

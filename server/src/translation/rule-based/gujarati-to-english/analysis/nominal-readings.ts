@@ -27,6 +27,7 @@ const MARKED_MODIFIER_COST = 1.2;
 const EXPRESSION_COST = 1.6;
 /** A modifier that is a noun in the genitive, such as ઘરનું, is usually that noun. */
 const GENITIVE_MODIFIER_COST = 1.2;
+const COMMON_WORD_SCORE = 4;
 
 const VARIABLE_CATEGORIES: Category[] = [
   'adjective',
@@ -56,7 +57,13 @@ function getLexicalCost({ lemma, score, category, english }: Sense): number {
   if (category === 'numeral') return PREFERRED_WORD_COST;
   if (category === 'name') return lemma.length > 4 ? NAME_COST : SHORT_NAME_COST;
   const isDescription = lemma.includes(' ') && !english.includes(' ');
-  const isGenitive = category === 'adjective' && lemma.endsWith(GENITIVE) && lemma.length > 4;
+  const isGenitive =
+    category === 'adjective' &&
+    lemma.endsWith(GENITIVE) &&
+    findSenses(lemma.slice(0, -GENITIVE.length)).some(
+      (sense) =>
+        sense.category !== 'adjective' && (sense.score > COMMON_WORD_SCORE || lemma.length > 5),
+    );
   return (
     getSenseCost(score) +
     (isDescription ? EXPRESSION_COST - Math.max(score, 0) / 5 : 0) +

@@ -36,7 +36,7 @@ export function segmentSuffixes(text: string): Segmentation[] {
   const variants =
     standardSpelling === text ? [] : listSegmentations(standardSpelling, MISSPELLED_SUFFIX_COST);
   // The ablative can follow the locative: બારીએથી, ઘરેથી.
-  const ablatives = /[ેએ]થી$/.test(text)
+  const ablatives = /..[ેએ]થી$/.test(text)
     ? ['થી', 'ાથી'].flatMap((ending) =>
         listSegmentations(text.replace(/[ેએ]થી$/, ending), SUFFIX_COST),
       )

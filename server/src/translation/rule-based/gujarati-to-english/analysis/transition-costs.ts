@@ -1,6 +1,7 @@
 import { findVerbSenses } from '../lexicon/verb-index';
 import { isNominalWord } from '../phrases';
 import { COPULA, findAuxiliaryRule } from '../tables/auxiliaries';
+import { RANKED_NOUNS } from '../tables/noun-classes';
 import { DATIVE_POSTPOSITIONS, DEPENDENT_POSTPOSITIONS } from '../tables/postpositions';
 import { CLAUSE_RESUMERS, QUESTION_WORDS } from '../tables/pronouns';
 import { DATIVE, ERGATIVE, GENITIVE, type Category, type Word } from '../tree';
@@ -33,7 +34,9 @@ function canStartNounPhrase(word: Word): boolean {
   return is(word, 'noun', 'name', 'adjective', 'numeral', 'determiner', 'degree');
 }
 
-function getPostpositionCost(previous: Word, { lemma }: Word): number {
+function getPostpositionCost(previous: Word, { lemma, marker }: Word): number {
+  // અગાઉથી and પાછળથી are adverbs, unless a genitive precedes them.
+  if (marker === 'થી' && previous.marker !== GENITIVE) return 1.5;
   if (is(previous, 'verb')) {
     const followsImperfective =
       /^(વખતે|સમયે|પહેલા|છતાં|સાથે|અગાઉ)/.test(lemma) && hasForm(previous, /^imperfective/);
@@ -46,7 +49,7 @@ function getPostpositionCost(previous: Word, { lemma }: Word): number {
   if (lemma === 'સમયે' && !is(previous, 'noun')) return IMPOSSIBLE;
   if (lemma.startsWith('કરતા') && findVerbSenses(`${previous.text} કરવું`).length > 0)
     return is(previous, 'adjective') ? 2 : 0.4;
-  if (previous.text === 'જે') return 2;
+  if (previous.text === 'જે' || (lemma === 'થઈને' && is(previous, 'adjective'))) return 2;
   if (previous.lemma.startsWith('કરતા')) return IMPOSSIBLE;
   if (is(previous, 'postposition')) return lemma === 'થી' || previous.lemma === GENITIVE ? -0.5 : 2;
   if (is(previous, 'particle')) return previous.lemma === 'જ' ? 0 : IMPOSSIBLE;
@@ -90,6 +93,8 @@ function getCostAfter(previous: Word, next: Word): number {
         ? -0.7
         : 2;
     case 'adjective':
+      // ગયું and આવતું are verbs, unless a noun follows.
+      if (/^(ગયું|આવતું)$/.test(previous.lemma) && !canStartNounPhrase(next)) return 2;
       if (is(next, 'noun') || next.lemma === COPULA || next.nounClass === 'time') return -0.4;
       return is(next, 'pronoun', 'adverb') ? 0.5 : 0;
     case 'numeral':
@@ -101,9 +106,14 @@ function getCostAfter(previous: Word, next: Word): number {
       return is(next, 'verb', 'particle') || isBoundary(next) ? -0.4 : 1.5;
     case 'verb':
       return getCostAfterVerb(previous, next);
+    case 'noun':
+      // ખાવાનું is "food", but "eating" before "start" or "stop".
+      return previous.text.endsWith('વાનું') && /^(શરૂ|બંધ|ચાલુ|નક્કી)$/.test(next.text) ? 2 : 0;
     case 'name':
       return is(next, 'name') ? -0.4 : 0;
     case 'postposition':
+      // પહેલા માળે is "on the first floor".
+      if (previous.text === 'પહેલા' && RANKED_NOUNS.has(next.english)) return 2;
       // સહી કરતાં પહેલાં is "before signing", not a comparison.
       return previous.lemma.startsWith('કરતા') && next.lemma.startsWith('પહેલા') ? 2 : 0;
     default:
@@ -142,10 +152,13 @@ function getCostBefore(previous: Word, next: Word): number {
     case 'verb':
       // At the start of a sentence, ચાલો is "come on".
       if (previous.text === '' && next.text === 'ચાલો') return 3;
-      return !is(previous, 'verb') && findVerbSenses(`${previous.text} ${next.lemma}`).length > 0
+      return !is(previous, 'verb', 'punctuation') &&
+        findVerbSenses(`${previous.text} ${next.lemma}`).length > 0
         ? -0.7
         : 0;
     case 'determiner':
+      // નો is the English "no" only at the start of a sign.
+      if (next.lemma === 'નો') return is(previous, 'punctuation') ? 0 : IMPOSSIBLE;
       // After a comma or કે, જે refers back, and is a pronoun.
       return next.lemma === 'જે' && /^(,|કે)$/.test(previous.text) ? 1.5 : 0;
     case 'postposition':

@@ -37,11 +37,7 @@ function isDefinite(phrase: Phrase, role: Role, isMass: boolean, { verb = '' }: 
   const hasAdjective = dependents.some((modifier) => hasCategory(modifier, 'adjective'));
   const isRestricted = dependents.some((modifier) => modifier.marker === GENITIVE || modifier.verb);
   if (role === 'existential' || marker === 'તરીકે' || marker === 'વગર') return false;
-  if (
-    role === 'object' &&
-    (isMass || head.nounClass === 'food') &&
-    dependents.some((modifier) => modifier.head.nounClass === 'food')
-  )
+  if (role === 'object' && dependents.some(({ head: modifier }) => modifier.nounClass === 'food'))
     return false;
   if (role === 'predicate') return isRestricted && !hasAdjective;
   if (role === 'object' && INTRODUCING_VERBS.has(verb)) {

@@ -19,7 +19,7 @@ const DOUBLE_OBJECT_VERBS = parseWordSet(
 const LINKING_VERBS = parseWordSet(`
   be have become seem remain look feel keep make get find show consider stay leave prove sound turn declare`);
 const TIME_ADVERB_PATTERN =
-  /^(today|tomorrow|yesterday|tonight|last |this |now|right now|every day|soon|later|yet|again|so far|these days|earlier|first|for the first)/;
+  /^(today|tomorrow|yesterday|the day|tonight|last |this |now|right now|every day|soon|later|yet|again|so far|these days|earlier|first|for the first)/;
 const MOTION_VERB_PATTERN = /^(go|come|reach|return|take|bring|send|deliver|arrive|walk|drop)\b/;
 const PARTICLE_PATTERN = / (up|down|off|on|out|away|back)$/;
 
@@ -56,6 +56,8 @@ export function renderAdjunct(phrase: Phrase, context: Context): string {
     context.discourse.isApproximate = true;
   if (english === 'oneself') return getReflexive(context);
   if (phrase.head.lemma === 'પછી' && context.verb) return 'later';
+  if (english === 'first' && category === 'adverb' && (context.isPerfect || context.isPast))
+    return context.isPerfect ? 'before' : 'earlier';
   if (english === 'home' && !MOTION_VERB_PATTERN.test(context.verb ?? '')) return 'at home';
   const adverb = category === 'adjective' && context.verb ? convertToAdverb(english) : english;
   const text = (context.isNonAssertive && NON_ASSERTIVE_FORMS.get(adverb)) || adverb;
@@ -88,7 +90,9 @@ export function renderPredicate(predicate: Phrase, roles: Roles, context: Contex
   if (hasCategory(predicate, 'adverb')) return renderModifier(predicate);
   if (!hasCategory(predicate, 'adjective'))
     return renderNounPhrase(predicate, 'predicate', context);
-  const isCompared = roles.adjuncts.some(isComparison);
+  const isCompared = [...roles.adjuncts, predicate.complement].some(
+    (phrase) => phrase && isComparison(phrase),
+  );
   if (!LINKING_VERBS.has(roles.verb)) {
     const adverb = renderAdjunct(predicate, context);
     return isCompared && !/ |er$/.test(adverb)
@@ -130,7 +134,7 @@ function renderObject(object: Phrase, verb: string, context: Context): string {
     ? 'to'
     : verb === 'stop' && hasCategory(object, 'name')
       ? 'at'
-      : OBJECT_PREPOSITIONS.get(verb);
+      : OBJECT_PREPOSITIONS.get(verb.replace(/ (very|a little) /, ' '));
   return joinWords(!object.verb && preposition, text);
 }
 

@@ -146,6 +146,7 @@ function renderFiniteDependent(
 function renderSingleClause(clause: Phrase, context: Context, isModifier: boolean): string {
   if (!clause.verb) return '';
   const roles = assignRoles(clause, clause.verb, {
+    isModifier,
     canOmitSubject:
       Boolean(clause.verb.nonFiniteForm) ||
       (isModifier && !clause.dependents.some(isRelativePhrase)),

@@ -24,6 +24,12 @@ function renderGradedWord({ head, dependents }: Phrase, isCompared: boolean): st
     .filter((other) => hasCategory(other, 'degree'))
     .map(renderModifier);
   const degree = degreeWords.at(-1);
+  // "Very far", but "two kilometres away".
+  if (degree && head.lemma === 'દૂર' && !/^(more|most|less)$/.test(degree))
+    return joinWords(
+      ...degreeWords,
+      /^\S+ \S/.test(degree) && degree !== 'a little' ? 'away' : 'far',
+    );
   if (degree === 'most')
     return joinWords(...degreeWords.slice(0, -1), inflect(head.english, 'superlative'));
   if (
@@ -70,7 +76,11 @@ export function convertToAdverb(adjective: string): string {
     adjective.replace(/le$/, 'ly'),
     `${adjective}ally`,
   ];
-  if (/^(late|hard|high|straight|fast|early|right|near|short|free|low|close)$/.test(adjective))
+  if (
+    /^(expensive|important|fresh|cheap|late|hard|high|straight|fast|early|right|near|short|free|low|close)$/.test(
+      adjective,
+    )
+  )
     return adjective;
   return (
     IRREGULAR_ADVERBS[adjective] ??

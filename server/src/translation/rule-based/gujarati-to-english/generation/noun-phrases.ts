@@ -13,7 +13,7 @@ import { classifyGenitive } from '../transfer/classify-genitive';
 import { GENITIVE, type Phrase } from '../tree';
 import { selectArticle } from './articles';
 import type { Context, Role } from './context';
-import { renderCoordination, renderModifier } from './modifiers';
+import { renderComparedModifier, renderCoordination, renderModifier } from './modifiers';
 import { capitalize, joinWords } from './orthography';
 import { selectPreposition } from './prepositions';
 import { isPlural, renderPronoun, selectPossessorPronoun } from './pronouns';
@@ -91,7 +91,7 @@ function renderDependent(modifier: Phrase, noun: Phrase, context: Context): Noun
   if (modifier.complement) {
     return [
       'postmodifiers',
-      `${renderModifier(modifier)} ${renderGovernedPhrase(modifier.complement, modifier, context)}`,
+      `${renderComparedModifier(modifier, modifier.complement.marker === 'કરતાં')} ${renderGovernedPhrase(modifier.complement, modifier, context)}`,
     ];
   }
   if (hasCategory(modifier, 'determiner'))
@@ -157,8 +157,9 @@ function reorderDeterminers(text: string): string {
   return text
     .replace(/^an other\b/, 'another')
     .replace(
-      /^(?:an?|the) so (\S+)/,
-      (_, word: string) => `such ${getIndefiniteArticle(word)} ${word}`,
+      /^(?:an?|the) (so|how) (\S+)/,
+      (_, degree: string, word: string) =>
+        `${degree === 'so' ? 'such' : 'what'} ${getIndefiniteArticle(word)} ${word}`,
     )
     .replace(/^(?:more|other) (two|three|four|five|\d+) /, '$1 more ');
 }

@@ -73,7 +73,11 @@ function renderSubject(roles: Roles, style: ClauseStyle, context: Context): Subj
     return { text: pronoun, pronoun };
   }
   const thirdPersonPronoun = selectThirdPerson(roles, context);
-  const subjectContext = { ...context, isNonAssertive: style.isQuestion, thirdPersonPronoun };
+  const subjectContext = {
+    ...context,
+    isNonAssertive: style.isQuestion || style.isCondition,
+    thirdPersonPronoun,
+  };
   const text = renderNounPhrase(subject, isExistential ? 'existential' : 'subject', subjectContext);
   const negativeText = features.isNegative ? negateSubject(text, isExistential) : undefined;
   return {

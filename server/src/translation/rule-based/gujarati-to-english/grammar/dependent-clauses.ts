@@ -50,6 +50,8 @@ function belongsToMainClause(stack: Phrase[], phrase: Phrase, clause: Phrase): b
   }
   if (!isDirectNominal(phrase)) return false;
   if (hasCategory(phrase, 'pronoun')) return isAnimate(phrase);
+  const isMotion = /^(જવું|આવવું|પહોંચવું|ફરવું)$/.test(clause.head.lemma) && clause.dependents.length === 0;
+  if (isMotion && hasCategory(phrase, 'name') && phrase.head.nounClass !== 'person') return false;
   const isPassiveParticiple = isParticiple && form === 'perfective' && clause.dependents.length > 0;
   const hasObject = clause.dependents.filter(isDirectNominal).length > 1;
   return (

@@ -9,6 +9,7 @@ import {
   isTime,
 } from '../phrases';
 import { MEASURE_NOUNS, MONTHS, TIME_UNITS } from '../tables/noun-classes';
+import { GRADED_ADJECTIVES } from '../tables/postpositions';
 import { CORRELATIVE_PRONOUNS } from '../tables/pronouns';
 import { ERGATIVE, GENITIVE, type Phrase } from '../tree';
 
@@ -151,6 +152,13 @@ export function attachDegreeWords(stack: Phrase[], modifier: Phrase): Phrase {
 /** Moves the phrase that an adjective governs into it: દિલ્હીમાં | આવેલું, "located in Delhi". */
 export function attachComplement(stack: Phrase[], adjective: Phrase): Phrase {
   const top = stack.at(-1);
+  const isCompared =
+    top?.marker.startsWith('કરતા') ||
+    (top?.marker === 'થી' && GRADED_ADJECTIVES.has(adjective.head.english) && !isTime(top));
+  if (top && isCompared && !top.verb && !top.hasComma && hasCategory(adjective, 'adjective')) {
+    stack.pop();
+    return { ...adjective, complement: { ...top, marker: 'કરતાં' } };
+  }
   const isRelational =
     hasCategory(adjective, 'adjective') &&
     /(ed|present|available|useful|necessary|suitable|made|known|responsible)$/.test(

@@ -20,7 +20,6 @@ export interface Sense {
   english: string;
   score: number;
   gender?: Gender;
-
   nounClass?: NounClass;
   /** The word is listed only as the first part of a conjunct verb. */
   isBound?: boolean;
@@ -111,7 +110,11 @@ function addMeaning(entry: TranslationEntry, meaning: Meaning, rank: number): vo
   const category = CATEGORIES[entry.partOfSpeech];
   if (!category || isCoveredByTables(entry, meaning)) return;
   const { text: lemma, gender } = meaning;
-  const nounClass = NOUN_CLASSES.get(entry.headword) ?? entry.nounClass;
+  const compoundHead = category === 'noun' ? /^\S+ (\S+)$/.exec(entry.headword)?.[1] : undefined;
+  const nounClass =
+    NOUN_CLASSES.get(entry.headword) ??
+    entry.nounClass ??
+    (compoundHead ? getNounClass(compoundHead) : undefined);
   const isInflected = meaning.isPlural && /[ઓો]$/.test(lemma);
   const score = scoreMeaning(entry, rank) - (isInflected ? INFLECTED_MEANING_PENALTY : 0);
   addSense({ lemma, category, english: entry.headword, score, gender, nounClass });

@@ -3,7 +3,7 @@ import type { Category } from '../tree';
 
 const PRONOUNS = parseTable(`
   કંઈ, કંઇ, કાંઈ, કંઈક, કાંઈક, કશું, કશુંક = something; કંઈ પણ, કંઈપણ, કશું પણ, ગમે તે = anything
-  કોઈક = someone; બધું, બધું જ, બધુંય = everything; બધા, બધાં, સૌ, સહુ, દરેક જણ, બધા લોકો = everyone
+  કોઈક = someone; કોઈ બીજું = someone else; બધું, બધું જ, બધુંય = everything; બધા, બધાં, સૌ, સહુ, દરેક જણ, બધા લોકો = everyone
   એકબીજા, એકમેક = each other; તે લોકો, એ લોકો = they; આ બધું = all this; બીજું કોઈ = someone else
   બીજું કંઈ, બીજું કશું = something else; જે કંઈ, જે પણ, જે કંઈ પણ = whatever; જે કોઈ = whoever
   બીજું કોણ = who else; બીજું શું = what else`);
@@ -18,7 +18,8 @@ const DETERMINERS = parseTable(`
   આ જ, એ જ, તે જ = the same; સૌથી વધુ, સૌથી વધારે = the most; બીજું કોઈ = any other
   મોટા ભાગનું, મોટાભાગનું = most; વધુ પડતું, વધારે પડતું = too much; હજી એક, વધુ એક = one more
   હજારો = thousands of; સેંકડો = hundreds of; લાખો = millions of; કરોડો = crores of
-  ડઝનેક = dozens of; અડધું = half`);
+  ડઝનેક = dozens of; અડધું = half
+  નો = no`);
 
 /** Words that modify an adjective, an adverb or a numeral. */
 const DEGREE_WORDS = parseTable(`
@@ -69,7 +70,8 @@ const ADVERBS = parseTable(`
   દિવસમાં બે વાર = twice a day; દિવસમાં એક વાર = once a day; દિવસમાં ત્રણ વાર = three times a day; પગપાળા = on foot
   ધોધમાર = heavily
   થોડી વારમાં, થોડીવારમાં = in a little while; ફરી ક્યારેક = some other time
-  બહારથી = from outside; અંદરથી = from inside; રસ્તામાં = on the way`);
+  બહારથી = from outside; અંદરથી = from inside; રસ્તામાં = on the way
+  કાલે રાત્રે, આવતીકાલે રાત્રે = tomorrow night; ખાલી પેટે, ભૂખ્યા પેટે = on an empty stomach`);
 
 /** The English is empty where the word only resumes an earlier conjunction. */
 const CONJUNCTIONS = parseTable(`
@@ -100,13 +102,16 @@ const INTERJECTIONS = parseTable(`
   તમને મળીને આનંદ થયો = nice to meet you; સ્વાગત છે, પધારો, ભલે પધાર્યા = welcome
   ખબર નહીં, કોને ખબર = I do not know
   આપનું સ્વાગત છે, તમારું સ્વાગત છે, હાર્દિક સ્વાગત છે = welcome
-  શું ચાલે છે = what is going on`);
+  શું ચાલે છે = what is going on
+  ચિંતાની કોઈ વાત નથી = there is nothing to worry about`);
 
 const NUMERALS = parseTable(`
   દોઢ = one and a half; અઢી = two and a half; સાડા = and a half; સવા = and a quarter
   બસો, બસ્સો = two hundred; દોઢસો = one hundred and fifty; અઢીસો = two hundred and fifty
   એક = one
-  પોણા = a quarter less than`);
+  પોણા = a quarter less than
+  ત્રણસો = three hundred; ચારસો = four hundred; પાંચસો = five hundred; છસો, છસ્સો = six hundred
+  સાતસો = seven hundred; આઠસો = eight hundred; નવસો = nine hundred; એકસો = one hundred`);
 
 /** Closed classes. A word in -ું stands for all its agreement forms. */
 export const FUNCTION_WORDS: [Category, ReadonlyMap<string, string>][] = [

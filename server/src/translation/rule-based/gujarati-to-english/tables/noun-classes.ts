@@ -17,7 +17,8 @@ const WORDS_BY_CLASS: [NounClass, Iterable<string>][] = [
   ['time', parseWordSet("time o'clock today tomorrow yesterday morning evening afternoon date")],
   ['event', parseWordSet('meeting class exam match party wedding conference')],
   ['group', parseWordSet('court company government team bank university')],
-  ['person', parseWordSet('people police man woman child baby sir madam staff person')],
+  ['food', parseWordSet('mango orange juice coconut groundnut sugarcane')],
+  ['person', parseWordSet('people police man woman child baby sir madam staff person principal')],
   [
     'location',
     parseWordSet(`school college office hospital market station house home shop airport hotel
@@ -43,7 +44,7 @@ export const INVARIANT_UNITS = parseWordSet("percent o'clock km kg cm mm ml mg d
 /** Nouns that take no article, beyond the uncountable nouns of the shared tables. */
 export const ZERO_ARTICLE_NOUNS = parsePhraseSet(`today, tomorrow, yesterday, o'clock, sir, madam,
   breakfast, lunch, dinner, mom, dad, mum, grandma, grandpa, god, cricket, football, kabaddi, garba, chess, hockey,
-  tennis, golf, tuition, popularity, energy, yoga, time,
+  tennis, golf, juice, pus, hesitation, rest, petrol, tuition, popularity, energy, yoga, time,
   life, nature, love, death, history, science, society, parking, entry, smoking, pain, diabetes,
   cancer, asthma, malaria, jaundice, winter, summer, space, small change, cumin, fennel, tobacco, recruitment, grocery, fishing, diarrhea, diarrhoea, trouble, difficulty, childhood, pregnancy, dengue, constipation,
   treatment, leave, experience, admission, attendance, stress, maths,

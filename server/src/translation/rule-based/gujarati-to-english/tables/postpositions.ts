@@ -50,7 +50,7 @@ export const GOVERNED_PREPOSITIONS = parseTable(`
   make થી, make માંથી, die થી, fear થી = of; sit સામે, stand સામે, be સામે, park સામે = in front of
   talk નું = about; discuss વિશે, discuss પર, discuss અંગે, consider પર=
   upset થી, angry થી, happy થી, satisfied થી, full થી, angry પર, filled થી = with
-  careful થી, beware થી, afraid થી, be afraid થી, aware થી, tired થી, get tired થી, proud પર = of
+  careful થી, beware થી, afraid થી, be afraid થી, aware થી, tired થી, get tired થી, proud પર, be proud પર = of
   key નું, answer નું, solution નું, allergy નું, flight નું, bus નું, train નું, visit નું, trip નું = to
   reason નું, ticket નું, medicine નું, need નું, appointment નું, application નું, order નું = for
   permission નું, demand નું, request નું, receipt નું, bill નું, preparation નું, charge નું = for
@@ -103,10 +103,15 @@ export const INSTRUMENTS = parseTable(`
 
 /** The introducers that an English verb requires. Rows of `verb marker` or `verb form`. */
 export const GOVERNED_INTRODUCERS = parseTable(`
-  help માં, fail માં, be માં, take માં, learn imperfective, know imperfective, take imperfective = to
+  help માં, fail માં, take માં, learn imperfective, know imperfective, take imperfective = to
   teach imperfective, be glad conjunctive, be sorry conjunctive, be surprised conjunctive = to
   want gerund, need gerund, like gerund, try gerund, know gerund = to; be afraid થી = of
   stop થી, prevent થી, stop imperfective, prevent imperfective = from
   avoid થી, see imperfective, hear imperfective, stop infinitive, avoid infinitive =
   leave infinitive, enjoy infinitive, keep infinitive, finish infinitive, quit infinitive =
   consider infinitive, continue infinitive, start infinitive, like infinitive =`);
+
+/** Adjectives before which -થી is "than": મારાથી નાનો. */
+export const GRADED_ADJECTIVES = parseWordSet(
+  'big small good bad long short high low cheap expensive old new',
+);

@@ -97,7 +97,9 @@ export const PREFERRED_NOUNS = parseTable(`
   જીરું = cumin; દીપડો = leopard; કામવાળી = maid; સંકોચ = hesitation; કમળો = jaundice; ઝાડા = diarrhoea
   પંચર = puncture; રોપવે = ropeway; એક્સ રે = X-ray; ઓટીપી = OTP; જીવાત = insects; મોજાં = socks; ચંપલ = slippers
   સેન્ડલ = sandals; ઝઘડો = quarrel; હાલત = condition; ખેતર = field; સરકારી શાળા = government school
-  રેલવે સ્ટેશન = railway station`);
+  રેલવે સ્ટેશન = railway station
+  મા = mother
+  મોડેલ, મૉડેલ, મોડલ = model`);
 
 export const PREFERRED_ADJECTIVES = parseTable(`
   બીજું, અન્ય = other; પહેલું, પ્રથમ = first; ગયું, છેલ્લું, ગત = last; આખું = whole

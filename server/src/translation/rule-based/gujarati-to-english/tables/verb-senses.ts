@@ -37,7 +37,8 @@ const SIMPLE_VERBS = `
   યોજાવું = be held:i; ડંખવું = pinch:t; શોભવું = suit:t; ટપકવું = leak:i; ખરવું = fall out:i; પોસાવું = afford:d
   જીતવું = win:t; ભણાવવું = teach:t; ફૂટવું = break:i
   લગાવવું = apply:t
-  જોડાવું = join:i; ડૂબવું = sink:i; તરવું = swim:h|float:i`;
+  જોડાવું = join:i; ડૂબવું = sink:i; તરવું = swim:h|float:i
+  ભૂલવું = forget:t`;
 
 const COMPLEX_VERBS = `
   લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = go to sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
@@ -100,7 +101,9 @@ const COMPLEX_VERBS = `
   સગાઈ થવું = get engaged:i; ભરતી કરવું = recruit:t; નિરીક્ષણ કરવું = inspect:t
   સાચું બોલવું, સાચું કહેવું = tell the truth:i; વિદેશ જવું = go abroad:i; ખાલી કરવું = vacate:t
   આનંદ હોવું, ખુશી હોવું = be glad:d; શોધ કરવું = discover:t; હસ્તાક્ષર કરવું = sign:+પર|sign:t
-  ઉપયોગમાં લેવું = use:t; પસંદગી કરવું = select:t; ઉદ્ભવ થવું = originate:i; ગોઠવણ કરવું, વ્યવસ્થા કરવું = arrange:t`;
+  ઉપયોગમાં લેવું = use:t; પસંદગી કરવું = select:t; ઉદ્ભવ થવું = originate:i; ગોઠવણ કરવું, વ્યવસ્થા કરવું = arrange:t
+  ભાડે કરવું = hire:t; નામ રાખવું = name:t; નીંદર આવવું = feel sleepy:d; પહેલું આવવું = come first:i
+  ભૂલી જવું = forget:t`;
 
 /** Pairs that the lexicon lists as one verb, but that read better word by word. */
 const LITERAL_PAIRS = `
@@ -142,4 +145,5 @@ export const COLLOCATIONS = parseTable(`
   come down plane, come down flight = land; climb train, climb bus = board; play horn = blow; apply machine = install
   do phone call, do video call = make; give order = place
   close clause, leave clause = stop; choose clause = prefer; break flower = pluck; connect file = attach
-  connect copy, connect document, connect photo = attach`);
+  connect copy, connect document, connect photo = attach
+  come out bus, come out train, come out car, come out flight = leave; stand clause = stop`);

@@ -42,7 +42,12 @@ function resolveModality(features: VerbGroup, subject: Phrase | undefined): Verb
 function supplyObject(roles: Roles, setting: ClauseSetting): Roles {
   const { verb, object, predicate, features, adjuncts } = roles;
   const isComplete =
-    object || predicate || features.isPassive || features.nonFiniteForm || setting.hasComplement;
+    object ||
+    predicate ||
+    features.isPassive ||
+    features.nonFiniteForm ||
+    setting.hasComplement ||
+    setting.isModifier;
   if (isComplete || !OBJECT_REQUIRING_VERBS.has(verb) || adjuncts.some(standsForObject))
     return roles;
   return { ...roles, object: createPhrase(createWord('', 'pronoun', { english: 'it' })) };
@@ -63,7 +68,10 @@ function promoteObject(roles: Roles, { sense }: VerbChoice, setting: ClauseSetti
   if (sense.frame === 'p') return roles;
   if (features.isPassive || isIntransitive(sense)) return promoted;
   const hasImpliedAgent =
-    setting.canOmitSubject || sense.frame.includes('d') || features.modality === 'desire';
+    setting.canOmitSubject ||
+    sense.frame.includes('d') ||
+    features.modality === 'desire' ||
+    (object.head.lemma === 'શું' && !features.modality);
   if (hasImpliedAgent || features.nonFiniteForm) return roles;
   return { ...promoted, features: { ...features, isPassive: true }, isUncertain: true };
 }
@@ -71,7 +79,12 @@ function promoteObject(roles: Roles, { sense }: VerbChoice, setting: ClauseSetti
 function selectCollocation({ verb, object, subject, adjuncts }: Roles): string {
   const { english, nounClass } = (object ?? subject)?.head ?? {};
   const hasClause = !object && adjuncts.at(-1)?.verb?.nonFiniteForm === 'infinitive';
-  const keys = [hasClause && 'clause', english, english?.split(' ').at(-1), nounClass];
+  const keys = [
+    hasClause && 'clause',
+    english,
+    english?.split(' ').at(-1),
+    english !== 'he' && nounClass,
+  ];
   return keys.flatMap((key) => COLLOCATIONS.get(`${verb} ${key}`) ?? [])[0] ?? verb;
 }
 

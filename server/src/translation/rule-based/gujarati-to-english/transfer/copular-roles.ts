@@ -1,4 +1,3 @@
-import { parseWordSet } from '@/common/english/word-list';
 import {
   hasCategory,
   isAnimate,
@@ -9,6 +8,7 @@ import {
   removeMarker,
   removePhrases,
 } from '../phrases';
+import { GRADED_ADJECTIVES } from '../tables/postpositions';
 import { DATIVE, ERGATIVE, GENITIVE, type Phrase, type VerbGroup } from '../tree';
 import { detachSubject } from './detach-phrases';
 import { agreesWithSpeechParticipant } from './find-subject';
@@ -17,10 +17,6 @@ import type { ClauseSetting, Roles } from './roles';
 const DEMONSTRATIVE_PATTERN = /^(this|that|which|what|who)$/;
 const PREDICATIVE_ADVERB_PATTERN =
   /^(here|there|nearby|inside|outside|away|up|down|ahead|behind|on time)$/;
-
-const GRADED_ADJECTIVES = parseWordSet(
-  'big small good bad long short high low cheap expensive old new',
-);
 
 function isDirectNominal(phrase: Phrase): boolean {
   return !phrase.marker && isNominal(phrase);
@@ -131,9 +127,17 @@ function assignSoleNominal(
   )
     return roles;
   if (roles.verb !== 'be') return roles.verb === 'become' ? asPredicate : roles;
-  if (agreesWithSpeechParticipant(roles.features) || isTime(nominal)) return asPredicate;
+  const isExclaimed = nominal.dependents.some(
+    (other) => hasCategory(other, 'adjective') && isQuestionPhrase(other),
+  );
+  if (agreesWithSpeechParticipant(roles.features) || isTime(nominal) || isExclaimed)
+    return asPredicate;
   const question = nominal.dependents.find(({ head }) => head.english === 'what');
-  if (question && findPossessor(nominal)) {
+  if (
+    question &&
+    (findPossessor(nominal) ||
+      /^(difference|problem|reason|price|plan|meaning|matter|solution)$/.test(nominal.head.english))
+  ) {
     const subject = { ...nominal, dependents: removePhrases(nominal.dependents, question) };
     return { ...roles, subject, predicate: question };
   }

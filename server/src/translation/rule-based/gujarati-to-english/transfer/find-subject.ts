@@ -48,7 +48,8 @@ function findMarkedSubject({ phrases, sense, features, isSimple }: Evidence): Ph
   if (isObligation(features)) {
     return agent ?? (features.modality === 'desire' || isIntransitive(sense) ? dative : undefined);
   }
-  if (features.nonFiniteForm || features.isImperative)
+  if (features.isImperative) return agent ?? ergatives.find(({ head }) => head.isPlural);
+  if (features.nonFiniteForm)
     return ergatives.find((phrase) => isAnimate(phrase) && !phrase.head.isGuess);
   if (!features.isPerfective || features.isPassive) return ergatives.find(isPersonalPronoun);
   if (isIntransitive(sense) && hasArgument) return ergatives.find(isPersonalPronoun);

@@ -105,6 +105,19 @@ function convertToNounPhrase(
   };
 }
 
+/** After "જે ગામમાં ...", ત્યાં resumes the noun like તેમાં. */
+function convertLocativeResumer(previous: LinkedSegment, segment: Segment): void {
+  const hasRelative = getClause(previous)?.dependents.some(
+    (phrase) => isRelativePhrase(phrase) && hasCategory(phrase, 'noun'),
+  );
+  const clause = getClause(segment);
+  if (!hasRelative || !clause || segment.conjunctions[0]?.lemma !== 'ત્યાં') return;
+  segment.conjunctions.shift();
+  clause.dependents.unshift(
+    createPhrase(createWord('તે', 'pronoun', { english: 'he', marker: 'માં' })),
+  );
+}
+
 /** Puts a preposed relative clause in the place of the pronoun that resumes it. */
 function mergeRelativeClause(
   previous: LinkedSegment,
@@ -180,6 +193,7 @@ export function linkSegments(segments: Segment[]): LinkedSegment[] {
   const linked: LinkedSegment[] = [];
   for (const segment of segments) {
     const previous = linked.at(-1);
+    if (previous) convertLocativeResumer(previous, segment);
     if (
       previous &&
       mergeRelativeClause(previous, segment, linked.length > 1 && previous.conjunction === '')

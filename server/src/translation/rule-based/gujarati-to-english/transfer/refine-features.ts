@@ -1,4 +1,5 @@
 import { parseWordSet } from '@/common/english/word-list';
+import { parseTable } from '../../parse-table';
 import {
   containsWord,
   isDuration,
@@ -23,7 +24,12 @@ export interface ClauseStyle {
 /** Verbs whose Gujarati simple present usually describes what is going on. */
 const ONGOING_VERBS = parseWordSet('wait rain snow laugh cry search find try bleed leak');
 /** Verbs that do so with a speaker or a hearer as the subject. */
-const ACTIVITY_VERBS = parseWordSet('go come leave do travel make learn send talk call bring plan');
+const ACTIVITY_VERBS = parseWordSet(
+  'go come leave do travel make learn send talk ask joke call bring plan',
+);
+const PAST_DAYS = parseTable(`
+  કાલે = yesterday; કાલે રાત્રે = last night; કાલે સવારે = yesterday morning
+  કાલે સાંજે = yesterday evening; પરમ દિવસે = the day before yesterday`);
 const CURRENT_TIME_PATTERN =
   /^(now|right now|today|tonight|still|currently|these days|tomorrow|this (morning|evening|afternoon))$/;
 const HABITUAL_PATTERN = /^(always|usually|often|sometimes|ever|every|every day|mostly|generally)$/;
@@ -51,7 +57,7 @@ function isOngoing(roles: Roles, style: ClauseStyle): boolean {
       Boolean(features.isHabitual) &&
       (Boolean(style.isCondition) || ONGOING_VERBS.has(verb) || ACTIVITY_VERBS.has(verb))
     );
-  if (features.tense !== 'present' || style.isCondition) return false;
+  if (features.tense !== 'present' || style.isCondition || style.followsCondition) return false;
   const isParticipant = hasPerson(roles, 1) || hasPerson(roles, 2);
   if (/^(look|seem|get|forget|be available)$/.test(verb)) return false;
   const isBrokenDown = Boolean(features.isNegative) && verb === 'work' && !isParticipant;
@@ -130,8 +136,21 @@ function refineMood(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
   return {};
 }
 
+/** કાલે is "tomorrow" or "yesterday", by the tense of its clause. */
+function resolveRelativeDays(roles: Roles): Roles {
+  const { tense, isPerfect, modality } = roles.features;
+  if ((tense !== 'past' && !isPerfect) || tense === 'future' || modality === 'intention')
+    return roles;
+  const adjuncts = roles.adjuncts.map((phrase) => {
+    const english = PAST_DAYS.get(phrase.head.lemma);
+    return english ? { ...phrase, head: { ...phrase.head, english } } : phrase;
+  });
+  return { ...roles, adjuncts };
+}
+
 /** Adjusts tense, aspect and mood to English usage, which depends on the rest of the clause. */
-export function refineFeatures(source: Roles, style: ClauseStyle): Roles {
+export function refineFeatures(roles: Roles, style: ClauseStyle): Roles {
+  const source = resolveRelativeDays(roles);
   const features = {
     ...source.features,
     ...refineAspect(source, style),

@@ -30,7 +30,9 @@ const CAUSATIVE_VERBS = parseTable('happen, climb = cause; decrease = reduce; in
 /** તમાકુથી કેન્સર થાય છે, "tobacco causes cancer". */
 function promoteCause(roles: Roles): Roles | undefined {
   const verb = CAUSATIVE_VERBS.get(roles.verb);
-  const cause = roles.adjuncts.find((phrase) => phrase.marker === 'થી' && !isTime(phrase));
+  const cause = roles.adjuncts.find(
+    (phrase) => phrase.marker === 'થી' && !isTime(phrase) && !isAnimate(phrase),
+  );
 
   if (!verb || !cause || !roles.subject || roles.object || hasCategory(cause, 'name', 'adverb'))
     return undefined;
@@ -57,6 +59,9 @@ function convertOccurrence(roles: Roles): Roles | undefined {
     !hasCategory(subject, 'noun')
   )
     return undefined;
+  // કેટલા રૂપિયા થશે, "how many rupees will it be".
+  if (subject.head.english === 'rupee')
+    return { ...roles, verb: 'be', subject: undefined, predicate: subject };
   const isDefinite = subject.dependents.some(
     (other) => other.marker === GENITIVE || /^(this|that|which)$/.test(other.head.english),
   );
@@ -98,7 +103,7 @@ function convertInability(roles: Roles): Roles | undefined {
   const agent = adjuncts.find(
     (phrase) => phrase.marker === 'થી' && isPersonalPronoun(phrase) && phrase.head.english !== 'he',
   );
-  if (!agent || !features.isPassive) return undefined;
+  if (!agent || (!features.isPassive && roles.verb !== 'happen')) return undefined;
   const active: VerbGroup = {
     ...features,
     isPassive: false,
@@ -109,6 +114,7 @@ function convertInability(roles: Roles): Roles | undefined {
   };
   return {
     ...roles,
+    verb: roles.verb.replace('happen', 'do'),
     features: active,
     subject: removeMarker(agent),
     object: subject,

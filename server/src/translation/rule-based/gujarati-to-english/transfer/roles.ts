@@ -24,4 +24,6 @@ export interface ClauseSetting {
   hasComplement?: boolean;
   /** An earlier clause supplies the subject. */
   canOmitSubject?: boolean;
+  /** The clause modifies a noun, which can be its object. */
+  isModifier?: boolean;
 }
