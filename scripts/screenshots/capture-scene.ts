@@ -2,7 +2,8 @@ import type { Browser } from 'playwright-core';
 import { createI18n } from '@/src/lib/i18n';
 import type { Scene } from './scene';
 
-const ANIMATION_SETTLE_MS = 700;
+/** Longer than an animation, and than the typing pause that starts a translation. */
+const SETTLE_DELAY_MS = 1200;
 const LOAD_TIMEOUT_MS = 300_000;
 
 const SIZES = [
@@ -32,8 +33,13 @@ export async function captureScene(
   appUrl: string,
   scene: Scene,
   { viewport, theme, language, textSize }: Variant,
+  deviceScaleFactor: number,
 ): Promise<Capture> {
-  const context = await browser.newContext({ viewport, permissions: ['camera', 'microphone'] });
+  const context = await browser.newContext({
+    viewport,
+    deviceScaleFactor,
+    permissions: ['camera', 'microphone'],
+  });
   const page = await context.newPage();
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.message));
@@ -60,7 +66,7 @@ export async function captureScene(
   } catch (error) {
     errors.push(String(error));
   }
-  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
   const image = await page.screenshot();
   await context.close();
   return { image, errors };

@@ -31,14 +31,17 @@ test('English output is spoken at the chosen rate', async () => {
   );
 });
 
-test('a second tap stops speech', async () => {
+test.each([
+  ['Stop', 'button'],
+  ['Notes', 'tab'],
+])('a tap on %s stops speech', async (name, role) => {
   const services = createServices();
   services.speechSynthesizer.speak.mockReturnValue(new Promise(() => {}));
   await renderEnglishResult(services);
   await press('Speak');
   services.speechSynthesizer.stop.mockClear();
 
-  await press('Stop');
+  await press(name, role);
 
   expect(services.speechSynthesizer.stop).toHaveBeenCalledTimes(1);
 });

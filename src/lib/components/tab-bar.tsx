@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewProps } from 'react-native';
 import { useKeyboardHeight } from '@/src/lib/hooks/use-keyboard-height';
+import { useSpeech } from '@/src/lib/hooks/use-speech';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Touchable } from './touchable';
@@ -24,7 +25,14 @@ const ROLE_PROPS: ViewProps =
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
+  const { speakingText, stop } = useSpeech();
   if (useKeyboardHeight() > 0) return null;
+
+  /** A tab stays mounted when it is left, so its speech would continue with Stop out of sight. */
+  function selectTab(routeName: string): void {
+    if (speakingText !== null) stop();
+    navigation.navigate(routeName);
+  }
 
   return (
     <View {...ROLE_PROPS} className="flex-row bg-surface" style={{ paddingBottom: insets.bottom }}>
@@ -37,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-selected={isSelected}
             accessibilityLabel={t(titleKey)}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => selectTab(routeName)}
             className="min-h-14 flex-1 items-center pb-1 pt-2"
           >
             <Icon name={icon} size={26} color={color} />
