@@ -96,6 +96,8 @@ const ROWS_BY_TOPIC: Record<string, Row[]> = {
     ['તમે ચા પીશો કે કોફી?', 'Will you drink tea or coffee?'],
     ['કૃપા કરીને ધીમે બોલો.', 'Please speak slowly.'],
     ['અહીં ધૂમ્રપાન કરવું નહીં.', 'Do not smoke here.'],
+    ['કોઈને ન કહેતો.', 'Do not tell anyone.'],
+    ['અરજી કેવી રીતે કરવી?', 'How should I apply?'],
     ['મને માફ કરી દે.', 'Forgive me.'],
     ['ચાલો, ઘરે જઈએ.', "Let's go home."],
     ['મને સ્ટેશન લઈ જાઓ.', 'Take me to the station.'],

@@ -16,7 +16,7 @@ import type { Context, Role } from './context';
 /** Verbs whose object is usually new to the hearer. */
 const INTRODUCING_VERBS = parseWordSet(`
   have need want get buy make give take bring write build create find send book order become
-  provide keep wear show cause call hire rent look play develop form`);
+  provide wear show cause call hire rent look play develop form`);
 const DEFINITE_MODIFIER_PATTERN =
   /^(first|second|third|(four|fif|six|seven|eigh|nin|ten|eleven|twelf|\w+teen|\w+tie)th|last|next|same|whole|entire|main|only|previous|following|right|left|wrong|best|\d+(st|nd|rd|th))$/;
 const DEFINITE_NAME_PATTERN =

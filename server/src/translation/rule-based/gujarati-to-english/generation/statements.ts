@@ -41,7 +41,9 @@ function negateSubject(text: string, isExistential: boolean | undefined): string
   const [first = '', ...others] = text.split(' ');
   const negativeForm = NEGATIVE_FORMS.get(first);
   if (negativeForm) return joinWords(negativeForm, ...others);
-  return isExistential ? joinWords('no', /^an?$/.test(first) ? '' : first, ...others) : undefined;
+  return isExistential && first !== 'enough'
+    ? joinWords('no', /^an?$/.test(first) ? '' : first, ...others)
+    : undefined;
 }
 
 /** Moves a clause that is the subject of an adjective to the end: "it is safe to travel". */

@@ -41,7 +41,7 @@ export function selectThirdPerson(
 
 /** Returns the pronoun for a subject that the source leaves out. */
 export function inferSubject(
-  { features, verb, object }: Roles,
+  { features, verb, object, predicate }: Roles,
   context: Context,
   isQuestion: boolean,
 ): string {
@@ -50,10 +50,12 @@ export function inferSubject(
   if (agreements.every(({ person }) => person === 2)) return 'you';
   // આવીશ is both "I will come" and "will you come".
   if (agreements.every(({ person }) => person < 3)) return isQuestion ? 'you' : 'I';
+  const { subjectPronoun } = context.discourse;
+  if (subjectPronoun && HUMAN_ADJECTIVES.has(predicate?.head.english ?? '')) return subjectPronoun;
   if (IMPERSONAL_VERBS.has(verb.split(' ')[0] ?? '') || features.isPassive || verb === 'rain')
     return 'it';
   if (verb === 'take' && object?.head.nounClass === 'time') return 'it';
-  if (context.discourse.subjectPronoun) return context.discourse.subjectPronoun;
+  if (subjectPronoun) return subjectPronoun;
   context.discourse.isApproximate = true;
   if (context.discourse.isNarrative && !isQuestion) return features.modality ? 'it' : 'they';
   if (isQuestion || features.modality === 'obligation' || features.modality === 'advice')

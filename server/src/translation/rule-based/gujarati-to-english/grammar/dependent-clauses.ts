@@ -41,12 +41,7 @@ function belongsToMainClause(stack: Phrase[], phrase: Phrase, clause: Phrase): b
     );
   if (isTime(phrase) || hasCategory(phrase, 'adverb')) {
     const isSetting = isTime(phrase) || SENTENCE_ADVERB_PATTERN.test(phrase.head.english);
-    return (
-      isSetting &&
-      isFirst &&
-      (clause.dependents.length > 0 ||
-        Boolean(isParticiple && form === 'perfective' && !phrase.marker))
-    );
+    return isSetting && isFirst && clause.dependents.length > 0;
   }
   if (!isDirectNominal(phrase)) return false;
   if (hasCategory(phrase, 'pronoun')) return isAnimate(phrase);

@@ -1,5 +1,6 @@
 import { convertToPronoun, createPhrase, createWord, hasCategory } from '../phrases';
 import { MONTHS, WEEKDAYS } from '../tables/noun-classes';
+import { DIRECTIONS } from '../tables/postpositions';
 import { CLAUSE_RESUMERS } from '../tables/pronouns';
 import { GENITIVE, type Phrase, type Segment, type Word } from '../tree';
 import {
@@ -150,11 +151,10 @@ function shiftModifier(state: ParserState, phrase: Phrase, next: Phrase | undefi
 }
 
 function shiftNoun({ stack }: ParserState, noun: Phrase, next: Phrase | undefined): void {
-  const phrase = attachModifiers(
-    stack,
-    noun,
-    noun.marker !== '' || hasCategory(next, 'postposition'),
-  );
+  // A word of direction can also be an adverb: મારો સામાન ઉપર મૂકો.
+  const takesPostposition =
+    hasCategory(next, 'postposition') && !DIRECTIONS.has(next?.head.lemma ?? '');
+  const phrase = attachModifiers(stack, noun, noun.marker !== '' || takesPostposition);
   const top = stack.at(-1);
   if (
     top?.marker === 'થી' &&

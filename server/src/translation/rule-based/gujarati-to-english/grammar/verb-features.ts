@@ -90,7 +90,7 @@ function applyFiniteForm(group: VerbGroup, verb: Word): void {
     group.isPerfective = true;
     group.tense = 'past';
   } else if (form === 'imperfective') {
-    if (group.isNegative && /ાં?$/.test(verb.text)) group.isImperative = true;
+    if (group.isNegative) group.isImperative = true;
     else group.tense = 'past';
   } else if (form === 'present' && !isSecondPerson)
     group.isSubjunctive = !group.modality && verb.lemma !== NECESSITY_VERB;

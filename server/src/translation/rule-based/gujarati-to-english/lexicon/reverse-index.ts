@@ -109,7 +109,9 @@ function isCoveredByTables(
 function addMeaning(entry: TranslationEntry, meaning: Meaning, rank: number): void {
   const category = CATEGORIES[entry.partOfSpeech];
   if (!category || isCoveredByTables(entry, meaning)) return;
-  const { text: lemma, gender } = meaning;
+  const lemma = meaning.text;
+  // Agreement shows no number for a noun that is always plural, such as લગ્ન.
+  const gender = meaning.isPlural ? undefined : meaning.gender;
   const compoundHead = category === 'noun' ? /^\S+ (\S+)$/.exec(entry.headword)?.[1] : undefined;
   const nounClass =
     NOUN_CLASSES.get(entry.headword) ??

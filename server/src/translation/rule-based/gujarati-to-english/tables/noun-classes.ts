@@ -17,6 +17,8 @@ const WORDS_BY_CLASS: [NounClass, Iterable<string>][] = [
   ['time', parseWordSet("time o'clock today tomorrow yesterday morning evening afternoon date")],
   ['event', parseWordSet('meeting class exam match party wedding conference')],
   ['group', parseWordSet('court company government team bank university')],
+  // WordNet lists these first as persons or animals.
+  ['event', parseWordSet('cricket charger printer cooker mixer calculator')],
   ['food', parseWordSet('mango orange juice coconut groundnut sugarcane')],
   ['person', parseWordSet('people police man woman child baby sir madam staff person principal')],
   [

@@ -46,7 +46,7 @@ export const GOVERNED_PREPOSITIONS = parseTable(`
   translate માં, convert માં, divide માં, turn માં, change માં, transform માં, fall માં = into
   look સામે, look તરફ, arrive એ, arrive પર, laugh પર = at; get off થી, get off માંથી =
   fill થી, cover થી, cut થી, wash થી, write થી, eat થી, clean થી, keep પાસે, agree થી = with
-  pay થી, travel થી, go થી, affect થી, surround થી, cause થી, know થી = by; pass માંથી = through
+  pay થી, affect થી, surround થી, cause થી, know થી = by; pass માંથી = through
   make થી, make માંથી, die થી, fear થી = of; sit સામે, stand સામે, be સામે, park સામે = in front of
   talk નું = about; discuss વિશે, discuss પર, discuss અંગે, consider પર=
   upset થી, angry થી, happy થી, satisfied થી, full થી, angry પર, filled થી = with
@@ -57,7 +57,8 @@ export const GOVERNED_PREPOSITIONS = parseTable(`
   congratulations બદલ, congratulations માટે, impact નું, ban નું, spend માં, spend પાછળ = on
   bring માં, welcome માં, similar જેવું, similar સાથે, married સાથે, connected સાથે, close નું = to
   prefer કરતાં, prefer કરતા, postpone પર, postpone સુધી = to
-  join સાથે, accuse પર, support ને =`);
+  join સાથે, accuse પર, support ને =
+  go around આસપાસ, go around ફરતે =`);
 
 /** The preposition before the object of an English verb that takes no direct object. */
 export const OBJECT_PREPOSITIONS = parseTable(`
@@ -114,4 +115,9 @@ export const GOVERNED_INTRODUCERS = parseTable(`
 /** Adjectives before which -થી is "than": મારાથી નાનો. */
 export const GRADED_ADJECTIVES = parseWordSet(
   'big small good bad long short high low cheap expensive old new',
+);
+
+/** Postpositions that are also adverbs of direction. */
+export const DIRECTIONS = parseTable(
+  'નીચે = down; ઉપર = up; બહાર = out; અંદર = inside; સાથે = along; પાછળ = behind; આગળ = forward',
 );

@@ -99,7 +99,9 @@ export const PREFERRED_NOUNS = parseTable(`
   સેન્ડલ = sandals; ઝઘડો = quarrel; હાલત = condition; ખેતર = field; સરકારી શાળા = government school
   રેલવે સ્ટેશન = railway station
   મા = mother
-  મોડેલ, મૉડેલ, મોડલ = model`);
+  મોડેલ, મૉડેલ, મોડલ = model
+  વૃદ્ધ = elderly person; શાકવાળો = vegetable seller
+  કમ્પ્યુટર, કોમ્પ્યુટર = computer`);
 
 export const PREFERRED_ADJECTIVES = parseTable(`
   બીજું, અન્ય = other; પહેલું, પ્રથમ = first; ગયું, છેલ્લું, ગત = last; આખું = whole

@@ -44,12 +44,12 @@ const COMPLEX_VERBS = `
   લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = go to sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
   કાપી નાખવું = cut off:t; તોડી નાખવું = break:t; આવી જવું = come:h|arrive:i; મરી જવું = die:i
   પસંદ કરવું = choose:t; પસંદ હોવું, પસંદ આવવું, પસંદ પડવું = like:d; દાખલ કરવું = admit:t
-  દાખલ થવું = enter:i; જાણ કરવું = inform:+ને; જરૂર હોવું, જરૂર પડવું, જરૂરિયાત હોવું = need:d
+  દાખલ થવું = enter:+માં|be admitted:i; જાણ કરવું = inform:+ને; જરૂર હોવું, જરૂર પડવું, જરૂરિયાત હોવું = need:d
   ખબર હોવું, જાણ હોવું = know:d; ખબર પડવું = find out:d; યાદ હોવું, યાદ રહેવું = remember:d
   યાદ આવવું = miss:d; યાદ રાખવું = remember:t; યાદ કરવું = remember:t; આશા હોવું, આશા રાખવું = hope:d
   ભૂખ લાગવું = be hungry:d; તરસ લાગવું = be thirsty:d; થાક લાગવું = feel tired:d
   ઠંડી લાગવું = feel cold:d; ગરમી લાગવું = feel hot:d; ડર લાગવું, બીક લાગવું = be afraid:d
-  ઊંઘ આવવું = sleep:d; ચક્કર આવવું = feel dizzy:d; કંટાળો આવવું = be bored:d; મજા આવવું = enjoy:d
+  ઊંઘ આવવું = feel sleepy:d; ચક્કર આવવું = feel dizzy:d; કંટાળો આવવું = be bored:d; મજા આવવું = enjoy:d
   ગુસ્સો આવવું, ગુસ્સે થવું = get angry:d; તાવ આવવું = have a fever:d; ઊલટી થવું = vomit:d
   મોડું થવું, મોડું પડવું = be late:d; ચિંતા કરવું = worry:i; ચિંતા થવું, ચિંતા હોવું = be worried:d
   આનંદ થવું, ખુશી થવું = be glad:d; દુઃખ થવું = be sorry:d; નવાઈ લાગવું, આશ્ચર્ય થવું = be surprised:d
@@ -103,7 +103,9 @@ const COMPLEX_VERBS = `
   આનંદ હોવું, ખુશી હોવું = be glad:d; શોધ કરવું = discover:t; હસ્તાક્ષર કરવું = sign:+પર|sign:t
   ઉપયોગમાં લેવું = use:t; પસંદગી કરવું = select:t; ઉદ્ભવ થવું = originate:i; ગોઠવણ કરવું, વ્યવસ્થા કરવું = arrange:t
   ભાડે કરવું = hire:t; નામ રાખવું = name:t; નીંદર આવવું = feel sleepy:d; પહેલું આવવું = come first:i
-  ભૂલી જવું = forget:t`;
+  ભૂલી જવું = forget:t
+  કામ કરવું = work:i; કાઢી મૂકવું = dismiss:t; બચકું ભરવું = bite:t; ખોટું લાગવું = be offended:d
+  વજન કરવું = weigh:t; ઓપરેશન થવું = have an operation:i`;
 
 /** Pairs that the lexicon lists as one verb, but that read better word by word. */
 const LITERAL_PAIRS = `
@@ -146,4 +148,5 @@ export const COLLOCATIONS = parseTable(`
   do phone call, do video call = make; give order = place
   close clause, leave clause = stop; choose clause = prefer; break flower = pluck; connect file = attach
   connect copy, connect document, connect photo = attach
-  come out bus, come out train, come out car, come out flight = leave; stand clause = stop`);
+  come out bus, come out train, come out car, come out flight = leave; stand clause = stop
+  leave smoking, leave alcohol, leave tobacco = quit; enter hospital = be admitted to`);

@@ -1,4 +1,3 @@
-import { parseTable } from '../../parse-table';
 import {
   convertToPronoun,
   createPhrase,
@@ -10,6 +9,7 @@ import {
   isTime,
   removeMarker,
 } from '../phrases';
+import { DIRECTIONS } from '../tables/postpositions';
 import { CORRELATIVE_PRONOUNS } from '../tables/pronouns';
 import type { Phrase } from '../tree';
 
@@ -60,10 +60,6 @@ export function detachSubject(phrases: Phrase[], needsAgent: boolean): Phrase[] 
   }
   return undefined;
 }
-
-const DIRECTIONS = parseTable(
-  'નીચે = down; ઉપર = up; બહાર = out; અંદર = inside; સાથે = along; પાછળ = behind; આગળ = forward',
-);
 
 function splitDirection(phrase: Phrase): Phrase[] | undefined {
   const english = DIRECTIONS.get(phrase.marker);

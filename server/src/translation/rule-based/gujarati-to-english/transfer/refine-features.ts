@@ -1,4 +1,5 @@
 import { parseWordSet } from '@/common/english/word-list';
+import { DEFAULT_AGREEMENT } from '@/common/gujarati/morphology/features';
 import { parseTable } from '../../parse-table';
 import {
   containsWord,
@@ -107,6 +108,14 @@ function refineMood(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
   const { features, subject } = roles;
   const { isQuestion, isCondition, omitsSubject } = style;
   const isFuture = features.tense === 'future';
+  // કેવી રીતે કરવું? asks for advice.
+  if (features.isImperative && isQuestion && !subject && !hasPerson(roles, 2)) {
+    return {
+      isImperative: false,
+      modality: 'advice',
+      agreements: [{ ...DEFAULT_AGREEMENT, person: 1 }],
+    };
+  }
   if (features.isImperative)
     return { isImperative: !isCondition && (!subject || (hasPerson(roles, 2) && !isQuestion)) };
   if (features.modality === 'conditional' && isCondition)

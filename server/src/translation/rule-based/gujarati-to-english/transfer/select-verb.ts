@@ -12,6 +12,7 @@ import {
   removePhrases,
 } from '../phrases';
 import { COPULA } from '../tables/auxiliaries';
+import { OBJECT_PREPOSITIONS } from '../tables/postpositions';
 import { DATIVE, ERGATIVE, GENITIVE, type Phrase } from '../tree';
 import { matchesFrame, selectSense, type FrameEvidence } from './verb-frames';
 
@@ -229,6 +230,16 @@ function joinVerb(word: Phrase, verb: string, evidence: FrameEvidence): VerbChoi
     !matchesFrame(sense, { ...evidence, phrases })
   )
     return undefined;
+  const takesNoObject =
+    verb === ACTIVE_VERB && sense.frame === 'i' && !OBJECT_PREPOSITIONS.has(sense.english);
+  if (
+    takesNoObject &&
+    released.possessor &&
+    !released.possessor.verb &&
+    !evidence.features.isPassive &&
+    sense.score > TABLE_SCORE - 1
+  )
+    return undefined;
   const choice = {
     ...voice,
     sense,
@@ -246,7 +257,10 @@ function joinVerb(word: Phrase, verb: string, evidence: FrameEvidence): VerbChoi
 export function selectVerb({ head }: Phrase, evidence: FrameEvidence): VerbChoice {
   const { phrases, features } = evidence;
   const isCausative = head.derivation === 'causative';
-  for (const word of phrases.slice(-SEARCH_DISTANCE).reverse()) {
+  // The nearest word joins the verb, but an adverb only if no other word does.
+  const words = phrases.slice(-SEARCH_DISTANCE).reverse();
+  const adverbs = words.filter((word) => /^(ફરી|ફરીથી|સાથે)$/.test(word.head.lemma));
+  for (const word of [...removePhrases(words, ...adverbs), ...adverbs]) {
     const choice = joinVerb(word, head.lemma, evidence);
     if (choice) return { isCausative, ...choice };
   }

@@ -40,7 +40,7 @@ export function convertState(roles: Roles): Roles | undefined {
   });
   const location =
     adjective === 'crowded'
-      ? adjuncts.find(({ marker }) => marker === 'માં' || marker === 'પર')
+      ? adjuncts.findLast(({ marker }) => marker === 'માં' || marker === 'પર')
       : undefined;
   return {
     ...roles,

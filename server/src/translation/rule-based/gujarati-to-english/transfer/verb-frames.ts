@@ -42,7 +42,8 @@ const FRAME_TESTS: Record<string, (evidence: FrameEvidence) => boolean> = {
   o: ({ phrases }) => listDirectNominals(phrases).length > 1,
   p: ({ phrases }) =>
     phrases.some(
-      (phrase) => !phrase.marker && (isDuration(phrase) || /^(સમય|વાર)$/.test(phrase.head.lemma)),
+      (phrase) =>
+        !phrase.marker && (isDuration(phrase) || /(^| )(સમય|વાર)$/.test(phrase.head.lemma)),
     ),
   h: hasHumanSubject,
 };
