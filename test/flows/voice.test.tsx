@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { FAKE_DELAY_MS, FAKE_TRANSCRIPT } from '@/dev/fakes/fake-translator-api';
 import { ApiError } from '@/src/lib/services/translator-api';
 import {
@@ -186,6 +187,18 @@ describe('result', () => {
     expect(services.speechSynthesizer.speak.mock.calls.map(([text]) => text)).toEqual(
       expectedTexts,
     );
+  });
+
+  test.each([
+    [true, 0],
+    [false, 1],
+  ])('with autoSpeak %s, a screen reader announces it %i times', async (autoSpeak, count) => {
+    await openVoice(createFakeServices({ settings: createSettings({ autoSpeak }) }));
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await recordSpeech();
+
+    expect(announce.mock.calls.filter(([text]) => text === RESULT_TEXT)).toHaveLength(count);
   });
 
   test('a result that arrives during the next hold is not spoken into the microphone', async () => {

@@ -21,6 +21,8 @@ export interface VoiceSession {
   isTranscriptEmpty: boolean;
   uploadErrorKind: ApiErrorKind | null;
   transcript: RecognizedText;
+  /** True if the setting is on and the phone has an English voice. */
+  isAutoSpeakOn: boolean;
   startRecording(): void;
   stopRecording(): void;
   retryUpload(): void;
@@ -84,6 +86,7 @@ export function useVoiceSession(): VoiceSession {
     isTranscriptEmpty: uploadStatus === 'empty',
     uploadErrorKind: upload.errorKind,
     transcript,
+    isAutoSpeakOn,
     startRecording: () => void record(),
     stopRecording: () => controller.stop(),
     retryUpload: () => void transcribe(true),

@@ -9,12 +9,14 @@ import { ResultCard, ResultSkeleton } from './result-card';
 interface RecognizedTextResultProps {
   recognizedText: RecognizedText;
   direction: Direction;
+  isAutoSpoken?: boolean;
 }
 
 /** The translation of a transcript or of extracted text, or why there is none. */
 export function RecognizedTextResult({
   recognizedText,
   direction,
+  isAutoSpoken,
 }: RecognizedTextResultProps): ReactElement {
   const { t } = useTranslation();
   const { translation, errorKind, excessCharacterCount, retry } = recognizedText;
@@ -25,5 +27,5 @@ export function RecognizedTextResult({
   }
   if (errorKind) return <RequestErrorCard errorKind={errorKind} onRetry={retry} />;
   if (!translation) return <ResultSkeleton direction={direction} />;
-  return <ResultCard translation={translation} />;
+  return <ResultCard translation={translation} isAutoSpoken={isAutoSpoken} />;
 }

@@ -53,6 +53,8 @@ interface ResultCardProps {
   /** The input has changed since: the result is dimmed and its actions are disabled. */
   isStale?: boolean;
   isUpdating?: boolean;
+  /** The app reads the result aloud, so a screen reader must not announce it too. */
+  isAutoSpoken?: boolean;
   /** Replaces the "Rough translation" label. */
   badge?: ReactNode;
   /** Called before Speak, Copy, Share and Save to note. */
@@ -64,6 +66,7 @@ export function ResultCard({
   translation,
   isStale = false,
   isUpdating = false,
+  isAutoSpoken = false,
   badge = translation.isApproximate && <RoughLabel />,
   onAction,
 }: ResultCardProps): ReactElement {
@@ -74,7 +77,7 @@ export function ResultCard({
     () => findMissingNumbers(sourceText, resultText),
     [sourceText, resultText],
   );
-  useAnnouncement(isStale ? undefined : resultText);
+  useAnnouncement(isStale || isAutoSpoken ? undefined : resultText);
   const opacity = isStale ? 0.45 : 1;
   const spinner = (
     <ActivityIndicator aria-label={t('translate.translating')} color={palette.accent} />

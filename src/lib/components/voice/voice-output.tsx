@@ -44,7 +44,11 @@ export function VoiceOutput({ session }: { session: VoiceSession }): ReactElemen
             {source.sourceText}
           </ContentText>
         </TranscriptCard>
-        <RecognizedTextResult recognizedText={transcript} direction={source.direction} />
+        <RecognizedTextResult
+          recognizedText={transcript}
+          direction={source.direction}
+          isAutoSpoken={session.isAutoSpeakOn}
+        />
         <Button
           variant="text"
           label={t('voice.openInTranslate')}
