@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '@/src/lib/components/app-text';
 import { ImportDialogs } from '@/src/lib/components/backup/import-dialogs';
 import { ProgressOverlay } from '@/src/lib/components/backup/progress-overlay';
@@ -23,40 +24,43 @@ export default function BackupScreen(): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title={t('backup.title')} />
-      <ScrollBody>
-        <SectionHeader title={t('backup.onThisPhone')} />
-        <Card className="gap-3">
-          <RecordCounts records={collections} />
-          <AppText variant="small" color="muted">
-            {t('backup.introduction')}
-          </AppText>
-        </Card>
-        <SectionHeader title={t('backup.file')} />
-        <RowGroup>
-          <LinkRow
-            icon="tray-arrow-up"
-            label={t('backup.export')}
-            description={t('backup.exportDescription')}
-            onPress={backup.exportBackup}
-          />
-          <LinkRow
-            icon="tray-arrow-down"
-            label={t('backup.import')}
-            description={t('backup.importDescription')}
-            onPress={backup.pickBackup}
-          />
-        </RowGroup>
-        <RowGroup>
-          <LinkRow
-            isDestructive
-            icon="trash-can-outline"
-            label={t('backup.clear')}
-            description={t('backup.clearDescription')}
-            onPress={() => setIsConfirmingClear(true)}
-          />
-        </RowGroup>
-      </ScrollBody>
+      {/* TalkBack ignores the overlay's `aria-modal`, so the covered controls are hidden here. */}
+      <View aria-hidden={backup.activity !== null} collapsable={false} className="flex-1">
+        <StackHeader title={t('backup.title')} />
+        <ScrollBody>
+          <SectionHeader title={t('backup.onThisPhone')} />
+          <Card className="gap-3">
+            <RecordCounts records={collections} />
+            <AppText variant="small" color="muted">
+              {t('backup.introduction')}
+            </AppText>
+          </Card>
+          <SectionHeader title={t('backup.file')} />
+          <RowGroup>
+            <LinkRow
+              icon="tray-arrow-up"
+              label={t('backup.export')}
+              description={t('backup.exportDescription')}
+              onPress={backup.exportBackup}
+            />
+            <LinkRow
+              icon="tray-arrow-down"
+              label={t('backup.import')}
+              description={t('backup.importDescription')}
+              onPress={backup.pickBackup}
+            />
+          </RowGroup>
+          <RowGroup>
+            <LinkRow
+              isDestructive
+              icon="trash-can-outline"
+              label={t('backup.clear')}
+              description={t('backup.clearDescription')}
+              onPress={() => setIsConfirmingClear(true)}
+            />
+          </RowGroup>
+        </ScrollBody>
+      </View>
       <ImportDialogs backup={backup} />
       <ConfirmDialog
         isOpen={isConfirmingClear}

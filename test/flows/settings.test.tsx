@@ -87,3 +87,15 @@ test('a failed import says that the data is unchanged', async () => {
   expect(screen.getByText("Couldn't import. Your data is unchanged.")).toBeOnTheScreen();
   expect(screen.getByText('1 note')).toBeOnTheScreen();
 });
+
+test('the progress overlay hides the backup controls from a screen reader', async () => {
+  const { services } = await renderApp(createFakeServices(), '/backup');
+  services.backupFiles.pickFile.mockReturnValue(new Promise(() => {}));
+
+  await press('Import');
+
+  // Queries treat the siblings of an `aria-modal` view as hidden, but Android ignores that prop.
+  let ancestor = screen.getByText('Clear all data', { includeHiddenElements: true });
+  while (ancestor && !ancestor.props['aria-hidden']) ancestor = ancestor.parent;
+  expect(ancestor).not.toBeNull();
+});
