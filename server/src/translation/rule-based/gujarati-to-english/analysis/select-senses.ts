@@ -5,7 +5,11 @@ import type { Word } from '../tree';
 const NOUN_WINDOW = 5;
 
 function listCues(words: Word[]): string[] {
-  return words.flatMap(({ english, lemma, nounClass = '' }) => [english, lemma, nounClass]);
+  return words.flatMap(({ english, lemma, nounClass = '' }) => [
+    english.endsWith('%') ? 'percent' : english,
+    lemma,
+    nounClass,
+  ]);
 }
 
 /** An adjective takes its cues from the noun after it or, as a predicate, from the words before. */

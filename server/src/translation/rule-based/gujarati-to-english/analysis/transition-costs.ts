@@ -49,7 +49,7 @@ function getPostpositionCost(previous: Word, { lemma, marker }: Word): number {
   if (lemma === 'સમયે' && !is(previous, 'noun')) return IMPOSSIBLE;
   if (lemma.startsWith('કરતા') && findVerbSenses(`${previous.text} કરવું`).length > 0)
     return is(previous, 'adjective') ? 2 : 0.4;
-  if (previous.text === 'જે' || (lemma === 'થઈને' && is(previous, 'adjective'))) return 2;
+  if (/^(જે|શું)$/.test(previous.text) || (lemma === 'થઈને' && is(previous, 'adjective'))) return 2;
   if (previous.lemma.startsWith('કરતા')) return IMPOSSIBLE;
   if (is(previous, 'postposition')) return lemma === 'થી' || previous.lemma === GENITIVE ? -0.5 : 2;
   if (is(previous, 'particle')) return previous.lemma === 'જ' ? 0 : IMPOSSIBLE;
@@ -86,7 +86,8 @@ function getCostAfter(previous: Word, next: Word): number {
       if (is(next, 'name')) return 0.3;
       return canStartNounPhrase(next) ? -0.5 : 1;
     case 'degree':
-      if (/^(about|only|at )/.test(previous.english)) return is(next, 'numeral') ? -0.8 : 1;
+      if (/^(about|only|at )/.test(previous.english))
+        return is(next, 'numeral') || next.english === 'half' ? -0.8 : 1;
       return is(next, 'adjective', 'adverb', 'degree') &&
         !next.marker &&
         !QUESTION_WORDS.has(next.lemma)
@@ -94,7 +95,8 @@ function getCostAfter(previous: Word, next: Word): number {
         : 2;
     case 'adjective':
       // ગયું and આવતું are verbs, unless a noun follows.
-      if (/^(ગયું|આવતું)$/.test(previous.lemma) && !canStartNounPhrase(next)) return 2;
+      if (/^(ગયું|ગઈ|આવતું)$/.test(previous.lemma) && !canStartNounPhrase(next)) return 2;
+      if (previous.lemma === 'ગઈ' && next.nounClass !== 'time') return 2;
       if (is(next, 'noun') || next.lemma === COPULA || next.nounClass === 'time') return -0.4;
       return is(next, 'pronoun', 'adverb') ? 0.5 : 0;
     case 'numeral':
@@ -156,6 +158,14 @@ function getCostBefore(previous: Word, next: Word): number {
         findVerbSenses(`${previous.text} ${next.lemma}`).length > 0
         ? -0.7
         : 0;
+    case 'adjective':
+      // મુંબઈથી આવતી ટ્રેન comes from there, and is not the next one.
+      return next.lemma === 'આવતું' && previous.marker === 'થી' ? 2 : 0;
+    case 'adverb':
+      return next.english === 'come on' && !isBoundary(previous) ? IMPOSSIBLE : 0;
+    case 'degree':
+      // After a clause, એટલે is the conjunction "so".
+      return next.text === 'એટલે' && (isBoundary(previous) || endsClause(previous)) ? 2 : 0;
     case 'determiner':
       // નો is the English "no" only at the start of a sign.
       if (next.lemma === 'નો') return is(previous, 'punctuation') ? 0 : IMPOSSIBLE;

@@ -100,7 +100,7 @@ function getLemmaCost(lemma: string): number {
 function listReadingsOfSpelling(text: string, host: string, part: Segmentation): Word[] {
   const readings = analyzeVerb(host).filter((reading) => acceptsMarker(reading, host, part.marker));
   return [...new Set(readings.map(({ infinitive }) => infinitive))].flatMap((infinitive) => {
-    const source = findSource(infinitive);
+    const source = findSource(infinitive.replace(/^ચઢ/, 'ચડ'));
     const forms = readings.filter((reading) => reading.infinitive === infinitive);
     if (!source || (source.derivation && forms.every(isRareForm))) return [];
     // બંધાવી is "had built", and hardly the feminine infinitive of બંધાવું.

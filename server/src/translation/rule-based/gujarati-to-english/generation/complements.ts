@@ -13,7 +13,7 @@ import { joinWords } from './orthography';
 import { getReflexive } from './pronouns';
 
 const DOUBLE_OBJECT_VERBS = parseWordSet(
-  'give tell show send teach ask offer lend pay bring call wish take',
+  'give tell show send teach ask offer lend pay bring call wish take remind',
 );
 /** Verbs after which an adjective describes the subject or the object. */
 const LINKING_VERBS = parseWordSet(`
@@ -135,7 +135,7 @@ function renderObject(object: Phrase, verb: string, context: Context): string {
     : verb === 'stop' && hasCategory(object, 'name')
       ? 'at'
       : OBJECT_PREPOSITIONS.get(verb.replace(/ (very|a little) /, ' '));
-  return joinWords(!object.verb && preposition, text);
+  return joinWords(!object.verb && !hasCategory(object, 'determiner') && preposition, text);
 }
 
 /** Appends the objects, the predicate and the adjuncts to the conjugated verb `verbText`. */

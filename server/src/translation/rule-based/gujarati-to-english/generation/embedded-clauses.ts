@@ -174,7 +174,7 @@ function renderSingleClause(clause: Phrase, context: Context, isModifier: boolea
     };
     return `${renderAdjunct(question, context)} to ${renderVerbPhrase(rest, context)}`;
   }
-  const introducer = selectIntroducer(clause, context.verb ?? '');
+  const introducer = selectIntroducer(clause, context.verb?.replace(' very ', ' ') ?? '');
   return joinWords(
     introducer,
     renderVerbPhrase(roles, context, introducer === 'to' ? undefined : 'presentParticiple'),

@@ -10,7 +10,7 @@ import {
 import { hasDoubtfulRoles } from '../transfer/assess-reliability';
 import { isHortative, refineFeatures, type ClauseStyle } from '../transfer/refine-features';
 import type { Roles } from '../transfer/roles';
-import { type Phrase } from '../tree';
+import { DATIVE, type Phrase } from '../tree';
 import { isConcessive, PREVERBAL_ADVERBS, renderAdjunct, renderComplements } from './complements';
 import type { Context } from './context';
 import { renderNounPhrase } from './noun-phrases';
@@ -43,7 +43,7 @@ function extractLeadingAdjuncts(roles: Roles, clause: Phrase, style: ClauseStyle
   return extractAdjuncts(roles, (phrase) => {
     if (isRelativePhrase(phrase) || isQuestionPhrase(phrase)) return false;
     if (phrase.head.english === 'please' && style.isQuestion) return false;
-    if (phrase.head.lemma === 'પછી' && clause.dependents.indexOf(phrase) > 1) return false;
+    if (phrase.head.lemma === 'પછી' && clause.dependents.indexOf(phrase) > 0) return false;
     if (hasCategory(phrase, 'adverb') && LEADING_ADVERB_PATTERN.test(phrase.head.english))
       return true;
     const index = clause.dependents.indexOf(phrase);
@@ -62,7 +62,7 @@ function renderPreverbalAdverbs(roles: Roles, context: Context): string[] {
     ({ head, marker }) =>
       !marker &&
       PREVERBAL_ADVERBS.has(head.english) &&
-      !(head.english === 'still' && roles.features.isNegative && roles.features.isPerfect),
+      !(head.english === 'still' && roles.features.isNegative),
   ).map((phrase) => renderAdjunct(phrase, { ...context, isNonAssertive: false }));
   const phrases = [
     roles.subject,
@@ -89,7 +89,8 @@ function renderCommand(roles: Roles, adverbs: string[], context: Context): strin
 /** Renders કરીને clauses as predicates that precede the main verb and share its tense. */
 function renderPriorActions(roles: Roles, style: ClauseStyle, context: Context): string[] {
   const { subject, features } = roles;
-  const isEmotion = /^be (glad|sorry|surprised)$/.test(roles.verb);
+  const isEmotion =
+    subject?.head.marker === DATIVE || /^be .*(glad|sorry|surprised)$/.test(roles.verb);
   const isCoordinated =
     !isEmotion &&
     (features.isImperative ||
@@ -152,7 +153,7 @@ export function renderFiniteClause(
     return joinWords(
       ...opening,
       "let's",
-      renderCommand(roles, adverbs, context).replace(/^do /, ''),
+      renderCommand(roles, adverbs, context).replace(/^do not /, 'not '),
     );
   }
   if (!roles.features.isImperative) {

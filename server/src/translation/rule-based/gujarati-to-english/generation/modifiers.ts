@@ -24,6 +24,7 @@ function renderGradedWord({ head, dependents }: Phrase, isCompared: boolean): st
     .filter((other) => hasCategory(other, 'degree'))
     .map(renderModifier);
   const degree = degreeWords.at(-1);
+  if (degree === 'most' && head.english === 'more') return 'the most';
   // "Very far", but "two kilometres away".
   if (degree && head.lemma === 'દૂર' && !/^(more|most|less)$/.test(degree))
     return joinWords(

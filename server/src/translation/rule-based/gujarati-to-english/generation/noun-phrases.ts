@@ -43,7 +43,8 @@ function renderDeterminer(determiner: Phrase, noun: Phrase, context: Context): s
   const text = (isCounted && PLURAL_DETERMINERS[english]) || english;
   if (text === 'such' && !isCounted && !isUncountableNoun(noun.head.english)) return 'such a';
   const isIndefinite = context.isNonAssertive && /^(કોઈ|કંઈ)/.test(determiner.head.lemma);
-  return (isIndefinite && NON_ASSERTIVE_FORMS.get(text)) || text;
+  const limiters = determiner.dependents.map(renderModifier);
+  return joinWords(...limiters, (isIndefinite && NON_ASSERTIVE_FORMS.get(text)) || text);
 }
 
 function renderPossessor(possessor: Phrase, noun: Phrase, context: Context): string {
@@ -74,6 +75,8 @@ function renderGenitive(genitive: Phrase, noun: Phrase, context: Context): NounP
       return ['premodifiers', genitive.head.english];
     case 'age':
       return ['premodifiers', `${genitive.dependents.map(renderModifier).join(' ')}-year-old`];
+    case 'number':
+      return ['postmodifiers', joinWords('number', ...genitive.dependents.map(renderModifier))];
     case 'region':
       return ['postmodifiers', `, ${renderNounPhrase(genitive, 'oblique', context)}`];
     case 'preposition':

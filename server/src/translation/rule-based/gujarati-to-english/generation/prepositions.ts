@@ -16,7 +16,7 @@ const DEICTIC_PATTERN = /^(this|that|last|next|every|which)$/;
 
 function selectTimePreposition({ head, marker, dependents, label }: Phrase): string | undefined {
   const hasNumeral = dependents.some((other) => hasCategory(other, 'numeral', 'determiner'));
-  const isDuration = TIME_UNITS.has(head.english) && hasNumeral;
+  const isDuration = TIME_UNITS.has(head.english) && (hasNumeral || head.isPlural);
   const isCounted =
     hasNumeral &&
     !MONTHS.has(head.english) &&
@@ -53,6 +53,12 @@ export function selectPreposition(phrase: Phrase, { verb, governor, isPerfect }:
   )
     return 'from';
   if (marker === 'માં' && head.english === 'rupee') return 'for';
+  if (
+    marker === 'સુધી' &&
+    !isTime(phrase) &&
+    [phrase, ...phrase.dependents].some((other) => hasCategory(other, 'numeral'))
+  )
+    return 'up to';
   if (marker === 'સુધી' && !isTime(phrase) && !hasCategory(phrase, 'numeral'))
     return governedPreposition ?? 'to';
   const isLocative =

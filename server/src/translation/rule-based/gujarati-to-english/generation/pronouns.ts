@@ -10,7 +10,7 @@ const REFLEXIVE_COLUMN = 3;
 
 export function isPlural({ head, dependents, coordination }: Phrase): boolean {
   if (coordination?.conjunction === 'and') return true;
-  if (head.lemma === 'સમય') return false;
+  if (head.lemma === 'સમય' || dependents.some(isSingleUnit)) return false;
   if (
     TIME_UNITS.has(head.english) &&
     dependents.some((other) => /^(a lot of|some|so much|how much)$/.test(other.head.english))
@@ -21,11 +21,21 @@ export function isPlural({ head, dependents, coordination }: Phrase): boolean {
     head.category !== 'name' &&
     (Boolean(head.isPlural) ||
       PLURAL_NOUNS.has(head.english) ||
-      dependents.some(isPluralQuantifier))
+      dependents.some((other) => isPluralQuantifier(other, head.marker !== '')))
   );
 }
 
-function isPluralQuantifier({ head, dependents, marker }: Phrase): boolean {
+function isSingleUnit({ head, dependents, coordination, marker }: Phrase): boolean {
+  return (
+    head.english === 'one' &&
+    !marker &&
+    !coordination &&
+    dependents.every((other) => other.head.english === 'only')
+  );
+}
+
+/** Before a postposition, the ending -ા is the oblique and shows no number. */
+function isPluralQuantifier({ head, dependents, marker }: Phrase, isOblique: boolean): boolean {
   if (marker) return false;
   if (head.category === 'numeral') {
     return (
@@ -36,7 +46,8 @@ function isPluralQuantifier({ head, dependents, marker }: Phrase): boolean {
   if (head.category !== 'determiner') return /^(various|several|numerous)$/.test(head.english);
   return (
     /^(both|many|.*s of)$/.test(head.english) ||
-    /^(કેટલા|ઘણા|બધા|તમામ|થોડા|આટલા|એટલા)/.test(head.text)
+    /^(ઘણા|બધા|તમામ|કેટલા[કં])/.test(head.text) ||
+    (!isOblique && /^(કેટલા|થોડા|આટલા|એટલા)/.test(head.text))
   );
 }
 

@@ -55,7 +55,7 @@ function renderFragment(phrases: Phrase[], context: Context): string {
 function removeLeadingMarker(phrase: Phrase): Phrase {
   const [first, ...others] = phrase.dependents;
   if (!first) return phrase;
-  if (first.head.text === 'શું') return { ...phrase, dependents: others };
+  if (first.head.text === 'શું' && !first.marker) return { ...phrase, dependents: others };
   const rest = removeLeadingMarker(first);
   return rest === first ? phrase : { ...phrase, dependents: [rest, ...others] };
 }

@@ -52,7 +52,11 @@ export function inferSubject(
   if (agreements.every(({ person }) => person < 3)) return isQuestion ? 'you' : 'I';
   const { subjectPronoun } = context.discourse;
   if (subjectPronoun && HUMAN_ADJECTIVES.has(predicate?.head.english ?? '')) return subjectPronoun;
-  if (IMPERSONAL_VERBS.has(verb.split(' ')[0] ?? '') || features.isPassive || verb === 'rain')
+  if (
+    IMPERSONAL_VERBS.has(verb.split(' ')[0] ?? '') ||
+    features.isPassive ||
+    /^(rain|snow|get cold|get hot)$/.test(verb)
+  )
     return 'it';
   if (verb === 'take' && object?.head.nounClass === 'time') return 'it';
   if (subjectPronoun) return subjectPronoun;

@@ -2,7 +2,7 @@ import { hasCategory } from '../phrases';
 import { MONTHS } from '../tables/noun-classes';
 import type { Phrase } from '../tree';
 import { renderModifier } from './modifiers';
-import { formatOrdinal } from './orthography';
+import { formatOrdinal, joinWords } from './orthography';
 
 const CLOCK_FRACTIONS: Record<string, string> = {
   સાડા: 'half past',
@@ -14,7 +14,8 @@ const HALF_HOURS: Record<string, string> = { દોઢ: 'half past one', અઢ�
 
 function renderClockTime(hour: Phrase): string | undefined {
   const fraction = CLOCK_FRACTIONS[hour.dependents.at(-1)?.head.lemma ?? ''];
-  if (fraction) return `${fraction} ${hour.head.english}`;
+  const limiters = hour.dependents.slice(0, -1).map(renderModifier);
+  if (fraction) return joinWords(...limiters, fraction, hour.head.english);
   return hour.head.english.includes(':') ? renderModifier(hour) : HALF_HOURS[hour.head.lemma];
 }
 
@@ -29,5 +30,7 @@ export function renderTimeExpression({ head, dependents, label }: Phrase): strin
     return `the ${formatOrdinal(english)}`;
   if (head.english === 'month' && MONTHS.has(english) && !modifier.label && !modifier.coordination)
     return english;
-  return head.english === 'hour' && english === 'half' ? 'half an hour' : undefined;
+  return head.english === 'hour' && english === 'half'
+    ? `${renderModifier(modifier)} an hour`
+    : undefined;
 }

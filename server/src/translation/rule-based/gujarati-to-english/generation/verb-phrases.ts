@@ -46,7 +46,8 @@ function listLinks(verb: string, features: VerbGroup): Link[] {
   const { isPerfect, isProgressive, isPassive, catenative, modality } = features;
   const links = listModalLinks(features);
   const isStative = STATIVE_VERBS.has((catenative ?? verb).split(' ')[0] ?? '');
-  if (isPerfect && !modality) links.push(['have', 'pastParticiple']);
+  if (isPerfect && (!modality || modality === 'possibility'))
+    links.push(['have', 'pastParticiple']);
   if (isProgressive && !isStative && !catenative && modality !== 'ability')
     links.push(['be', 'presentParticiple']);
   if (catenative) links.push([catenative, catenative === 'keep' ? 'presentParticiple' : undefined]);

@@ -29,7 +29,10 @@ function belongsToMainClause(stack: Phrase[], phrase: Phrase, clause: Phrase): b
   const isParticiple = clause.isAttributive && form !== 'infinitive';
   const isFirstAnimate = !stack.slice(0, -1).some((other) => isNominal(other) && isAnimate(other));
   // The dative before કરવા કહ્યું is the one who is told.
-  const isCommanded = !clause.marker && form === 'infinitive' && clause.dependents.length > 0;
+  const isCommanded =
+    !clause.marker &&
+    clause.dependents.length > 0 &&
+    (form === 'infinitive' || form === 'imperfective');
   if (phrase.marker === ERGATIVE && isAnimate(phrase)) {
     return !(isParticiple && form === 'perfective' && clause.dependents.length === 0);
   }
@@ -47,6 +50,9 @@ function belongsToMainClause(stack: Phrase[], phrase: Phrase, clause: Phrase): b
   if (hasCategory(phrase, 'pronoun')) return isAnimate(phrase);
   const isMotion = /^(જવું|આવવું|પહોંચવું|ફરવું)$/.test(clause.head.lemma) && clause.dependents.length === 0;
   if (isMotion && hasCategory(phrase, 'name') && phrase.head.nounClass !== 'person') return false;
+  // The noun before લાવવાની મનાઈ is the object, unless it is a person.
+  if (clause.isAttributive && form === 'infinitive' && phrase.head.nounClass === 'animal')
+    return false;
   const isPassiveParticiple = isParticiple && form === 'perfective' && clause.dependents.length > 0;
   const hasObject = clause.dependents.filter(isDirectNominal).length > 1;
   return (

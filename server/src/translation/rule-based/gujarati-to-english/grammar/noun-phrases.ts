@@ -235,3 +235,24 @@ export function attachConjuncts(stack: Phrase[], last: Phrase): Phrase {
   }
   return { ...last, coordination: { conjunction, items } };
 }
+
+/** Merges બધા or બંને into the plural before it, which takes its case: અમને બધાને, A અને B બંનેએ. */
+export function attachFloatingQuantifier(
+  stack: Phrase[],
+  quantifier: Phrase,
+  next: Phrase | undefined,
+): boolean {
+  const top = stack.at(-1);
+  const { english, text } = quantifier.head;
+  const { marker, isAttributive } = quantifier;
+  if (!top || top.hasComma || !/^(all|everyone|both)$/.test(english) || text === 'બધું') return false;
+  const isPluralPronoun = hasCategory(top, 'pronoun') && top.head.isPlural;
+  if (!isPluralPronoun && !(top.coordination && english === 'both' && !top.verb)) return false;
+  const agrees = marker
+    ? [marker, '', GENITIVE].includes(top.marker)
+    : !top.marker && !hasCategory(next, 'noun');
+  if (!agrees) return false;
+  const label = isPluralPronoun && !isAttributive ? english.replace('everyone', 'all') : top.label;
+  Object.assign(top, { marker, isAttributive, label });
+  return true;
+}

@@ -12,6 +12,7 @@ import {
   attachComplement,
   attachConjuncts,
   attachDegreeWords,
+  attachFloatingQuantifier,
   attachModifiers,
   inferNumber,
   isLabel,
@@ -138,8 +139,6 @@ function shiftModifier(state: ParserState, phrase: Phrase, next: Phrase | undefi
   } else if (top && isLabel(top, phrase, next)) {
     top.label = top.label ? `${top.label}, ${phrase.head.english}` : phrase.head.english;
     top.hasComma = false;
-  } else if (phrase.head.english === 'both' && phrase.marker && top?.coordination && !top.marker) {
-    Object.assign(top, { marker: phrase.marker, isAttributive: phrase.isAttributive });
   } else if (!attachRange(state, phrase)) {
     const graded = attachDegreeWords(stack, phrase);
     const modifier = hasCategory(next, 'noun', 'name', 'adjective')
@@ -191,19 +190,13 @@ function shiftPronoun({ stack }: ParserState, pronoun: Phrase): void {
         isAttributive: false,
       }),
     );
-  } else if (
-    pronoun.head.english === 'everyone' &&
-    !pronoun.marker &&
-    top?.head.isPlural &&
-    hasCategory(top, 'pronoun')
-  ) {
-    top.label = 'all';
   } else stack.push(attachConjuncts(stack, pronoun));
 }
 
 function shiftPhrase(state: ParserState, phrase: Phrase, next: Phrase | undefined): void {
   const { stack } = state;
   const top = stack.at(-1);
+  if (attachFloatingQuantifier(stack, phrase, next)) return;
   switch (phrase.head.category) {
     case 'verb':
       return reduceClause(state, phrase, next);

@@ -13,7 +13,8 @@ const ROWS = `
   રજા discharge: hospital patient
   ભાડું fare: bus train taxi rickshaw kilometre ticket flight passenger station airport
   અવાજ sound: TV radio machine engine music wave light
-  અવાજ noise: કરવું loud traffic
+  અવાજ noise: કરવું loud traffic room outside
+  સિક્કો stamp: form paper letter certificate signature document company
   તપાસ check-up: body eye doctor health hospital clinic patient
   તપાસ test: blood urine sugar
   બેઠક seat: bus train empty reserved election આપવું જીતવું
@@ -21,6 +22,7 @@ const ROWS = `
   કાંટો thorn: leg foot plant rose વાગવું
   કાંટો scale: weight kilo
   હાર necklace: gold silver diamond પહેરવું ખરીદવું price
+  હાર garland: flower rose wedding temple
   હાર row: ઊભું standing
   દાખલો sum: ગણવું math mathematics easy difficult
   છૂટ discount: percent price sale

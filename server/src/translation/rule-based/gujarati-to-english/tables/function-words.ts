@@ -71,7 +71,9 @@ const ADVERBS = parseTable(`
   ધોધમાર = heavily
   થોડી વારમાં, થોડીવારમાં = in a little while; ફરી ક્યારેક = some other time
   બહારથી = from outside; અંદરથી = from inside; રસ્તામાં = on the way
-  કાલે રાત્રે, આવતીકાલે રાત્રે = tomorrow night; ખાલી પેટે, ભૂખ્યા પેટે = on an empty stomach`);
+  કાલે રાત્રે, આવતીકાલે રાત્રે = tomorrow night; ખાલી પેટે, ભૂખ્યા પેટે = on an empty stomach
+  આ વખતે = this time; ગયા વખતે, ગઈ વખતે = last time; દર વર્ષે = every year; ઘરેથી = from home
+  ગઈકાલે સાંજે = yesterday evening; ગઈકાલે સવારે = yesterday morning`);
 
 /** The English is empty where the word only resumes an earlier conjunction. */
 const CONJUNCTIONS = parseTable(`

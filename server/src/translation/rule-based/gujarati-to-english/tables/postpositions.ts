@@ -65,7 +65,7 @@ export const OBJECT_PREPOSITIONS = parseTable(`
   wait, look, search, apologize, pray, hope, long, care, prepare oneself = for
   listen, reply, respond, object, belong, refer, talk, happen, adapt, contribute, appeal = to
   depend, rely, focus, insist, concentrate, comment = on; laugh, stare, smile, shout, arrive = at
-  take care, be afraid, take a photo = of; pay attention = to; be interested = in
+  take care, take note, remind, be afraid, take a photo = of; pay attention = to; be interested = in
   knock = on; think, worry, be worried, complain, dream, inquire, enquire = about; agree, deal, cope, compete, comply = with
   participate, believe, succeed, live = in; suffer, escape, recover, resign = from`);
 

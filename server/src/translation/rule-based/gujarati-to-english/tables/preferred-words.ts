@@ -104,7 +104,7 @@ export const PREFERRED_NOUNS = parseTable(`
   કમ્પ્યુટર, કોમ્પ્યુટર = computer`);
 
 export const PREFERRED_ADJECTIVES = parseTable(`
-  બીજું, અન્ય = other; પહેલું, પ્રથમ = first; ગયું, છેલ્લું, ગત = last; આખું = whole
+  બીજું, અન્ય = other; પહેલું, પ્રથમ = first; ગયું, ગઈ, છેલ્લું, ગત = last; આખું = whole
   આવતું, આગામી, હવે પછીનું, આગલું = next; ચોક્કસ = specific; સામાન્ય = common; મુખ્ય = main
   નાનું = small; વિશાળ = huge; મોટું = big; સાચું = true; યોગ્ય = suitable; વ્યાપક = widespread
   સરખું, સમાન = similar; સરસ = nice; સંભવિત = possible; પૂરું = full; ઝડપી = fast; વહેલું = early

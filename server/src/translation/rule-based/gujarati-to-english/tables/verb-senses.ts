@@ -78,7 +78,7 @@ const COMPLEX_VERBS = `
   સારું લાગવું = feel good:d|look good:i; સારું થવું = be good:c|get better:i
   વાત કરવું = talk:i;  મજાક કરવું = joke:i
   જમા કરવું, જમા કરાવવું = deposit:t; ભાવતાલ કરવું = bargain:i; હાજર રહેવું = be present:i; માફ કરવું = forgive:t
-  આગ લાગવું = catch fire:i; જન્મ આપવું = give birth to:t; ઊબકા આવવું = feel sick:d; લોહી નીકળવું = bleed:i
+   જન્મ આપવું = give birth to:t; ઊબકા આવવું = feel sick:d; લોહી નીકળવું = bleed:i
   ખંજવાળ આવવું = itch:i; ઉધરસ આવવું = have a cough:d; છીંક આવવું = sneeze:d; શ્વાસ ચડવું = get breathless:d
   પરસેવો થવું, પરસેવો વળવું = sweat:d; ફરક પડવું = make a difference:i; ટક્કર મારવું = hit:t
   મન થવું, મન હોવું, ઇચ્છા હોવું, ઇચ્છા થવું = want:d; ટેવ હોવું, આદત હોવું = be used:d; વાંધો હોવું = mind:d
@@ -105,11 +105,13 @@ const COMPLEX_VERBS = `
   ભાડે કરવું = hire:t; નામ રાખવું = name:t; નીંદર આવવું = feel sleepy:d; પહેલું આવવું = come first:i
   ભૂલી જવું = forget:t
   કામ કરવું = work:i; કાઢી મૂકવું = dismiss:t; બચકું ભરવું = bite:t; ખોટું લાગવું = be offended:d
-  વજન કરવું = weigh:t; ઓપરેશન થવું = have an operation:i`;
+  વજન કરવું = weigh:t; ઓપરેશન થવું = have an operation:i
+  વિશ્વાસ થવું = believe:d; ઠંડી પડવું = get cold:i; ગરમી પડવું = get hot:i; નોંધ લેવું = note:c|take note:i
+  બદલી થવું = be transferred:i; યાદ અપાવવું = remind:t; બળતરા થવું = have a burning sensation:d`;
 
 /** Pairs that the lexicon lists as one verb, but that read better word by word. */
 const LITERAL_PAIRS = `
-  દવા આપવું, ભાષણ આપવું, વળતર આપવું, ઇનામ આપવું, ભેટ આપવું, પાણી આપવું, નામ આપવું, ઘરે આવવું =`;
+  દવા આપવું, ભાષણ આપવું, વળતર આપવું, ઇનામ આપવું, ભેટ આપવું, પાણી આપવું, નામ આપવું, ઘરે આવવું, આગ લાગવું =`;
 
 export const VERB_SENSES = parseTable(SIMPLE_VERBS + COMPLEX_VERBS + LITERAL_PAIRS);
 
@@ -129,7 +131,8 @@ export const COLLOCATIONS = parseTable(`
   kill ball, kill horn = hit; pick up money = withdraw; get fever, get cough, get pain = have
   play bell = ring; fill form = fill in; see dictionary = look; take off person = drop; take out copy = make
   deposit bill, deposit form, deposit project, deposit report, deposit application = submit
-  go bad car, go bad bus, go bad machine, go bad vehicle, go bad lift = break down; keep person = look after
+  go bad car, go bad bus, go bad machine, go bad vehicle, go bad lift = break down
+  go bad rickshaw, go bad scooter, go bad bike, go bad truck, go bad engine = break down; close laptop = shut down; keep person = look after
   close medicine, close work, close treatment = stop; seem fire = break out
   turn on tap = open; start fan, start TV, start light = come on; keep fast = observe; see time = check
   put salt, put sugar, put oil, put water, put spice, put chili = add

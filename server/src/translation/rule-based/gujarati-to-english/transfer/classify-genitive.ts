@@ -5,10 +5,10 @@ import { GENITIVE, type Phrase } from '../tree';
 
 /**
  * The English forms of a genitive: "my father's shop", "a day's leave", "card machine",
- * "five-year-old boy", "Surat, Gujarat", "the roof of the house".
+ * "five-year-old boy", "Surat, Gujarat", "window number 3", "the roof of the house".
  */
 export type GenitiveKind =
-  'possessive' | 'duration' | 'compound' | 'age' | 'region' | 'preposition';
+  'possessive' | 'duration' | 'compound' | 'age' | 'region' | 'number' | 'preposition';
 
 /** Nouns that take their argument with "of", even if it is a bare noun. */
 const RELATIONAL_NOUNS = parseWordSet(`
@@ -53,6 +53,12 @@ export function classifyGenitive(genitive: Phrase, noun: Phrase): GenitiveKind {
     return noun.marker === 'માં' ? 'region' : 'preposition';
   if (hasCategory(genitive, 'pronoun') || takesPossessiveEnding(genitive)) return 'possessive';
   if (formsCompound(genitive, noun)) return 'compound';
+  if (
+    genitive.head.english === 'number' &&
+    genitive.dependents.length === 1 &&
+    hasCategory(genitive.dependents[0], 'numeral')
+  )
+    return 'number';
   const isInYears =
     genitive.head.english === 'year' && hasCategory(genitive.dependents[0], 'numeral');
   if (isInYears && isAnimate(noun)) return 'age';

@@ -55,7 +55,9 @@ function splitPhrase(phrase: Phrase, needsAgent: boolean): [Phrase, Phrase] | un
  */
 export function detachSubject(phrases: Phrase[], needsAgent: boolean): Phrase[] | undefined {
   for (const [index, phrase] of phrases.entries()) {
-    const parts = splitPhrase(phrase, needsAgent);
+    const parts =
+      splitPhrase(phrase, needsAgent) ??
+      (phrases.length === 1 && !needsAgent ? splitDirection(phrase) : undefined);
     if (parts) return [...phrases.slice(0, index), ...parts, ...phrases.slice(index + 1)];
   }
   return undefined;
@@ -63,7 +65,9 @@ export function detachSubject(phrases: Phrase[], needsAgent: boolean): Phrase[] 
 
 function splitDirection(phrase: Phrase): Phrase[] | undefined {
   const english = DIRECTIONS.get(phrase.marker);
-  if (!english || phrase.head.marker || phrase.verb) return undefined;
+  const isCompanion =
+    phrase.marker === 'સાથે' && (isAnimate(phrase) || hasCategory(phrase, 'pronoun'));
+  if (!english || phrase.head.marker || phrase.verb || isCompanion) return undefined;
   return [removeMarker(phrase), createPhrase(createWord(phrase.marker, 'adverb', { english }))];
 }
 

@@ -54,8 +54,12 @@ function lacksObject(
 ): boolean {
   const needsObject =
     /^(tn?|d)$/.test(sense.frame) && !features.isPassive && !possessor && lacksNoun;
+  const hasDativeObject =
+    phrases.some(({ marker, head }) => marker === DATIVE && head.category === 'pronoun') &&
+    !/^(give|tell|show|send|teach|bring|get)$/.test(sense.english);
   return (
     Boolean(needsObject) &&
+    !hasDativeObject &&
     !phrases.some((phrase) => isArgument(phrase) || (phrase.verb && !phrase.marker))
   );
 }

@@ -56,7 +56,10 @@ function isOngoing(roles: Roles, style: ClauseStyle): boolean {
   if (features.tense === 'past')
     return (
       Boolean(features.isHabitual) &&
-      (Boolean(style.isCondition) || ONGOING_VERBS.has(verb) || ACTIVITY_VERBS.has(verb))
+      (Boolean(style.isCondition) ||
+        hasAdjunct(roles, /^(yesterday|last night|this morning)$/) ||
+        ONGOING_VERBS.has(verb) ||
+        ACTIVITY_VERBS.has(verb))
     );
   if (features.tense !== 'present' || style.isCondition || style.followsCondition) return false;
   const isParticipant = hasPerson(roles, 1) || hasPerson(roles, 2);
@@ -176,7 +179,7 @@ export function refineFeatures(roles: Roles, style: ClauseStyle): Roles {
   if (!isHedged) return { ...source, verb, features };
   return {
     ...source,
-    features: { ...features, modality: 'possibility' },
+    features: { ...features, modality: 'possibility', isInferred: false },
     adjuncts: removePhrases(source.adjuncts, hedge),
   };
 }

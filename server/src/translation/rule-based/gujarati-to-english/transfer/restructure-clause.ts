@@ -180,7 +180,23 @@ function attachQuantity(roles: Roles): Roles | undefined {
   };
 }
 
+/** જતું રહેવું is "go away", not "keep going". */
+function convertDeparture(roles: Roles): Roles | undefined {
+  if (roles.verb !== 'go' || roles.features.catenative !== 'keep') return undefined;
+  return { ...roles, verb: 'go away', features: { ...roles.features, catenative: undefined } };
+}
+
+/** જવાની તૈયારીમાં છે, "is about to go". */
+function convertImminence(roles: Roles): Roles | undefined {
+  const noun = roles.adjuncts.find(({ head, marker }) => head.lemma === 'તૈયારી' && marker === 'માં');
+  const [clause, ...others] = noun?.dependents ?? [];
+  if (roles.verb !== 'be' || !clause?.verb || others.length > 0) return undefined;
+  return { ...roles, verb: 'be about', adjuncts: [...removePhrases(roles.adjuncts, noun), clause] };
+}
+
 const RULES: Rule[] = [
+  convertDeparture,
+  convertImminence,
   promoteSpeaker,
   attachQuantity,
   convertStateQuestion,

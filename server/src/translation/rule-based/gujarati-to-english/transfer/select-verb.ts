@@ -261,6 +261,11 @@ export function selectVerb({ head }: Phrase, evidence: FrameEvidence): VerbChoic
   const words = phrases.slice(-SEARCH_DISTANCE).reverse();
   const adverbs = words.filter((word) => /^(ફરી|ફરીથી|સાથે)$/.test(word.head.lemma));
   for (const word of [...removePhrases(words, ...adverbs), ...adverbs]) {
+    // The lexicon can list the causative itself: યાદ અપાવવું.
+    const listedChoice = isCausative
+      ? joinVerb(word, head.forms?.[0]?.infinitive ?? '', evidence)
+      : undefined;
+    if (listedChoice) return listedChoice;
     const choice = joinVerb(word, head.lemma, evidence);
     if (choice) return { isCausative, ...choice };
   }

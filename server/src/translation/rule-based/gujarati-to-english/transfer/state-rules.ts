@@ -45,7 +45,9 @@ export function convertState(roles: Roles): Roles | undefined {
   return {
     ...roles,
     isExistential: false,
-    subject: location && removeMarker(location),
+    subject: location
+      ? removeMarker(location)
+      : createPhrase(createWord('', 'pronoun', { english: 'it' })),
     predicate: createAdjective(adjective, degrees),
     adjuncts: removePhrases(adjuncts, location),
   };
