@@ -35,6 +35,10 @@ const ROWS_BY_TOPIC: Record<string, Row[]> = {
   ],
   negation: [
     ['She never eats meat.', 'તે ક્યારેય માંસ ખાતી નથી.'],
+    ['The bus has still not come.', 'બસ હજી આવી નથી.'],
+    ['Do not eat and run.', 'ખાઈને દોડશો નહીં.'],
+    ['He left with no money.', 'તે પૈસા વગર નીકળ્યો.'],
+    ['I want tea, not coffee.', 'મારે કોફી નહીં, પણ ચા જોઈએ છે.'],
     ['Nobody knows.', 'કોઈને ખબર નથી.'],
     ['We decided not to go.', 'અમે ન જવાનું નક્કી કર્યું.'],
     ['I neither drink nor smoke.', 'હું પીતો નથી અને ધૂમ્રપાન કરતો નથી.'],
@@ -42,6 +46,7 @@ const ROWS_BY_TOPIC: Record<string, Row[]> = {
     ["It is true, isn't it?", 'તે સાચું છે, ખરું ને?'],
   ],
   questions: [
+    ['How many rooms are there in the house?', 'ઘરમાં કેટલા રૂમ છે?'],
     ['Who did you meet?', 'તમે કોને મળ્યા?'],
     ['Whose book is this?', 'આ કોનું પુસ્તક છે?'],
     ['How much sugar do you want?', 'તમારે કેટલી ખાંડ જોઈએ છે?'],
@@ -67,6 +72,8 @@ const ROWS_BY_TOPIC: Record<string, Row[]> = {
     ['Keep the door closed.', 'દરવાજો બંધ રાખો.'],
     ['I have five years of experience.', 'મને પાંચ વર્ષનો અનુભવ છે.'],
     ['Come at six in the morning.', 'સવારે છ વાગ્યે આવો.'],
+    ['Bring the charger.', 'ચાર્જર લાવો.'],
+    ['Send the sweets.', 'મીઠાઈ મોકલો.'],
     ['Take a photo.', 'ફોટો પાડો.'],
     ['How long will it take?', 'કેટલો સમય લાગશે?'],
   ],

@@ -39,6 +39,8 @@ const MAINLY_GRAMMAR_WORDS = parseWordSet(
 
 /** Adverbs of the table that are more often another part of speech. */
 const RARE_ADVERB_COSTS: Record<string, number> = {
+  all: 4,
+  both: 4,
   left: 1.2,
   right: 0.3,
   so: 2,

@@ -11,6 +11,7 @@ import { getFirstClause, getHead, isPronoun, updateAllClauses } from '../sentenc
 import { QUESTION_ADVERBS, TIME_ADVERBS } from '../tables/adverbs';
 import { NON_FINITE_SUBORDINATORS, SUBORDINATORS } from '../tables/conjunctions';
 import { MOTION_VERBS } from '../tables/verb-frames';
+import { VERB_PREPOSITIONS } from '../tables/verb-prepositions';
 import { listObjectKinds, selectPostposition } from '../transfer/postpositions';
 import type { GenerationContext } from './context';
 import { generateAdverb, inflectPhrase } from './modifiers';
@@ -182,9 +183,14 @@ function generatePrepositionalPhrase(
     context.markApproximate();
     return '';
   }
+  // "For no reason" negates the noun, not the verb.
+  if (object.type === 'noun' && object.determiner === 'no' && /^(for|with)$/.test(preposition)) {
+    return generateNominal({ ...object, determiner: undefined }, 'વગર', context);
+  }
   if (object.type === 'clause' && preposition === 'by')
     return context.generateSentence(object, context, { ending: 'conjunctive' });
-  if (object.type === 'noun' && isHour(preposition, object)) {
+  const isGoverned = VERB_PREPOSITIONS.has(`${host.clause?.verb} ${preposition}`);
+  if (object.type === 'noun' && isHour(preposition, object) && !isGoverned) {
     return generatePrepositionalPhrase(
       { ...phrase, object: { ...object, category: 'clockTime', head: "o'clock" } },
       host,

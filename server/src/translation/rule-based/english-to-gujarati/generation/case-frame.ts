@@ -4,6 +4,7 @@ import { inflectModifier } from '@/common/gujarati/morphology/nominal-inflection
 import { ERGATIVE_SUFFIX } from '@/common/gujarati/morphology/postpositions';
 import type { Nominal } from '../../clause';
 import { getHead } from '../sentence-tree';
+import { ADDRESSING_VERBS } from '../tables/verb-frames';
 import { NON_ERGATIVE_VERBS } from '../tables/verb-senses';
 import type { ClausePlan } from '../transfer/clause-plan';
 import { OBLIGATIVE } from '../transfer/possession-constructions';
@@ -78,7 +79,10 @@ function getObjectAgreement(
 
 function selectPassiveFrame(plan: ClausePlan): CaseFrame {
   const { subject, object } = plan;
-  const agreement = { ...getObjectAgreement(plan, object ?? subject), person: 3 as const };
+  // One who is told or asked is not the object, so the verb does not agree with them.
+  const patient =
+    ADDRESSING_VERBS.has(plan.verb) && isAnimate(subject) ? object : (object ?? subject);
+  const agreement = { ...getObjectAgreement(plan, patient), person: 3 as const };
   return {
     subjectPostposition:
       object || (plan.complement && isAnimate(subject))

@@ -244,6 +244,9 @@ export function generateSentence(
   if (sentence.type === 'clause')
     return quote(generateClause(sentence, context, options), sentence.quotationMark);
   const { first, second, conjunction } = sentence;
+  // In "do not go there and wait", the negation may or may not extend to the second verb.
+  const { isNegative, mood } = getFirstClause(first);
+  if (conjunction === 'and' && mood === 'imperative' && isNegative) context.markApproximate();
   const sharesSubject = getFirstClause(second).mood !== 'imperative';
   const impliedSubject = sharesSubject
     ? (getLastSubject(first) ?? options.impliedSubject)

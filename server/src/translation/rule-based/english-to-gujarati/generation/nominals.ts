@@ -192,7 +192,10 @@ function generateCoordination(
   const texts = items.map((item, index) =>
     generateNominal(
       item,
-      index === items.length - 1 || item.type === 'clause' || isPronoun(item)
+      index === items.length - 1 ||
+        conjunction === 'but not' ||
+        item.type === 'clause' ||
+        isPronoun(item)
         ? postposition
         : selectSharedCase(postposition),
       context,
@@ -200,7 +203,7 @@ function generateCoordination(
   );
   const [last, others] = [texts.at(-1), texts.slice(0, -1).join(', ')];
   if (conjunction === 'not only') return `ફક્ત ${others} જ નહીં, ${last} પણ`;
-  if (conjunction === 'but not') return `${others}, પણ ${last} નહીં`;
+  if (conjunction === 'but not') return `${last} નહીં, પણ ${others}`;
   return joinWords(others, translateConjunction(conjunction, context), last);
 }
 

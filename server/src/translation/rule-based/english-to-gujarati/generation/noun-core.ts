@@ -120,6 +120,14 @@ function generatePreposedModifier(
 ): string {
   if (modifier.type === 'adverb') return generateAdverb(modifier, context);
   if (modifier.type === 'preposition') {
+    const { preposition, object } = modifier;
+    if (preposition === 'with' && object?.type === 'noun' && object.determiner === 'no') {
+      return context.generateNominal(
+        { ...object, determiner: undefined },
+        inflectPhrase('વગરનું', target),
+        context,
+      );
+    }
     const postposition = inflectPhrase(selectAttributivePostposition(phrase, modifier), target);
     return modifier.object ? context.generateNominal(modifier.object, postposition, context) : '';
   }

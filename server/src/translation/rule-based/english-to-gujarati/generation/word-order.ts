@@ -45,6 +45,7 @@ function isDefinite(nominal: Nominal | undefined): boolean {
 function hasGenitiveTopic({ subject, gujaratiVerb, mood }: ClausePlan): boolean {
   return (
     mood !== 'question' &&
+    subject !== undefined &&
     !isAnimate(subject) &&
     gujaratiVerb.transitivity === 'intransitive' &&
     gujaratiVerb.nounAgreement !== undefined

@@ -64,7 +64,7 @@ function getObjectCost(preposition: string, object: Nominal): number {
     !DAY_PARTS.has(object.head) &&
     !/^(building|meeting|wedding|training|parking)$/.test(object.head)
   )
-    return 1.5;
+    return 3;
   if (preposition === 'to' && isBare && !/^(work|school|bed)$/.test(object.head)) return 1;
   return GERUND_PREPOSITIONS.has(preposition) ? Infinity : 0;
 }
@@ -81,7 +81,7 @@ function getTimeAdverbialCost(phrase: NounPhrase): number {
   // "three times" and "two hours" are adverbials, unless the verb needs an object.
   if (head === 'time' && phrase.isPlural) return 0;
   return phrase.quantity ||
-    /^(a|an|a few|many|some|one more|another)$/.test(phrase.determiner ?? '')
+    /^(a|an|half an?|a few|many|some|one more|another)$/.test(phrase.determiner ?? '')
     ? 1.2
     : WEEKDAYS.has(head)
       ? 2.5

@@ -186,6 +186,25 @@ export const CLAUSE_RULES: Rule[] = [
     (_, phrase) => convertToImperative(addAdjunct(phrase, { type: 'adverb', head: 'definitely' })),
     1.5,
   ),
+  // "Do not drink and drive" forbids the combination: પીને ગાડી ચલાવશો નહીં.
+  IMPERATIVE.createRule(
+    [word('do not'), VERB_PHRASE, word('and'), VERB_PHRASE],
+    (_, first, __, second) => {
+      const clause: Clause = { ...first, nonFiniteForm: 'participle' };
+      const isBare =
+        first.verbForms.includes('base') &&
+        !first.object &&
+        !first.predicate &&
+        first.adjuncts.length === 0;
+      return isBare
+        ? convertToImperative(
+            addAdjunct(second, { type: 'subordinate', conjunction: '', clause }),
+            true,
+          )
+        : undefined;
+    },
+    -1,
+  ),
   IMPERATIVE.createRule(
     [word('do not'), VERB_PHRASE, word('or', 'and'), VERB_PHRASE],
     (_, first, conjunction, second) => {

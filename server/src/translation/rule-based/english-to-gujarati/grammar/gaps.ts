@@ -24,6 +24,7 @@ function getNonFiniteComplement({ complement }: Clause): Clause | undefined {
 
 function lacksObject(clause: Clause): boolean {
   if (clause.predicate || clause.complement) return false;
+  if (clause.isExistential) return !clause.subject;
   if (clause.isPassive) return NAMING_VERBS.has(clause.verb);
   if (!clause.object) return true;
   const takesTwoObjects = DITRANSITIVE_VERBS.has(clause.verb) || clause.verb === 'call';
@@ -52,6 +53,7 @@ export function getGapCost(sentence: Sentence): number {
   if (sentence.object)
     return ADDRESSING_VERBS.has(sentence.verb) || sentence.verb === 'give' ? 0 : 1.5;
   // In "what is the rate on the loan", the last phrase belongs to the subject.
+  if (sentence.isExistential) return 0;
   if (sentence.verb === 'be')
     return 0.6 * sentence.adjuncts.filter(({ type }) => type === 'preposition').length;
   return acceptsObject(sentence.verb) ? 0 : 3;
@@ -69,6 +71,7 @@ function fillClauseGap(clause: Clause, filler: Nominal): Clause {
   }
   const complement = getNonFiniteComplement(clause);
   if (complement) return { ...clause, complement: fillClauseGap(complement, filler) };
+  if (clause.isExistential) return { ...clause, subject: filler };
   const isPredicate =
     clause.verb === 'be' ||
     (NAMING_VERBS.has(clause.verb) &&

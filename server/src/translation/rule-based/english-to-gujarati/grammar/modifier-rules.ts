@@ -67,7 +67,7 @@ export const MODIFIER_RULES: Rule[] = [
     [
       QUANTITY,
       reading('noun'),
-      word('old', 'long', 'tall', 'high', 'wide', 'deep', 'late', 'early'),
+      word('old', 'long', 'tall', 'high', 'wide', 'deep', 'late', 'early', 'pregnant'),
     ],
     (quantity, { lemma }, head) => ({
       type: 'adjective',

@@ -202,10 +202,28 @@ export const NOUN_RULES: Rule[] = [
   SIMPLE_NOUN_PHRASE.createRule([word('those'), lookahead((next) => next?.key === 'who')], () =>
     createPronoun('those people'),
   ),
+  // "these two"
+  SIMPLE_NOUN_PHRASE.createRule(
+    [word('these', 'those', 'the', 'all'), QUANTITY],
+    (determiner, quantity) => ({
+      type: 'noun',
+      category: 'number',
+      head: '',
+      determiner,
+      quantity,
+    }),
+    1.3,
+  ),
   // "not all students"
   SIMPLE_NOUN_PHRASE.createRule(
-    [word('not'), SIMPLE_NOUN_PHRASE],
-    (limiter, phrase) => (phrase.limiter ? undefined : { ...phrase, limiter }),
+    [
+      word('not'),
+      lookahead((next) =>
+        /^(all|every|everyone|everybody|everything|many|much)$/.test(next?.key ?? ''),
+      ),
+      SIMPLE_NOUN_PHRASE,
+    ],
+    (limiter, _, phrase) => (phrase.limiter ? undefined : { ...phrase, limiter }),
     3,
   ),
   SIMPLE_NOUN_PHRASE.createRule([word('another one', 'one more')], () => createPronoun('another')),
@@ -245,6 +263,12 @@ export const NOUN_RULES: Rule[] = [
     [NOUN_PHRASE, optional(COMMA), CONJUNCTION, NOMINAL],
     (first, _, conjunction, rest) => coordinate(first, conjunction, rest),
     (first, comma, _, rest) => getCoordinationCost(first, rest) + (comma ? 1.2 : 0),
+  ),
+  // "tea, not coffee"
+  NOUN_LIST.createRule(
+    [NOUN_PHRASE, word(', not', 'and not'), NOUN_PHRASE],
+    (first, _, second) => coordinate(first, 'but not', second),
+    0.5,
   ),
   NOUN_LIST.createRule(
     [NOUN_PHRASE, COMMA, NOUN_LIST],

@@ -174,10 +174,12 @@ const FRAGMENT = defineRule<Token, Fragment>(() => [
   definePhraseFragment(NOMINAL, 1.5),
   TAG_QUESTION,
   definePhraseFragment(LEADING_ADJUNCT, 1.5),
-  sequence(
-    [word('not'), LEADING_ADJUNCT],
-    (_, phrase): Fragment => ({ kind: 'phrase', phrase, isNegated: true }),
-    FRAGMENT_COST + 2,
+  ...[LEADING_ADJUNCT, NOMINAL].map((parser: EnglishParser<Phrase>) =>
+    sequence(
+      [word('not'), parser],
+      (_, phrase): Fragment => ({ kind: 'phrase', phrase, isNegated: true }),
+      FRAGMENT_COST + 2,
+    ),
   ),
   definePhraseFragment(ADJECTIVE_PHRASE, 1.8),
   definePhraseFragment(FINITE_PREDICATE, 3.8),

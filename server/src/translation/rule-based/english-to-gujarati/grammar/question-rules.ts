@@ -54,7 +54,7 @@ const QUESTION_NOMINAL = defineRule<Token, Nominal>(() => [
   ),
   // "which company's phone"
   sequence(
-    [word('which', 'what'), NOUN_GROUP, word("'s"), NOUN_GROUP],
+    [word('which', 'what', 'how many'), NOUN_GROUP, word("'s"), NOUN_GROUP],
     (determiner, possessor, _, group) => ({ ...group, possessor: { ...possessor, determiner } }),
   ),
   sequence(
@@ -88,7 +88,7 @@ const QUESTION_ADJUNCT = defineRule<Token, Adjunct>(() => [
     ({ lemma }): Adjunct => ({ type: 'adverb', head: lemma }),
   ),
   sequence(
-    [word('how'), reading('adverb')],
+    [word('how'), reading('adverb', ({ lemma }) => lemma !== 'much')],
     (how, { lemma }): Adjunct => ({ type: 'adverb', head: lemma, intensifiers: [how] }),
     0.5,
   ),
@@ -201,7 +201,8 @@ export const QUESTION_RULES: Rule[] = [
   // "Is there a bank?", "How many rooms are there?"
   INVERTED_CLAUSE.createRule(
     [withComplements(sequence([FINITE_BE, NOT, word('there')], createCopulaClause))],
-    (clause) => convertToExistential(clause),
+    (clause) =>
+      clause.predicate ? convertToExistential(clause) : { ...clause, isExistential: true },
     -0.5,
   ),
   INVERTED_CLAUSE.createRule([AUXILIARY, word('there'), VERB_PHRASE], (auxiliary, _, phrase) => {
@@ -212,8 +213,9 @@ export const QUESTION_RULES: Rule[] = [
   QUESTION.createRule(
     [INVERTED_CLAUSE],
     convertToYesNoQuestion,
-    ({ verb, predicate, adjuncts, isExistential }) =>
-      0.3 + (verb === 'be' && !predicate && !isExistential && adjuncts.length === 0 ? 4 : 0),
+    ({ verb, subject, predicate, adjuncts, isExistential }) =>
+      (subject ? 0.3 : Infinity) +
+      (verb === 'be' && !predicate && !isExistential && adjuncts.length === 0 ? 4 : 0),
   ),
   ...defineQuestionWordRules(QUESTION, INVERTED_CLAUSE),
   QUESTION.createRule(

@@ -5,6 +5,7 @@ import { defineExtension, optional, sequence, type Extension } from '../../parsi
 import type { Token } from '../analysis/token';
 import { addAdjunct, createLiteral, getFirstClause, getHead, isPronoun } from '../sentence-tree';
 import { RESULT_ADJECTIVES, STATE_ADJECTIVES } from '../tables/adjective-frames';
+import { INTENSIFIERS } from '../tables/adverbs';
 import { TIME_UNITS } from '../tables/noun-kinds';
 import { PARTICLES } from '../tables/prepositions';
 import { PERSONAL_PRONOUNS, SUBJECT_PRONOUNS } from '../tables/pronouns';
@@ -104,6 +105,9 @@ function getAdjectiveCost(phrase: VerbPhrase, { head }: AdjectivePhrase): number
     return 4;
   if (isClosed(phrase) || phrase.predicate || hasPhraseAdjunct(phrase)) return Infinity;
   if (phrase.object) return frames.RESULTATIVE_VERBS.has(phrase.verb) ? 0.5 : 4;
+  // In "is a little tight", the adverb modifies the adjective.
+  if (INTENSIFIERS.has(getHead(phrase.adjuncts.at(-1))) && frames.LINKING_VERBS.has(phrase.verb))
+    return 1;
   // "Is being fried" and "must be renewed" are passives, although the lexicon has the adjectives.
   const isEvent =
     phrase.verb === 'be' &&
@@ -131,7 +135,9 @@ function getAdjunctCost(phrase: VerbPhrase, adjunct: Adjunct): number {
     !hasPhraseAdjunct(phrase) &&
     !(adjunct.preposition === 'of' && phrase.object && !isPronoun(phrase.object));
   if (isAdjacent && VERB_PREPOSITIONS.has(`${phrase.verb} ${adjunct.preposition}`)) return -0.2;
-  return adjunct.preposition === 'of' ? 3 : ADJUNCT_COST;
+  const isUnlikely =
+    adjunct.preposition === 'of' || (adjunct.preposition === 'as' && phrase.verb === 'be');
+  return isUnlikely ? 3 : ADJUNCT_COST;
 }
 
 function attachComplement(phrase: VerbPhrase, complement: Sentence): VerbPhrase {
@@ -239,7 +245,12 @@ export const VERB_COMPLEMENTS: Extension<Token, VerbPhrase>[] = [
   defineExtension(word(...PARTICLES), attachParticle, getParticleCost),
   defineExtension(INFINITIVE, attachComplement, getInfinitiveCost),
   defineExtension(GERUND, attachComplement, (phrase) => {
-    if (isClosed(phrase) || phrase.predicate) return Infinity;
+    if (isClosed(phrase)) return Infinity;
+    // "It was nice talking to you"
+    if (phrase.predicate)
+      return /^(nice|good|great|pleasure|fun|hard|difficult)$/.test(getHead(phrase.predicate))
+        ? -0.5
+        : Infinity;
     if (/^(trouble|difficulty|problem)$/.test(getHead(phrase.object))) return -0.5;
     if (phrase.object) return /^(see|hear|watch|find|keep)$/.test(phrase.verb) ? 0.5 : Infinity;
     return frames.GERUND_VERBS.has(phrase.verb) ? -0.5 : Infinity;
@@ -270,6 +281,15 @@ export const VERB_COMPLEMENTS: Extension<Token, VerbPhrase>[] = [
     getReportedClauseCost(phrase, true),
   ),
   defineExtension(EMBEDDED_QUESTION, attachComplement, (phrase, question) => {
+    // "Let me know when it is ready" has a clause of time.
+    const { adjuncts, tense } = getFirstClause(question);
+    if (
+      tense === 'present' &&
+      getHead(adjuncts.at(-1)) === 'when' &&
+      /^(inform|remind)$/.test(phrase.verb)
+    )
+      return Infinity;
+
     // "Tell me if it hurts" is usually a condition.
     const isCondition =
       getFirstClause(question).isYesNoQuestion &&

@@ -154,6 +154,13 @@ export const VERB_RULES: Rule[] = [
     },
     -1,
   ),
+  // "has still not come"
+  VERB_PHRASE.createRule(
+    [AUXILIARY, ADVERB_PHRASE, word('not'), VERB_PHRASE],
+    (auxiliary, adverb, _, phrase) =>
+      applyAuxiliary(auxiliary, true, addPreverbalAdverb(adverb, phrase)),
+    (auxiliary, _, __, phrase) => getAuxiliaryCost(auxiliary, phrase) + 0.3,
+  ),
   // "did, however, agree"
   VERB_PHRASE.createRule(
     [COMMA, ADVERB_PHRASE, COMMA, VERB_PHRASE],

@@ -13,6 +13,7 @@ export const ADJECTIVE_PREPOSITIONS = parseTable(`
   kind to, rude to, nice to = સાથે; harmful to, important to, useful to, open to, available to = માટે
   worth/gerund worth = bare; busy/gerund busy = માં
   nervous about, curious about = વિશે; inclusive of = સહિત
+  fit for, safe for = માટે
 `);
 
 /** "Be" with one of these is the perfect of a verb: I am hungry → મને ભૂખ લાગી છે. */
@@ -74,4 +75,5 @@ export const ADJECTIVE_SENSES = parseTable(`
   dark/cloud = કાળું; dark/predicate = ઘેરું
   dark/colour, dark/color = ઘેરું
   well/predicate/person = મજામાં
+  mobile = મોબાઇલ; clear/body = સાફ; fit/predicate = યોગ્ય; fit/predicate/person = તંદુરસ્ત; next/room = બાજુનું
 `);

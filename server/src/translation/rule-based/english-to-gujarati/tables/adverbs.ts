@@ -23,7 +23,7 @@ export const ADVERB_MEANINGS = parseTable(`
   how often = કેટલી વાર
   how far = કેટલું દૂર; what time, at what time = કેટલા વાગ્યે; how soon = કેટલી જલદી
   since when = ક્યારથી
-  here is = આ; all = બધા; both = બંને; very = ખૂબ; relative where = જ્યાં; relative when = જ્યારે
+  here is = આ; all = બધા; both = બંને; relative where = જ્યાં; relative when = જ્યારે
   relative why = જેના કારણે
   these days = આજકાલ; so far = અત્યાર સુધી; for free, free of charge = મફત; quickly = જલદી
   again = ફરી; immediately = તરત
@@ -36,6 +36,8 @@ export const ADVERB_MEANINGS = parseTable(`
   on my way, on the way = રસ્તામાં; that is why, that 's why, this is why = એટલે જ
   on your right, to your right = તમારી જમણી બાજુએ; on your left, to your left = તમારી ડાબી બાજુએ
   frankly = સ્પષ્ટ; strictly = સખત; slowly = ધીમે
+  on its own, on their own, on my own, on your own, on his own, on her own = જાતે
+  today itself = આજે જ; the most = સૌથી વધુ; on silent = સાઇલન્ટ પર
 `);
 
 export const QUESTION_ADVERBS = parsePhraseSet(`

@@ -17,6 +17,7 @@ export const DETERMINER_MEANINGS = parseTable(`
   which, what = કયું; how many, how much = કેટલું; whatever, whichever = જે પણ
   what kind of, what type of, what sort of = કયા પ્રકારનું; what a, what an = કેટલું
   hundreds of = સેંકડો; thousands of = હજારો; millions of = લાખો; dozens of = ડઝનબંધ
+  very few, very little = બહુ ઓછું; a bit too much = થોડું વધારે; this very = આ જ; that very = તે જ
 `);
 
 export const POSSESSIVE_DETERMINERS = parseWordSet("my your his her its our their one's");

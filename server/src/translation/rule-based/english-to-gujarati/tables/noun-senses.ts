@@ -53,13 +53,13 @@ export const NOUN_CLASS_CORRECTIONS = parseTable(`
   person, man, human, people, police, family, staff, parent, baby, driver, guest, someone, boss, customer, passenger, guide = person
   time, hour, minute, while, weekend = time; animal = animal
   food, water, milk, tea, mango, rice, fruit, egg, fish, onion, potato = food
-  table, bank, school, class, head, side, queue, line, place, bottom, top, front, back = `);
+  cricket, table, bank, school, class, head, side, queue, line, place, bottom, top, front, back = `);
 
 /** Gujarati nouns that are the same in the plural. */
 export const UNMARKED_PLURALS = parseWordSet(`
   બૂટ ચંપલ કઠોળ છોડ ખર્ચ માલ ઝાડ ફૂલ વાસણ ભાવ નામ પતંગ ટુવાલ ફોન કોલ ઘર રૂમ સામાન પગાર ડોલર ડૉલર
   સેન્ડલ સૅન્ડલ ફી
-  વેચાણ અભ્યાસ આદર કાજુ ટૅક્સ ચાર્જ પ્રવેશ ટીવી કામ દાંત વાળ પગ હાથ કાન ફોર્મ બિલ રિપોર્ટ ટિકિટ સીટ
+  બીજ વેચાણ અભ્યાસ આદર કાજુ ટૅક્સ ચાર્જ પ્રવેશ ટીવી કામ દાંત વાળ પગ હાથ કાન ફોર્મ બિલ રિપોર્ટ ટિકિટ સીટ
   નંબર મેસેજ લાઇટ પેન બોક્સ કાર્ડ લિંક ઓર્ડર ઑર્ડર`);
 
 /** Nouns that become an adjective before another noun: government school → સરકારી શાળા. */

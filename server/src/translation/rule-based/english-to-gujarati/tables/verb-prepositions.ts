@@ -19,4 +19,5 @@ export const VERB_PREPOSITIONS = parseTable(`
     ask about = વિશે; lead to = તરફ; know as, refer to = તરીકે
   say to, give to, offer to, hand to, provide to, submit to, report to, donate to, award to, send to, show to, explain to, sell to, tell to, pay to, write to, lend to, teach to = ને
   beware of = થી; leave with = પાસે; charge with = નું; result in = માં; contribute to = માં
+  divide by, multiply by = વડે; sort by, arrange by = પ્રમાણે; remind of = object
 `);

@@ -49,7 +49,7 @@ export const VERB_SENSES = parseTable(`
   ask/+for = માગવું:t; ask/infinitive = કહેવું:t; tell/infinitive = કહેવું:t; inform = જણાવવું:t
   add/clause = ઉમેરવું:t
   report/clause, state, note/clause = જણાવવું:t; find/clause = જાણવા મળવું:d
-  show/clause = દર્શાવવું:t
+  show/clause = બતાવવું:t
   find = મળવું:d
   find/imperative, find/nonFinite, find/desire, find/obligation, find/advice, find/need = શોધવું:t
   find/resultative = લાગવું:d; find/passive = મળી આવવું:i; see/doctor, see/dentist = મળવું:i+ને
@@ -144,6 +144,9 @@ export const VERB_SENSES = parseTable(`
   charge/subject:thing = ચાર્જ થવું:i; mean/infinitive = ઇરાદો હોવો:i; turn/intransitive = વળવું:i
   pick up/person = લેવા આવવું:i+ને; pick up/phone = ઉપાડવું:t; shift/intransitive = રહેવા જવું:i
   know/way = ખબર હોવી:d+ની
+  weigh/imperative, weigh/nonFinite = વજન કરવું:t+નું; make/profit, make/progress = કરવું:t
+  meet/target, meet/deadline, meet/need = પૂરું કરવું:t; remind/+of = યાદ અપાવવી:t+ની
+  divide/+by = ભાગવું:t; sit/exam = આપવું:t; go off/subject:power = જતું રહેવું:i
 `);
 
 /** How a verb joins its non-finite complement, where that is not the genitive: જવા દો, કરવામાં મદદ. */

@@ -1,6 +1,6 @@
 /** English clauses whose subject, object or adjuncts take other roles in Gujarati. */
 import { type Adjunct } from '../../clause';
-import { getFirstClause, getHead } from '../sentence-tree';
+import { getFirstClause, getHead, isPronoun } from '../sentence-tree';
 import { POSSESSIVE_DETERMINERS } from '../tables/determiners';
 import { ADDRESSING_VERBS } from '../tables/verb-frames';
 import { VERB_PREPOSITIONS } from '../tables/verb-prepositions';
@@ -37,6 +37,7 @@ export const ARGUMENT_CONSTRUCTIONS: Construction[] = [
       const { verb, object, tense, isPerfect } = clause;
       const isMislaid =
         verb === 'lose' &&
+        isPronoun(clause.subject) &&
         object?.type === 'noun' &&
         POSSESSIVE_DETERMINERS.has(object.determiner ?? '') &&
         getNounClass(object) === undefined &&
@@ -118,7 +119,11 @@ export const ARGUMENT_CONSTRUCTIONS: Construction[] = [
           VERB_PREPOSITIONS.get(`${clause.verb} ${adjunct.preposition}`) === 'object' &&
           !(adjunct.object && listObjectKinds(adjunct.object).includes('duration')),
       );
-      if (phrase?.type !== 'preposition') return undefined;
+      if (
+        phrase?.type !== 'preposition' ||
+        (clause.object && !/^(ask|pay|remind)$/.test(clause.verb))
+      )
+        return undefined;
       const withObject = { ...clause, indirectObject: clause.object, object: phrase.object };
       return {
         ...withObject,

@@ -99,6 +99,7 @@ export const COPULA_CONSTRUCTIONS: Construction[] = [
         /^(rain|snow)$/.test(clause.verb) ||
         (clause.verb === 'take' && (!clause.object || getNounClass(clause.object) === 'time')) ||
         (clause.verb === 'hurt' && !clause.object) ||
+        (clause.verb === 'cost' && clause.tense === 'future') ||
         (clause.verb === 'be' &&
           (WEEKDAYS.has(getHead(clause.predicate)) ||
             /^(time|birthday|holiday|anniversary)$/.test(getHead(clause.predicate))));
@@ -228,6 +229,17 @@ export const COPULA_CONSTRUCTIONS: Construction[] = [
         isPerfect: clause.tense === 'present' && !clause.modality,
       };
     },
+  },
+  {
+    example: 'There was an accident → અકસ્માત થયો',
+    rewrite: (clause) =>
+      clause.isExistential &&
+      clause.tense === 'past' &&
+      /^(accident|explosion|earthquake|quarrel|fight|delay|mistake|misunderstanding|theft)$/.test(
+        getHead(clause.subject),
+      )
+        ? { ...clause, gujaratiVerb: parseVerb('થવું:i') }
+        : undefined,
   },
   {
     example: 'She is from Surat → તે સુરતની છે',

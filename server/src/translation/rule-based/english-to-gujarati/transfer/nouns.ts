@@ -113,6 +113,16 @@ export function translateHead(phrase: NounPhrase): GujaratiNoun {
   }
 }
 
+/** WordNet reads "charger" and "printer" as animals and people. A neuter meaning shows a device. */
+function getCommonNounClass(head: string): NounClass | undefined {
+  const entry = findEntry(head, 'noun');
+  const isDevice =
+    /[eo]r$/.test(head) &&
+    entry?.meanings[0]?.gender === 'neuter' &&
+    /^(person|animal)$/.test(entry.nounClass ?? '');
+  return isDevice ? undefined : entry?.nounClass;
+}
+
 export function getNounClass(nominal: Nominal | undefined): NounClass | undefined {
   if (nominal?.type === 'nounCoordination') return getNounClass(nominal.items[0]);
   if (nominal?.type !== 'noun') return undefined;
@@ -122,7 +132,7 @@ export function getNounClass(nominal: Nominal | undefined): NounClass | undefine
     return (NOUN_CLASS_CORRECTIONS.get(head) || undefined) as NounClass | undefined;
   if (LANGUAGES.has(head.toLowerCase()) && !nominal.determiner) return undefined;
   if (TITLES.has(head.toLowerCase().replace('.', ''))) return 'person';
-  if (category !== 'name') return findEntry(head, 'noun')?.nounClass;
+  if (category !== 'name') return getCommonNounClass(head);
   const entry = findEntry(head, 'name');
   if (entry?.nounClass) return entry.nounClass;
   return entry?.meanings[0]?.gender === 'neuter' || nominal.determiner ? 'location' : 'person';
@@ -179,7 +189,8 @@ export function getAgreement(nominal: Nominal | undefined): VerbAgreement {
     return measured ? getAgreement(measured) : getHeadAgreement(nominal);
   }
   const agreements = nominal.items.map(getAgreement);
-  const last = agreements.at(-1) ?? DEFAULT_AGREEMENT;
+  // Gujarati puts the affirmed conjunct last: કોફી નહીં, પણ ચા.
+  const last = agreements.at(nominal.conjunction === 'but not' ? 0 : -1) ?? DEFAULT_AGREEMENT;
   if (nominal.conjunction !== 'and' || !isAnimate(nominal)) return last;
   const person = agreements.some((value) => value.person === 1) ? 1 : last.person;
   return {

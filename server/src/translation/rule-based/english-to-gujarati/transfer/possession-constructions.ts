@@ -71,7 +71,10 @@ export const POSSESSION_CONSTRUCTIONS: Construction[] = [
         clause.mood === 'hortative'
       )
         return undefined;
-      if (clause.modality === 'ability' || clause.modality === 'permission')
+      if (
+        clause.mood === 'question' &&
+        (clause.modality === 'ability' || clause.modality === 'permission')
+      )
         return { ...clause, verb: 'get' };
       if (/^(breakfast|lunch|dinner)$/.test(getHead(findPhrase(clause, 'for')?.object)))
         return { ...clause, verb: 'eat' };

@@ -40,6 +40,7 @@ export function listObjectKinds(nominal: Nominal): string[] {
     (quantity || nominal.isPlural || /^(a|an|some|half|how)\b/.test(determiner) || head === 'while')
   )
     return ['duration'];
+  if (quantity && kinds.DAY_PARTS.has(head)) return ['duration'];
   if (head === 'day') return ['day'];
   if (head === 'floor' && nominal.modifiers) return ['storey'];
   if (quantity && /^(rupee|dollar|pound|euro|percent|point)$/.test(head)) return ['amount'];

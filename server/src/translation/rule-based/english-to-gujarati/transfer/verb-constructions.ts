@@ -79,7 +79,12 @@ export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
             (findPhrase(plan, 'of') ?? findPhrase(plan, 'from')) !== undefined)) &&
         !findPhrase(plan, 'by') &&
         !plan.gujaratiVerb.nounAgreement;
-      return isState ? { ...convertToActive(plan), isResultative: true } : undefined;
+      if (!isState) return undefined;
+      // The first word of a conjunct verb is itself the state: બંધ છે.
+      const isConjunct = plan.gujaratiVerb.prefix !== '' && plan.gujaratiVerb.infinitive === 'કરવું';
+      return isConjunct
+        ? convertToActive(plan, { infinitive: 'હોવું' })
+        : { ...convertToActive(plan), isResultative: true };
     },
   },
   {

@@ -66,6 +66,7 @@ function listNominalConditions(nominal: Nominal | undefined): string[] {
   const nounClass = getNounClass(nominal);
   return [
     head,
+    head.split(' ').at(-1) ?? '',
     LANGUAGES.has(head) ? 'language' : '',
     ...listObjectKinds(nominal),
     nounClass ?? '',
