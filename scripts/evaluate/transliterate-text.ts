@@ -1,6 +1,6 @@
 /** Scores message conversion on a TSV file of sentences with the columns `latin` and `gujarati`. */
 import { transliterateText } from '@/src/lib/transliteration/transliterate-text';
-import { measureLevenshteinDistance } from '../support/brute-force-near-matches';
+import { measureLevenshteinDistance } from '../support/levenshtein-distance';
 import { readTsv } from '../support/tsv';
 
 interface SentenceResult {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { PARTS_OF_SPEECH, type LexiconEntry } from '@/common/lexicon/lexicon-entry';
 import { parseMeanings } from '@/common/lexicon/parse-meanings';
 import { DATA_DIRECTORY } from './paths';
-import { listTsvFiles, readTsv } from './tsv';
+import { listTsvFiles, readTsvWithSchema } from './tsv';
 
 const rowSchema = z.object({
   id: z.coerce.number().int().positive(),
@@ -15,14 +15,13 @@ const rowSchema = z.object({
 });
 
 function readLexiconFile(filePath: string): LexiconEntry[] {
-  return readTsv(filePath).map((row, index) => {
-    const result = rowSchema.safeParse(row);
-    if (!result.success) {
-      throw new SyntaxError(`${filePath}:${index + 2}: ${z.prettifyError(result.error)}`);
-    }
-    const { part_of_speech: partOfSpeech, meanings, ...fields } = result.data;
-    return { ...fields, partOfSpeech, meanings: parseMeanings(meanings) };
-  });
+  return readTsvWithSchema(filePath, rowSchema).map(
+    ({ part_of_speech: partOfSpeech, meanings, ...fields }) => ({
+      ...fields,
+      partOfSpeech,
+      meanings: parseMeanings(meanings),
+    }),
+  );
 }
 
 /** Reads every entry of data/lexicon/, in file order. */

@@ -1,8 +1,8 @@
 import path from 'node:path';
-import { dictionary as phonesByWord } from 'cmu-pronouncing-dictionary';
 import { listSpellingVariants } from '@/common/english/spelling-variants';
 import { convertPhonesToGujarati } from '@/common/gujarati/pronunciation';
 import type { PartOfSpeech } from '@/common/lexicon/lexicon-entry';
+import { listPhones } from './cmu-dictionary';
 import { DATA_DIRECTORY } from './paths';
 import { readTsv } from './tsv';
 
@@ -13,13 +13,6 @@ const EXCEPTIONS = new Map(
     row.pronunciation,
   ]),
 );
-
-/** Returns the CMU dictionary's pronunciations of a lower-case word, without trailing comments. */
-function listPhones(word: string): string[] {
-  return [word, `${word}(2)`, `${word}(3)`]
-    .filter((key) => Object.hasOwn(phonesByWord, key))
-    .map((key) => (phonesByWord[key] ?? '').replace(/ #.*/, ''));
-}
 
 /** Abbreviations such as "US" are read letter by letter. */
 function spellOut(abbreviation: string): string {

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { z } from 'zod';
 
 export type TsvRow = Record<string, string | undefined>;
 
@@ -11,6 +12,15 @@ export function readTsv(filePath: string): TsvRow[] {
   return lines.map((line) => {
     const fields = line.split('\t');
     return Object.fromEntries(columnNames.map((name, index) => [name, fields[index] || undefined]));
+  });
+}
+
+/** Throws a `SyntaxError` with the line number of the first row that `schema` rejects. */
+export function readTsvWithSchema<Row>(filePath: string, schema: z.ZodType<Row>): Row[] {
+  return readTsv(filePath).map((row, index) => {
+    const result = schema.safeParse(row);
+    if (result.success) return result.data;
+    throw new SyntaxError(`${filePath}:${index + 2}: ${z.prettifyError(result.error)}`);
   });
 }
 

@@ -4,7 +4,7 @@ import {
   type LengthBucket,
   type WordIndexFile,
 } from '@/src/lib/dictionary/data-format';
-import { groupBy } from './group-by';
+import { groupBy } from '../../support/group-by';
 
 /** Links a key to an entry. `weight` orders a key's entries; its sum ranks the key. */
 export interface Posting {

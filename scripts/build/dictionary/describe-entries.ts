@@ -4,7 +4,7 @@ import type { LexiconEntry } from '@/common/lexicon/lexicon-entry';
 import type { WordNet } from '@/server/src/definitions/wordnet';
 import type { EntryDetails } from '@/src/lib/dictionary/data-format';
 import { listInflectedForms } from '@/src/lib/dictionary/inflected-forms';
-import { getCorpusCount } from './corpus-counts';
+import { getCorpusCount } from '../../support/corpus-counts';
 import { createEntryCatalog } from './entry-catalog';
 import { selectRelations } from './select-relations';
 import { selectSenses } from './select-senses';

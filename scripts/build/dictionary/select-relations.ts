@@ -123,13 +123,13 @@ function findAntonyms(senses: WordNetSense[], context: RelationContext): SourceE
 }
 
 function listHeadwords(entry: SourceEntry, relatedEntries: SourceEntry[]): string[] {
-  const closeSpelling = (key: string): string => key.replace(/[ .]/g, '');
+  const removeSeparators = (key: string): string => key.replace(/[ .]/g, '');
   const seenSpellings = new Set<string>();
   const headwords: string[] = [];
   for (const candidate of [entry, ...relatedEntries]) {
-    if (seenSpellings.has(closeSpelling(candidate.key))) continue;
+    if (seenSpellings.has(removeSeparators(candidate.key))) continue;
     for (const key of [candidate.key, ...listSpellingVariants(candidate.key)])
-      seenSpellings.add(closeSpelling(key));
+      seenSpellings.add(removeSeparators(key));
     if (candidate !== entry && !isOffensiveEntry(candidate)) headwords.push(candidate.headword);
   }
   return headwords;

@@ -6,8 +6,8 @@ import { POINTER_SYMBOLS, type WordNetPartOfSpeech } from '@/server/src/definiti
 import type { WordNet, WordNetSense } from '@/server/src/definitions/wordnet';
 import { listInflectedForms } from '@/src/lib/dictionary/inflected-forms';
 import type { EntrySummary } from '@/src/lib/dictionary/types';
-import { getCorpusCount } from './corpus-counts';
-import { groupBy } from './group-by';
+import { getCorpusCount } from '../../support/corpus-counts';
+import { groupBy } from '../../support/group-by';
 
 /** A lexicon row with its WordNet senses and its estimated frequency. */
 export interface SourceEntry extends EntrySummary {

@@ -1,7 +1,7 @@
-import { dictionary as phonesByWord } from 'cmu-pronouncing-dictionary';
 import { romanizeText } from '@/common/gujarati/script/romanize';
 import { createRomanizationKey, type DetectionData } from '@/src/lib/transliteration/data-format';
-import { getCorpusCount } from '../dictionary/corpus-counts';
+import { listCmuWords } from '../../support/cmu-dictionary';
+import { getCorpusCount } from '../../support/corpus-counts';
 
 /** Rarer English words, such as "mane" and "tame", more often stand for a Gujarati word. */
 const MIN_ENGLISH_CORPUS_COUNT = 250;
@@ -11,8 +11,8 @@ function joinEntries(entries: string[]): string {
 }
 
 export function createDetectionData(commonWords: string[]): DetectionData {
-  const englishWords = Object.keys(phonesByWord).filter(
-    (word) => /^[a-z]+$/.test(word) && getCorpusCount(word) >= MIN_ENGLISH_CORPUS_COUNT,
+  const englishWords = listCmuWords().filter(
+    (word) => getCorpusCount(word) >= MIN_ENGLISH_CORPUS_COUNT,
   );
   return {
     gujaratiKeys: joinEntries(commonWords.map((word) => createRomanizationKey(romanizeText(word)))),

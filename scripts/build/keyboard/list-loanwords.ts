@@ -1,11 +1,11 @@
-import { dictionary as phonesByWord } from 'cmu-pronouncing-dictionary';
 import { createSpellingKey } from '@/common/gujarati/morphology/spelling-key';
 import { isWellFormedWord } from '@/common/gujarati/script/letters';
 import type { LexiconEntry } from '@/common/lexicon/lexicon-entry';
+import { listCmuWords } from '../../support/cmu-dictionary';
+import { getCorpusCount } from '../../support/corpus-counts';
+import { groupBy } from '../../support/group-by';
 import { getPronunciation } from '../../support/read-pronunciations';
-import { getCorpusCount } from '../dictionary/corpus-counts';
-import { groupBy } from '../dictionary/group-by';
-import type { Tally } from './tally';
+import type { Counter } from './counter';
 
 const ENGLISH_WORD_PATTERN = /^[a-z]{3,}$/;
 /** A word that Gujarati text is not known to borrow is included only if it is this common. */
@@ -49,11 +49,11 @@ function listBorrowedMeanings(
 /** Maps English words to their Gujarati spellings: the known forms that match their pronunciation. */
 export function listLoanwords(
   lexicon: LexiconEntry[],
-  probabilities: Tally,
+  probabilities: Counter,
 ): Map<string, string[]> {
   const entriesByHeadword = groupBy(lexicon, ({ headword }) => headword.toLowerCase());
   const formsByKey = groupBy([...probabilities.keys()], createLoanwordKey);
-  const englishWords = Object.keys(phonesByWord).filter(
+  const englishWords = listCmuWords().filter(
     (word) =>
       ENGLISH_WORD_PATTERN.test(word) &&
       (entriesByHeadword.has(word) || getCorpusCount(word) >= MIN_CORPUS_COUNT),

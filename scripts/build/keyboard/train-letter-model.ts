@@ -5,7 +5,7 @@ import {
   type LetterModel,
 } from '@/src/lib/transliteration/data-format';
 import { listTrieNodes, packTrie } from './pack-trie';
-import { addToTally, type Tally } from './tally';
+import { incrementCount, type Counter } from './counter';
 
 const ORDER = 6;
 const DISCOUNT = 0.85;
@@ -13,23 +13,24 @@ const DISCOUNT = 0.85;
 const MIN_PRUNED_LENGTH = 4;
 const MIN_COUNT = 3;
 
-function countNgrams(words: string[]): Tally {
-  const counts: Tally = new Map();
+function countNgrams(words: string[]): Counter {
+  const counts: Counter = new Map();
   for (const word of words) {
     const text = WORD_BOUNDARY + word + WORD_BOUNDARY;
     for (let end = 2; end <= text.length; end++) {
-      addToTally(counts, text.slice(Math.max(0, end - ORDER), end));
+      incrementCount(counts, text.slice(Math.max(0, end - ORDER), end));
     }
   }
   return counts;
 }
 
 /** Adds the suffixes of the n-grams. `countsContexts` counts distinct left contexts, not occurrences. */
-function addSuffixCounts(longestCounts: Tally, countsContexts: boolean): Tally {
+function addSuffixCounts(longestCounts: Counter, countsContexts: boolean): Counter {
   const counts = new Map(longestCounts);
   for (let length = ORDER; length > 1; length--) {
     for (const [ngram, count] of counts) {
-      if (ngram.length === length) addToTally(counts, ngram.slice(1), countsContexts ? 1 : count);
+      if (ngram.length === length)
+        incrementCount(counts, ngram.slice(1), countsContexts ? 1 : count);
     }
   }
   return counts;
@@ -39,13 +40,13 @@ function addSuffixCounts(longestCounts: Tally, countsContexts: boolean): Tally {
 export function trainLetterModel(words: string[]): LetterModel {
   const longestCounts = countNgrams(words);
   const occurrences = addSuffixCounts(longestCounts, false);
-  const contextTotals: Tally = new Map();
-  const backOffTotals: Tally = new Map();
-  const keptCounts: Tally = new Map();
+  const contextTotals: Counter = new Map();
+  const backOffTotals: Counter = new Map();
+  const keptCounts: Counter = new Map();
   for (const [ngram, count] of addSuffixCounts(longestCounts, true)) {
     const isKept = ngram.length < MIN_PRUNED_LENGTH || (occurrences.get(ngram) ?? 0) >= MIN_COUNT;
-    addToTally(contextTotals, ngram.slice(0, -1), count);
-    addToTally(backOffTotals, ngram.slice(0, -1), isKept ? DISCOUNT : count);
+    incrementCount(contextTotals, ngram.slice(0, -1), count);
+    incrementCount(backOffTotals, ngram.slice(0, -1), isKept ? DISCOUNT : count);
     if (isKept) keptCounts.set(ngram, count - DISCOUNT);
   }
   const getBackOffWeight = (context: string): number =>

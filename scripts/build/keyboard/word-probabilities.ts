@@ -2,10 +2,10 @@ import path from 'node:path';
 import { CASE_SUFFIXES } from '@/common/gujarati/morphology/postpositions';
 import { isWellFormedWord } from '@/common/gujarati/script/letters';
 import type { LexiconEntry } from '@/common/lexicon/lexicon-entry';
+import { getCorpusCount } from '../../support/corpus-counts';
 import { DATA_DIRECTORY } from '../../support/paths';
 import { readTsv } from '../../support/tsv';
-import { getCorpusCount } from '../dictionary/corpus-counts';
-import { addToTally, sumTally, type Tally } from './tally';
+import { incrementCount, sumCounts, type Counter } from './counter';
 
 /** Occurrences per million words of a form in each band of the frequency list. */
 const FREQUENCIES_BY_BAND = [5000, 800, 200, 60, 20];
@@ -21,7 +21,7 @@ function extractWords(text: string): string[] {
 }
 
 /** Returns the forms of the frequency list, commonest first. */
-export function readFrequencyList(): Tally {
+export function readFrequencyList(): Counter {
   const rows = readTsv(path.join(DATA_DIRECTORY, 'keyboard/word-frequencies.tsv'));
   return new Map(
     rows.map(({ word = '', band }) => {
@@ -36,31 +36,31 @@ export function readFrequencyList(): Tally {
   );
 }
 
-function countSentenceWords(): Tally {
-  const counts: Tally = new Map();
+function countSentenceWords(): Counter {
+  const counts: Counter = new Map();
   for (const row of readTsv(path.join(DATA_DIRECTORY, 'sentence-pairs/development.tsv'))) {
-    for (const word of extractWords(row.gujarati ?? '')) addToTally(counts, word);
+    for (const word of extractWords(row.gujarati ?? '')) incrementCount(counts, word);
   }
   return counts;
 }
 
 /** Weighs each meaning by its rank and by the damped frequency of its English headword. */
-function weighMeanings(lexicon: LexiconEntry[]): Tally {
-  const weights: Tally = new Map();
+function weighMeanings(lexicon: LexiconEntry[]): Counter {
+  const weights: Counter = new Map();
   for (const { headword, meanings } of lexicon) {
     const headwordWeight =
       (getCorpusCount(headword.toLowerCase()) + 10) ** HEADWORD_FREQUENCY_EXPONENT;
     for (const [rank, { text }] of meanings.entries()) {
       const words = extractWords(text);
       for (const word of words)
-        addToTally(weights, word, headwordWeight / (rank + 1) / words.length);
+        incrementCount(weights, word, headwordWeight / (rank + 1) / words.length);
     }
   }
   return weights;
 }
 
 /** The word list has no frequencies, but a common word has more of its inflected forms in it. */
-function weighListedWords(words: Set<string>): Tally {
+function weighListedWords(words: Set<string>): Counter {
   return new Map(
     [...words].map((word) => [
       word,
@@ -70,18 +70,18 @@ function weighListedWords(words: Set<string>): Tally {
 }
 
 /** Estimates the probability of each known Gujarati form in running text. */
-export function estimateWordProbabilities(wordList: Set<string>, lexicon: LexiconEntry[]): Tally {
-  const sources: [Tally, number][] = [
+export function estimateWordProbabilities(wordList: Set<string>, lexicon: LexiconEntry[]): Counter {
+  const sources: [Counter, number][] = [
     [readFrequencyList(), SOURCE_WEIGHTS.frequencyList],
     [countSentenceWords(), SOURCE_WEIGHTS.sentences],
     [weighMeanings(lexicon), SOURCE_WEIGHTS.lexicon],
     [weighListedWords(wordList), SOURCE_WEIGHTS.wordList],
   ];
-  const probabilities: Tally = new Map();
-  for (const [tally, sourceWeight] of sources) {
-    const total = sumTally(tally);
-    for (const [word, amount] of tally)
-      addToTally(probabilities, word, (sourceWeight * amount) / total);
+  const probabilities: Counter = new Map();
+  for (const [counter, sourceWeight] of sources) {
+    const total = sumCounts(counter);
+    for (const [word, amount] of counter)
+      incrementCount(probabilities, word, (sourceWeight * amount) / total);
   }
   return probabilities;
 }

@@ -1,14 +1,13 @@
-import { dictionary as phonesByKey } from 'cmu-pronouncing-dictionary';
 import { listSpellingVariants } from '@/common/english/spelling-variants';
 import type { HomophoneFile } from '@/src/lib/data/vocabulary-format';
-import { groupBy } from '../dictionary/group-by';
+import { listPhones } from '../../support/cmu-dictionary';
+import { groupBy } from '../../support/group-by';
 
-/** Returns every pronunciation of a lower-case word, without stress marks and comments. */
+/** Returns every pronunciation of a lower-case word, without stress digits. */
 function listWordSounds(word: string): string[] {
   return [word, ...listSpellingVariants(word)]
-    .flatMap((spelling) => ['', '(1)', '(2)', '(3)'].map((suffix) => spelling + suffix))
-    .filter((key) => Object.hasOwn(phonesByKey, key))
-    .map((key) => (phonesByKey[key] ?? '').replace(/ #.*|\d/g, ''));
+    .flatMap(listPhones)
+    .map((phones) => phones.replace(/\d/g, ''));
 }
 
 /** A phrase sounds like its words in sequence, so that "all ready" matches "already". */

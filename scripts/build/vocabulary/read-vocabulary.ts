@@ -2,7 +2,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { PARTS_OF_SPEECH } from '@/common/lexicon/lexicon-entry';
 import type { VocabCategory, VocabWord } from '@/src/lib/data/vocabulary-format';
-import { readTsv } from '../../support/tsv';
+import { readTsvWithSchema } from '../../support/tsv';
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const englishSchema = z.string().regex(/^[^\p{Script=Gujarati}]+$/u, 'Expected no Gujarati script');
@@ -26,16 +26,8 @@ const wordRowSchema = z.object({
   gujarati_example: gujaratiSchema,
 });
 
-function readRows<Row>(filePath: string, schema: z.ZodType<Row>): Row[] {
-  return readTsv(filePath).map((row, index) => {
-    const result = schema.safeParse(row);
-    if (result.success) return result.data;
-    throw new SyntaxError(`${filePath}:${index + 2}: ${z.prettifyError(result.error)}`);
-  });
-}
-
 function readWords(directory: string, categoryId: string): VocabWord[] {
-  return readRows(path.join(directory, `${categoryId}.tsv`), wordRowSchema).map(
+  return readTsvWithSchema(path.join(directory, `${categoryId}.tsv`), wordRowSchema).map(
     ({ part_of_speech: pos, gujarati_example: gujaratiExample, ...fields }) => ({
       ...fields,
       categoryId,
@@ -47,7 +39,7 @@ function readWords(directory: string, categoryId: string): VocabWord[] {
 
 /** Reads the categories of `directory` in display order. Throws for a missing or malformed field. */
 export function readVocabulary(directory: string): VocabCategory[] {
-  return readRows(path.join(directory, 'categories.tsv'), categoryRowSchema)
+  return readTsvWithSchema(path.join(directory, 'categories.tsv'), categoryRowSchema)
     .map(({ gujarati_name: gujaratiName, ...fields }) => ({
       ...fields,
       gujaratiName,

@@ -1,4 +1,4 @@
-import { measureLevenshteinDistance } from '../../support/brute-force-near-matches';
+import { measureLevenshteinDistance } from '../../support/levenshtein-distance';
 
 function normalizeText(text: string): string {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim();

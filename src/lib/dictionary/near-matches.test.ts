@@ -1,9 +1,7 @@
 import * as fc from 'fast-check';
 import { createLookupKey } from '@/common/text/lookup-key';
-import {
-  findNearKeysByBruteForce,
-  measureLevenshteinDistance,
-} from '@/scripts/support/brute-force-near-matches';
+import { findNearKeysByBruteForce } from '@/scripts/support/brute-force-near-matches';
+import { measureLevenshteinDistance } from '@/scripts/support/levenshtein-distance';
 import { getWordIndex } from './bundled-data';
 import { measureEditDistance } from './edit-distance';
 import { findNearMatches } from './near-matches';

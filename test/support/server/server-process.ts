@@ -1,10 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
 import readline from 'node:readline';
+import { ROOT_DIRECTORY } from '@/scripts/support/paths';
 import type { Environment } from '@/server/src/settings';
-
-const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
 
 export interface ServerProcess {
   url: string;
