@@ -178,7 +178,7 @@ function getCostBefore(previous: Word, next: Word): number {
     case 'interjection':
       return is(previous, 'punctuation') ||
         (previous.marker === 'માં' && next.english === 'welcome') ||
-        (previous.lemma === 'બદલ' && next.english === 'sorry')
+        (previous.lemma === 'બદલ' && /^(sorry|thank)/.test(next.english))
         ? -0.6
         : IMPOSSIBLE;
     case 'particle':

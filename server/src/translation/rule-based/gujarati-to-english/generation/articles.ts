@@ -12,6 +12,7 @@ import { BARE_LOCATIONS, INSTRUMENTS } from '../tables/postpositions';
 import { ENGLISH_PRONOUN_FORMS } from '../tables/pronouns';
 import { GENITIVE, type Phrase } from '../tree';
 import type { Context, Role } from './context';
+import { selectPreposition } from './prepositions';
 
 /** Verbs whose object is usually new to the hearer. */
 const INTRODUCING_VERBS = parseWordSet(`
@@ -76,8 +77,13 @@ export function selectArticle(phrase: Phrase, text: string, role: Role, context:
     return 'my';
   if (isBare && role === 'oblique' && BARE_LOCATIONS.has(english)) return '';
   if (isBare && ZERO_ARTICLE_NOUNS.has(english)) return '';
-  if (phrase.marker === 'દીઠ') return '';
-  if (isBare && phrase.marker === 'થી' && INSTRUMENTS.get(english) === 'by') return '';
+  const isMeans =
+    isBare &&
+    /^(થી|માં)$/.test(phrase.marker) &&
+    INSTRUMENTS.has(english) &&
+    selectPreposition(phrase, context) === 'by';
+  if (isMeans || phrase.marker === 'દીઠ') return '';
+
   if (
     nounClass === 'time' &&
     /^(last|next) \w+$/.test(text) &&
@@ -90,5 +96,5 @@ export function selectArticle(phrase: Phrase, text: string, role: Role, context:
     (role === 'object' && isBare && (nounClass === 'food' || nounClass === 'substance')) ||
     ZERO_ARTICLE_NOUNS.has(english);
   if (isDefinite(phrase, role, isMass, context)) return 'the';
-  return isPlural || isMass ? '' : getIndefiniteArticle(text);
+  return isPlural || isMass || /[^sui]s$/.test(english) ? '' : getIndefiniteArticle(text);
 }

@@ -28,8 +28,8 @@ export const PREVERBAL_ADVERBS =
   already, just, really, also, definitely, probably, almost, only, mostly, generally, currently,
   recently, finally, suddenly, actually, certainly, clearly, completely, hardly, rarely, initially, please`);
 
-function isComparison({ marker }: Phrase): boolean {
-  return marker.startsWith('કરતા');
+function isComparison({ marker, head }: Phrase): boolean {
+  return marker.startsWith('કરતા') || head.english.startsWith('than ');
 }
 
 /** પછી પણ is "even after". */

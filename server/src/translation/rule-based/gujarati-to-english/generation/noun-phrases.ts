@@ -159,6 +159,7 @@ function isPartOfHead({ head }: Phrase): (dependent: Phrase) => boolean {
 function reorderDeterminers(text: string): string {
   return text
     .replace(/^an other\b/, 'another')
+    .replace(/^such (?:a )?(any|some) /, '$1 such ')
     .replace(
       /^(?:an?|the) (so|how) (\S+)/,
       (_, degree: string, word: string) =>

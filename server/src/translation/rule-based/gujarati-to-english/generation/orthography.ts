@@ -9,11 +9,12 @@ export function joinWords(...words: (string | false | undefined)[]): string {
   return words.filter(Boolean).join(' ');
 }
 
-/** Removes the spaces and repeated commas that joining leaves around punctuation. */
+/** Removes the spaces, commas and prepositions that joining repeats. */
 export function tidyPunctuation(text: string): string {
   return text
     .replace(/\s+/g, ' ')
     .replace(/^ ?(["“‘(]) /, '$1')
+    .replace(/\b(on|in|to|at|for|of|with|out|around) \1\b/g, '$1')
     .replace(/ (?=[,.;:?!)](?!\d))/g, '')
     .replace(/,+(?=[,.;:?!)])|^,|,$/g, '')
     .replace(/\.\.(?!\.)(?<!\.\.\.)/g, '.')

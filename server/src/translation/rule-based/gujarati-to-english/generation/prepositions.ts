@@ -1,5 +1,5 @@
 import { hasCategory, isAnimate, isTime } from '../phrases';
-import { MONTHS, TIME_UNITS } from '../tables/noun-classes';
+import { MONTHS, TIME_UNITS, VEHICLES } from '../tables/noun-classes';
 import {
   GOVERNED_PREPOSITIONS,
   INSTRUMENTS,
@@ -44,6 +44,11 @@ export function selectPreposition(phrase: Phrase, { verb, governor, isPerfect }:
     ? undefined
     : (GOVERNED_PREPOSITIONS.get(`${governor} ${marker}`) ??
       GOVERNED_PREPOSITIONS.get(`${verb} ${marker}`));
+  const isVehicle = marker === 'માં' && VEHICLES.has(head.english);
+  if (isVehicle && /^(go|come|reach|travel)$/.test(verb ?? '') && phrase.dependents.length === 0)
+    return 'by';
+  if (marker === 'અંદર' && phrase.dependents.some((other) => hasCategory(other, 'numeral')))
+    return 'within';
   if (head.english === 'home' && governedPreposition === 'to') return '';
   if (
     verb === 'be' &&

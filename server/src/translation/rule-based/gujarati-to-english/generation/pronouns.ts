@@ -1,7 +1,7 @@
 import { isAnimate, isPersonalPronoun } from '../phrases';
 import { PLURAL_NOUNS, TIME_UNITS } from '../tables/noun-classes';
 import { ENGLISH_PRONOUN_FORMS, NON_ASSERTIVE_FORMS } from '../tables/pronouns';
-import type { Phrase } from '../tree';
+import { GENITIVE, type Phrase } from '../tree';
 import type { Context, Role } from './context';
 
 const FORM_COLUMNS: Partial<Record<Role, number>> = { object: 0, oblique: 0, possessor: 1 };
@@ -55,6 +55,15 @@ function isPluralQuantifier({ head, dependents, marker }: Phrase, isOblique: boo
 export function getPronounFor(phrase: Phrase, context: Context): string {
   const { english, nounClass, gender, category } = phrase.head;
   if (isPersonalPronoun(phrase) && !phrase.coordination) {
+    // After a singular person, તેમનું is the honorific.
+    const { subjectPronoun, personPronoun } = context.discourse;
+    if (
+      english === 'they' &&
+      phrase.marker === GENITIVE &&
+      personPronoun &&
+      subjectPronoun === personPronoun
+    )
+      return personPronoun;
     return english === 'he' ? (context.thirdPersonPronoun ?? 'it') : english;
   }
   if (english === 'they' || (isPlural(phrase) && !phrase.verb)) return 'they';

@@ -56,6 +56,10 @@ function removeLeadingMarker(phrase: Phrase): Phrase {
   const [first, ...others] = phrase.dependents;
   if (!first) return phrase;
   if (first.head.text === 'શું' && !first.marker) return { ...phrase, dependents: others };
+  // The marker can follow a vocative: સાહેબ, શું ...
+  const [second, ...following] = others;
+  if (first.hasComma && second?.head.text === 'શું' && following.length > 0)
+    return { ...phrase, dependents: [first, ...following] };
   const rest = removeLeadingMarker(first);
   return rest === first ? phrase : { ...phrase, dependents: [rest, ...others] };
 }

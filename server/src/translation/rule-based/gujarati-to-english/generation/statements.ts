@@ -49,7 +49,9 @@ function negateSubject(text: string, isExistential: boolean | undefined): string
 /** Moves a clause that is the subject of an adjective to the end: "it is safe to travel". */
 function extraposeSubject(roles: Roles): Phrase | undefined {
   const { subject, predicate } = roles;
-  if (!subject?.verb || !hasCategory(predicate, 'adjective') || roles.verb !== 'be') return subject;
+  const isEvaluated =
+    roles.verb === 'seem' || (roles.verb === 'be' && hasCategory(predicate, 'adjective'));
+  if (!subject?.verb || !isEvaluated) return subject;
   const nonFiniteForm = subject.verb.nonFiniteForm && 'infinitive';
   roles.adjuncts = [...roles.adjuncts, { ...subject, verb: { ...subject.verb, nonFiniteForm } }];
   return undefined;

@@ -8,6 +8,7 @@ import {
   isRelativePhrase,
   isTime,
 } from '../phrases';
+import { COPULA } from '../tables/auxiliaries';
 import { MEASURE_NOUNS, MONTHS, TIME_UNITS } from '../tables/noun-classes';
 import { GRADED_ADJECTIVES } from '../tables/postpositions';
 import { CORRELATIVE_PRONOUNS } from '../tables/pronouns';
@@ -191,7 +192,8 @@ export function isLabel(
   if (!noun || noun.marker || (noun.label && !isYear) || !hasCategory(noun, 'noun', 'name'))
     return false;
   if (!/^\d/.test(phrase.head.english) || !hasCategory(phrase, 'numeral')) return false;
-  if (next?.head.lemma === 'થી') return false;
+  if (next?.head.lemma === 'થી' || (next?.head.lemma === COPULA && !MONTHS.has(noun.head.english)))
+    return false;
   if (MONTHS.has(noun.head.english) || noun.head.english === 'number') return true;
   return (
     !noun.hasComma &&

@@ -56,9 +56,22 @@ function convertStrayDeterminers(stack: Phrase[]): void {
   });
 }
 
+/** Gives a finite verb the negation that stands apart from it (ન ફોન કર્યો), and its clausal arguments. */
+function completeFiniteClause(stack: Phrase[], { verb }: Phrase): void {
+  const index = stack.findIndex((phrase) => hasCategory(phrase, 'negation') && !phrase.hasComma);
+  if (verb && !verb.isNegative && index >= 0) {
+    stack.splice(index, 1);
+    verb.isNegative = true;
+  }
+  // In વરસાદ પડે એવું લાગે છે, the first clause has found no noun to modify.
+  for (const phrase of stack)
+    if (phrase.verb && !phrase.verb.nonFiniteForm && !phrase.marker) phrase.isAttributive = false;
+}
+
 function reduceClause(state: ParserState, verb: Phrase, next: Phrase | undefined): void {
   const { stack, conjunctions } = state;
   convertStrayDeterminers(stack);
+  if (!verb.verb?.nonFiniteForm) completeFiniteClause(stack, verb);
   const isResumable = !conjunctions.some(({ lemma }) => /^(જો$|જ્યા|જેમ)/.test(lemma));
   if (verb.verb?.nonFiniteForm) {
     reduceNonFiniteClause(stack, verb);

@@ -22,6 +22,9 @@ const ROWS = `
   કાંટો thorn: leg foot plant rose વાગવું
   કાંટો scale: weight kilo
   હાર necklace: gold silver diamond પહેરવું ખરીદવું price
+  રોકાણ stay: hour day night hotel
+  જાહેરાત advertisement: newspaper TV poster
+  ગોળ circle: shape દોરવું
   હાર garland: flower rose wedding temple
   હાર row: ઊભું standing
   દાખલો sum: ગણવું math mathematics easy difficult
@@ -49,7 +52,7 @@ const ROWS = `
   કાગળ letter: લખવું
   સાચું real: gold silver diamond leather
   સાચું correct: answer address number spelling
-  મોટું elder: brother sister son daughter
+  મોટું older: brother sister son daughter
   મોટું large: number amount population area quantity part scale
   નાનું younger: brother sister son daughter
   ઊંચું tall: person building tree statue tower
@@ -78,6 +81,7 @@ const ROWS = `
   સત્તા authority: approved પાસે
   પ્રવાસ tour: guide package
   છેલ્લું final: price decision match
+  બંધ blocked: nose
   સાચું right: way method road
   બાકી left: day minute time money leave
   મૂળ native: village place`;

@@ -14,7 +14,7 @@ const DETERMINERS = parseTable(`
   બધું, તમામ, સર્વ = all; કેટલાક, કેટલીક, કેટલુંક, કેટલોક, કેટલાંક = some; કેટલું = how much
   ઘણું, ઘણું બધું, ઘણા બધા, ઘણી બધી, પુષ્કળ, બહુ, ખૂબ = a lot of; અનેક, કેટલાય = many
   થોડું, થોડુંક, થોડાક, થોડીક = some; વધુ, વધારે = more; ઓછું = less; પૂરતું = enough
-  આવું, એવું, તેવું = such; કેવું = what kind of; શું, શી, શો = what; આટલું, એટલું, તેટલું = so much
+  આવું, એવું, તેવું = such; કેવું = what kind of; શું, શી, શો = what; આટલું, એટલું, તેટલું, આટલું બધું = so much
   આ જ, એ જ, તે જ = the same; સૌથી વધુ, સૌથી વધારે = the most; બીજું કોઈ = any other
   મોટા ભાગનું, મોટાભાગનું = most; વધુ પડતું, વધારે પડતું = too much; હજી એક, વધુ એક = one more
   હજારો = thousands of; સેંકડો = hundreds of; લાખો = millions of; કરોડો = crores of
@@ -73,7 +73,9 @@ const ADVERBS = parseTable(`
   બહારથી = from outside; અંદરથી = from inside; રસ્તામાં = on the way
   કાલે રાત્રે, આવતીકાલે રાત્રે = tomorrow night; ખાલી પેટે, ભૂખ્યા પેટે = on an empty stomach
   આ વખતે = this time; ગયા વખતે, ગઈ વખતે = last time; દર વર્ષે = every year; ઘરેથી = from home
-  ગઈકાલે સાંજે = yesterday evening; ગઈકાલે સવારે = yesterday morning`);
+  ગઈકાલે સાંજે = yesterday evening; ગઈકાલે સવારે = yesterday morning
+  પહેલાં કરતાં, પહેલા કરતા = than before; ધાર્યા કરતાં, ધાર્યા કરતા = than expected
+  ગમે ત્યારે = at any time; ગમે ત્યાં = anywhere; આજીવન = for life`);
 
 /** The English is empty where the word only resumes an earlier conjunction. */
 const CONJUNCTIONS = parseTable(`
@@ -105,7 +107,8 @@ const INTERJECTIONS = parseTable(`
   ખબર નહીં, કોને ખબર = I do not know
   આપનું સ્વાગત છે, તમારું સ્વાગત છે, હાર્દિક સ્વાગત છે = welcome
   શું ચાલે છે = what is going on
-  ચિંતાની કોઈ વાત નથી = there is nothing to worry about`);
+  ચિંતાની કોઈ વાત નથી = there is nothing to worry about
+  આપ સૌનો આભાર, તમારા સૌનો આભાર, તમારા બધાનો આભાર = thank you all`);
 
 const NUMERALS = parseTable(`
   દોઢ = one and a half; અઢી = two and a half; સાડા = and a half; સવા = and a quarter

@@ -38,7 +38,7 @@ export const NOUN_CLASSES: ReadonlyMap<string, NounClass> = new Map(
 /** Nouns that are plural without a plural ending, or that have no singular. */
 export const PLURAL_NOUNS = parseWordSet(`
   people police clothes glasses trousers pants scissors goods thanks congratulations cattle
-  in-laws socks sandals insects shoes grapes pulses chickpeas vegetables parents remains premises slippers stairs`);
+  in-laws sweets socks sandals insects shoes grapes pulses chickpeas vegetables parents remains premises slippers stairs`);
 
 /** Nouns that keep their form after a numeral. */
 export const INVARIANT_UNITS = parseWordSet("percent o'clock km kg cm mm ml mg dozen");
@@ -72,3 +72,6 @@ export const BODY_PARTS = parseWordSet(`
 /** Nouns that come in a series, before which બીજું is "second" and not "other". */
 export const RANKED_NOUNS = parseWordSet(`
   floor chapter day year century rank order round stage grade class half number world`);
+
+/** Means of travel, which take "by" after a verb of motion. */
+export const VEHICLES = parseWordSet('bus train car plane taxi rickshaw boat jeep');

@@ -31,7 +31,7 @@ export const TIME_PREPOSITIONS = parseTable('થી = since; એ = on; આસપ
 
 /** The preposition of a noun in -એ or -માં, by its English head. */
 export const LOCATIVE_PREPOSITIONS = parseTable(`
-  morning, evening, afternoon, month, year, way, manner, direction, language, world = in
+  morning, evening, afternoon, month, year, way, manner, direction, language, world, name = in
   night, o'clock, noon, time, midnight, age, end, price, speed, moment, airport, level, rate = at
   day, occasion, floor, side, road, agenda, farm, page, island, list, map, phone, television, basis = on`);
 
@@ -110,14 +110,15 @@ export const GOVERNED_INTRODUCERS = parseTable(`
   stop થી, prevent થી, stop imperfective, prevent imperfective = from
   avoid થી, see imperfective, hear imperfective, stop infinitive, avoid infinitive =
   leave infinitive, enjoy infinitive, keep infinitive, finish infinitive, quit infinitive =
-  consider infinitive, continue infinitive, start infinitive, like infinitive =`);
+  consider infinitive, continue infinitive, start infinitive, like infinitive =
+  think infinitive = of`);
 
 /** Adjectives before which -થી is "than": મારાથી નાનો. */
 export const GRADED_ADJECTIVES = parseWordSet(
-  'big small good bad long short high low cheap expensive old new',
+  'big small good bad long short high low cheap expensive old new older younger',
 );
 
 /** Postpositions that are also adverbs of direction. */
 export const DIRECTIONS = parseTable(
-  'નીચે = down; ઉપર = up; બહાર = out; અંદર = inside; સાથે = along; પાછળ = behind; આગળ = forward',
+  'નીચે = down; ઉપર = up; બહાર = outside; અંદર = inside; સાથે = along; પાછળ = behind; આગળ = forward',
 );

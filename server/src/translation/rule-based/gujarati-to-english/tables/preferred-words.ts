@@ -82,7 +82,7 @@ export const PREFERRED_NOUNS = parseTable(`
   મહત્વ, મહત્ત્વ = importance; શુભકામના = best wishes; છાંયડો = shade; અસુવિધા = inconvenience
   કિમી = km; સેમી = cm; કિગ્રા = kg; મિલી = ml; ડબ્બી = container; હોટલ = hotel; દાન = donation
   વારો = turn; વાંક = fault; મન = mind; રજા = holiday; કમર = back
-  મગર = crocodile; મીઠાઈ = sweet; દૂધવાળો = milkman; દુકાનવાળો = shopkeeper; રિક્ષાવાળો = rickshaw driver
+  મગર = crocodile; મીઠાઈ = sweets; દૂધવાળો = milkman; દુકાનવાળો = shopkeeper; રિક્ષાવાળો = rickshaw driver
   ખાતું = account; મકાન = building; પેન્ટ = trousers; કરવેરો = tax; મનાઈ = prohibition
   બૂટ = shoes; દ્રાક્ષ = grapes; છોકરો = boy; શાહી = ink; હોસ્ટેલ, છાત્રાલય = hostel; દોરો = thread
   એપ = app; કતાર = queue; રોટલી = roti; પાનું = page; સાસુ સસરા = in-laws; ભાગ = part; દોડ = race
@@ -101,7 +101,9 @@ export const PREFERRED_NOUNS = parseTable(`
   મા = mother
   મોડેલ, મૉડેલ, મોડલ = model
   વૃદ્ધ = elderly person; શાકવાળો = vegetable seller
-  કમ્પ્યુટર, કોમ્પ્યુટર = computer`);
+  કમ્પ્યુટર, કોમ્પ્યુટર = computer
+  દીવાસળી = match; ગભરામણ = anxiety; કામનું ભારણ = workload
+  પાવડર, પાઉડર = powder; બિસ્કિટ = biscuit; કોયડો = puzzle; કક્ષ = room`);
 
 export const PREFERRED_ADJECTIVES = parseTable(`
   બીજું, અન્ય = other; પહેલું, પ્રથમ = first; ગયું, ગઈ, છેલ્લું, ગત = last; આખું = whole
@@ -132,4 +134,5 @@ export const PREFERRED_ADJECTIVES = parseTable(`
   વર્ષીય = year-old; ભેગું = together; નાપાસ = unsuccessful; દોષી, દોષિત = guilty
   પૂરતું = enough; બહારનું = outside; સાવધાન = beware; બાજુનું = adjacent
   નીચેનું = lower; પાછળનું = back; સામેનું = opposite; શુદ્ધ = pure; સીધું = straight; લીલું = green
-  બીમાર, માંદું = ill; વળતું = return; અનામત = reserved; ફુલ = full; ફરજિયાત = compulsory; આવશ્યક = essential`);
+  બીમાર, માંદું = ill; વળતું = return; અનામત = reserved; ફુલ = full; ફરજિયાત = compulsory; આવશ્યક = essential
+  બંધ = closed; આરક્ષિત = reserved; આગળનું = front`);

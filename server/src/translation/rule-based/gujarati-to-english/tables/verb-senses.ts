@@ -38,7 +38,8 @@ const SIMPLE_VERBS = `
   જીતવું = win:t; ભણાવવું = teach:t; ફૂટવું = break:i
   લગાવવું = apply:t
   જોડાવું = join:i; ડૂબવું = sink:i; તરવું = swim:h|float:i
-  ભૂલવું = forget:t`;
+  ભૂલવું = forget:t
+  અનુભવાવું = feel:d|be felt:i`;
 
 const COMPLEX_VERBS = `
   લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = go to sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
@@ -69,7 +70,7 @@ const COMPLEX_VERBS = `
   નિર્માણ કરવું = build:t; ખાતરી કરવું = make sure:t; રાજીનામું આપવું = resign:i; ઇસ્ત્રી કરવું = iron:t
   મહેનત કરવું = work hard:i; પેશાબ કરવું = pass urine:i
   પાછું આવવું = come back:i; પાછું જવું = go back:i; પાછું આપવું = return:t; પાછું લેવું = take back:t
-  જોવા મળવું = be found:i; જાણવા મળવું = learn:d; સમાવેશ થવું = be included:i; જન્મ થવું = be born:i
+   સમાવેશ થવું = be included:i; જન્મ થવું = be born:i
   મૃત્યુ થવું, મોત થવું, અવસાન થવું, મૃત્યુ પામવું, મોત નીપજવું = die:i; શરૂઆત થવું = begin:i
   વધારો થવું = increase:i; ઘટાડો થવું = decrease:i; ખર્ચ થવું = cost:t; ખર્ચ કરવું = spend:t
   ખલાસ થવું = run out:i; પૂરું થવું = end:i; તૈયાર થવું = be ready:i; બેભાન થવું = faint:i
@@ -80,7 +81,7 @@ const COMPLEX_VERBS = `
   જમા કરવું, જમા કરાવવું = deposit:t; ભાવતાલ કરવું = bargain:i; હાજર રહેવું = be present:i; માફ કરવું = forgive:t
    જન્મ આપવું = give birth to:t; ઊબકા આવવું = feel sick:d; લોહી નીકળવું = bleed:i
   ખંજવાળ આવવું = itch:i; ઉધરસ આવવું = have a cough:d; છીંક આવવું = sneeze:d; શ્વાસ ચડવું = get breathless:d
-  પરસેવો થવું, પરસેવો વળવું = sweat:d; ફરક પડવું = make a difference:i; ટક્કર મારવું = hit:t
+  પરસેવો થવું, પરસેવો વળવું = sweat:d; ફરક પડવું = notice a difference:d|make a difference:i; ટક્કર મારવું = hit:t
   મન થવું, મન હોવું, ઇચ્છા હોવું, ઇચ્છા થવું = want:d; ટેવ હોવું, આદત હોવું = be used:d; વાંધો હોવું = mind:d
   ભૂલ કરવું = make a mistake:i; ભૂલ થવું = make a mistake:d; ભાડે લેવું = rent:t; ઉછીનું લેવું = borrow:t
   ફોન ઉપાડવું = pick up the phone:i; તાળું મારવું = lock:t; સહી કરવું = sign:+પર|sign:t; રજા લેવું = take leave:i
@@ -94,7 +95,7 @@ const COMPLEX_VERBS = `
   મૂકી જવું = leave:t; બળી જવું = get burnt:i; ભરાઈ જવું = get full:i; કાઢી નાખવું = remove:t; શોધી કાઢવું = find out:t
   સ્વાગત કરવું = welcome:t; પ્રવેશ કરવું = enter:i; બીમાર પડવું = fall ill:i; ઓછું થવું = decrease:i; ઓછું કરવું = reduce:t
   પરત કરવું = return:t; સંશોધન કરવું = do research:i
-  સંમત હોવું, સહમત હોવું, સંમત થવું, સહમત થવું = agree:i; દંડ કરવું = fine:t; શીખવા મળવું = learn:d
+  સંમત હોવું, સહમત હોવું, સંમત થવું, સહમત થવું = agree:i; દંડ કરવું = fine:t
   તપાસ કરવું = investigate:+નું|check:t
   પૈસા ચૂકવવું = pay:i; વાત સમજાવું = understand:d; વાત સમજવું = understand:t; શાંતિ રાખવું = keep quiet:i
   વાત સાંભળવું, વાત માનવું = listen:t
@@ -107,7 +108,9 @@ const COMPLEX_VERBS = `
   કામ કરવું = work:i; કાઢી મૂકવું = dismiss:t; બચકું ભરવું = bite:t; ખોટું લાગવું = be offended:d
   વજન કરવું = weigh:t; ઓપરેશન થવું = have an operation:i
   વિશ્વાસ થવું = believe:d; ઠંડી પડવું = get cold:i; ગરમી પડવું = get hot:i; નોંધ લેવું = note:c|take note:i
-  બદલી થવું = be transferred:i; યાદ અપાવવું = remind:t; બળતરા થવું = have a burning sensation:d`;
+  બદલી થવું = be transferred:i; યાદ અપાવવું = remind:t; બળતરા થવું = have a burning sensation:d
+  હા પાડવું = agree:i; ના પાડવું = refuse:i; મૂકવા આવવું = come to drop:t; મળવા આવવું = come to meet:t
+  નેતૃત્વ કરવું = lead:t; ફરી કરવું, ફરીથી કરવું = repeat:t`;
 
 /** Pairs that the lexicon lists as one verb, but that read better word by word. */
 const LITERAL_PAIRS = `
@@ -134,7 +137,7 @@ export const COLLOCATIONS = parseTable(`
   go bad car, go bad bus, go bad machine, go bad vehicle, go bad lift = break down
   go bad rickshaw, go bad scooter, go bad bike, go bad truck, go bad engine = break down; close laptop = shut down; keep person = look after
   close medicine, close work, close treatment = stop; seem fire = break out
-  turn on tap = open; start fan, start TV, start light = come on; keep fast = observe; see time = check
+  turn on tap = open; start fan, start TV, start light = come on; keep fast = observe
   put salt, put sugar, put oil, put water, put spice, put chili = add
   cut ticket = buy; eat oath = take
   cut mark, cut money, cut salary, cut tax = deduct; happen work = be done; happen food = be made
@@ -152,4 +155,7 @@ export const COLLOCATIONS = parseTable(`
   close clause, leave clause = stop; choose clause = prefer; break flower = pluck; connect file = attach
   connect copy, connect document, connect photo = attach
   come out bus, come out train, come out car, come out flight = leave; stand clause = stop
-  leave smoking, leave alcohol, leave tobacco = quit; enter hospital = be admitted to`);
+  leave smoking, leave alcohol, leave tobacco = quit; enter hospital = be admitted to
+  build belt = fasten; build bag = tie; build food, build luggage = pack; build rope, build bandage, build knot = tie
+  build shoes, build hair, build thread, build turban = tie; show doctor, show expert, show specialist = see
+  improve mistake = correct; sit lid = fit; be available signature = match; report land, report name = register`);

@@ -148,7 +148,11 @@ function removeAnticipators(phrases: Phrase[]): Phrase[] {
 }
 
 /** Chooses the English verb of `clause` and gives each of its dependents a role. */
-export function assignRoles(clause: Phrase, group: VerbGroup, setting: ClauseSetting): Roles {
+export function assignRoles(clause: Phrase, verbGroup: VerbGroup, setting: ClauseSetting): Roles {
+  // Without an experiencer, જોવા મળે છે is the passive "is seen".
+  const isImpersonal =
+    verbGroup.catenative === 'get to' && !clause.dependents.some(({ marker }) => marker === DATIVE);
+  const group = isImpersonal ? { ...verbGroup, catenative: undefined, isPassive: true } : verbGroup;
   if (group.catenative === 'let') return assignPermissionRoles(clause, group, setting);
   const hasComplement = setting.hasComplement ?? false;
   const phrases = hasComplement ? removeAnticipators(clause.dependents) : clause.dependents;

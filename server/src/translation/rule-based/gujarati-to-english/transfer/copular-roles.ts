@@ -68,11 +68,13 @@ function isFollowedByPredicate(subject: Phrase, phrases: Phrase[]): boolean {
 function isComplete(phrases: Phrase[]): boolean {
   const count = phrases.filter((phrase) => isDirectNominal(phrase) || isPredicative(phrase)).length;
   const nominal = phrases.find(isDirectNominal);
+  if (nominal?.verb && !nominal.verb.nonFiniteForm) return true;
   const startsWithPronoun =
     phrases[0]?.dependents[0]?.head.english === 'that' && nominal?.head.nounClass === 'person';
   if (count === 1 && startsWithPronoun) return false;
   // વાપરવાની મનાઈ છે is complete: the nouns inside belong to the infinitive.
   if (nominal?.dependents.some(({ verb }) => verb?.nonFiniteForm === 'infinitive')) return true;
+  if (nominal?.dependents.some(({ head }) => head.lemma === 'કોઈ') && count === 1) return true;
   if (count > 1 || !nominal) return count > 1 && nominal !== undefined;
   return (
     phrases.length > 1 &&
@@ -130,7 +132,11 @@ function assignSoleNominal(
   const isExclaimed = nominal.dependents.some(
     (other) => hasCategory(other, 'adjective') && isQuestionPhrase(other),
   );
-  if (agreesWithSpeechParticipant(roles.features) || isTime(nominal) || isExclaimed)
+  if (
+    agreesWithSpeechParticipant(roles.features) ||
+    (isTime(nominal) && nominal.head.lemma !== 'સમય') ||
+    isExclaimed
+  )
     return asPredicate;
   const question = nominal.dependents.find(({ head }) => head.english === 'what');
   if (

@@ -11,7 +11,7 @@ import {
 } from '../phrases';
 import { DIRECTIONS } from '../tables/postpositions';
 import { CORRELATIVE_PRONOUNS } from '../tables/pronouns';
-import type { Phrase } from '../tree';
+import { DATIVE, type Phrase } from '../tree';
 
 /** Returns the leading dependents of `phrase` that form a noun phrase by themselves, and the rest. */
 function splitPhrase(phrase: Phrase, needsAgent: boolean): [Phrase, Phrase] | undefined {
@@ -105,4 +105,11 @@ export function detachDestination(phrases: Phrase[]): Phrase[] {
   const parts =
     isMerged && hasCategory(last.dependents.at(-1), 'noun') ? splitPhrase(last, false) : undefined;
   return parts ? [...phrases.slice(0, -1), ...parts] : phrases;
+}
+
+/** Takes an opening dative out of a non-finite clause: ભારતને | જીતવા માટે રનની જરૂર છે. */
+export function detachExperiencer([clause, ...others]: Phrase[]): Phrase[] | undefined {
+  const [dative, ...dependents] = clause?.dependents ?? [];
+  if (!clause?.verb?.nonFiniteForm || dative?.marker !== DATIVE) return undefined;
+  return [dative, { ...clause, dependents }, ...others];
 }

@@ -1,7 +1,7 @@
 import { parseWordSet } from '@/common/english/word-list';
 import { hasCategory, isAnimate, isArgument, isPersonalPronoun, isTime } from '../phrases';
 import { DATIVE, ERGATIVE, type Phrase, type VerbGroup } from '../tree';
-import { detachSubject } from './detach-phrases';
+import { detachExperiencer, detachSubject } from './detach-phrases';
 import type { ClauseSetting } from './roles';
 import type { VerbChoice } from './select-verb';
 import { isIntransitive } from './verb-frames';
@@ -37,7 +37,7 @@ function findMarkedSubject({ phrases, sense, features, isSimple }: Evidence): Ph
   const dative = nounPhrases.find(({ marker }) => marker === DATIVE);
   const agent = ergatives.find(isAnimate);
   const hasArgument = phrases.some(isArgument);
-  if (sense.frame.includes('d')) return dative ?? agent;
+  if (sense.frame.includes('d') || features.catenative === 'get to') return dative ?? agent;
   if (phrases.some(isSubjectPronoun)) return undefined;
   if (
     features.isPassive &&
@@ -84,7 +84,11 @@ function findDirectSubject(evidence: Evidence): Phrase | undefined {
   if (pronoun || !first) return pronoun;
   if (agreesWithSpeechParticipant(evidence.features)) return undefined;
   if (candidates.length === 1) return isSoleArgumentSubject(first, evidence) ? first : undefined;
-  return candidates.find(({ head }) => head.english === 'who') ?? first;
+  // An animate object would take -ને, so an animate phrase in the direct case is the subject.
+  const actor = candidates.find(
+    (phrase) => phrase.head.nounClass === 'person' && phrase.head.english !== 'he',
+  );
+  return isAnimate(first) || evidence.features.isPassive || !actor ? first : actor;
 }
 
 /** Returns the subject, and the dependents, which differ if the subject was split off a phrase. */
@@ -96,6 +100,11 @@ export function findSubject(evidence: Evidence): { subject?: Phrase; phrases: Ph
   if (possessor && !possessor.verb && hasNoObject && isImpersonal)
     return { subject: possessor, phrases };
   const subject = findMarkedSubject(evidence) ?? findDirectSubject(evidence);
+  const liftedPhrases =
+    !subject && sense.frame.includes('d') && !features.nonFiniteForm
+      ? detachExperiencer(phrases)
+      : undefined;
+  if (liftedPhrases) return { subject: liftedPhrases[0], phrases: liftedPhrases };
   const needsNoSubject =
     features.nonFiniteForm ||
     agreesWithSpeechParticipant(features) ||

@@ -23,11 +23,9 @@ export interface ClauseStyle {
 }
 
 /** Verbs whose Gujarati simple present usually describes what is going on. */
-const ONGOING_VERBS = parseWordSet('wait rain snow laugh cry search find try bleed leak');
+const ONGOING_VERBS = parseWordSet('wait rain snow laugh cry ask joke search find try bleed leak');
 /** Verbs that do so with a speaker or a hearer as the subject. */
-const ACTIVITY_VERBS = parseWordSet(
-  'go come leave do travel make learn send talk ask joke call bring plan',
-);
+const ACTIVITY_VERBS = parseWordSet('go come leave do travel make learn send talk call bring plan');
 const PAST_DAYS = parseTable(`
   કાલે = yesterday; કાલે રાત્રે = last night; કાલે સવારે = yesterday morning
   કાલે સાંજે = yesterday evening; પરમ દિવસે = the day before yesterday`);
@@ -58,8 +56,7 @@ function isOngoing(roles: Roles, style: ClauseStyle): boolean {
       Boolean(features.isHabitual) &&
       (Boolean(style.isCondition) ||
         hasAdjunct(roles, /^(yesterday|last night|this morning)$/) ||
-        ONGOING_VERBS.has(verb) ||
-        ACTIVITY_VERBS.has(verb))
+        ONGOING_VERBS.has(verb))
     );
   if (features.tense !== 'present' || style.isCondition || style.followsCondition) return false;
   const isParticipant = hasPerson(roles, 1) || hasPerson(roles, 2);
@@ -148,6 +145,15 @@ function refineMood(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
   return {};
 }
 
+/** રહેવું is a plain copula outside the present (સફળ રહ્યું), and "stay" in a command or for days. */
+function selectTemporalSense({ verb, features, adjuncts }: Roles): string {
+  if (verb === 'remain' && features.tense !== 'present' && !features.modality) return 'be';
+  const isBrief = adjuncts.some(
+    (phrase) => isDuration(phrase) && /^(hour|day|night|week)$/.test(phrase.head.english),
+  );
+  return verb === 'live' && (features.isImperative || isBrief) ? 'stay' : verb;
+}
+
 /** કાલે is "tomorrow" or "yesterday", by the tense of its clause. */
 function resolveRelativeDays(roles: Roles): Roles {
   const { tense, isPerfect, modality } = roles.features;
@@ -171,11 +177,8 @@ export function refineFeatures(roles: Roles, style: ClauseStyle): Roles {
   const hedge = source.adjuncts.find(({ head }) => head.english === 'perhaps');
   const isHedged =
     hedge && !features.modality && (features.isSubjunctive || features.tense === 'future');
-  // ચાલુ રહેશે, સફળ રહ્યું: outside the present, રહેવું is a plain copula.
-  const verb =
-    source.verb === 'remain' && features.tense !== 'present' && !features.modality
-      ? 'be'
-      : source.verb;
+
+  const verb = selectTemporalSense({ ...source, features });
   if (!isHedged) return { ...source, verb, features };
   return {
     ...source,

@@ -13,6 +13,7 @@ import {
 import { DATIVE, GENITIVE, type VerbGroup } from '../tree';
 import type { Roles } from './roles';
 import {
+  convertAgeComparison,
   convertFeeling,
   convertMeasureQuestion,
   convertResultative,
@@ -195,6 +196,7 @@ function convertImminence(roles: Roles): Roles | undefined {
 }
 
 const RULES: Rule[] = [
+  convertAgeComparison,
   convertDeparture,
   convertImminence,
   promoteSpeaker,

@@ -21,6 +21,8 @@ const STATE_VERBS = parseTable('come = locate; become = make; join = connect');
 const FEELINGS = parseWordSet(`
   hungry thirsty tired cold hot afraid dizzy bored angry late worried glad sorry surprised sick`);
 
+const AGE_ADJECTIVES = parseTable('મોટું = old; નાનું = young');
+
 function createAdjective(english: string, dependents: Phrase[] = []): Phrase {
   return createPhrase(createWord(english, 'adjective'), dependents);
 }
@@ -139,4 +141,16 @@ export function convertMeasureQuestion(roles: Roles): Roles | undefined {
   )
     return undefined;
   return { ...roles, predicate: { ...predicate, head: { ...predicate.head, english: 'what' } } };
+}
+
+/** Between persons, મોટું and નાનું compare age: મારાથી મોટો, "older than me". */
+export function convertAgeComparison(roles: Roles): Roles | undefined {
+  const { subject, predicate, adjuncts } = roles;
+  const english = AGE_ADJECTIVES.get(predicate?.head.lemma ?? '');
+  const comparesPersons = adjuncts.some(
+    (phrase) => phrase.marker.startsWith('કરતા') && phrase.head.nounClass === 'person',
+  );
+  if (!predicate || !english || !comparesPersons || subject?.head.nounClass !== 'person')
+    return undefined;
+  return { ...roles, predicate: { ...predicate, head: { ...predicate.head, english } } };
 }
