@@ -1,9 +1,8 @@
 import type { Collections } from '@/src/lib/data/collections';
-import { formatLocalDate } from '@/src/lib/data/local-date';
+import { addDays, formatLocalDate } from '@/src/lib/data/local-date';
 import type { Review } from '@/src/lib/data/reviews';
 import { listCategories } from '@/src/lib/data/vocabulary';
 import type { VocabWord } from '@/src/lib/data/vocabulary-format';
-import { addDays } from '@/src/lib/practice/calendar';
 import { scheduleReview } from '@/src/lib/practice/schedule';
 
 const HISTORY = [

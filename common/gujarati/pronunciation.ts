@@ -1,6 +1,6 @@
 import { alignVowelLetters, convertVowel } from './pronunciation-vowels';
+import { VIRAMA, VOWEL_SIGNS } from './script/letters';
 
-const VIRAMA = '\u0acd';
 /** The R that ends an unstressed inner syllable. It forms no conjunct: ઇન્ટરનેટ. */
 const SYLLABLE_FINAL_R = 'RR';
 
@@ -9,11 +9,6 @@ const CONSONANTS: Record<string, string> = {
   B: 'બ', CH: 'ચ', D: 'ડ', DH: 'ધ', F: 'ફ', G: 'ગ', HH: 'હ', JH: 'જ', K: 'ક', L: 'લ', M: 'મ', N: 'ન',
   NG: 'ંગ', P: 'પ', R: 'ર', S: 'સ', SH: 'શ', T: 'ટ', TH: 'થ', V: 'વ', W: 'વ', Y: 'ય', Z: 'ઝ', ZH: 'ઝ',
   [SYLLABLE_FINAL_R]: 'ર',
-};
-
-// prettier-ignore
-const VOWEL_SIGNS: Record<string, string> = {
-  અ: '', આ: 'ા', ઇ: 'િ', ઈ: 'ી', ઉ: 'ુ', ઊ: 'ૂ', ઍ: 'ૅ', એ: 'ે', ઑ: 'ૉ', ઓ: 'ો',
 };
 
 /** Consonant pairs that form a conjunct inside a word. Other pairs meet at a syllable boundary. */

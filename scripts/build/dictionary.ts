@@ -1,5 +1,6 @@
 /** Builds generated/dictionary/ from the lexicon, WordNet, SUBTLEX and the CMU dictionary. */
 import { createSpellingKey } from '@/common/gujarati/morphology/spelling-key';
+import { compareStrings } from '@/common/text/compare-strings';
 import { createLookupKey } from '@/common/text/lookup-key';
 import type { BundledSynsetIds } from '@/server/src/definitions/get-extra-senses';
 import { loadWordNet } from '@/server/src/definitions/wordnet';
@@ -13,7 +14,7 @@ import {
 import { readLexicon } from '../support/read-lexicon';
 import { getPronunciation } from '../support/read-pronunciations';
 import { writeGeneratedFile, writeGeneratedJson } from '../support/write-generated';
-import { buildWordIndex, compareStrings } from './dictionary/build-word-index';
+import { buildWordIndex } from './dictionary/build-word-index';
 import { describeEntries, type DescribedEntry } from './dictionary/describe-entries';
 
 /** Each later meaning counts for this fraction of the one before it in a reverse lookup. */

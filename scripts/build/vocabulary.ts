@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { compareStrings } from '@/src/lib/data/collection-definition';
+import { compareStrings } from '@/common/text/compare-strings';
 import type { VocabularyFile, VocabWord } from '@/src/lib/data/vocabulary-format';
 import { VOCABULARY_DATA_SET } from '../support/ids/locked-data-sets';
 import { readLexicon } from '../support/read-lexicon';

@@ -1,3 +1,4 @@
+import { compareStrings } from '@/common/text/compare-strings';
 import {
   createLetterMask,
   LINE_SEPARATOR,
@@ -11,11 +12,6 @@ export interface Posting {
   key: string;
   entryIndex: number;
   weight: number;
-}
-
-/** Compares by UTF-16 code unit, as the binary search on the phone does. */
-export function compareStrings(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
 }
 
 function rankByWeight(weights: number[]): number[] {

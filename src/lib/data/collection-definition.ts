@@ -33,11 +33,6 @@ export function mergeRecords<Item>(
   return [...recordsByKey.values()].sort(definition.compare).slice(0, definition.maxCount);
 }
 
-/** Compares by code unit. `localeCompare` creates a collator on every call on a phone. */
-export function compareStrings(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
-}
-
 /** Rewrites a space before the time, and the offsets `+0530` and `+05`, to the form that `Date` parses. */
 function normalizeTimestamp(timestamp: string): string {
   return timestamp

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { compareStrings, type CollectionDefinition } from './collection-definition';
+import { compareStrings } from '@/common/text/compare-strings';
+import type { CollectionDefinition } from './collection-definition';
 import { upsertRecord } from './upsert-record';
 
 const countSchema = z.int().min(0);

@@ -1,10 +1,6 @@
 import { z } from 'zod';
-import {
-  compareStrings,
-  idSchema,
-  timestampSchema,
-  type CollectionDefinition,
-} from './collection-definition';
+import { compareStrings } from '@/common/text/compare-strings';
+import { idSchema, timestampSchema, type CollectionDefinition } from './collection-definition';
 
 export const headwordSchema = z.string().min(1).max(200);
 

@@ -1,4 +1,5 @@
 import type { HistoryItem } from './history';
+import { countDaysBetween, formatLocalDate } from './local-date';
 
 export type HistoryRow =
   | { type: 'day'; key: string; time: Date }
@@ -10,8 +11,7 @@ function getStartOfDay(time: Date): Date {
 
 /** Returns the number of local calendar days from `time` to `currentTime`. */
 export function countDaysAgo(time: Date, currentTime: Date): number {
-  const elapsedMs = getStartOfDay(currentTime).getTime() - getStartOfDay(time).getTime();
-  return Math.round(elapsedMs / 86_400_000);
+  return countDaysBetween(formatLocalDate(time), formatLocalDate(currentTime));
 }
 
 /** Returns `items`, which are newest first, under one header for each local day. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { directionSchema, MAX_TEXT_LENGTH } from '@/common/api/contract';
+import { compareStrings } from '@/common/text/compare-strings';
 import {
-  compareStrings,
   createTextSchema,
   idSchema,
   timestampSchema,

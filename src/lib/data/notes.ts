@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { compareStrings } from '@/common/text/compare-strings';
 import { truncateText } from '@/common/text/truncate-text';
 import {
-  compareStrings,
   createTextSchema,
   idSchema,
   timestampSchema,

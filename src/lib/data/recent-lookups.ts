@@ -1,9 +1,6 @@
 import { z } from 'zod';
-import {
-  compareStrings,
-  timestampSchema,
-  type CollectionDefinition,
-} from './collection-definition';
+import { compareStrings } from '@/common/text/compare-strings';
+import { timestampSchema, type CollectionDefinition } from './collection-definition';
 import { headwordSchema } from './favorites';
 
 const recentLookupSchema = z.object({ headword: headwordSchema, viewedAt: timestampSchema });

@@ -1,11 +1,8 @@
 import { z } from 'zod';
 import { directionSchema } from '@/common/api/contract';
 import { PARTS_OF_SPEECH, type PartOfSpeech } from '@/common/lexicon/lexicon-entry';
-import {
-  compareStrings,
-  timestampSchema,
-  type CollectionDefinition,
-} from './collection-definition';
+import { compareStrings } from '@/common/text/compare-strings';
+import { timestampSchema, type CollectionDefinition } from './collection-definition';
 import { getFavoriteKey, headwordSchema } from './favorites';
 
 const reviewSchema = z.object({

@@ -1,8 +1,8 @@
 import { createEmptyCard, fsrs, Rating } from 'ts-fsrs';
+import { countDaysBetween } from '@/src/lib/data/local-date';
 import { reviewsCollection } from '@/src/lib/data/reviews';
 import { createReview } from '@/test/support/learn-records';
 import { createZonedTime } from '@/test/support/zoned-time';
-import { countDaysBetween } from './calendar';
 import {
   countDaysUntilNextReview,
   createFlashcards,

@@ -1,9 +1,8 @@
 import { fsrs, Rating } from 'ts-fsrs';
 import type { Direction } from '@/common/api/contract';
-import { compareStrings } from '@/src/lib/data/collection-definition';
-import { formatLocalDate } from '@/src/lib/data/local-date';
+import { compareStrings } from '@/common/text/compare-strings';
+import { addDays, countDaysBetween, formatLocalDate } from '@/src/lib/data/local-date';
 import { reviewsCollection, type Review } from '@/src/lib/data/reviews';
-import { addDays, countDaysBetween } from './calendar';
 import { getWordKey, type DeckCard, type PracticeWord } from './deck';
 import { shuffleItems, type Random } from './random';
 

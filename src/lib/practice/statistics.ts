@@ -3,7 +3,7 @@ import {
   type ActivityCounts,
   type DailyActivity,
 } from '@/src/lib/data/daily-activity';
-import { addDays, getDayNumber } from './calendar';
+import { addDays, getDayNumber } from '@/src/lib/data/local-date';
 import type { DeckCard } from './deck';
 
 /** A word with this stability is expected to be recalled three weeks later. */

@@ -1,4 +1,4 @@
-import { addDays } from './calendar';
+import { addDays } from '@/src/lib/data/local-date';
 import { getWordOfTheDay } from './word-of-the-day';
 
 test('no word repeats within any 366 days', () => {

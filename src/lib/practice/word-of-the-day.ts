@@ -1,6 +1,6 @@
+import { getDayNumber } from '@/src/lib/data/local-date';
 import { findVocabWord, listDailyWordIds } from '@/src/lib/data/vocabulary';
 import type { VocabWord } from '@/src/lib/data/vocabulary-format';
-import { getDayNumber } from './calendar';
 
 /** Returns the word of a local `date`. A word recurs only after the whole cycle. */
 export function getWordOfTheDay(date: string): VocabWord {

@@ -1,27 +1,25 @@
-function createWordSet(words: string): Set<string> {
-  return new Set(words.trim().split(/\s+/));
-}
+import { parseWordSet } from '@/common/english/word-list';
 
 /** Titles and connectives, which always have a following word. */
-const NON_FINAL_ABBREVIATIONS = createWordSet(`
+const NON_FINAL_ABBREVIATIONS = parseWordSet(`
   mr mrs ms dr prof sr smt shri adv capt col lt sgt hon rev mt opp nr vs e.g i.e viz approx govt
   ડૉ ડો ડા પ્રો પ્રા શ્રી શ્રીમતી સ્વ કુ ચિ પૂ મુ જિ તા રૂ રુ નં મો દા.ત ઈ.સ ઇ.સ વિ.સં
 `);
 
 /** Labels, which are abbreviations only before a number. */
-const NUMBER_LABELS = createWordSet(`
+const NUMBER_LABELS = parseWordSet(`
   rs no nos ph tel mob ext fig vol ch p pp sec art dt rm apt
   jan feb mar apr jun jul aug sep sept oct nov dec પૃ પા સં
 `);
 
 /** Abbreviations that end a sentence only when a capital letter follows. */
-const AMBIGUOUS_ABBREVIATIONS = createWordSet(`
+const AMBIGUOUS_ABBREVIATIONS = parseWordSet(`
   etc ltd pvt inc co corp dept jr rd ave rs ml mg kg km cm mm gm ft lb oz hr hrs min mins tsp tbsp
   tab cap sq yr yrs મિલી મિલિ કિમી સેમી કિગ્રા લિ
 `);
 
 /** Gujarati spellings of Latin initials, as in એમ. કે. ગાંધી. */
-const GUJARATI_INITIALS = createWordSet(`
+const GUJARATI_INITIALS = parseWordSet(`
   એ બી સી ડી ઈ ઇ એફ જી એચ આઈ જે કે એલ એમ એન ઓ પી આર એસ ટી યુ વી વાય ઝેડ
 `);
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { parseLocalDate } from '@/src/lib/practice/calendar';
+import { parseLocalDate } from '@/src/lib/data/local-date';
 import { AppText } from '../app-text';
 
 const WEEKDAYS = [

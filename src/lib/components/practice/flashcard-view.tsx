@@ -1,9 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type ScrollView } from 'react-native';
+import { countDaysBetween } from '@/src/lib/data/local-date';
 import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
 import { useServices } from '@/src/lib/hooks/use-services';
-import { countDaysBetween } from '@/src/lib/practice/calendar';
 import { addWordDetails } from '@/src/lib/practice/deck';
 import { GRADES, scheduleReview, type Flashcard, type Grade } from '@/src/lib/practice/schedule';
 import type { ColorName } from '@/src/lib/theme/palette';

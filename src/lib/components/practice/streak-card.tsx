@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { parseLocalDate } from '@/src/lib/data/local-date';
 import { useFormatters } from '@/src/lib/hooks/use-formatters';
 import { useStreak } from '@/src/lib/hooks/use-streak';
 import { useToday } from '@/src/lib/hooks/use-today';
 import { useCollection } from '@/src/lib/hooks/use-user-data';
-import { parseLocalDate } from '@/src/lib/practice/calendar';
 import { countActions, listRecentActivity } from '@/src/lib/practice/statistics';
 import { AppText } from '../app-text';
 import { Card } from '../card';
