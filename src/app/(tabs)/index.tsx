@@ -5,7 +5,7 @@ import { Banner } from '@/src/lib/components/banner';
 import { IconButton } from '@/src/lib/components/icon-button';
 import { ConversionCard } from '@/src/lib/components/keyboard/conversion-card';
 import { KeyboardPanel } from '@/src/lib/components/keyboard/keyboard-panel';
-import { openScreen } from '@/src/lib/components/open-screen';
+import { openScreen } from '@/src/lib/components/navigation';
 import { Screen } from '@/src/lib/components/screen';
 import { TabHeader } from '@/src/lib/components/screen-header';
 import { ScrollBody } from '@/src/lib/components/scroll-body';

@@ -2,7 +2,7 @@ import { Component, type PropsWithChildren, type ReactElement, type ReactNode } 
 import { useTranslation } from 'react-i18next';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
-import { navigateBack } from './screen-header';
+import { navigateBack } from './navigation';
 import { ScrollBody } from './scroll-body';
 
 function ErrorState({ onRetry }: { onRetry(): void }): ReactElement {

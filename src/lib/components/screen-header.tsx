@@ -1,15 +1,9 @@
-import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
-
-/** Goes back, or to the first tab if a link opened this screen directly. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
+import { navigateBack } from './navigation';
 
 /** The header of a tab. `children` are its actions. */
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {

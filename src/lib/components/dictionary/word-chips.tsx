@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../app-text';
 import { Chip, type ChipProps } from '../chip';
-import { openWord } from './open-word';
+import { openWord } from '../navigation';
 
 interface WordChipsProps {
   title: string;

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { listTranslations, type WordMatch } from '@/src/lib/dictionary';
 import { ContentText } from '../app-text';
 import { Icon } from '../icon';
+import { openWord } from '../navigation';
 import { Touchable } from '../touchable';
-import { openWord } from './open-word';
 import { PartOfSpeechLabel } from './part-of-speech-label';
 
 const MAX_TRANSLATION_COUNT = 4;

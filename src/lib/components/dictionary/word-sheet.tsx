@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { getEntries, lookUpWord, type EntrySummary, type WordMatch } from '@/src/lib/dictionary';
 import { AppText, ContentText } from '../app-text';
 import { Button } from '../button';
+import { openWord } from '../navigation';
 import { RomanizedText } from '../romanized-text';
 import { Sheet } from '../sheet';
 import { SpeakButton } from '../speak-button';
 import { FavoriteButton } from './favorite-button';
-import { openWord } from './open-word';
 import { PartOfSpeechLabel } from './part-of-speech-label';
 
 const MAX_ENTRY_COUNT = 3;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSetting, useUpdateSettings } from '@/src/lib/hooks/use-settings';
 import { Button } from '../button';
 import { EmptyState } from '../empty-state';
-import { navigateBack } from '../screen-header';
+import { navigateBack } from '../navigation';
 import { ScrollBody } from '../scroll-body';
 
 export function HistoryEmptyState(): ReactElement {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { VocabWord } from '@/src/lib/data/vocabulary-format';
 import { FavoriteButton } from '../dictionary/favorite-button';
-import { openWord } from '../dictionary/open-word';
 import { PartOfSpeechLabel } from '../dictionary/part-of-speech-label';
 import { IconButton } from '../icon-button';
+import { openWord } from '../navigation';
 import { SpeakButton } from '../speak-button';
 import { EnglishWord, GujaratiMeaning, WordExample } from './word-parts';
 

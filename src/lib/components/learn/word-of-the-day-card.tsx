@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useToday } from '@/src/lib/hooks/use-today';
 import { getWordOfTheDay } from '@/src/lib/practice/word-of-the-day';
 import { AppText, ContentText } from '../app-text';
-import { openWord } from '../dictionary/open-word';
+import { openWord } from '../navigation';
 import { SpeakButton } from '../speak-button';
 import { Touchable } from '../touchable';
 import { DisplayText } from './display-text';

@@ -5,7 +5,7 @@ import { truncateText } from '@/common/text/truncate-text';
 import type { Note } from '@/src/lib/data/notes';
 import { useFormatters } from '@/src/lib/hooks/use-formatters';
 import { AppText, ContentText } from '../app-text';
-import { openScreen } from '../open-screen';
+import { openScreen } from '../navigation';
 import { Touchable } from '../touchable';
 import { NOTE_BACKGROUNDS } from './note-backgrounds';
 

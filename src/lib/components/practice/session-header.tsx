@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../app-text';
 import { IconButton } from '../icon-button';
 import { ProgressBar } from '../learn/progress-bar';
-import { navigateBack } from '../screen-header';
+import { navigateBack } from '../navigation';
 
 interface SessionHeaderProps {
   completedCount: number;

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { MAX_TEXT_LENGTH } from '@/common/api/contract';
 import { countCharacters } from '@/common/text/count-characters';
 import { useBackPress } from '@/src/lib/hooks/use-back-press';
-import { useFormatters } from '@/src/lib/hooks/use-formatters';
 import type { ImageFile } from '@/src/lib/services/services';
-import { AppText, useContentFontSize } from '../app-text';
+import { useContentFontSize } from '../app-text';
 import { Button } from '../button';
+import { CharacterCounter } from '../character-counter';
 import { ConfirmDialog } from '../confirm-dialog';
 import { StackHeader } from '../screen-header';
 import { TextField } from '../text-field';
@@ -23,7 +23,6 @@ interface EditStepProps {
 /** Corrects the extracted text beside its photo. Both shrink to stay above the keyboard. */
 export function EditStep({ image, initialText, onSubmit, onClose }: EditStepProps): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const fontSize = useContentFontSize();
   const [text, setText] = useState(initialText);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -57,13 +56,7 @@ export function EditStep({ image, initialText, onSubmit, onClose }: EditStepProp
         />
       </View>
       <View className="flex-row items-center gap-3 py-2.5 pl-4 pr-3">
-        <AppText
-          variant="caption"
-          color={isTooLong ? 'danger' : 'muted'}
-          weight={isTooLong ? 'semibold' : 'regular'}
-        >
-          {formatNumber(characterCount)} / {formatNumber(MAX_TEXT_LENGTH)}
-        </AppText>
+        <CharacterCounter count={characterCount} />
         <Button
           label={t('scan.translateAgain')}
           disabled={isTooLong || text.trim() === ''}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../button';
 import { IconButton } from '../icon-button';
-import { openScreen } from '../open-screen';
+import { openScreen } from '../navigation';
 
 interface ActionBarProps {
   canTranslate: boolean;

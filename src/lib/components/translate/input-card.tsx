@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { MAX_TEXT_LENGTH } from '@/common/api/contract';
 import { getSourceLanguage } from '@/common/api/direction';
 import { detectLanguage } from '@/common/text/detect-language';
-import { useFormatters } from '@/src/lib/hooks/use-formatters';
 import type { PhoneticKeyboard } from '@/src/lib/hooks/use-phonetic-keyboard';
 import { useSnackbar } from '@/src/lib/hooks/use-snackbar';
 import { useTextActions } from '@/src/lib/hooks/use-text-actions';
 import type { TranslateSession } from '@/src/lib/hooks/use-translate-session';
-import { AppText, useContentFontSize } from '../app-text';
+import { useContentFontSize } from '../app-text';
+import { CharacterCounter } from '../character-counter';
 import { IconButton } from '../icon-button';
 import { KeyboardToggle } from '../keyboard/keyboard-toggle';
 import { SpeakButton } from '../speak-button';
@@ -30,7 +29,6 @@ interface InputCardProps {
 
 export function InputCard({ session, keyboard, onConvert }: InputCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const { readClipboardText } = useTextActions();
   const showSnackbar = useSnackbar();
   const { height } = useWindowDimensions();
@@ -82,14 +80,7 @@ export function InputCard({ session, keyboard, onConvert }: InputCardProps): Rea
         {direction === 'en-gu' && inputLanguage === 'en' && (
           <SpeakButton text={input.trim()} label={t('translate.speakInput')} />
         )}
-        <AppText
-          variant="caption"
-          color={isTooLong ? 'danger' : 'muted'}
-          weight={isTooLong ? 'semibold' : 'regular'}
-          className="flex-1 text-right"
-        >
-          {formatNumber(characterCount)} / {formatNumber(MAX_TEXT_LENGTH)}
-        </AppText>
+        <CharacterCounter count={characterCount} className="flex-1 text-right" />
       </View>
     </View>
   );

@@ -6,7 +6,7 @@ import { AppText, ContentText } from '../app-text';
 import { Button } from '../button';
 import { Card } from '../card';
 import { EmptyState } from '../empty-state';
-import { navigateBack } from '../screen-header';
+import { navigateBack } from '../navigation';
 import { Skeleton } from '../skeleton';
 import { RecognizedTextResult } from '../translate/recognized-text-result';
 import { UploadErrorCard } from '../upload-error-card';
