@@ -2,7 +2,7 @@
 const IGNORED_PATTERN = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]|\u0abc/g;
 
 /** Sequences that render like one vowel or vowel sign, mapped to that character. */
-const LOOK_ALIKE_SEQUENCES: Record<string, string> = {
+const HOMOGLYPH_SEQUENCES: Record<string, string> = {
   '\u0a85\u0abe\u0ac5': 'ઑ',
   '\u0a85\u0abe\u0ac7': 'ઓ',
   '\u0a85\u0abe\u0ac8': 'ઔ',
@@ -21,7 +21,7 @@ const LOOK_ALIKE_SEQUENCES: Record<string, string> = {
   '\u0abe\u0ac8': '\u0acc',
   '\u2019': "'",
 };
-const LOOK_ALIKE_PATTERN = new RegExp(Object.keys(LOOK_ALIKE_SEQUENCES).join('|'), 'g');
+const HOMOGLYPH_PATTERN = new RegExp(Object.keys(HOMOGLYPH_SEQUENCES).join('|'), 'g');
 
 /** Returns the form of `text` that searches compare. It keeps every vowel sign and virama. */
 export function createSearchKey(text: string): string {
@@ -29,6 +29,6 @@ export function createSearchKey(text: string): string {
     .normalize('NFC')
     .toLowerCase()
     .replace(IGNORED_PATTERN, '')
-    .replace(LOOK_ALIKE_PATTERN, (sequence) => LOOK_ALIKE_SEQUENCES[sequence] ?? sequence)
+    .replace(HOMOGLYPH_PATTERN, (sequence) => HOMOGLYPH_SEQUENCES[sequence] ?? sequence)
     .trim();
 }

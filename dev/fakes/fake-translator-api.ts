@@ -30,7 +30,7 @@ const CANNED_PAIRS = [
   ['I want water.', FAKE_TRANSCRIPT],
   [FAKE_EXTRACTED_TEXT, 'કૃપા કરીને તમારા બૂટ અહીં ઉતારો'],
 ] as const;
-export const FAKE_FALLBACK_TEXT = {
+const FAKE_FALLBACK_TEXT = {
   'en-gu': 'આ નમૂનાનો અનુવાદ છે.',
   'gu-en': 'This is a sample translation.',
 };

@@ -15,7 +15,7 @@ export interface DescribedEntry extends SourceEntry, EntryDetails {
   synsetIds: string[];
 }
 
-/** A form rarer than this fraction of its base is an oddity, such as "sadnesses". */
+/** A form rarer than this fraction of its base counts as unattested, such as "sadnesses". */
 const MIN_FORM_RATIO = 1 / 200;
 
 function isAttested(form: string, base: string): boolean {

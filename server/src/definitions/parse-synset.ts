@@ -31,7 +31,7 @@ export interface Synset {
   examples: string[];
 }
 
-export const PARTS_OF_SPEECH_BY_TYPE: Record<string, WordNetPartOfSpeech> = {
+const PARTS_OF_SPEECH_BY_TYPE: Record<string, WordNetPartOfSpeech> = {
   n: 'noun',
   v: 'verb',
   a: 'adjective',

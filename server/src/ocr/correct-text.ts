@@ -1,4 +1,4 @@
-const DIGITS_BY_LOOKALIKE: Record<string, string> = { પ: '૫', ર: '૨' };
+const DIGITS_BY_HOMOGLYPH: Record<string, string> = { પ: '૫', ર: '૨' };
 
 /** Corrects confusions that the context of a character resolves. */
 export function correctText(text: string): string {
@@ -9,6 +9,6 @@ export function correctText(text: string): string {
   return (hasStrayQuote ? text.replace(/(?<!\d)["“”]/, '') : text)
     .replace(rupeePattern, '₹')
     .replace(/(?<!\S)(?=[પર]*[૦-૯])[૦-૯પર]+(?![ઁ-ૣ])/g, (number) =>
-      number.replace(/[પર]/g, (letter) => DIGITS_BY_LOOKALIKE[letter] ?? letter),
+      number.replace(/[પર]/g, (letter) => DIGITS_BY_HOMOGLYPH[letter] ?? letter),
     );
 }

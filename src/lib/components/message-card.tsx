@@ -11,7 +11,7 @@ interface MessageCardProps extends PropsWithChildren {
   message: string;
 }
 
-/** Takes the place of a result, and says why there is none. `children` are what to do next. */
+/** Replaces a result, and says why there is none. `children` are what to do next. */
 export function MessageCard({
   icon,
   iconColor = 'danger',

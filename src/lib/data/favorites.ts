@@ -13,13 +13,13 @@ const favoriteWordSchema = z.object({
 export type FavoriteWord = z.infer<typeof favoriteWordSchema>;
 
 /** Headwords that differ only in case share one Word Detail screen, and so one star. */
-export function getFavoriteKey(headword: string): string {
+export function getHeadwordKey(headword: string): string {
   return headword.toLowerCase();
 }
 
 export const favoritesCollection: CollectionDefinition<FavoriteWord> = {
   schema: favoriteWordSchema,
-  getKey: (favorite) => getFavoriteKey(favorite.headword),
+  getKey: (favorite) => getHeadwordKey(favorite.headword),
   compare: (first, second) =>
-    compareStrings(getFavoriteKey(first.headword), getFavoriteKey(second.headword)),
+    compareStrings(getHeadwordKey(first.headword), getHeadwordKey(second.headword)),
 };

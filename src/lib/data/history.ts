@@ -8,7 +8,7 @@ import {
   type CollectionDefinition,
 } from './collection-definition';
 
-export const MAX_HISTORY_COUNT = 1000;
+const MAX_HISTORY_COUNT = 1000;
 const DUPLICATE_WINDOW_MS = 60_000;
 /** Far above any real translation; it keeps one record within one storage value. */
 const MAX_RESULT_LENGTH = 100_000;

@@ -3,7 +3,7 @@ import { directionSchema } from '@/common/api/contract';
 import { PARTS_OF_SPEECH, type PartOfSpeech } from '@/common/lexicon/lexicon-entry';
 import { compareStrings } from '@/common/text/compare-strings';
 import { timestampSchema, type CollectionDefinition } from './collection-definition';
-import { getFavoriteKey, headwordSchema } from './favorites';
+import { getHeadwordKey, headwordSchema } from './favorites';
 
 const reviewSchema = z.object({
   headword: headwordSchema,
@@ -23,7 +23,7 @@ const reviewSchema = z.object({
 export type Review = z.infer<typeof reviewSchema>;
 
 export function getReviewKey(headword: string, pos: PartOfSpeech): string {
-  return `${getFavoriteKey(headword)}/${pos}`;
+  return `${getHeadwordKey(headword)}/${pos}`;
 }
 
 export const reviewsCollection: CollectionDefinition<Review> = {

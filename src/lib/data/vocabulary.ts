@@ -1,4 +1,4 @@
-import { getFavoriteKey } from './favorites';
+import { getHeadwordKey } from './favorites';
 import type { HomophoneFile, VocabCategory, VocabularyFile, VocabWord } from './vocabulary-format';
 
 interface Vocabulary extends VocabularyFile {
@@ -15,7 +15,7 @@ function loadVocabulary(): Vocabulary {
   const wordsById = new Map<number, VocabWord>();
   const wordsByHeadword = new Map<string, VocabWord[]>();
   for (const word of words) {
-    const key = getFavoriteKey(word.english);
+    const key = getHeadwordKey(word.english);
     wordsById.set(word.id, word);
     wordsByHeadword.set(key, [...(wordsByHeadword.get(key) ?? []), word]);
   }
@@ -45,7 +45,7 @@ export function findVocabWord(id: number): VocabWord | undefined {
 
 /** Returns the words spelled `headword`, one for each part of speech. */
 export function findVocabWordsByHeadword(headword: string): VocabWord[] {
-  return getVocabulary().wordsByHeadword.get(getFavoriteKey(headword)) ?? [];
+  return getVocabulary().wordsByHeadword.get(getHeadwordKey(headword)) ?? [];
 }
 
 /** Returns the dictionary headwords that can sound like `headword`, in lower case. */

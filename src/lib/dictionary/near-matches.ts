@@ -6,7 +6,7 @@ import type { WordMatch } from './types';
 import { createMatch, findKeyIndex, selectWordIndex, sortByRank } from './word-index';
 
 export const MAX_NEAR_MATCHES = 5;
-export const MAX_EDIT_DISTANCE = 2;
+const MAX_EDIT_DISTANCE = 2;
 
 /**
  * Returns the keys of one length that have at most `limit` letters which `key` lacks, and lack at

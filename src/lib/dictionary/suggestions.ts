@@ -2,12 +2,12 @@ import { createLookupKey } from '@/common/text/lookup-key';
 import type { WordIndex } from './bundled-data';
 import { LINE_SEPARATOR } from './data-format';
 import type { WordMatch } from './types';
-import { createMatch, findKeyPosition, selectWordIndex, sortByRank } from './word-index';
+import { createMatch, findInsertionIndex, selectWordIndex, sortByRank } from './word-index';
 
 export const MAX_SUGGESTIONS = 20;
 
 /** Returns the `count` commonest keys from `startIndex` up to `endIndex`, commonest first. */
-function selectCommonestKeys(
+function selectMostFrequentKeys(
   index: WordIndex,
   startIndex: number,
   endIndex: number,
@@ -33,13 +33,13 @@ export function suggestWords(query: string): WordMatch[] {
   const prefix = createLookupKey(query);
   if (prefix === '') return [];
   const index = selectWordIndex(prefix);
-  const startIndex = findKeyPosition(index, prefix);
+  const startIndex = findInsertionIndex(index, prefix);
   const exactMatches =
     index.keys[startIndex] === prefix ? [createMatch(index, startIndex, 'exact')] : [];
-  const keyIndices = selectCommonestKeys(
+  const keyIndices = selectMostFrequentKeys(
     index,
     startIndex + exactMatches.length,
-    findKeyPosition(index, `${prefix}\uffff`),
+    findInsertionIndex(index, `${prefix}\uffff`),
     MAX_SUGGESTIONS - exactMatches.length,
   );
   return [...exactMatches, ...keyIndices.map((keyIndex) => createMatch(index, keyIndex, 'prefix'))];
@@ -52,19 +52,19 @@ export function findPhrasesContaining(query: string): WordMatch[] {
   const index = selectWordIndex(key);
   const { keyLines } = index;
   const keyIndices = new Set<number>();
-  const needle = ` ${key}`;
+  const substring = ` ${key}`;
   for (
-    let offset = keyLines.indexOf(needle);
+    let offset = keyLines.indexOf(substring);
     offset >= 0;
-    offset = keyLines.indexOf(needle, offset + 1)
+    offset = keyLines.indexOf(substring, offset + 1)
   ) {
-    if (/\S/.test(keyLines.charAt(offset + needle.length))) continue;
+    if (/\S/.test(keyLines.charAt(offset + substring.length))) continue;
     const lineEnd = keyLines.indexOf(LINE_SEPARATOR, offset);
     const phrase = keyLines.slice(
       keyLines.lastIndexOf(LINE_SEPARATOR, offset) + 1,
       lineEnd < 0 ? undefined : lineEnd,
     );
-    keyIndices.add(findKeyPosition(index, phrase));
+    keyIndices.add(findInsertionIndex(index, phrase));
   }
   return sortByRank(index, [...keyIndices])
     .slice(0, MAX_SUGGESTIONS)

@@ -19,13 +19,13 @@ export function findLowerBound(
 }
 
 /** Returns the index at which `key` is, or would be, in `index.keys`. */
-export function findKeyPosition({ keys }: WordIndex, key: string): number {
+export function findInsertionIndex({ keys }: WordIndex, key: string): number {
   return findLowerBound(keys.length, (keyIndex) => keys[keyIndex] ?? '', key);
 }
 
 export function findKeyIndex(index: WordIndex, key: string): number | undefined {
-  const position = findKeyPosition(index, key);
-  return index.keys[position] === key ? position : undefined;
+  const keyIndex = findInsertionIndex(index, key);
+  return index.keys[keyIndex] === key ? keyIndex : undefined;
 }
 
 /** Returns the index of the language that `key` is written in. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getFavoriteKey, type FavoriteWord } from '@/src/lib/data/favorites';
+import { getHeadwordKey, type FavoriteWord } from '@/src/lib/data/favorites';
 import { getEntrySummaries } from '@/src/lib/dictionary';
 import { useServices } from './use-services';
 import { useSnackbar } from './use-snackbar';
@@ -15,9 +15,9 @@ export function useFavorite(word: string): Favorite {
   const { clock, createId } = useServices();
   const userData = useUserData();
   const showSnackbar = useSnackbar();
-  const key = getFavoriteKey(word);
+  const key = getHeadwordKey(word);
   const favorite = useCollection('favorites').find(
-    ({ headword }) => getFavoriteKey(headword) === key,
+    ({ headword }) => getHeadwordKey(headword) === key,
   );
 
   function addFavorite(): void {

@@ -6,7 +6,7 @@ import { reviewsCollection, type Review } from '@/src/lib/data/reviews';
 import { getWordKey, type DeckCard, type PracticeWord } from './deck';
 import { shuffleItems, type Random } from './random';
 
-export const MAX_FLASHCARD_COUNT = 20;
+const MAX_FLASHCARD_COUNT = 20;
 const MAX_INTERVAL_DAYS = 365;
 
 const RATINGS = { forgot: Rating.Again, knew: Rating.Good, easy: Rating.Easy } as const;

@@ -4,7 +4,7 @@ import { COSTS, WEIGHTS } from './costs';
 import { rankSpellings, type RankedSpelling } from './rank-spellings';
 import { getListedCost } from './word-cost';
 
-export const MAX_CANDIDATE_COUNT = 5;
+const MAX_CANDIDATE_COUNT = 5;
 const MAX_COMPLETION_COUNT = 2;
 
 /** Returns the commonest words that start with `spelling` and are longer. */

@@ -72,7 +72,7 @@ function parseRecords<Name extends BackupName>(name: Name, value: unknown): Reco
   const seenKeys = new Set<string | number>();
   return value.map((element, index) => {
     const record = parseField(schema, element, `${name}[${index}]`);
-    // Keeping one of two records with the same key would lose the other without a word.
+    // Keeping one of two records with the same key would silently drop the other.
     if (seenKeys.has(getKey(record))) {
       throw new UnsupportedBackupError('duplicate-record', `${name}[${index}]`);
     }
