@@ -67,12 +67,19 @@ describe('permission', () => {
 });
 
 describe('recording', () => {
-  test('a hold gives haptic feedback, a level meter and a timer', async () => {
+  test('a hold plays haptic feedback once', async () => {
     const services = await openVoice();
 
     await pressRecordButton(3050);
 
     expect(services.haptics.playImpact).toHaveBeenCalledTimes(1);
+  });
+
+  test('a hold shows its duration and input level', async () => {
+    await openVoice();
+
+    await pressRecordButton(3050);
+
     expect(screen.getByText('0:03 / 1:00')).toBeOnTheScreen();
     const bars = screen.getAllByTestId('level-bar', { includeHiddenElements: true });
     expect(bars.at(-1)).toHaveStyle({ height: 40 });
@@ -157,12 +164,19 @@ describe('recording', () => {
 });
 
 describe('result', () => {
-  test('it is shown, saved as voice History, and leaves no audio file', async () => {
-    const services = await openVoice();
+  test('its transcript is shown', async () => {
+    await openVoice();
 
     await recordSpeech();
 
     expect(screen.getByText(FAKE_TRANSCRIPT)).toBeOnTheScreen();
+  });
+
+  test('it is saved as voice History', async () => {
+    const services = await openVoice();
+
+    await recordSpeech();
+
     expect(await readStored(services, 'history')).toMatchObject([
       {
         sourceText: FAKE_TRANSCRIPT,
@@ -171,6 +185,13 @@ describe('result', () => {
         inputMode: 'voice',
       },
     ]);
+  });
+
+  test('its audio file is deleted', async () => {
+    const services = await openVoice();
+
+    await recordSpeech();
+
     expect(services.temporaryFiles.uris.size).toBe(0);
   });
 
