@@ -12,6 +12,7 @@ const APP_LAYERS = [
   ['src/lib/practice', 'src/lib/transliteration'],
   ['src/lib/data', 'src/lib/dictionary'],
   ['src/lib/services'],
+  ['src/lib/scan'],
 ];
 
 const IMPORT_ZONES = [
@@ -24,7 +25,7 @@ const IMPORT_ZONES = [
   { target: 'common', from: ['src', 'dev', 'test', 'scripts', 'server'] },
   { target: 'scripts', from: ['dev'] },
   {
-    target: APP_LAYERS.slice(0, -1).flat(),
+    target: APP_LAYERS.flat().filter((layer) => layer !== 'src/lib/services'),
     from: 'src/lib/services/device',
     message: 'Only an entry point imports device services. Call useServices() instead.',
   },
