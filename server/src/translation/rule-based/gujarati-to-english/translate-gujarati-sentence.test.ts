@@ -75,6 +75,8 @@ const ROWS_BY_TOPIC: Record<string, Row[]> = {
     ['500 થી વધુ લોકો આવ્યા.', 'More than 500 people came.'],
     ['ટ્રેન સાડા પાંચ વાગ્યે આવશે.', 'The train will come at half past five.'],
     ['તેઓ ૧૯૯૫ માં આવ્યા.', 'They came in 1995.'],
+    ['મેં આ દુકાન 1985માં ખોલી.', 'I opened this shop in 1985.'],
+    ['બસ અડધો કલાક મોડી છે.', 'The bus is half an hour late.'],
     ['રૂ. 1,250 ચૂકવો.', 'Pay Rs. 1,250.'],
     ['X1ને ઈમેલ મોકલો.', 'Send an email to X1.'],
     ['મને કેરીનો રસ ગમે છે.', 'I like mango juice.'],

@@ -100,7 +100,8 @@ function renderDependent(modifier: Phrase, noun: Phrase, context: Context): Noun
   if (hasCategory(modifier, 'determiner'))
     return ['determiners', renderDeterminer(modifier, noun, context)];
   if (isNominalWord(modifier.head)) return ['premodifiers', renderCompoundPart(modifier, noun)];
-  const isOrdinal = modifier.head.lemma === 'બીજું' && RANKED_NOUNS.has(noun.head.english);
+  const isOrdinal =
+    modifier.head.lemma === 'બીજું' && !modifier.coordination && RANKED_NOUNS.has(noun.head.english);
   if (isOrdinal) return ['premodifiers', noun.head.english === 'day' ? 'next' : 'second'];
   return ['premodifiers', renderModifier(modifier)];
 }
@@ -159,6 +160,7 @@ function isPartOfHead({ head }: Phrase): (dependent: Phrase) => boolean {
 function reorderDeterminers(text: string): string {
   return text
     .replace(/^an other\b/, 'another')
+    .replace(/^a lot of (more|less) /, 'much $1 ')
     .replace(/^such (?:a )?(any|some) /, '$1 such ')
     .replace(
       /^(?:an?|the) (so|how) (\S+)/,

@@ -1,3 +1,4 @@
+import { getIndefiniteArticle } from '@/common/english/indefinite-article';
 import { inflect } from '@/common/english/inflect';
 import {
   createPhrase,
@@ -121,6 +122,12 @@ function convertMeasure(phrase: Phrase): Phrase | undefined {
     /met(er|re)$|^(km|inch|foot|mile)$/.test(phrase.head.english);
   if (!isUnit || !amount || others.length > 0 || !hasCategory(amount, 'numeral', 'determiner'))
     return undefined;
+  if (amount.head.english === 'half')
+    return createPhrase({
+      ...phrase.head,
+      category: 'degree',
+      english: `half ${getIndefiniteArticle(phrase.head.english)} ${phrase.head.english}`,
+    });
   const unit =
     /^(one|1)$/.test(amount.head.english) || phrase.head.english === 'km'
       ? phrase.head.english
@@ -192,6 +199,8 @@ export function isLabel(
   if (!noun || noun.marker || (noun.label && !isYear) || !hasCategory(noun, 'noun', 'name'))
     return false;
   if (!/^\d/.test(phrase.head.english) || !hasCategory(phrase, 'numeral')) return false;
+  // A year labels only a month: દુકાન 1985માં is two phrases.
+  if (isTime(phrase) && !isTime(noun) && hasCategory(next, 'postposition')) return false;
   if (next?.head.lemma === 'થી' || (next?.head.lemma === COPULA && !MONTHS.has(noun.head.english)))
     return false;
   if (MONTHS.has(noun.head.english) || noun.head.english === 'number') return true;

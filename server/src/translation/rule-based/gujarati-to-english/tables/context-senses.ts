@@ -17,7 +17,7 @@ const ROWS = `
   સિક્કો stamp: form paper letter certificate signature document company
   તપાસ check-up: body eye doctor health hospital clinic patient
   તપાસ test: blood urine sugar
-  બેઠક seat: bus train empty reserved election આપવું જીતવું
+  બેઠક seat: number bus train empty reserved election આપવું જીતવું
   વાત story: સાંભળવું
   કાંટો thorn: leg foot plant rose વાગવું
   કાંટો scale: weight kilo
@@ -28,7 +28,7 @@ const ROWS = `
   હાર garland: flower rose wedding temple
   હાર row: ઊભું standing
   દાખલો sum: ગણવું math mathematics easy difficult
-  છૂટ discount: percent price sale
+  છૂટ discount: student customer percent price sale
   પ્રવેશ admission: school college university hospital class medical form course
   જગ્યા vacancy: company job office
   જગ્યા space: empty parking enough room bag
@@ -47,7 +47,7 @@ const ROWS = `
   સૂત્ર source: official senior police જણાવવું
   પૂર્વ former: person
   ભાવ rate: dollar exchange
-  લાઇન queue: ticket long standing counter
+  લાઇન queue: ticket long counter
   ખર્ચ expense: all travel journey insurance
   કાગળ letter: લખવું
   સાચું real: gold silver diamond leather

@@ -75,7 +75,8 @@ const ADVERBS = parseTable(`
   આ વખતે = this time; ગયા વખતે, ગઈ વખતે = last time; દર વર્ષે = every year; ઘરેથી = from home
   ગઈકાલે સાંજે = yesterday evening; ગઈકાલે સવારે = yesterday morning
   પહેલાં કરતાં, પહેલા કરતા = than before; ધાર્યા કરતાં, ધાર્યા કરતા = than expected
-  ગમે ત્યારે = at any time; ગમે ત્યાં = anywhere; આજીવન = for life`);
+  ગમે ત્યારે = at any time; ગમે ત્યાં = anywhere; આજીવન = for life
+  સાચવીને, સંભાળીને = carefully`);
 
 /** The English is empty where the word only resumes an earlier conjunction. */
 const CONJUNCTIONS = parseTable(`

@@ -135,4 +135,5 @@ export const PREFERRED_ADJECTIVES = parseTable(`
   પૂરતું = enough; બહારનું = outside; સાવધાન = beware; બાજુનું = adjacent
   નીચેનું = lower; પાછળનું = back; સામેનું = opposite; શુદ્ધ = pure; સીધું = straight; લીલું = green
   બીમાર, માંદું = ill; વળતું = return; અનામત = reserved; ફુલ = full; ફરજિયાત = compulsory; આવશ્યક = essential
-  બંધ = closed; આરક્ષિત = reserved; આગળનું = front`);
+  બંધ = closed; આરક્ષિત = reserved; આગળનું = front
+  પ્રાયોગિક = practical`);

@@ -39,7 +39,8 @@ const SIMPLE_VERBS = `
   લગાવવું = apply:t
   જોડાવું = join:i; ડૂબવું = sink:i; તરવું = swim:h|float:i
   ભૂલવું = forget:t
-  અનુભવાવું = feel:d|be felt:i`;
+  અનુભવાવું = feel:d|be felt:i
+  ધ્રૂજવું = tremble:i`;
 
 const COMPLEX_VERBS = `
   લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = go to sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
@@ -110,7 +111,8 @@ const COMPLEX_VERBS = `
   વિશ્વાસ થવું = believe:d; ઠંડી પડવું = get cold:i; ગરમી પડવું = get hot:i; નોંધ લેવું = note:c|take note:i
   બદલી થવું = be transferred:i; યાદ અપાવવું = remind:t; બળતરા થવું = have a burning sensation:d
   હા પાડવું = agree:i; ના પાડવું = refuse:i; મૂકવા આવવું = come to drop:t; મળવા આવવું = come to meet:t
-  નેતૃત્વ કરવું = lead:t; ફરી કરવું, ફરીથી કરવું = repeat:t`;
+  નેતૃત્વ કરવું = lead:t; ફરી કરવું, ફરીથી કરવું = repeat:t
+  પરિચય કરાવવું = introduce:t; ગુણાકાર કરવું = multiply:t`;
 
 /** Pairs that the lexicon lists as one verb, but that read better word by word. */
 const LITERAL_PAIRS = `
@@ -158,4 +160,5 @@ export const COLLOCATIONS = parseTable(`
   leave smoking, leave alcohol, leave tobacco = quit; enter hospital = be admitted to
   build belt = fasten; build bag = tie; build food, build luggage = pack; build rope, build bandage, build knot = tie
   build shoes, build hair, build thread, build turban = tie; show doctor, show expert, show specialist = see
-  improve mistake = correct; sit lid = fit; be available signature = match; report land, report name = register`);
+  improve mistake = correct; sit lid = fit; be available signature = match; report land, report name = register
+  get off flight, get off plane = land; deposit paper, deposit thesis = submit`);
