@@ -61,6 +61,8 @@ const scenes: Scene[] = [
     async prepare(context) {
       await translateText(SENTENCE)(context);
       await context.getControl(context.t('notes.saveToNote')).click();
+      // A click during the sheet's animation would scroll the page to reach the swatch.
+      await context.page.waitForTimeout(1000);
       await context.getControl(context.t('notes.colors.green')).click();
     },
   },
