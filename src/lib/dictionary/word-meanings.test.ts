@@ -11,3 +11,11 @@ test.each([
 test('a Gujarati auxiliary gets the meaning of its base form', () => {
   expect(translateHeadword('છે', 'gu')).toEqual(['be']);
 });
+
+test.each([
+  ['જરૂર નથી', "needn't"],
+  ['નહોતું', "wasn't"],
+  ['વાગ્યે', "o'clock"],
+])('%s keeps its own meaning "%s" instead of that of its base form', (text, expected) => {
+  expect(translateHeadword(text, 'gu')).toContain(expected);
+});

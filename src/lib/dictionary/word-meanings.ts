@@ -1,6 +1,5 @@
 import type { Language } from '@/common/text/detect-language';
 import { listTranslations, lookUpWord } from './lookup';
-import type { WordMatch } from './types';
 
 const MAX_HEADWORD_MEANINGS = 4;
 const MAX_LISTED_WORDS = 30;
@@ -16,17 +15,11 @@ export interface WordMeanings {
   meanings: string[];
 }
 
-/** છે is listed only as the meaning of "there's". Its base form gives the general meaning, "be". */
-function isContractionMeaning({ language, entries }: WordMatch): boolean {
-  return language === 'gu' && entries.every(({ headword }) => headword.includes("'"));
-}
-
 /** Returns the meanings of `text` if all of it is one dictionary word or phrase of `language`. */
 export function translateHeadword(text: string, language: Language): string[] {
   // Lookup trims symbols, and a result without the input's number would be wrong.
   if (/[\d૦-૯]/.test(text)) return [];
-  const matches = lookUpWord(text);
-  const match = matches.find((candidate) => !isContractionMeaning(candidate)) ?? matches[0];
+  const [match] = lookUpWord(text);
   return match?.language === language
     ? listTranslations(match).slice(0, MAX_HEADWORD_MEANINGS)
     : [];
