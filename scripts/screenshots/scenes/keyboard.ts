@@ -15,7 +15,12 @@ function enterMessage({ t, getControl }: SceneContext): Promise<void> {
 
 const scenes: Scene[] = [
   { name: 'keyboard-empty', path: '/', prepare: typeLine('') },
-  { name: 'keyboard-typing', path: '/', prepare: typeLine('tame kem cho') },
+  {
+    name: 'keyboard-typing',
+    path: '/',
+    switches: { api: 'server' },
+    prepare: typeLine('tame kem cho'),
+  },
   {
     name: 'keyboard-help',
     path: '/',
