@@ -47,6 +47,8 @@ export interface NounPhrase {
   postmodifiers?: Postmodifier[];
   /** The phrase modifies another noun: "health" in "health centre". */
   isModifier?: boolean;
+  /** The meaning of the head that another word of the sentence selects. */
+  contextSense?: string;
   /** The phrase is the antecedent, standing in for the relative pronoun inside its clause. */
   isRelativePronoun?: boolean;
   /** The opening quotation mark, if the phrase is quoted. */

@@ -21,8 +21,13 @@ export function findEntry(
   headword: string,
   partOfSpeech: PartOfSpeech,
 ): TranslationEntry | undefined {
-  const entries = findEntries(headword).filter((entry) => entry.partOfSpeech === partOfSpeech);
-  return entries.find((entry) => entry.headword === headword) ?? entries[0];
+  let match: TranslationEntry | undefined;
+  for (const entry of findEntries(headword)) {
+    if (entry.partOfSpeech !== partOfSpeech) continue;
+    if (entry.headword === headword) return entry;
+    match ??= entry;
+  }
+  return match;
 }
 
 function listMeanings(accepts: (meaning: Meaning) => boolean): string[] {

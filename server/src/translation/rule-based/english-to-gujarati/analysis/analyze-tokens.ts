@@ -1,6 +1,7 @@
 import { findEntries, findEntry } from '../../lexicon/lexicon';
+import { findContextSense } from '../tables/context-senses';
 import { DETERMINER_MEANINGS } from '../tables/determiners';
-import { MONTHS } from '../tables/noun-kinds';
+import { CURRENCIES, MONTHS } from '../tables/noun-kinds';
 import {
   GRAMMAR_WORDS,
   isCapitalised,
@@ -26,6 +27,8 @@ function addCost(readings: Reading[], cost: number): Reading[] {
 
 /** Weighs the reading as a name against the others, by the capitals of the word and its neighbours. */
 function listWordReadings(tokens: Token[], index: number, token: Token): Reading[] {
+  // Before an amount, "Rs." is a currency sign, which only the grammar interprets.
+  if (CURRENCIES.has(token.key) && tokens[index + 1]?.kind === 'number') return [];
   const commonReadings = listCommonReadings(token);
   const isListedName = findEntry(token.key, 'name') !== undefined;
   const isKnown = commonReadings.length > 0 || GRAMMAR_WORDS.has(token.key);
@@ -103,10 +106,22 @@ function removeHeadingCapitals(tokens: Token[]): Token[] {
   );
 }
 
+function addContextSenses(tokens: Token[]): Token[] {
+  const sentenceWords = new Set(
+    tokens.flatMap(({ key, readings }) => [key, ...readings.map(({ lemma }) => lemma)]),
+  );
+  const addSense = (reading: Reading): Reading => {
+    const contextSense =
+      reading.partOfSpeech === 'noun' ? findContextSense(reading.lemma, sentenceWords) : undefined;
+    return contextSense === undefined ? reading : { ...reading, contextSense };
+  };
+  return tokens.map((token) => ({ ...token, readings: token.readings.map(addSense) }));
+}
+
 /** Gives each word its readings, including those of the expressions that start at it. */
 export function analyzeTokens(sourceTokens: Token[]): Token[] {
   const tokens = removeHeadingCapitals(sourceTokens);
-  return tokens.map((token, index) =>
+  const analyzedTokens = tokens.map((token, index) =>
     token.kind === 'word'
       ? {
           ...token,
@@ -117,4 +132,5 @@ export function analyzeTokens(sourceTokens: Token[]): Token[] {
         }
       : token,
   );
+  return addContextSenses(analyzedTokens);
 }

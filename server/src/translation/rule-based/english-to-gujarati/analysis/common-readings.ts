@@ -34,7 +34,7 @@ export const GRAMMAR_WORDS = parseWordSet(`
   what who why when where while more most very too much about than with here whether whom whose nor ought my her his up one's`);
 /** Words whose open-class readings are rare beside their grammatical use. */
 const MAINLY_GRAMMAR_WORDS = parseWordSet(
-  'can will over under off out down after before since till near like then only even just but please today tomorrow yesterday tonight',
+  'can will outside inside over under off out down after before since till near like then only even just but please today tomorrow yesterday tonight',
 );
 
 /** Adverbs of the table that are more often another part of speech. */
@@ -104,6 +104,9 @@ export function listPhraseReadings(tokens: Token[], start: number): Reading[] {
 }
 
 function listHeadwordReadings(words: string[], canBeName: boolean): Reading[] {
+  // "Two weeks" is a quantity and a unit, although the lexicon lists it.
+  if (findEntry(words[0] ?? '', 'numeral') && /^(day|week|month|year)s$/.test(words[1] ?? ''))
+    return [];
   const tokenCount = words.length;
   const phrase = words.join(' ');
   const citationForm = words
@@ -124,7 +127,7 @@ function listHeadwordReadings(words: string[], canBeName: boolean): Reading[] {
   return readings;
 }
 
-export function listCommonReadings({ key }: Token): Reading[] {
+function computeCommonReadings(key: string): Reading[] {
   const closedReadings = listClosedClassReadings(key, 1);
   if (GRAMMAR_WORDS.has(key)) return closedReadings;
   const isMainlyGrammatical =
@@ -139,4 +142,14 @@ export function listCommonReadings({ key }: Token): Reading[] {
     ? [{ partOfSpeech: 'noun', lemma: key, tokenCount: 1, cost: 0.2 }]
     : [];
   return [...closedReadings, ...openReadings, ...abbreviationReadings];
+}
+
+/** Holds only known words, so its size is bounded. */
+const READINGS_BY_WORD = new Map<string, Reading[]>();
+
+/** A memoised `computeCommonReadings`. */
+export function listCommonReadings({ key }: Token): Reading[] {
+  const readings = READINGS_BY_WORD.get(key) ?? computeCommonReadings(key);
+  if (readings.length > 0) READINGS_BY_WORD.set(key, readings);
+  return readings;
 }

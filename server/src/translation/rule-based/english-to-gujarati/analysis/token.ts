@@ -12,6 +12,8 @@ export interface Reading {
   /** Grows as the reading becomes less likely. */
   cost: number;
   isPlural?: boolean;
+  /** The meaning of a noun that another word of the sentence selects. */
+  contextSense?: string;
   degree?: 'comparative' | 'superlative';
   verbForms?: VerbForm[];
 }

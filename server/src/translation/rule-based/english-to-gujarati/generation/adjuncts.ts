@@ -12,7 +12,12 @@ import { QUESTION_ADVERBS, TIME_ADVERBS } from '../tables/adverbs';
 import { NON_FINITE_SUBORDINATORS, SUBORDINATORS } from '../tables/conjunctions';
 import { MOTION_VERBS } from '../tables/verb-frames';
 import { VERB_PREPOSITIONS } from '../tables/verb-prepositions';
-import { listObjectKinds, selectPostposition } from '../transfer/postpositions';
+import { getNounClass } from '../transfer/nouns';
+import {
+  listObjectKinds,
+  selectNonAgentPostposition,
+  selectPostposition,
+} from '../transfer/postpositions';
 import type { GenerationContext } from './context';
 import { generateAdverb, inflectPhrase } from './modifiers';
 import { generateBracket, generateNominal } from './nominals';
@@ -77,6 +82,11 @@ export function selectAdjuncts(clause: Clause, position: AdjunctPosition): Adjun
     .sort((first, second) => Number(namesHour(first)) - Number(namesHour(second)));
 }
 
+/** "It takes an hour", "how long does it take". */
+function takesTime(clause: Clause | undefined): boolean {
+  return clause?.verb === 'take' && (!clause.object || getNounClass(clause.object) === 'time');
+}
+
 function generateNonFiniteAdjunct(
   { clause }: SubordinateClause,
   host: AdjunctHost,
@@ -85,10 +95,11 @@ function generateNonFiniteAdjunct(
   const { nonFiniteForm, isPassive } = getFirstClause(clause);
   // English leaves open how a participle clause relates to its main clause.
   if (nonFiniteForm === 'participle') context.markApproximate();
-  const purposeEnding = MOTION_VERBS.has(host.clause?.verb ?? '') ? 'bare' : 'માટે';
+  const purposeEnding =
+    MOTION_VERBS.has(host.clause?.verb ?? '') && host.clause?.verb !== 'take' ? 'bare' : 'માટે';
   const ending =
     nonFiniteForm === 'infinitive'
-      ? host.clause?.verb === 'take'
+      ? takesTime(host.clause)
         ? 'while'
         : purposeEnding
       : isPassive
@@ -169,7 +180,7 @@ function isHour(
     category === 'number' &&
     isSmallNumber &&
     !postmodifiers &&
-    /^(at|after|before|until|till|by)$/.test(preposition)
+    /^(at|after|before|since|until|till|by)$/.test(preposition)
   );
 }
 
@@ -201,6 +212,11 @@ function generatePrepositionalPhrase(
     /^(be|look|seem|sound|taste)$/.test(host.clause?.verb ?? '') && !host.clause?.predicate;
   const postposition =
     isPredicative && preposition === 'like' ? 'જેવું' : selectPostposition(phrase, host.clause?.verb);
+  if (preposition === 'by' && postposition === 'દ્વારા' && host.clause && !host.clause.isPassive) {
+    const nonAgentPostposition = selectNonAgentPostposition(object);
+    if (nonAgentPostposition) return generateNominal(object, nonAgentPostposition, context);
+    context.markApproximate();
+  }
   // ખાતે is bookish.
   const isPlainLocative = postposition === 'ખાતે' && !context.isFormal;
   return generateNominal(

@@ -6,6 +6,7 @@ import { BENEFACTIVE_VERBS, REPORTING_VERBS } from '../tables/verb-frames';
 import { COMPLEMENT_ENDINGS } from '../tables/verb-senses';
 import type { ClausePlan } from '../transfer/clause-plan';
 import { transferClause } from '../transfer/transfer-clause';
+import { isUncertainClause } from '../transfer/uncertain-clauses';
 import {
   generateAdjunct,
   selectAdjuncts,
@@ -25,7 +26,7 @@ import {
 import { generateAdjective, inflectPhrase } from './modifiers';
 import { generateNominal } from './nominals';
 import { isNonFinite } from './noun-core';
-import { selectWordOrder } from './word-order';
+import { mirrorPhrases, selectWordOrder } from './word-order';
 
 /** Gives a relative pronoun the features of its antecedent, which select senses and agreement. */
 function resolveRelativePronoun(
@@ -175,9 +176,7 @@ function generateClause(
     subject: resolveRelativePronoun(clause.subject ?? options.impliedSubject, context),
     object: resolveRelativePronoun(clause.object, context),
   });
-  // A verb of experience cannot be commanded, so its imperative is at best odd.
-  const isOddCommand = plan.mood === 'imperative' && plan.gujaratiVerb.transitivity === 'dative';
-  if (plan.gujaratiVerb.isGuess || isOddCommand) context.markApproximate();
+  if (plan.gujaratiVerb.isGuess || isUncertainClause(plan)) context.markApproximate();
   const { subject } = plan;
   const frame = selectCaseFrame(plan);
   const host = {
@@ -207,7 +206,11 @@ function generateClause(
     subjectNoun: hasNounAsSubject(plan, frame) ? plan.gujaratiVerb.prefix : '',
     time: joinWords(...generateAdjuncts('time')),
     recipient: generateArgument(plan.indirectObject, selectRecipientPostposition(plan)),
-    middle: joinWords(...generateAdjuncts('middle').reverse()),
+    middle: joinWords(
+      ...mirrorPhrases(selectAdjuncts(plan, 'middle')).map((adjunct) =>
+        generateAdjunct(adjunct, host, context, true),
+      ),
+    ),
     object: generateArgument(plan.object, frame.objectPostposition),
     complement: generateNonFiniteComplement(plan, context),
     preverbal: joinWords(...generateAdjuncts('preverbal'), ...generateAdjuncts('question')),
@@ -251,7 +254,11 @@ export function generateSentence(
   const impliedSubject = sharesSubject
     ? (getLastSubject(first) ?? options.impliedSubject)
     : undefined;
-  const link = conjunction.replace(/[a-z][a-z ]*/, (words) => translateConjunction(words, context));
+  // In "hurry, or you will be late", "or" introduces a consequence.
+  const isWarning = mood === 'imperative' && getFirstClause(second).mood === 'statement';
+  const link = conjunction.replace(/[a-z][a-z ]*/, (words) =>
+    translateConjunction(isWarning && words === 'or' ? 'otherwise' : words, context),
+  );
   const text = joinWords(
     generateSentence(first, context, options),
     link,

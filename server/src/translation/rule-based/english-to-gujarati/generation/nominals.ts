@@ -133,7 +133,9 @@ function generateWithApposition(
       generateBracket(apposition, context),
     );
   if (other.type === 'clause' || other.type === 'clauseCoordination') {
-    context.scope.trailingClauses.push(`કે ${context.generateSentence(other, context)}`);
+    context.scope.trailingClauses.push(
+      `કે ${context.generateSentence(other, context, { isEmbedded: true })}`,
+    );
     return generateNominal(rest, postposition, context);
   }
   if (other.type !== 'noun') return generateNominal(rest, postposition, context);

@@ -5,7 +5,7 @@ import { ADVERB_MEANINGS } from '../tables/adverbs';
 import { DETERMINER_MEANINGS } from '../tables/determiners';
 import { NOUN_PREPOSITIONS } from '../tables/noun-frames';
 import { TIME_MODIFIERS, TIME_UNITS, TITLES } from '../tables/noun-kinds';
-import { MEASURE_NOUNS, RELATIONAL_ADJECTIVES } from '../tables/noun-senses';
+import { DISH_MODIFIERS, MEASURE_NOUNS, RELATIONAL_ADJECTIVES } from '../tables/noun-senses';
 import { ATTRIBUTIVE_POSTPOSITIONS } from '../tables/prepositions';
 import { NEGATIVE_WORDS, QUANTIFIER_PRONOUNS } from '../tables/pronouns';
 import {
@@ -16,11 +16,12 @@ import {
   isAnimate,
   translateHead,
 } from '../transfer/nouns';
-import { selectPostposition } from '../transfer/postpositions';
+import { isMeasureLimit, selectPostposition } from '../transfer/postpositions';
 import { joinWords, type GenerationContext } from './context';
 import { generateAdjective, generateAdverb, inflectPhrase, type ModifierTarget } from './modifiers';
 import { generateHead, isDirectCase, markInvariantWord } from './noun-heads';
 import { generateQuantity } from './quantities';
+import { mirrorPhrases } from './word-order';
 
 const GENITIVE = 'નું';
 
@@ -59,8 +60,12 @@ function generateNounModifier(
   const adjective =
     modifier.category === 'common' ? RELATIONAL_ADJECTIVES.get(modifier.head) : undefined;
   if (adjective !== undefined && !modifier.quantity) return inflectPhrase(adjective, target);
+  const variety =
+    getNounClass(phrase) === 'food' ? DISH_MODIFIERS.get(getHead(modifier)) : undefined;
+  if (variety !== undefined && !modifier.quantity) return variety;
   const isBare =
     phrase.category === 'name' ||
+    (phrase.head === 'number' && phrase.label !== undefined) ||
     modifier.category === 'literal' ||
     (modifier.category === 'name' && getNounClass(modifier) !== 'time') ||
     TITLES.has(getHead(modifier));
@@ -78,6 +83,7 @@ function generateNounModifier(
 
 function selectAttributivePostposition(phrase: NounPhrase, modifier: PrepositionalPhrase): string {
   const { preposition } = modifier;
+  if (isMeasureLimit(modifier)) return /^(over|above)$/.test(preposition) ? 'થી વધુનું' : 'થી ઓછાનું';
   const isPartitive =
     phrase.category === 'number' ||
     (phrase.category === 'pronoun' && QUANTIFIER_PRONOUNS.has(phrase.head)) ||
@@ -184,9 +190,9 @@ export function generateCore(
     agreement: getHeadAgreement(phrase),
     nominalCase: selectCase(phrase, postposition),
   };
-  const preposed = postmodifiers
-    .map((modifier) => generatePreposedModifier(modifier, phrase, target, context))
-    .reverse();
+  const preposed = mirrorPhrases(postmodifiers).map((modifier) =>
+    generatePreposedModifier(modifier, phrase, target, context),
+  );
   const determiner = generateDeterminer(phrase, target);
   const attributes = modifiers.map((modifier) =>
     modifier.type === 'adjective'

@@ -1,5 +1,9 @@
 import { inflectModifier, inflectNoun } from '@/common/gujarati/morphology/nominal-inflection';
-import { attachPostposition, ERGATIVE_SUFFIX } from '@/common/gujarati/morphology/postpositions';
+import {
+  attachPostposition,
+  ERGATIVE_SUFFIX,
+  GENITIVE_SUFFIXES,
+} from '@/common/gujarati/morphology/postpositions';
 import { inflectPronoun, PRONOUNS } from '@/common/gujarati/morphology/pronouns';
 import type { NounPhrase } from '../../clause';
 import { COUNTING_DETERMINERS } from '../tables/determiners';
@@ -13,8 +17,10 @@ import { joinWords } from './context';
 import { generateClockTime, translateNumeral } from './quantities';
 
 const IRREGULAR_LOCATIVES = parseTable(
-  'રાત = રાત્રે; અઠવાડિયું = અઠવાડિયે; મહિનો = મહિને; વાર = વાર; રસ્તો = રસ્તે',
+  'રાત = રાત્રે; અઠવાડિયું = અઠવાડિયે; મહિનો = મહિને; વાર = વાર; રસ્તો = રસ્તે; શિયાળો = શિયાળે; ઉનાળો = ઉનાળે',
 );
+
+const OBLIQUE_PRONOUN_PHRASES = parseTable('તમે બધા = તમારા બધા; બીજું કોઈ = બીજા કોઈ');
 
 /** The oblique case without a postposition, for a phrase that shares that of the next phrase. */
 export const BARE_OBLIQUE = 'oblique';
@@ -35,6 +41,10 @@ export function markInvariantWord(text: string, postposition: string): string {
 
 function markPronoun({ text, gender }: GujaratiNoun, postposition: string): string {
   if (isDirectCase(postposition) || postposition === BARE_OBLIQUE) return text;
+  // In "you all" and "someone else", the first word is oblique before a genitive.
+  const obliquePhrase = OBLIQUE_PRONOUN_PHRASES.get(text);
+  if (obliquePhrase !== undefined && GENITIVE_SUFFIXES.includes(postposition))
+    return markInvariantWord(obliquePhrase, postposition);
   const pronoun = PRONOUNS.get(text);
   if (!pronoun)
     return markInvariantWord(
@@ -75,7 +85,7 @@ function inflectInnerModifiers(
   const nominalCase = isDirectCase(postposition) ? 'direct' : 'oblique';
   const pattern =
     gender === 'masculine'
-      ? /(\S+(?:ન|ત|ેલ|વાળ|ખોટ|મોટ|કાચ|લીલ|પાછલ|ઊંચ|સાદ|કાળ))ો(?= )/g
+      ? /(\S+(?:ન|ત|ેલ|વાળ)|ખોટ|મોટ|કાચ|લીલ|પાછલ|ઊંચ|સાદ|કાળ|અજાણ્ય)ો(?= )/g
       : /(\S+)ું(?= )/g;
   return form.replace(pattern, (_, stem: string) =>
     inflectModifier(`${stem}ું`, agreement, nominalCase),

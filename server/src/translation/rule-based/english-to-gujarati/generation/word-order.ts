@@ -1,5 +1,5 @@
 import { GENITIVE_SUFFIXES } from '@/common/gujarati/morphology/postpositions';
-import type { Nominal } from '../../clause';
+import type { Adjunct, Nominal, Postmodifier } from '../../clause';
 import { getHead, isPronoun } from '../sentence-tree';
 import { QUESTION_WORDS } from '../tables/pronouns';
 import { type ClausePlan } from '../transfer/clause-plan';
@@ -124,4 +124,16 @@ export function selectWordOrder(clause: ClausePlan): Constituent[] {
         .flatMap((name) => (name === before ? [moves, name] : [name])),
     [...NEUTRAL_ORDER],
   );
+}
+
+/** Gujarati mirrors the English order of phrases, except that a source still precedes its goal. */
+export function mirrorPhrases<Item extends Adjunct | Postmodifier>(phrases: Item[]): Item[] {
+  const findIndex = (preposition: string): number =>
+    phrases.findIndex(
+      (phrase) => phrase.type === 'preposition' && phrase.preposition === preposition,
+    );
+  const [sourceIndex, goalIndex] = [findIndex('from'), findIndex('to')];
+  const source = sourceIndex < goalIndex ? phrases[sourceIndex] : undefined;
+  const mirrored = phrases.filter((phrase) => phrase !== source).reverse();
+  return source ? [source, ...mirrored] : mirrored;
 }

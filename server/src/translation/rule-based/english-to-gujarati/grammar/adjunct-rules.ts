@@ -12,6 +12,7 @@ import { NOMINAL_ADVERBS, QUESTION_ADVERBS } from '../tables/adverbs';
 import { SUBORDINATORS } from '../tables/conjunctions';
 import {
   DAY_PARTS,
+  MONTHS,
   OTHER_TIME_NOUNS,
   TIME_MODIFIERS,
   TIME_UNITS,
@@ -36,10 +37,18 @@ import {
   TIME_ADVERBIAL,
   type Rule,
 } from './symbols';
-import { BRACKET, lookahead, reading, word } from './terminals';
+import { BOUNDARY, BRACKET, lookahead, reading, token, word } from './terminals';
 
 const PREPOSITION = reading('preposition', ({ lemma }) => !ENGLISH_POSTPOSITIONS.has(lemma));
 
+const ORDINAL = token(({ key }) =>
+  /^(first|second|third|(four|fif|six|seven|eigh|nin|ten|eleven|twelf|[a-z]+teen|[a-z]+tie)th)$/.test(
+    key,
+  ),
+);
+const MONTH_OF_DATE = sequence([word('of'), SIMPLE_NOUN_PHRASE], (_, phrase) =>
+  getHead(phrase) === 'month' || MONTHS.has(getHead(phrase)) ? phrase : undefined,
+);
 const FREQUENCY = defineRule<Token, string[]>(() => [
   sequence([word('once', 'twice')], (adverb) => [adverb === 'once' ? 'one' : 'two']),
   sequence([QUANTITY, word('times', 'time')], (quantity) => quantity),
@@ -48,6 +57,7 @@ const FREQUENCY = defineRule<Token, string[]>(() => [
 function getObjectCost(preposition: string, object: Nominal): number {
   if (SUBJECT_PRONOUNS.has(getHead(object))) return 5;
   if (object.type === 'clause') return -0.8;
+  if (GERUND_PREPOSITIONS.has(preposition)) return Infinity;
   if (/^(today|tomorrow|yesterday|tonight)$/.test(getHead(object))) return 2;
   // "To" before a bare singular is more often an infinitive.
   const isBare =
@@ -66,7 +76,7 @@ function getObjectCost(preposition: string, object: Nominal): number {
   )
     return 3;
   if (preposition === 'to' && isBare && !/^(work|school|bed)$/.test(object.head)) return 1;
-  return GERUND_PREPOSITIONS.has(preposition) ? Infinity : 0;
+  return 0;
 }
 
 function getTimeAdverbialCost(phrase: NounPhrase): number {
@@ -138,6 +148,25 @@ export const ADJUNCT_RULES: Rule[] = [
       TIME_UNITS.has(object.head) || (postposition === 'away' && object.quantity) ? -1 : Infinity,
   ),
 
+  // "on the seventh", "from the first of next month"
+  PREPOSITIONAL_PHRASE.createRule(
+    [
+      word('on', 'by', 'from', 'until', 'till', 'before'),
+      word('the'),
+      ORDINAL,
+      optional(MONTH_OF_DATE),
+      BOUNDARY,
+    ],
+    (preposition, _, { key }, possessor) =>
+      createPrepositionalPhrase(preposition, {
+        type: 'noun',
+        category: 'common',
+        head: 'date',
+        modifiers: [{ type: 'adjective', head: key }],
+        possessor,
+      }),
+    -1,
+  ),
   TIME_ADVERBIAL.createRule(
     [SIMPLE_NOUN_PHRASE],
     (object) => createPrepositionalPhrase('', object),

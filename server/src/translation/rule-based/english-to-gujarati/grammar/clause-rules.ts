@@ -11,7 +11,7 @@ import {
 } from '../sentence-tree';
 import { COORDINATORS } from '../tables/conjunctions';
 import { OBJECT_PRONOUNS } from '../tables/pronouns';
-import { REPORTING_VERBS } from '../tables/verb-frames';
+import { ADDRESSING_VERBS, REPORTING_VERBS } from '../tables/verb-frames';
 import { applyAuxiliary } from './auxiliaries';
 import { getIncompletenessCost } from './gaps';
 import {
@@ -57,6 +57,14 @@ function isThirdPersonSingular(subject: Nominal): boolean | undefined {
 
 export function getSubjectCost(subject: Nominal, verbForms: VerbPhrase['verbForms']): number {
   if (OBJECT_PRONOUNS.has(getHead(subject))) return Infinity;
+  // In "50% discount", the percentage is not a subject.
+  if (
+    subject.type === 'noun' &&
+    subject.head === '' &&
+    !subject.postmodifiers &&
+    subject.quantity?.at(-1)?.endsWith('%')
+  )
+    return 3;
   const isSingular = isThirdPersonSingular(subject);
   if (isSingular === undefined || verbForms.includes('past')) return 0;
   return verbForms.includes(isSingular ? 'thirdPerson' : 'present') ? 0 : 3;
@@ -110,6 +118,11 @@ function attributeSpeech(
   const isReporting =
     REPORTING_VERBS.has(phrase.verb) &&
     !phrase.complement &&
+    !phrase.predicate &&
+    !phrase.isProgressive &&
+    (!phrase.object || ADDRESSING_VERBS.has(phrase.verb)) &&
+    (speech.quotationMark !== undefined ||
+      (getFirstClause(speech).mood === 'statement' && !phrase.isNegative)) &&
     !phrase.verbForms.includes('presentParticiple');
   return isReporting ? { ...phrase, subject: speaker, complement: speech } : undefined;
 }
@@ -167,6 +180,13 @@ export const CLAUSE_RULES: Rule[] = [
     [word('do not'), VERB_PHRASE],
     (_, phrase) => convertToImperative(phrase, true),
     -0.5,
+  ),
+  // "Everyone stand up"
+  IMPERATIVE.createRule(
+    [word('everyone', 'everybody'), VERB_PHRASE],
+    (_, phrase) =>
+      convertToImperative({ ...phrase, leadingAdjuncts: [{ type: 'adverb', head: 'all' }] }),
+    1.5,
   ),
   // "Sorry for the delay"
   IMPERATIVE.createRule(

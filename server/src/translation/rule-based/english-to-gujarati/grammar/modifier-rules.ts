@@ -69,13 +69,14 @@ export const MODIFIER_RULES: Rule[] = [
       reading('noun'),
       word('old', 'long', 'tall', 'high', 'wide', 'deep', 'late', 'early', 'pregnant'),
     ],
-    (quantity, { lemma }, head) => ({
+    (quantity, { lemma, isPlural }, head) => ({
       type: 'adjective',
       head,
       complement: createPrepositionalPhrase('', {
         type: 'noun',
         category: 'common',
         head: lemma,
+        isPlural,
         quantity,
       }),
     }),

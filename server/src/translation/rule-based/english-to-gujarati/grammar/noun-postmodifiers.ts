@@ -7,12 +7,16 @@ import { MEASURE_NOUNS } from '../tables/noun-senses';
 import { NOUN_ATTACHMENT_COSTS } from '../tables/prepositions';
 import { QUANTIFIER_PRONOUNS } from '../tables/pronouns';
 import { INFINITIVE_NOUNS, NOUN_PREPOSITIONS, REPORTING_NOUNS } from '../tables/noun-frames';
+import { getNounClass } from '../transfer/nouns';
+import { isMeasureLimit } from '../transfer/postpositions';
 import {
   ADJECTIVE_PHRASE,
+  EMBEDDED_QUESTION,
   INFINITIVE,
   NOMINAL,
   NOUN_PHRASE,
   PREPOSITIONAL_PHRASE,
+  QUANTITY,
   RELATIVE_CLAUSE,
   SENTENCE,
 } from './symbols';
@@ -48,6 +52,7 @@ function getAttachmentCost(
   );
   if (
     NOUN_PREPOSITIONS.has(`${phrase.head} ${preposition}`) ||
+    isMeasureLimit({ type: 'preposition', preposition, object }) ||
     (isSuperlative && preposition === 'in')
   )
     return distanceCost;
@@ -64,7 +69,31 @@ function getAppositionCost(phrase: NounPhrase, apposition: NounPhrase): number {
   return phrase.category === 'name' || apposition.category === 'name' ? 2 : 4;
 }
 
+const AGE_LIMIT = sequence(
+  [
+    word('under', 'below', 'over', 'above'),
+    optional(word('the age of', 'age')),
+    QUANTITY,
+    optional(word('year', 'years', 'month', 'months')),
+    optional(word('old', 'of age')),
+  ],
+  (bound, _, quantity, unit) =>
+    createPrepositionalPhrase(
+      /^(under|below)$/.test(bound) ? 'under the age of' : 'over the age of',
+      {
+        type: 'noun',
+        category: 'common',
+        head: unit?.startsWith('month') ? 'month' : 'year',
+        quantity,
+      },
+    ),
+);
+
 export const POSTMODIFIERS = [
+  // "children under 5 years"
+  defineExtension(AGE_LIMIT, addPostmodifier, (phrase) =>
+    acceptsPostmodifier(phrase) && getNounClass(phrase) === 'person' ? -0.5 : Infinity,
+  ),
   defineExtension(PREPOSITIONAL_PHRASE, addPostmodifier, getAttachmentCost),
   defineExtension(RELATIVE_CLAUSE, addPostmodifier, (phrase) =>
     acceptsPostmodifier(phrase)
@@ -129,6 +158,13 @@ export const POSTMODIFIERS = [
         : acceptsPostmodifier(phrase)
           ? 2.5
           : Infinity,
+  ),
+  // "no idea where he is"
+  defineExtension(
+    EMBEDDED_QUESTION,
+    (phrase: NounPhrase, question) =>
+      addPostmodifier(phrase, { type: 'apposition', phrase: question }),
+    (phrase) => (/^(idea|clue)$/.test(phrase.head) ? -0.5 : Infinity),
   ),
   // "the fact that he left"
   defineExtension(

@@ -9,6 +9,7 @@ import { LIMITERS, PLURAL_DETERMINERS, SINGULAR_DETERMINERS } from '../tables/de
 import { TIME_UNITS } from '../tables/noun-kinds';
 import { POSSESSIVE_PRONOUNS, QUANTIFIER_PRONOUNS, QUESTION_WORDS } from '../tables/pronouns';
 import { NUMBERED_NOUNS } from '../tables/noun-frames';
+import { getNounClass } from '../transfer/nouns';
 import { addModifier, POSTMODIFIERS } from './noun-postmodifiers';
 import {
   ATTRIBUTIVE_ADJECTIVE,
@@ -32,8 +33,8 @@ const LABEL = token(
   ({ kind, text }) => kind === 'number' || kind === 'literal' || /^[A-HJ-Z]$/.test(text),
 );
 
-function createNoun({ lemma, isPlural }: Reading): NounPhrase {
-  return { type: 'noun', category: 'common', head: lemma, isPlural };
+function createNoun({ lemma, isPlural, contextSense }: Reading): NounPhrase {
+  return { type: 'noun', category: 'common', head: lemma, isPlural, contextSense };
 }
 
 function createName({ lemma }: Reading): NounPhrase {
@@ -53,7 +54,10 @@ function getCompoundCost(modifier: Reading, group: NounPhrase): number {
   const precedesAdjective = group.modifiers?.[0]?.type === 'adjective';
   const isTitle = findEntry(modifier.lemma, 'noun')?.nounClass === 'person';
   const nameCost = group.category === 'name' && !isTitle ? 1 : 0;
-  return 1 + (modifier.isPlural ? 2 : 0) + (precedesAdjective ? 2 : 0) + nameCost;
+  // In "a kind woman", "kind" is the adjective.
+  const adjectiveCost =
+    getNounClass(group) === 'person' && findEntry(modifier.lemma, 'adjective') ? 2 : 0;
+  return 1 + (modifier.isPlural ? 2 : 0) + (precedesAdjective ? 2 : 0) + nameCost + adjectiveCost;
 }
 
 function getDeterminerCost(determiner: string, group: NounPhrase, quantity?: string[]): number {
@@ -109,6 +113,16 @@ export const NOUN_RULES: Rule[] = [
     [reading('noun'), LABEL],
     (noun, { text }) => addLabel(createNoun(noun), text),
     (noun) => (noun.isPlural ? 3 : 1.2),
+  ),
+  // "gate number 2"
+  NOUN_GROUP.createRule(
+    [reading('noun'), word('number'), LABEL],
+    (noun, _, { text }) =>
+      addModifier(
+        { ...createNoun(noun), isModifier: true },
+        { type: 'noun', category: 'common', head: 'number', label: text },
+      ),
+    0.3,
   ),
   NOUN_GROUP.createRule(
     [reading('name'), LABEL],

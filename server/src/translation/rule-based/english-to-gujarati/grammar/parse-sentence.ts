@@ -42,7 +42,7 @@ export type Fragment =
 
 /** Longer sentences are divided, which keeps the time linear in the length. */
 const MAXIMUM_TOKEN_COUNT = 60;
-const STEPS_PER_TOKEN = 1200;
+const STEPS_PER_TOKEN = 500;
 /** What each fragment costs, so that one parse of the whole beats several of its parts. */
 const FRAGMENT_COST = 5;
 const MAXIMUM_SET_PHRASE_LENGTH = 8;

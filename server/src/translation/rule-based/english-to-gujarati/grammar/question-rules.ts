@@ -233,6 +233,10 @@ export const QUESTION_RULES: Rule[] = [
     }),
   ),
 
+  // "How much for the bag?"
+  QUESTION.createRule([word('how much for'), NOMINAL], (_, subject) =>
+    convertToQuestion({ ...createVerbPhrase('be'), subject, predicate: createPronoun('how much') }),
+  ),
   ...defineQuestionWordRules(EMBEDDED_QUESTION, STATEMENT),
   ...defineQuestionWordRules(EMBEDDED_QUESTION, INFINITIVE),
   EMBEDDED_QUESTION.createRule(

@@ -51,6 +51,7 @@ export function lookahead(accepts: (next: Token | undefined) => boolean): Englis
 }
 
 export const COMMA = word(',');
+
 export const BRACKET = token(({ kind }) => kind === 'bracket');
 export const BOUNDARY = lookahead((next) => !next || next.kind === 'punctuation');
 

@@ -108,6 +108,13 @@ function getAdjectiveCost(phrase: VerbPhrase, { head }: AdjectivePhrase): number
   // In "is a little tight", the adverb modifies the adjective.
   if (INTENSIFIERS.has(getHead(phrase.adjuncts.at(-1))) && frames.LINKING_VERBS.has(phrase.verb))
     return 1;
+  // "Is healing" is a progressive where the adjective only means "that heals".
+  if (
+    phrase.verb === 'be' &&
+    head.endsWith('ing') &&
+    findEntry(head, 'adjective')?.meanings[0]?.text.endsWith('નારું')
+  )
+    return 3;
   // "Is being fried" and "must be renewed" are passives, although the lexicon has the adjectives.
   const isEvent =
     phrase.verb === 'be' &&
@@ -133,6 +140,7 @@ function getAdjunctCost(phrase: VerbPhrase, adjunct: Adjunct): number {
   if (adjunct.type !== 'preposition') return ADJUNCT_COST;
   const isAdjacent =
     !hasPhraseAdjunct(phrase) &&
+    !(adjunct.preposition === 'to' && phrase.indirectObject) &&
     !(adjunct.preposition === 'of' && phrase.object && !isPronoun(phrase.object));
   if (isAdjacent && VERB_PREPOSITIONS.has(`${phrase.verb} ${adjunct.preposition}`)) return -0.2;
   const isUnlikely =
@@ -260,6 +268,7 @@ export const VERB_COMPLEMENTS: Extension<Token, VerbPhrase>[] = [
     /^(get|have)$/.test(phrase.verb) &&
     phrase.object &&
     clause.isPassive &&
+    getHead(phrase.object) !== 'you' &&
     !isClosed(phrase) &&
     !hasPhraseAdjunct(phrase)
       ? phrase.verb === 'get'
@@ -286,7 +295,7 @@ export const VERB_COMPLEMENTS: Extension<Token, VerbPhrase>[] = [
     if (
       tense === 'present' &&
       getHead(adjuncts.at(-1)) === 'when' &&
-      /^(inform|remind)$/.test(phrase.verb)
+      (/^(inform|remind)$/.test(phrase.verb) || phrase.adjuncts.at(-1)?.type === 'adverb')
     )
       return Infinity;
 

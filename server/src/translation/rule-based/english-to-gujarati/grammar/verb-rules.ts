@@ -120,6 +120,8 @@ function shareAuxiliaries(first: VerbPhrase, second: VerbPhrase): Clause | undef
       isPassive,
       isNegative: first.isNegative || second.isNegative,
     };
+  // In "fell and cut his lip", "cut" is in the past too.
+  if (tense === 'past' && second.verbForms.includes('past')) return { ...second, tense };
   return isFinite(second) ? second : undefined;
 }
 

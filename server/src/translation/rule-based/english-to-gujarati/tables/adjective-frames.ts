@@ -8,7 +8,7 @@ export const ADJECTIVE_PREPOSITIONS = parseTable(`
   good at, bad at, weak in, busy with, rich in, interested in = માં
   good for, bad for, ready for, famous for, known for, responsible for, suitable for, late for, capable of = માટે
   worried about, sure about, sure of, excited about = વિશે; similar to = જેવું; equal to = જેટલું
-  married to, related to, connected to, busy at = સાથે; close to = ની નજીક
+  married to, related to, connected to, busy at = સાથે; close to = થી
   sorry for, sorry about, grateful for = બદલ
   kind to, rude to, nice to = સાથે; harmful to, important to, useful to, open to, available to = માટે
   worth/gerund worth = bare; busy/gerund busy = માં
@@ -26,6 +26,7 @@ export const RESULT_ADJECTIVES = parseTable(`
   gone = જતું રહેવું:i
   hurt, injured = ઘાયલ થવું:i; dead = મરી જવું:i; asleep = ઊંઘી જવું:i
   located, situated = આવેલું હોવું:i
+  separated = છૂટું પડી જવું:i; numb = બહેર મારી જવું:i; drenched, soaked = પલળી જવું:i
 `);
 
 /** "Be" or "feel" with one of these is a verb in the same tense: I am afraid → મને ડર લાગે છે. */
@@ -44,6 +45,10 @@ export const STATE_ADJECTIVES = parseTable(`
   crowded = ભીડ હોવી:d@માં; itchy = ખંજવાળ આવવી:d@માં
   afraid/imperative, scared/imperative = ડરવું:i+થી; worried/imperative = ચિંતા કરવી:t+ની
   late/imperative = મોડું કરવું:t
+  anxious = ચિંતા થવી:d; breathless = શ્વાસ ચડવો:d; bad/feel = ખરાબ લાગવું:d; sore = દુખવું:i
+  nervous = ગભરામણ થવી:d
+  dead/phone, dead/battery = બંધ હોવું:i
+  short/+of = અછત હોવી:d+ની
 `);
 
 /** "It is" with one of these is about the weather or the time: it is hot → ગરમી છે. */
@@ -76,4 +81,11 @@ export const ADJECTIVE_SENSES = parseTable(`
   dark/colour, dark/color = ઘેરું
   well/predicate/person = મજામાં
   mobile = મોબાઇલ; clear/body = સાફ; fit/predicate = યોગ્ય; fit/predicate/person = તંદુરસ્ત; next/room = બાજુનું
+  hot/chutney, hot/chilli, hot/chilli powder, hot/pickle, hot/sauce = તીખું; practical/exam = પ્રાયોગિક
+  full/predicate/person = ધરાયેલું; great/fun = ખૂબ; low/flame, low/heat = ધીમું; rough/sea = તોફાની
+  hard/predicate/food = કઠણ; slow/business = મંદ; strong/tea, strong/coffee = કડક
+  sharp/turn = તીવ્ર; light/colour, light/color = આછું; down/server, down/network, down/system = બંધ; out/power = બંધ
+  positive/test, positive/report, positive/predicate = પૉઝિટિવ
+  negative/test, negative/report, negative/predicate = નેગેટિવ
+  upset/stomach = ખરાબ; off/predicate/person = રજા પર
 `);

@@ -33,11 +33,13 @@ export const ADVERB_MEANINGS = parseTable(`
   than expected = ધાર્યા કરતાં; than usual = સામાન્ય કરતાં; than before = પહેલાં કરતાં
   exactly = બરાબર; completely = સાવ; very well = ખૂબ સારી રીતે; late at night = મોડી રાત્રે
   early in the morning = વહેલી સવારે; heavily = ખૂબ
-  on my way, on the way = રસ્તામાં; that is why, that 's why, this is why = એટલે જ
+  on my way, on his way, on her way, on our way, on their way, on the way = રસ્તામાં; that is why, that 's why, this is why = એટલે જ
   on your right, to your right = તમારી જમણી બાજુએ; on your left, to your left = તમારી ડાબી બાજુએ
   frankly = સ્પષ્ટ; strictly = સખત; slowly = ધીમે
   on its own, on their own, on my own, on your own, on his own, on her own = જાતે
   today itself = આજે જ; the most = સૌથી વધુ; on silent = સાઇલન્ટ પર
+  on an empty stomach = ખાલી પેટે; out of danger = જોખમની બહાર
+  for ages = ઘણા સમયથી
 `);
 
 export const QUESTION_ADVERBS = parsePhraseSet(`

@@ -3,6 +3,7 @@
  * applies to one, because the lexicon's first meaning is then a guess.
  */
 import { parseWordSet } from '@/common/english/word-list';
+import { parsePhraseSet } from '../../parse-table';
 
 export const AMBIGUOUS_NOUNS = parseWordSet(`
   account admission application area article balance band bar base bat bench block board body boot
@@ -20,6 +21,10 @@ export const AMBIGUOUS_VERBS = parseWordSet(`
   admit apply beat blow bounce break catch charge clear cover draw drop file fire fit fix hang hit
   hold issue lay lead lie mark miss move pass pick pinch press push raise rise run serve set
   settle shoot spare stick strike treat turn`);
+
+export const AMBIGUOUS_PHRASAL_VERBS = parsePhraseSet(`
+  put out, come off, go through, hang up, roll out, turn over, turn down, turn up, come down with,
+  stand up for, keep to, break up, stay up, get back to, work out, make up, go off, take up, give in`);
 
 export const AMBIGUOUS_ADJECTIVES = parseWordSet(`
   due dull fair fine flat hard light odd outstanding plain rough sharp sound spare strong`);

@@ -17,7 +17,9 @@ export const NOUN_PREPOSITIONS = parseTable(`
   essay on, book on, report on, speech on, lecture on, talk on, article on = વિશે
   opinion on, advice on = વિશે; appointment for, order for, change for, statement for = નું
   opinion about = વિશે
-  
+  novel by, poem by, story by, film by, painting by, shortcut to, pilgrimage to, rent for, forecast for = નું
+  fare for, rate on, interest rate on, video call from, guest from, link from = નું
+  ticket from, bus from, train from, flight from, fare from, way from = થી
 `);
 
 /** Nouns with an infinitive: "time to leave". */

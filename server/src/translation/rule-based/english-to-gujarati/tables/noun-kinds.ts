@@ -24,11 +24,13 @@ export const VEHICLES = parsePhraseSet(`
 export const INSTRUMENTS = parsePhraseSet(`
   knife, pen, pencil, soap, water, hand, spoon, card, cash, key, cloth, towel, brush, scissors,
   cheque,
-  credit card, debit card, hammer, stick, post, email, phone, mistake, care, finger, rope, upi`);
+  credit card, debit card, hammer, stick, post, email, phone, mistake, care, finger, rope, upi,
+  bicycle, cycle, scooter, bike, motorcycle, courier`);
 
 /** Places that take the locative -ે as a goal: ઘરે, શાળાએ. */
 export const LOCATIVE_DESTINATIONS = parsePhraseSet(`
-  home, house, school, office, station, temple, place, railway station, work, shop, village`);
+  home, house, school, office, station, temple, place, railway station, work, shop, village,
+  address`);
 
 export const BUILDINGS = parsePhraseSet(`
   hospital, hotel, bank, market, restaurant, library, college, university, clinic, room, kitchen,
@@ -51,13 +53,15 @@ export const CONDITIONS = parsePhraseSet(`
   rash,
   high blood pressure, sore throat, problem, trouble, difficulty, doubt, interest, idea, hope, faith,
   habit,
-  experience, objection, swelling, injury, constipation, acidity, dengue, symptom, confidence, right`);
+  experience, objection, swelling, injury, constipation, acidity, dengue, symptom, confidence, right,
+  loose motion, loose motions, feeling, sensation, chill, cramp, runny nose, blocked nose, upset stomach`);
 
 /** Engagements that one has in the genitive: મારી પરીક્ષા છે. */
 export const ENGAGEMENTS = parsePhraseSet(`
   exam, examination, test, meeting, appointment, class, interview, reservation, booking, flight,
   holiday,
-  birthday, question, complaint, request, account, match, lecture, day off, shop`);
+  birthday, question, complaint, request, account, match, lecture, day off, shop, branch, half day, halt, party,
+  relationship`);
 
 /** Elders and professionals, of whom one speaks in the plural. */
 export const HONORIFIC_NOUNS = parseWordSet(`
@@ -87,3 +91,16 @@ export const LANGUAGES = parseWordSet('english gujarati hindi marathi sanskrit f
 export const RECORDS = parseWordSet(
   'list map menu form agenda certificate marksheet bill team farm',
 );
+
+/** Places that Gujarati is "on" where English is "at" or goes "to". */
+export const OPEN_PLACES = parsePhraseSet(`
+  airport, platform, site, terrace, roof, counter, stop, bus stop, bus stand, beach, border, website, stage`);
+/** The last word of a name that denotes a place: Manek Chowk. */
+export const PLACE_NAME_HEADS = parseWordSet(`
+  chowk road street garden park forest darwaja gate nagar ashram hospital market bazaar station lake
+  temple mandir fort palace beach bridge circle mall society hotel school college museum`);
+
+/** What one "has" by doing or undergoing it, not by owning it. */
+export const EVENT_OBJECTS = parsePhraseSet(`
+  breakfast, lunch, dinner, accident, operation, surgery, dream, fun, heart attack, attack, fit, seizure,
+  stroke, puncture, treatment, bath, nap`);

@@ -40,6 +40,13 @@ export const NOUN_SENSES = parseTable(`
   letter/capital, letter/small, letter/big = અક્ષર:m; note/rupee, note/torn = નોટ:f
   play/modifier = રમત:f; emergency/modifier = ઇમરજન્સી:f
   idea/no, idea/any = ખ્યાલ:m
+  number/house, number/room, number/seat, number/account, number/mobile, number/bus, number/train = નંબર:m
+  grandparent/plural = દાદા-દાદી:np; chill/plural = ઠંડી:f; reminder = રિમાઇન્ડર:n
+  food/hostel, food/jain = ભોજન:n
+  run/quantity = રન:m; function/annual, function/school = સમારંભ:m; camp/medical, camp/check-up = કેમ્પ:m
+  point/charging = પોઇન્ટ:m; point/pencil = અણી:f; point/next, point/main, point/important = મુદ્દો:m
+  paper/science, paper/maths, paper/english = પેપર:n; chilli/plural, chili/plural = મરચું:n
+  regard/plural = યાદ:f
 `);
 
 /** Nouns that precede what they measure, without a genitive: એક કપ ચા. */
@@ -53,13 +60,18 @@ export const NOUN_CLASS_CORRECTIONS = parseTable(`
   person, man, human, people, police, family, staff, parent, baby, driver, guest, someone, boss, customer, passenger, guide = person
   time, hour, minute, while, weekend = time; animal = animal
   food, water, milk, tea, mango, rice, fruit, egg, fish, onion, potato = food
-  cricket, table, bank, school, class, head, side, queue, line, place, bottom, top, front, back = `);
+  cricket, table, bank, school, class, head, side, queue, line, place, bottom, top, front, back =
+  khichdi, kadhi, dal, roti, rotla, bhakhri, thepla, puri, paratha, dhokla, khaman, handvo, dosa, idli = food
+  samosa, pulao, biryani, undhiyu, dabeli, papad, laddu, jalebi, fafda, shrikhand, lassi, paneer, mukhwas = food
+  masala, chutney, farsan, thali, sev, poha, upma, naan, chai, pani puri, pav bhaji = food
+  mum, mom, mummy, grandma, granny, madam, sir, couple, kid, adult, infant = person; aarti, garba = event
+`);
 
 /** Gujarati nouns that are the same in the plural. */
 export const UNMARKED_PLURALS = parseWordSet(`
   બૂટ ચંપલ કઠોળ છોડ ખર્ચ માલ ઝાડ ફૂલ વાસણ ભાવ નામ પતંગ ટુવાલ ફોન કોલ ઘર રૂમ સામાન પગાર ડોલર ડૉલર
   સેન્ડલ સૅન્ડલ ફી
-  બીજ વેચાણ અભ્યાસ આદર કાજુ ટૅક્સ ચાર્જ પ્રવેશ ટીવી કામ દાંત વાળ પગ હાથ કાન ફોર્મ બિલ રિપોર્ટ ટિકિટ સીટ
+  ખજૂર મગફળી બીજ વેચાણ અભ્યાસ આદર કાજુ ટૅક્સ ચાર્જ પ્રવેશ ટીવી કામ દાંત વાળ પગ હાથ કાન ફોર્મ બિલ રિપોર્ટ ટિકિટ સીટ
   નંબર મેસેજ લાઇટ પેન બોક્સ કાર્ડ લિંક ઓર્ડર ઑર્ડર`);
 
 /** Nouns that become an adjective before another noun: government school → સરકારી શાળા. */
@@ -68,3 +80,8 @@ export const RELATIONAL_ADJECTIVES = parseTable(`
   human = માનવ
   fellow = સાથી; lady, woman = મહિલા; return = વળતું; future = ભાવિ; front = આગળનું; top = ટોચનું
   key = મુખ્ય; public = જાહેર; minimum = લઘુતમ; maximum = મહત્તમ`);
+
+/** Nouns that name a variety of a dish, and take no genitive before it: મસાલા ચા. */
+export const DISH_MODIFIERS = parseTable(`
+  masala = મસાલા; paneer = પનીર; butter = બટર; cheese = ચીઝ; chocolate = ચોકલેટ; vanilla = વેનિલા
+  chicken = ચિકન; veg = વેજ; jeera = જીરા; aloo = આલુ; palak = પાલક`);

@@ -54,12 +54,15 @@ export const POSTPOSITIONS = parseTable(`
   to the right of, on the right of = ની જમણી બાજુએ; to the left of, on the left of = ની ડાબી બાજુએ
   in the middle of = ની વચ્ચે; out of/condition = ની બહાર; on/storey = ે; from/side = થી
   at the end of = ના અંતે
+  to/openPlace, on/openPlace = પર; from/openPlace = પરથી
+  out of the reach of, out of reach of = ની પહોંચથી દૂર
 `);
 
 /** The postposition of a phrase that modifies a noun, where it is not the adverbial one. */
 export const ATTRIBUTIVE_POSTPOSITIONS = parseTable(`
   like = જેવું; to = નું; from = નું; about = વિશેનું;  between = વચ્ચેનું 
   on = પરનું; at = ખાતેનું; against = સામેનું; near = પાસેનું; without = વગરનું
+  under the age of = થી ઓછી ઉંમરનું; over the age of = થી વધુ ઉંમરનું
 `);
 
 /** The cost of attaching a phrase to the noun before it. A verb takes one for 0.5. */

@@ -20,6 +20,7 @@ export const PRONOUN_MEANINGS = parseTable(`
   how much = કેટલું:n; how many = કેટલા:mp; this one = આ:n; that one = પેલું:n
   relative plural = જેઓ:mp; you all, all of you = તમે બધા:mp
   myself, yourself, himself, herself, itself, ourselves, yourselves, themselves, oneself = પોતે:m
+  anything at all = કંઈ પણ:n; anyone at all, anybody at all = કોઈ પણ:n
 `);
 
 /** Pronouns that are determiners in the first place, and so cost more as a noun phrase. */

@@ -20,4 +20,6 @@ export const VERB_PREPOSITIONS = parseTable(`
   say to, give to, offer to, hand to, provide to, submit to, report to, donate to, award to, send to, show to, explain to, sell to, tell to, pay to, write to, lend to, teach to = ને
   beware of = થી; leave with = પાસે; charge with = નું; result in = માં; contribute to = માં
   divide by, multiply by = વડે; sort by, arrange by = પ્રમાણે; remind of = object
+  make with, buy with, load with, fill up with, jump with, decorate with = થી
+  subtract from, deduct from = માંથી; take with, swallow with, run off with = સાથે; waste on = પાછળ; give way to, get back to = ને
 `);

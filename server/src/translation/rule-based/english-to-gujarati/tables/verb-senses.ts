@@ -147,6 +147,54 @@ export const VERB_SENSES = parseTable(`
   weigh/imperative, weigh/nonFinite = વજન કરવું:t+નું; make/profit, make/progress = કરવું:t
   meet/target, meet/deadline, meet/need = પૂરું કરવું:t; remind/+of = યાદ અપાવવી:t+ની
   divide/+by = ભાગવું:t; sit/exam = આપવું:t; go off/subject:power = જતું રહેવું:i
+  get/condition, get/heatstroke, get/heartburn, get/headache, get/rash, get/infection = થવું:d
+  get/haircut, get/test, get/checkup, get/x-ray = કરાવવું:t
+  have/heart attack, have/attack, have/fit, have/seizure, have/stroke = આવવું:d; have/puncture = પડવું:d
+  have/treatment = ચાલવું:d@નું; have/bath = કરવું:t; have/nap = લેવું:t
+  have/buttermilk, have/soup, have/lassi = પીવું:t
+  take/courage, take/patience, take/practice, take/skill, take/effort = જોઈવું:d@માટે
+  take/rickshaw, take/taxi, take/cab, take/auto = કરવું:t; take/pride = અનુભવવું:t
+  make/complaint, make/request, make/booking, make/reservation, make/appointment, make/arrangement = કરવું:t
+  make/offer, make/claim, make/announcement, make/donation, make/comment, make/suggestion = કરવું:t
+  make/promise, make/speech = આપવું:t; make/difference = પડવું:d@થી; make/fist = વાળવું:t
+  steal/passive = ચોરાઈ જવું:i; lose/passive = ખોવાઈ જવું:i; swell/passive = સૂજી જવું:i
+  leave behind/passive = પાછળ રહી જવું:i; block/passive = બંધ થઈ જવું:i; confirm/passive = કન્ફર્મ થવું:i
+  hide/intransitive = સંતાવું:i; bend/intransitive = વાંકું વળવું:i; gather/intransitive = ભેગું થવું:i
+  start/subject:thing, begin/subject:thing = શરૂ થવું:i; grow/subject:food = ઊગવું:i
+  die/subject:battery, die/subject:phone = બંધ થઈ જવું:i; fall/subject:hair = ખરવું:i
+  come down/subject:fever, come down/subject:swelling = ઊતરવું:i; come down/subject:price = ઘટવું:i
+  come out/subject:stain, come off/subject:thing = નીકળી જવું:i; break up/subject:voice = કપાવું:i
+  go up/subject:price, go up/subject:rent, go up/subject:fee = વધવું:i; move/subject:vehicle = ચાલવું:i
+  walk/+to = ચાલીને જવું:i; get down = ઊતરવું:i
+  see/specialist, see/surgeon, see/lawyer = મળવું:i+ને; call/+to = બોલાવવું:t
+  revise/chapter, revise/lesson, revise/syllabus = પુનરાવર્તન કરવું:t+નું; repeat/mistake = ફરી કરવું:t
+  share/property, share/money, share/cost, share/work = વહેંચવું:t; release/water = છોડવું:t
+  put/object+on = મૂકવું:t; put on/drama, put on/play = ભજવવું:t; put on/weight = વધવું:d@નું
+  turn down/ac, turn down/tv, turn down/flame, turn down/radio = ધીમું કરવું:t
+  roll out/food, roll/food = વણવું:t; strain/food = ગાળવું:t; paint/picture = દોરવું:t
+  teach/infinitive = શીખવવું:t; offer/coconut, offer/flower = ચડાવવું:t
+  face/east, face/west, face/north, face/south, face/sea, face/road = હોવું:i+તરફ
+   give/push = મારવું:t
+  lose/way = ભૂલી જવું:i; lose/kilo, lose/kg = ઘટાડવું:t; lower/price, lower/rent, lower/fee = ઘટાડવું:t
+  work/subject:medicine, work/subject:tablet = અસર કરવી:t; call/porter, call/waiter = બોલાવવું:t
+  withdraw/fund, withdraw/provident fund, withdraw/amount = ઉપાડવું:t; put/+out of = કાઢવું:t
+  feel/subject:body, feel/subject:thing = લાગવું:i
+  put/+in fridge, put/+in lunch box, put/+in box, put/+in bag, put/+in cupboard, put/object+outside = મૂકવું:t
+  leave/object+at home, leave/+in taxi, leave/+in rickshaw, leave/+in bus, leave/+on bus, leave/+on train = ભૂલી જવું:i
+  leave/object+here, leave/object+there, leave/object+outside = મૂકવું:t; leave/object+overnight = રહેવા દેવું:t
+  make/loss = કરવું:t; run into/person = મળી જવું:i+ને; bounce/subject:cheque = બાઉન્સ થવું:i
+  cover/head, cover/mouth, cover/face, cover/food, cover/body = ઢાંકવું:t; cover/treatment, cover/damage = આવરી લેવું:t
+  press/button, press/intransitive, press/key = દબાવવું:t; push/door, push/car = ધક્કો મારવો:t+ને
+  catch/vehicle, catch/thief, catch/ball, catch/fish = પકડવું:t; raise/hand = ઊંચું કરવું:t
+  draw/circle, draw/line, draw/picture, draw/map, draw/diagram = દોરવું:t; stick/photo, stick/poster, stick/stamp = ચોંટાડવું:t
+  break/glass, break/window, break/rule, break/lock = તોડવું:t; run/subject:person, run/subject:animal = દોડવું:i
+  rise/subject:price, rise/subject:temperature, rise/subject:level = વધવું:i; drop/subject:weight, drop/subject:price, drop/subject:temperature = ઘટવું:i
+  fix/engagement, fix/wedding, fix/price, fix/meeting = નક્કી કરવું:t; fit/+in = સમાવું:i
+  hold/hand, hold/bag, hold/railing = પકડવું:t; hit/person, hit/ball = મારવું:t
+  move/person, move/thing, move/vehicle = ખસેડવું:t; stop/subject:bleeding, stop/subject:production = બંધ થવું:i
+  run/fever, run/temperature = હોવું:d; delay/passive = મોડું પડવું:i
+  check out/intransitive = ચેકઆઉટ કરવું:t; go out/subject:light, go out/subject:power = જતું રહેવું:i
+  move/passive = ખસેડવું:t; get back/+to me, get back/+to you, get back/+to us = જવાબ આપવો:t
 `);
 
 /** How a verb joins its non-finite complement, where that is not the genitive: જવા દો, કરવામાં મદદ. */

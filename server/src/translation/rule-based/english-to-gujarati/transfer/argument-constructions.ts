@@ -1,13 +1,23 @@
 /** English clauses whose subject, object or adjuncts take other roles in Gujarati. */
 import { type Adjunct } from '../../clause';
-import { getFirstClause, getHead, isPronoun } from '../sentence-tree';
+import { findPhrase, getFirstClause, getHead, isPronoun } from '../sentence-tree';
 import { POSSESSIVE_DETERMINERS } from '../tables/determiners';
+import { NEGATIVE_WORDS } from '../tables/pronouns';
 import { ADDRESSING_VERBS } from '../tables/verb-frames';
 import { VERB_PREPOSITIONS } from '../tables/verb-prepositions';
-import type { Construction } from './clause-plan';
+import type { Construction, DraftPlan } from './clause-plan';
 import { getNounClass, isAnimate } from './nouns';
 import { listObjectKinds } from './postpositions';
 import { parseVerb, translateVerb } from './verbs';
+
+function replaceAdverb(clause: DraftPlan, head: string, replacement: string): DraftPlan {
+  const adjuncts = clause.adjuncts.map((adjunct) =>
+    adjunct.type === 'adverb' && adjunct.head === head
+      ? { ...adjunct, head: replacement }
+      : adjunct,
+  );
+  return { ...clause, adjuncts };
+}
 
 export const ARGUMENT_CONSTRUCTIONS: Construction[] = [
   {
@@ -74,6 +84,70 @@ export const ARGUMENT_CONSTRUCTIONS: Construction[] = [
         adjuncts: clause.adjuncts.filter((adjunct) => adjunct !== adverb),
       };
     },
+  },
+  {
+    example: 'It is just a scratch → તે ફક્ત ઉઝરડો છે',
+    rewrite: (clause) => {
+      const isRecent =
+        clause.isPerfect ||
+        clause.isProgressive ||
+        (clause.tense === 'past' && clause.verb !== 'be');
+      return isRecent || clause.tense === 'future'
+        ? undefined
+        : replaceAdverb(clause, 'just', 'only');
+    },
+  },
+  {
+    example: 'She came first in the exam → તે પરીક્ષામાં પ્રથમ આવી',
+    rewrite: (clause) => {
+      const adjuncts = clause.adjuncts.filter((adjunct) => getHead(adjunct) !== 'first');
+      const isRank =
+        /^(come|stand)$/.test(clause.verb) &&
+        adjuncts.length < clause.adjuncts.length &&
+        findPhrase(clause, 'in');
+      return isRank ? { ...clause, adjuncts, gujaratiVerb: parseVerb('પ્રથમ આવવું:i') } : undefined;
+    },
+  },
+  {
+    example: 'One page is missing → એક પાનું ખૂટે છે',
+    rewrite: (clause) =>
+      clause.verb === 'miss' && clause.isProgressive && !clause.object
+        ? { ...clause, isProgressive: false }
+        : undefined,
+  },
+  {
+    example: 'Keep out of reach of children → બાળકોની પહોંચથી દૂર રાખો',
+    rewrite: (clause) =>
+      clause.verb === 'keep' &&
+      !clause.object &&
+      (findPhrase(clause, 'out of reach of') ?? findPhrase(clause, 'out of the reach of'))
+        ? { ...clause, gujaratiVerb: parseVerb('રાખવું:t') }
+        : undefined,
+  },
+  {
+    example: 'You can eat anything → તમે કંઈ પણ ખાઈ શકો છો',
+    rewrite: (clause) => {
+      if (clause.modality !== 'ability' || clause.mood !== 'statement' || clause.isNegative)
+        return undefined;
+      const { subject, object } = clause;
+      if (subject?.type === 'noun' && /^any(one|body)$/.test(subject.head))
+        return { ...clause, subject: { ...subject, head: `${subject.head} at all` } };
+      const isFreeChoice =
+        object?.type === 'noun' &&
+        object.head === 'anything' &&
+        !NEGATIVE_WORDS.has(getHead(subject)) &&
+        !clause.adjuncts.some((adjunct) => NEGATIVE_WORDS.has(getHead(adjunct)));
+      return isFreeChoice
+        ? { ...clause, object: { ...object, head: 'anything at all' } }
+        : undefined;
+    },
+  },
+  {
+    example: 'Where are you now? → તમે અત્યારે ક્યાં છો?',
+    rewrite: (clause) =>
+      clause.adjuncts.some((adjunct) => getHead(adjunct) === 'where')
+        ? replaceAdverb(clause, 'now', 'right now')
+        : undefined,
   },
   {
     example: 'Wash your hands → હાથ ધુઓ',

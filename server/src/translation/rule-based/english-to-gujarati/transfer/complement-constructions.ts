@@ -127,14 +127,32 @@ export const COMPLEMENT_CONSTRUCTIONS: Construction[] = [
     },
   },
   {
+    example: 'The tablet made me dizzy → ગોળીને કારણે મને ચક્કર આવ્યાં',
+    rewrite: (clause) => {
+      const { verb, subject, object, predicate } = clause;
+      const isEffect =
+        verb === 'make' &&
+        predicate?.type === 'adjective' &&
+        isAnimate(object) &&
+        !clause.nonFiniteForm;
+      if (!isEffect || !subject || isAnimate(subject)) return undefined;
+      return {
+        ...clause,
+        verb: 'become',
+        subject: object,
+        object: undefined,
+        adjuncts: [createPrepositionalPhrase('because of', subject), ...clause.adjuncts],
+      };
+    },
+  },
+  {
     example: 'They made me wait → તેમણે મને રાહ જોવડાવી',
     rewrite: (clause) => {
       const { verb, object, complement: inner } = clause;
       if (
-        verb !== 'make' ||
         !object ||
         inner?.type !== 'clause' ||
-        inner.nonFiniteForm !== 'infinitive' ||
+        !/^(make infinitive|keep gerund)$/.test(`${verb} ${inner.nonFiniteForm}`) ||
         /^(be|feel|look)$/.test(inner.verb) ||
         inner.isNegative
       )

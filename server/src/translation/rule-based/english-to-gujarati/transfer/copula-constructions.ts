@@ -12,7 +12,7 @@ import { getNounClass, isAnimate } from './nouns';
 import { parseVerb } from './verbs';
 
 function getAdjective({ verb, predicate, object }: Clause): AdjectivePhrase | undefined {
-  const isLinking = /^(be|feel|get|become)$/.test(verb) && !object;
+  const isLinking = /^(be|feel|get|go|become)$/.test(verb) && !object;
   return isLinking && predicate?.type === 'adjective' && !predicate.conjunct
     ? predicate
     : undefined;
@@ -33,6 +33,8 @@ function convertAdjectiveToVerb(
   const keys = [
     `${head}/${clause.mood}`,
     `${head}/${clause.verb}`,
+    `${head}/${getHead(clause.subject)}`,
+    complement?.type === 'preposition' ? `${head}/+${complement.preposition}` : '',
     isAnimate(clause.subject) ? `${head}/person` : '',
     hasDummySubject(clause) ? `${head}/dummy` : '',
     head,
@@ -97,7 +99,10 @@ export const COPULA_CONSTRUCTIONS: Construction[] = [
     rewrite: (clause) => {
       const isImpersonal =
         /^(rain|snow)$/.test(clause.verb) ||
-        (clause.verb === 'take' && (!clause.object || getNounClass(clause.object) === 'time')) ||
+        (clause.verb === 'take' &&
+          (!clause.object ||
+            getNounClass(clause.object) === 'time' ||
+            /^(courage|patience|practice|skill|effort)$/.test(getHead(clause.object)))) ||
         (clause.verb === 'hurt' && !clause.object) ||
         (clause.verb === 'cost' && clause.tense === 'future') ||
         (clause.verb === 'be' &&

@@ -15,6 +15,7 @@ import {
   ABBREVIATIONS,
   HONORIFIC_NOUNS,
   LANGUAGES,
+  PLACE_NAME_HEADS,
   TIME_UNITS,
   TITLES,
 } from '../tables/noun-kinds';
@@ -86,7 +87,9 @@ function findNounSense(phrase: NounPhrase): string | undefined {
   const key = conditions
     .map((condition) => `${phrase.head}/${condition}`)
     .find((value) => NOUN_SENSES.has(value));
-  return NOUN_SENSES.get(key ?? phrase.head);
+  return key === undefined
+    ? (phrase.contextSense ?? NOUN_SENSES.get(phrase.head))
+    : NOUN_SENSES.get(key);
 }
 
 function translateCommonNoun(phrase: NounPhrase): GujaratiNoun {
@@ -133,6 +136,7 @@ export function getNounClass(nominal: Nominal | undefined): NounClass | undefine
   if (LANGUAGES.has(head.toLowerCase()) && !nominal.determiner) return undefined;
   if (TITLES.has(head.toLowerCase().replace('.', ''))) return 'person';
   if (category !== 'name') return getCommonNounClass(head);
+  if (nominal.modifiers && PLACE_NAME_HEADS.has(head.toLowerCase())) return 'location';
   const entry = findEntry(head, 'name');
   if (entry?.nounClass) return entry.nounClass;
   return entry?.meanings[0]?.gender === 'neuter' || nominal.determiner ? 'location' : 'person';

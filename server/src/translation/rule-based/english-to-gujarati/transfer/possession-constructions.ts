@@ -1,7 +1,7 @@
 /** Gujarati has no verb "have": the possessor takes a postposition that depends on what is had. */
 import type { Clause } from '../../clause';
 import { findPhrase, getHead } from '../sentence-tree';
-import { CONDITIONS, ENGAGEMENTS, RELATIVES } from '../tables/noun-kinds';
+import { CONDITIONS, ENGAGEMENTS, EVENT_OBJECTS, RELATIVES } from '../tables/noun-kinds';
 import type { Construction } from './clause-plan';
 import { findMeasuredNominal, getNounClass, isAnimate } from './nouns';
 import { parseVerb } from './verbs';
@@ -9,7 +9,20 @@ import { parseVerb } from './verbs';
 /** The postposition of the subject of an obligation or a kinship: મારે. */
 export const OBLIGATIVE = 'obligative';
 
-function selectPossessorPostposition({ subject, object }: Clause): string {
+/** "A stone in the kidney" is a condition, whatever the noun. */
+function isInBody({ object, adjuncts }: Clause): boolean {
+  const phrases = [...adjuncts, ...(object?.type === 'noun' ? (object.postmodifiers ?? []) : [])];
+  return phrases.some(
+    (phrase) =>
+      phrase.type === 'preposition' &&
+      /^(in|on)$/.test(phrase.preposition) &&
+      getHead(phrase.object) !== 'hand' &&
+      getNounClass(phrase.object) === 'body',
+  );
+}
+
+function selectPossessorPostposition(clause: Clause): string {
+  const { subject, object } = clause;
   const first = object?.type === 'nounCoordination' ? object.items[0] : object;
   const head = getHead((first?.type === 'noun' ? findMeasuredNominal(first) : undefined) ?? first);
   if (
@@ -20,6 +33,7 @@ function selectPossessorPostposition({ subject, object }: Clause): string {
     return 'માં';
   if (
     CONDITIONS.has(head) ||
+    isInBody(clause) ||
     /ache$|pain$|attack$/.test(head) ||
     getNounClass(object) === 'condition'
   )
@@ -59,14 +73,12 @@ export const POSSESSION_CONSTRUCTIONS: Construction[] = [
         getNounClass(clause.object) === 'food' &&
         clause.mood !== 'question' &&
         (clause.tense !== 'present' || clause.modality || clause.isProgressive || clause.isPerfect);
-      const isMeal = /^(breakfast|lunch|dinner|accident|operation|surgery|dream|fun)$/.test(
-        getHead(clause.object),
-      );
+      const isEvent = EVENT_OBJECTS.has(getHead(clause.object));
       if (
         clause.verb !== 'have' ||
         !clause.object ||
         isEating ||
-        isMeal ||
+        isEvent ||
         clause.mood === 'imperative' ||
         clause.mood === 'hortative'
       )
@@ -76,6 +88,8 @@ export const POSSESSION_CONSTRUCTIONS: Construction[] = [
         (clause.modality === 'ability' || clause.modality === 'permission')
       )
         return { ...clause, verb: 'get' };
+      if (clause.isPerfect && /^baby\b/.test(getHead(clause.object)))
+        return { ...clause, gujaratiVerb: parseVerb('આવવું:d') };
       if (/^(breakfast|lunch|dinner)$/.test(getHead(findPhrase(clause, 'for')?.object)))
         return { ...clause, verb: 'eat' };
       return {

@@ -3,6 +3,7 @@ import { findEntry } from '../../lexicon/lexicon';
 import { getHead } from '../sentence-tree';
 import { NOMINAL_ADVERBS } from '../tables/adverbs';
 import * as kinds from '../tables/noun-kinds';
+import { MEASURE_NOUNS } from '../tables/noun-senses';
 import { POSTPOSITIONS } from '../tables/prepositions';
 import { MOTION_VERBS } from '../tables/verb-frames';
 import { VERB_PREPOSITIONS } from '../tables/verb-prepositions';
@@ -18,6 +19,7 @@ const KINDS_BY_NOUN: [kind: string, nouns: ReadonlySet<string>][] = [
   ['instrument', kinds.INSTRUMENTS],
   ['destination', kinds.LOCATIVE_DESTINATIONS],
   ['building', kinds.BUILDINGS],
+  ['openPlace', kinds.OPEN_PLACES],
   ['side', kinds.SIDES],
   ['rate', kinds.RATES],
   ['record', kinds.RECORDS],
@@ -41,7 +43,7 @@ export function listObjectKinds(nominal: Nominal): string[] {
   )
     return ['duration'];
   if (quantity && kinds.DAY_PARTS.has(head)) return ['duration'];
-  if (head === 'day') return ['day'];
+  if (head === 'day' || (head === 'date' && nominal.modifiers)) return ['day'];
   if (head === 'floor' && nominal.modifiers) return ['storey'];
   if (quantity && /^(rupee|dollar|pound|euro|percent|point)$/.test(head)) return ['amount'];
   // A name that the lexicon lacks can be a place as well as a person.
@@ -53,6 +55,16 @@ export function listObjectKinds(nominal: Nominal): string[] {
   if (category === 'name') return [...listedKinds, 'place', 'name'];
   if (listedKinds.length > 0) return listedKinds;
   return [nounClass === 'location' ? 'place' : (nounClass ?? 'thing')];
+}
+
+/** "Over 15 kg" and "under 500 rupees" limit the weight or the price of the noun before them. */
+export function isMeasureLimit({ preposition, object }: PrepositionalPhrase): boolean {
+  return (
+    /^(over|above|under|below)$/.test(preposition) &&
+    object?.type === 'noun' &&
+    object.quantity !== undefined &&
+    (MEASURE_NOUNS.has(object.head) || listObjectKinds(object).includes('amount'))
+  );
 }
 
 function selectGoalPostposition(object: Nominal): string | undefined {
@@ -78,6 +90,14 @@ function selectAdverbialCase(object: Nominal): string {
   return isDuration ? NO_POSTPOSITION : 'ે';
 }
 
+/** Without a passive, "by" gives a margin, a route or a place rather than an agent. */
+export function selectNonAgentPostposition(object: Nominal): string | undefined {
+  if (object.type !== 'noun' || isAnimate(object)) return undefined;
+  if (object.quantity || /\b(margin|road|highway|route|door|stair|lift)$/.test(object.head))
+    return 'થી';
+  return object.determiner === 'the' ? 'પાસે' : undefined;
+}
+
 /** Returns the postposition of a phrase that modifies `verb`, or no verb. */
 export function selectPostposition(
   { preposition, object }: PrepositionalPhrase,
@@ -85,9 +105,19 @@ export function selectPostposition(
 ): string {
   if (!object) return '';
   if (preposition === '') return selectAdverbialCase(object);
+  // "From 9 to 5" has its start inside the range: 9 થી 5 સુધી.
+  if (preposition === 'from' && object.type === 'noun' && object.quantity?.includes('to'))
+    return 'સુધી';
   const objectKinds = listObjectKinds(object);
   const isTime = objectKinds.some((kind) => /duration|day|date|[tT]ime/.test(kind));
-  const governed = isTime ? undefined : VERB_PREPOSITIONS.get(`${verb} ${preposition}`);
+  // In "sort by date", the bare noun is a criterion rather than a time.
+  const isCriterion =
+    /^(sort|arrange)$/.test(verb) &&
+    object.type === 'noun' &&
+    object.category === 'common' &&
+    /^(date|time|month|year)$/.test(object.head);
+  const governed =
+    isTime && !isCriterion ? undefined : VERB_PREPOSITIONS.get(`${verb} ${preposition}`);
   // Only what can receive takes the dative: "send it to school" names a goal.
   const isPlace =
     governed === 'ને' && objectKinds.some((kind) => /^(destination|building|place)$/.test(kind));

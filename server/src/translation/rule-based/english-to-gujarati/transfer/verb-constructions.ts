@@ -2,6 +2,7 @@
 import { DEFAULT_AGREEMENT } from '@/common/gujarati/morphology/features';
 import { inflectVerb } from '@/common/gujarati/morphology/verb-inflection';
 import { createPronoun, findPhrase, getHead } from '../sentence-tree';
+import { TIME_ADVERBS } from '../tables/adverbs';
 import { STATIVE_PASSIVE_VERBS } from '../tables/verb-frames';
 import type { ClausePlan, Construction } from './clause-plan';
 import { getAgreement } from './nouns';
@@ -21,6 +22,20 @@ function addAuxiliary(verb: GujaratiVerb, participle: string, auxiliary: string)
 
 function hasPassiveVoice({ transitivity, infinitive, prefix }: GujaratiVerb): boolean {
   return transitivity === 'transitive' || /^(લાવવું|બોલવું|રમવું)$/.test(infinitive) || prefix === 'લઈ';
+}
+
+/** "My name is spelt wrongly" describes one thing, so it is a state rather than a habit. */
+function hasSpecificSubject({ subject, adjuncts }: ClausePlan): boolean {
+  return (
+    subject?.type === 'noun' &&
+    !subject.isPlural &&
+    /^(my|your|his|her)$/.test(subject.determiner ?? '') &&
+    !adjuncts.some(
+      (adjunct) =>
+        TIME_ADVERBS.has(getHead(adjunct)) ||
+        (adjunct.type === 'preposition' && adjunct.preposition === ''),
+    )
+  );
 }
 
 export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
@@ -75,6 +90,7 @@ export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
         plan.isPassive &&
         isSimple &&
         (STATIVE_PASSIVE_VERBS.has(plan.verb) ||
+          hasSpecificSubject(plan) ||
           (plan.verb === 'make' &&
             (findPhrase(plan, 'of') ?? findPhrase(plan, 'from')) !== undefined)) &&
         !findPhrase(plan, 'by') &&
@@ -132,6 +148,13 @@ export const VERB_CONSTRUCTIONS: Construction<ClausePlan>[] = [
       if (
         transitivity !== 'dative' ||
         (plan.modality !== 'ability' && plan.modality !== 'permission')
+      )
+        return undefined;
+      // "May have" and "may feel" state a possibility, which stays.
+      if (
+        plan.mood === 'statement' &&
+        infinitive !== 'મળવું' &&
+        (plan.modality === 'permission' || infinitive === 'હોવું')
       )
         return undefined;
       if (infinitive === 'મળવું' && plan.tense === 'present')

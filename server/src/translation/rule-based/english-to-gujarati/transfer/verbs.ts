@@ -5,10 +5,10 @@ import { deriveVerb } from '@/common/gujarati/morphology/verb-derivation';
 import { getVerbStem, INFINITIVE_ENDING } from '@/common/gujarati/morphology/verb-inflection';
 import type { Meaning, Transitivity } from '@/common/lexicon/lexicon-entry';
 import { parseMeanings } from '@/common/lexicon/parse-meanings';
-import type { Clause, Nominal } from '../../clause';
+import type { Adjunct, Clause, Nominal } from '../../clause';
 import { findEntry } from '../../lexicon/lexicon';
 import { getFirstClause, getHead } from '../sentence-tree';
-import { AMBIGUOUS_VERBS } from '../tables/ambiguous-words';
+import { AMBIGUOUS_PHRASAL_VERBS, AMBIGUOUS_VERBS } from '../tables/ambiguous-words';
 import { LANGUAGES } from '../tables/noun-kinds';
 import { VERB_SENSES } from '../tables/verb-senses';
 import { getNounClass, isAnimate } from './nouns';
@@ -62,6 +62,7 @@ export function parseVerb(notation: string): GujaratiVerb {
 
 function listNominalConditions(nominal: Nominal | undefined): string[] {
   if (!nominal) return [];
+  if (nominal.type === 'nounCoordination') return listNominalConditions(nominal.items[0]);
   const head = getHead(nominal);
   const nounClass = getNounClass(nominal);
   return [
@@ -82,6 +83,13 @@ function describeComplement({ complement }: Clause): string {
     : nonFiniteForm;
 }
 
+function listAdjunctConditions(adjunct: Adjunct, hasObject: boolean | undefined): string[] {
+  if (adjunct.type === 'adverb') return hasObject ? [`object+${adjunct.head}`] : [];
+  if (adjunct.type !== 'preposition') return [];
+  const { preposition } = adjunct;
+  return [`${hasObject ? 'object' : ''}+${preposition}`, `+${preposition}`];
+}
+
 /** Returns what can select a sense of the clause's verb, in order of precedence. */
 function listSenseConditions(clause: Clause): string[] {
   const { subject, object, predicate, adjuncts } = clause;
@@ -95,12 +103,11 @@ function listSenseConditions(clause: Clause): string[] {
     predicate && (object || clause.isPassive) ? 'resultative' : getHead(predicate),
     predicate?.type === 'adjective' && !object ? 'adjective' : '',
     clause.isPassive ? 'passive' : '',
-    getHead(object),
-    ...adjuncts.flatMap((adjunct) =>
-      adjunct.type === 'preposition'
-        ? [`${hasObject ? 'object' : ''}+${adjunct.preposition}`, `+${adjunct.preposition}`]
-        : [],
+    ...adjuncts.map((adjunct) =>
+      adjunct.type === 'preposition' ? `+${adjunct.preposition} ${getHead(adjunct.object)}` : '',
     ),
+    getHead(object),
+    ...adjuncts.flatMap((adjunct) => listAdjunctConditions(adjunct, hasObject)),
     adjuncts.some((adjunct) => getHead(adjunct) === 'how long') ? 'time' : '',
     clause.indirectObject ? 'indirectObject' : '',
     ...listNominalConditions(object ?? (clause.isPassive ? subject : undefined)),
@@ -144,7 +151,9 @@ export function translateVerb(clause: Clause): GujaratiVerb {
   const meanings = findEntry(clause.verb, 'verb')?.meanings ?? [];
   const meaning = selectMeaning(clause, meanings);
   const isAmbiguous =
-    AMBIGUOUS_VERBS.has(clause.verb) || (clause.verb.includes(' ') && meanings.length > 3);
+    AMBIGUOUS_VERBS.has(clause.verb) ||
+    AMBIGUOUS_PHRASAL_VERBS.has(clause.verb) ||
+    (clause.verb.includes(' ') && meanings.length > 3);
   if (meaning) return { ...createVerb(meaning), isGuess: isAmbiguous };
   return { ...parseVerb(`${transliterateName(clause.verb)} કરવું:t`), isGuess: true };
 }
