@@ -56,7 +56,7 @@ export interface Word extends CaseMarking {
   clitic?: string;
   /** The reading comes from sound or word formation, not from the lexicon. */
   isGuess?: boolean;
-  /** Context chose this reading over a likelier one of another word. */
+  /** Another word or sense with this spelling is at least as likely. */
   isContested?: boolean;
   /** The reading is an English word that sounds like `text`. */
   isLoanword?: boolean;

@@ -86,6 +86,15 @@ function createReading(text: string, lemma: string, sense: Sense, part: Segmenta
   });
 }
 
+/** હાથે is the locative of હાથ more often than of હાથો. */
+function isLocativeOfCommonNoun(host: string, noun: string): boolean {
+  const stem = host.replace(/ે$/, '');
+  return (
+    stem !== noun &&
+    findSenses(stem).some(({ category, score }) => category === 'noun' && score === TABLE_SCORE)
+  );
+}
+
 export function listNounReadings(text: string, part: Segmentation): Word[] {
   return analyzeNoun(part.host).flatMap(({ noun, gender, isPlural, isLocative }) => {
     if (isLocative && part.marker) return [];
@@ -104,6 +113,7 @@ export function listNounReadings(text: string, part: Segmentation): Word[] {
           findSenses(part.host).some((other) => other.category === 'noun' && other.score > -2)
         )
           word.cost += HOMOGRAPH_COST;
+        if (isLocative && isLocativeOfCommonNoun(part.host, noun)) word.cost += HOMOGRAPH_COST;
         return isLocative ? { ...word, marker: ERGATIVE, cost: word.cost + INFLECTION_COST } : word;
       });
   });

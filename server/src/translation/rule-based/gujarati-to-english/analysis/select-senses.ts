@@ -1,4 +1,4 @@
-import { CONTEXT_SENSES } from '../tables/context-senses';
+import { AMBIGUOUS_NOUNS, CONTEXT_SENSES } from '../tables/context-senses';
 import type { Word } from '../tree';
 
 /** A noun takes its cues from this many words on each side. */
@@ -23,10 +23,11 @@ function listNeighbours(words: Word[], index: number): Word[] {
 /** Replaces the default sense of an ambiguous word where a neighbour calls for another. */
 export function selectSenses(words: Word[]): Word[] {
   return words.map((word, index) => {
-    const senses = CONTEXT_SENSES.get(word.lemma);
-    if (!senses || (word.category !== 'noun' && word.category !== 'adjective')) return word;
+    if (word.category !== 'noun' && word.category !== 'adjective') return word;
+    const senses = CONTEXT_SENSES.get(word.lemma) ?? [];
     const cues = listCues(listNeighbours(words, index));
     const sense = senses.find((candidate) => cues.some((cue) => candidate.cues.has(cue)));
-    return sense ? { ...word, english: sense.english } : word;
+    if (sense) return { ...word, english: sense.english };
+    return AMBIGUOUS_NOUNS.has(word.lemma) ? { ...word, isContested: true } : word;
   });
 }

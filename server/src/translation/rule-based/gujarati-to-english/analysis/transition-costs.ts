@@ -56,7 +56,9 @@ function getPostpositionCost(previous: Word, { lemma, marker }: Word): number {
   if (is(previous, 'punctuation', 'conjunction', 'negation', 'degree')) return IMPOSSIBLE;
   if (previous.marker === GENITIVE) return /^[નએ]/.test(lemma) && lemma.length < 4 ? 2 : -1;
   if (previous.marker === DATIVE && DATIVE_POSTPOSITIONS.has(lemma)) {
-    return lemma === 'ત્યાં' ? 1 : -1;
+    // After a noun for a person, -ને ત્યાં is that person's home.
+    const isHost = is(previous, 'noun') && previous.nounClass === 'person';
+    return lemma === 'ત્યાં' && !isHost ? 1 : -1;
   }
   if (previous.marker || DEPENDENT_POSTPOSITIONS.has(lemma)) return IMPOSSIBLE;
   if (is(previous, 'pronoun') && previous.nounClass && !/^(તે|એ|બધાં?)$/.test(previous.text))

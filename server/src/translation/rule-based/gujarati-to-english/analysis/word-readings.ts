@@ -27,8 +27,10 @@ export function listLexicalReadings(text: string): Word[] {
   const isFunctionWord = readings.some(
     ({ lemma, cost }) => lemma === text && cost <= FUNCTION_WORD_COST,
   );
+  // A function word is not the plural of a noun: ચાલો.
   return readings
     .filter(({ derivation }) => !isListed || !derivation)
+    .filter(({ category, lemma }) => !isFunctionWord || category !== 'noun' || `${lemma}ો` !== text)
     .map((word) =>
       isFunctionWord && word.category === 'verb' && word.cost > FUNCTION_WORD_COST
         ? { ...word, cost: word.cost + 1 }

@@ -15,11 +15,15 @@ import { getReflexive } from './pronouns';
 const DOUBLE_OBJECT_VERBS = parseWordSet(
   'give tell show send teach ask offer lend pay bring call wish take remind',
 );
+/** Verbs whose object તેને is "it". */
+const INANIMATE_OBJECT_VERBS = parseWordSet(`
+  make use keep put call consider take boil forward open close read write cook fry heat mix delete
+  repair sell buy fold`);
 /** Verbs after which an adjective describes the subject or the object. */
 const LINKING_VERBS = parseWordSet(`
-  be have become seem remain look feel keep make get find show consider stay leave prove sound turn declare`);
+  be have become seem remain look feel keep make get find show consider stay leave prove sound taste turn declare`);
 const TIME_ADVERB_PATTERN =
-  /^(today|tomorrow|yesterday|the day|tonight|last |this |now|right now|every day|soon|later|yet|again|so far|these days|earlier|first|for the first)/;
+  /^(today|tomorrow|yesterday|the day|tonight|last |this |now|right now|every |soon|later|yet|again|so far|these days|earlier|first|for the first)/;
 const MOTION_VERB_PATTERN = /^(go|come|reach|return|take|bring|send|deliver|arrive|walk|drop)\b/;
 const PARTICLE_PATTERN = / (up|down|off|on|out|away|back)$/;
 
@@ -55,6 +59,9 @@ export function renderAdjunct(phrase: Phrase, context: Context): string {
   if (category === 'conjunction' || category === 'postposition')
     context.discourse.isApproximate = true;
   if (english === 'oneself') return getReflexive(context);
+  if (english === 'up' && /^(put|add|sprinkle|pour|spread)$/.test(context.verb ?? ''))
+    return 'on top';
+  if (english === 'at all' && !context.isNonAssertive) return 'completely';
   if (phrase.head.lemma === 'પછી' && context.verb) return 'later';
   if (english === 'first' && category === 'adverb' && (context.isPerfect || context.isPast))
     return context.isPerfect ? 'before' : 'earlier';
@@ -121,8 +128,7 @@ function renderAdjuncts({ adjuncts, predicate }: Roles, context: Context): strin
 }
 
 function renderObject(object: Phrase, verb: string, context: Context): string {
-  const isPerson =
-    object.head.marker === 'ને' && !/^(make|use|keep|put|call|consider|take)$/.test(verb);
+  const isPerson = object.head.marker === 'ને' && !INANIMATE_OBJECT_VERBS.has(verb);
   const thirdPersonPronoun = isPerson ? (context.discourse.personPronoun ?? 'he') : 'it';
   const text = renderNounPhrase(object, 'object', { ...context, thirdPersonPronoun });
   const isDestination =

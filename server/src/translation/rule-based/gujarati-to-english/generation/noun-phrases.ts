@@ -167,7 +167,7 @@ function reorderDeterminers(text: string): string {
       (_, degree: string, word: string) =>
         `${degree === 'so' ? 'such' : 'what'} ${getIndefiniteArticle(word)} ${word}`,
     )
-    .replace(/^(?:more|other) (two|three|four|five|\d+) /, '$1 more ');
+    .replace(/^(?:more|other) ((?:two|three|four|five|\d+)(?: or \w+)?) /, '$1 more ');
 }
 
 function renderSimpleNounPhrase(phrase: Phrase, role: Role, context: Context): string {

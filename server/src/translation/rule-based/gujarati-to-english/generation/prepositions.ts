@@ -4,6 +4,7 @@ import {
   GOVERNED_PREPOSITIONS,
   INSTRUMENTS,
   LOCATIVE_PREPOSITIONS,
+  PERSON_PREPOSITIONS,
   PREPOSITIONS,
   STOPPING_POINTS,
   SURFACE_NOUNS,
@@ -11,8 +12,13 @@ import {
 } from '../tables/postpositions';
 import { ERGATIVE, GENITIVE, type Phrase } from '../tree';
 import type { Context } from './context';
+import { isPlural } from './pronouns';
 
 const DEICTIC_PATTERN = /^(this|that|last|next|every|which)$/;
+
+function isSingleThing(phrase: Phrase): boolean {
+  return hasCategory(phrase, 'noun') && !isPlural(phrase) && !phrase.coordination;
+}
 
 function selectTimePreposition({ head, marker, dependents, label }: Phrase): string | undefined {
   const hasNumeral = dependents.some((other) => hasCategory(other, 'numeral', 'determiner'));
@@ -23,6 +29,14 @@ function selectTimePreposition({ head, marker, dependents, label }: Phrase): str
     !/^(o'clock|date)$/.test(head.english) &&
     !dependents.some((other) => DEICTIC_PATTERN.test(other.head.english));
   if (isCounted && /^(પહેલા|અગાઉ|પૂર્વે)/.test(marker)) return 'ago';
+  // સાઠ વર્ષે is an age.
+  if (
+    isCounted &&
+    marker === ERGATIVE &&
+    head.english === 'year' &&
+    hasCategory(dependents[0], 'numeral')
+  )
+    return 'at';
   if (isDuration && (marker === 'થી' || marker === 'સુધી')) return 'for';
   const isDeictic = dependents.some((other) => DEICTIC_PATTERN.test(other.head.english));
   if (marker === ERGATIVE && isDeictic && head.lemma !== 'સમય') return '';
@@ -49,6 +63,9 @@ export function selectPreposition(phrase: Phrase, { verb, governor, isPerfect }:
     return 'by';
   if (marker === 'અંદર' && phrase.dependents.some((other) => hasCategory(other, 'numeral')))
     return 'within';
+  if (marker === 'વચ્ચે' && isSingleThing(phrase)) return 'in the middle of';
+  if (marker === 'પાસે' && head.nounClass === 'person' && PERSON_PREPOSITIONS.has(verb ?? ''))
+    return PERSON_PREPOSITIONS.get(verb ?? '') ?? '';
   if (head.english === 'home' && governedPreposition === 'to') return '';
   if (
     verb === 'be' &&
@@ -66,6 +83,12 @@ export function selectPreposition(phrase: Phrase, { verb, governor, isPerfect }:
     return 'up to';
   if (marker === 'સુધી' && !isTime(phrase) && !hasCategory(phrase, 'numeral'))
     return governedPreposition ?? 'to';
+  if (
+    marker === ERGATIVE &&
+    head.english === 'hand' &&
+    phrase.dependents.some((other) => !other.marker)
+  )
+    return 'with';
   const isLocative =
     marker === ERGATIVE ||
     (marker === 'માં' && SURFACE_NOUNS.has(head.english.split(' ').at(-1) ?? ''));

@@ -10,7 +10,13 @@ import {
   isTime,
 } from '../phrases';
 import { COPULA } from '../tables/auxiliaries';
-import { MEASURE_NOUNS, MONTHS, TIME_UNITS } from '../tables/noun-classes';
+import {
+  KINSHIP_NOUNS,
+  KINSHIP_TITLES,
+  MEASURE_NOUNS,
+  MONTHS,
+  TIME_UNITS,
+} from '../tables/noun-classes';
 import { GRADED_ADJECTIVES } from '../tables/postpositions';
 import { CORRELATIVE_PRONOUNS } from '../tables/pronouns';
 import { ERGATIVE, GENITIVE, type Phrase } from '../tree';
@@ -25,6 +31,11 @@ export function startsCompound(phrase: Phrase, next: Phrase | undefined): boolea
   if (!hasCategory(phrase, 'noun', 'name') || !hasCategory(next, 'noun', 'name')) return false;
   if (isTime(next) && next.marker === ERGATIVE) return false;
   if (hasCategory(phrase, 'name')) return true;
+  // મારો ભાઈ | સુરતમાં and સ્વેટર | દાદીએ are two phrases each.
+  const isPerson = phrase.head.nounClass === 'person';
+  if (isPerson && hasCategory(next, 'name') && next.head.nounClass === 'location') return false;
+  const isRelative = KINSHIP_NOUNS.has(next.head.english) || KINSHIP_TITLES.has(next.head.english);
+  if (!isPerson && isRelative) return false;
   if (hasCategory(next, 'name') && next.marker === ERGATIVE && !next.head.isGuess)
     return isAnimate(phrase) && !phrase.head.isPlural;
   if (hasCategory(next, 'name')) return !phrase.head.isPlural && !isTime(next) && !isTime(phrase);
@@ -38,7 +49,7 @@ export function startsCompound(phrase: Phrase, next: Phrase | undefined): boolea
   )
     return false;
   if ((phrase.head.isPlural && !/ા$/.test(phrase.head.text)) || isTime(phrase)) return false;
-  return phrase.head.nounClass !== 'person' || isAnimate(next);
+  return !isPerson || isAnimate(next);
 }
 
 function isModifier(phrase: Phrase, noun: Phrase, modifiers: Phrase[]): boolean {
@@ -62,6 +73,20 @@ function isDirectGenitive({ marker, head, hasComma, verb }: Phrase): boolean {
   );
 }
 
+/** In તેની કાચની બંગડી, તેની is feminine and કાચ is not, so both genitives modify the next noun. */
+function isParallelGenitive(modifier: Phrase, noun: Phrase): boolean {
+  const areFeminine = [modifier, noun].every(
+    ({ head }) => head.marker === GENITIVE && head.text.endsWith('ી'),
+  );
+  return (
+    areFeminine &&
+    isAnimate(modifier) &&
+    noun.head.gender !== undefined &&
+    noun.head.gender !== 'feminine' &&
+    !isAnimate(noun)
+  );
+}
+
 /** Moves the modifiers at the top of `stack` into `noun`. */
 export function attachModifiers(
   stack: Phrase[],
@@ -72,6 +97,7 @@ export function attachModifiers(
   for (let top = stack.at(-1); top && isModifier(top, noun, modifiers); top = stack.at(-1)) {
     if (isOblique && isDirectGenitive(top) && !modifiers.some(({ head }) => isNominalWord(head)))
       break;
+    if (modifiers.length === 0 && isParallelGenitive(top, noun)) break;
     modifiers.unshift(top);
     stack.pop();
   }

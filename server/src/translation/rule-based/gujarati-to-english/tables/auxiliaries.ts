@@ -24,7 +24,7 @@ export const VECTOR_VERBS = [
 
 /** The first rule that matches applies. The copula that sets the tense is not listed here. */
 const AUXILIARY_RULES: AuxiliaryRule[] = [
-  { form: 'connective', auxiliaries: ['શકવું'], features: { modality: 'ability' } },
+  { form: 'connective', auxiliaries: ['શકવું', 'જાણવું'], features: { modality: 'ability' } },
   { form: 'connective', auxiliaries: ['શકાવું'], features: { modality: 'ability', isPassive: true } },
   { form: 'connective', auxiliaries: ['રહેવું'], features: { isProgressive: true } },
   { form: 'connective', auxiliaries: ['ચૂકવું'], features: { isPerfect: true } },

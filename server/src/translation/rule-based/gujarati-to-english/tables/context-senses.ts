@@ -8,7 +8,8 @@ export interface ContextSense {
 
 /** Rows of `lemma english: cues`, for nouns and adjectives whose sense depends on the sentence. */
 const ROWS = `
-  રસ juice: food fruit mango sugarcane orange lemon fresh glass પીવું
+  રસ juice: food fruit mango sugarcane orange lemon fresh glass ice મોસંબી પીવું
+  રસ interest: હોવું લેવું પડવું ધરાવવું જાગવું
   રજા leave: પર Dr. doctor boss manager જોઈએ મળવું મંજૂર approved application sick pending માગવું delivery
   રજા discharge: hospital patient
   ભાડું fare: bus train taxi rickshaw kilometre ticket flight passenger station airport
@@ -84,7 +85,47 @@ const ROWS = `
   બંધ blocked: nose
   સાચું right: way method road
   બાકી left: day minute time money leave
-  મૂળ native: village place`;
+  મૂળ native: village place
+  મોજું sock: leg foot shoes wool hole પહેરવું ધોવું
+  તલ sesame: food oil jaggery
+  બાટલો cylinder: gas oxygen
+  દાખલો certificate: birth death income caste doctor office
+  દરિયાકિનારો coast: long kilometre km
+  મોજું wave: sea ocean beach coast water heat cold high tide boat પલાળવું
+  તલ mole: body
+  બાટલો drip: glucose saline blood patient nurse ચડાવવું
+  પહોંચ reach: બહાર દૂર
+  પુનરાવર્તન repetition: mistake history incident
+  કન્યા girl: school hostel education
+  માટી clay: lamp pot idol stove utensil toy
+  જાળું web: spider
+  પંજો foot: પગ
+  કમર waist: સુધી belt size
+  ગળું neck: necklace chain garland પહેરવું
+  અવાજ sound: animal
+  ટોળું herd: cow buffalo elephant deer goat cattle
+  ટોળું flock: bird sheep pigeon
+  દાખલો example: સમજાવવું
+  ભાડું fare: journey trip
+  સૂચના notice: board
+  લાઇટ electricity: bill
+  વીજળી lightning: flash thunder cloud sky
+  રબર eraser: pencil pen
+  સત્તા authority: signature
+  તોફાની rough: sea
+  તીવ્ર sharp: turn
+  તીવ્ર severe: pain shortage
+  સામાન્ય minor: injury
+  સામાન્ય normal: report temperature condition pressure
+  અલગ separate: salary
+  અક્ષર handwriting: સુધરવું સુધારવું
+  પ્રવેશ admission: document year
+  નંબર power: glasses
+  યોજના scheme: government farmer benefit pension
+  નાસ્તો snack: favourite`;
+
+/** Nouns whose senses are unrelated and about equally common, so that the default is a guess. */
+export const AMBIGUOUS_NOUNS = parseWordSet('રસ મોજું તલ બાટલો દાખલો હાર કાંટો જાતિ શોધ પંજો પક્ષ ઉપાડ');
 
 export const CONTEXT_SENSES = new Map<string, ContextSense[]>();
 for (const row of ROWS.trim().split('\n')) {

@@ -18,7 +18,7 @@ const DETERMINERS = parseTable(`
   આ જ, એ જ, તે જ = the same; સૌથી વધુ, સૌથી વધારે = the most; બીજું કોઈ = any other
   મોટા ભાગનું, મોટાભાગનું = most; વધુ પડતું, વધારે પડતું = too much; હજી એક, વધુ એક = one more
   હજારો = thousands of; સેંકડો = hundreds of; લાખો = millions of; કરોડો = crores of
-  ડઝનેક = dozens of; અડધું = half
+  ડઝનેક = dozens of; અડધું = half; બીજું એક = another
   નો = no`);
 
 /** Words that modify an adjective, an adverb or a numeral. */
@@ -76,7 +76,10 @@ const ADVERBS = parseTable(`
   ગઈકાલે સાંજે = yesterday evening; ગઈકાલે સવારે = yesterday morning
   પહેલાં કરતાં, પહેલા કરતા = than before; ધાર્યા કરતાં, ધાર્યા કરતા = than expected
   ગમે ત્યારે = at any time; ગમે ત્યાં = anywhere; આજીવન = for life
-  સાચવીને, સંભાળીને = carefully`);
+  સાચવીને, સંભાળીને = carefully
+  સૌથી ઉપર = at the top; સૌથી નીચે = at the bottom; સૌથી આગળ = at the front; સૌથી પાછળ = at the back
+  ચાર રસ્તે = at the crossroads; રોજ સવારે, દરરોજ સવારે = every morning
+  રોજ સાંજે, દરરોજ સાંજે = every evening; રોજ રાત્રે, દરરોજ રાત્રે = every night`);
 
 /** The English is empty where the word only resumes an earlier conjunction. */
 const CONJUNCTIONS = parseTable(`
@@ -107,14 +110,15 @@ const INTERJECTIONS = parseTable(`
   તમને મળીને આનંદ થયો = nice to meet you; સ્વાગત છે, પધારો, ભલે પધાર્યા = welcome
   ખબર નહીં, કોને ખબર = I do not know
   આપનું સ્વાગત છે, તમારું સ્વાગત છે, હાર્દિક સ્વાગત છે = welcome
-  શું ચાલે છે = what is going on
+  સાચવજો = be careful; શું ચાલે છે = what is going on
   ચિંતાની કોઈ વાત નથી = there is nothing to worry about
   આપ સૌનો આભાર, તમારા સૌનો આભાર, તમારા બધાનો આભાર = thank you all`);
 
 const NUMERALS = parseTable(`
   દોઢ = one and a half; અઢી = two and a half; સાડા = and a half; સવા = and a quarter
   બસો, બસ્સો = two hundred; દોઢસો = one hundred and fifty; અઢીસો = two hundred and fifty
-  એક = one
+  એક = one; એક બે = one or two; બે ત્રણ = two or three; ત્રણ ચાર = three or four
+  ચાર પાંચ = four or five
   પોણા = a quarter less than
   ત્રણસો = three hundred; ચારસો = four hundred; પાંચસો = five hundred; છસો, છસ્સો = six hundred
   સાતસો = seven hundred; આઠસો = eight hundred; નવસો = nine hundred; એકસો = one hundred`);

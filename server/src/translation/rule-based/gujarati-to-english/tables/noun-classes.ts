@@ -19,12 +19,12 @@ const WORDS_BY_CLASS: [NounClass, Iterable<string>][] = [
   ['group', parseWordSet('court company government team bank university')],
   // WordNet lists these first as persons or animals.
   ['event', parseWordSet('cricket charger printer cooker mixer calculator')],
-  ['food', parseWordSet('mango orange juice coconut groundnut sugarcane')],
+  ['food', parseWordSet('mango orange juice coconut groundnut sugarcane rotla chikki')],
   ['person', parseWordSet('people police man woman child baby sir madam staff person principal')],
   [
     'location',
     parseWordSet(`school college office hospital market station house home shop airport hotel
- temple clinic library museum beach park`),
+ temple clinic library museum beach park garden village zoo`),
   ],
 ];
 
@@ -38,7 +38,8 @@ export const NOUN_CLASSES: ReadonlyMap<string, NounClass> = new Map(
 /** Nouns that are plural without a plural ending, or that have no singular. */
 export const PLURAL_NOUNS = parseWordSet(`
   people police clothes glasses trousers pants scissors goods thanks congratulations cattle
-  in-laws sweets socks sandals insects shoes grapes pulses chickpeas vegetables parents remains premises slippers stairs`);
+  in-laws sweets socks sandals insects shoes grapes pulses chickpeas vegetables parents remains premises slippers stairs
+  tongs grandparents`);
 
 /** Nouns that keep their form after a numeral. */
 export const INVARIANT_UNITS = parseWordSet("percent o'clock km kg cm mm ml mg dozen");
@@ -55,6 +56,9 @@ export const ZERO_ARTICLE_NOUNS = parsePhraseSet(`today, tomorrow, yesterday, o'
 /** Relatives, which are the speaker's when they have no determiner. */
 export const KINSHIP_NOUNS = parseWordSet(`
   mother father brother sister son daughter wife husband uncle aunt grandmother grandfather`);
+
+/** Relatives whose English term is used as a name. */
+export const KINSHIP_TITLES = parseWordSet('Mom Dad Grandma Grandpa');
 
 /** Words before a name that are capitalised and take no article. */
 export const TITLES = parseWordSet(`

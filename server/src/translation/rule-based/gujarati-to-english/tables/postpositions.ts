@@ -32,8 +32,9 @@ export const TIME_PREPOSITIONS = parseTable('થી = since; એ = on; આસપ
 /** The preposition of a noun in -એ or -માં, by its English head. */
 export const LOCATIVE_PREPOSITIONS = parseTable(`
   morning, evening, afternoon, month, year, way, manner, direction, language, world, name = in
-  night, o'clock, noon, time, midnight, age, end, price, speed, moment, airport, level, rate = at
-  day, occasion, floor, side, road, agenda, farm, page, island, list, map, phone, television, basis = on`);
+  night, o'clock, noon, time, midnight, age, end, price, speed, dawn, moment, airport, level, rate = at
+  day, occasion, floor, side, road, agenda, farm, page, island, list, map, phone, television, basis = on
+  hand, cheek, wrist, shoulder, forehead, head, terrace, swing = on; style, shade = in`);
 
 /** Rows of `verb postposition`. An empty preposition makes the phrase a direct object. */
 export const GOVERNED_PREPOSITIONS = parseTable(`
@@ -58,6 +59,7 @@ export const GOVERNED_PREPOSITIONS = parseTable(`
   bring માં, welcome માં, similar જેવું, similar સાથે, married સાથે, connected સાથે, close નું = to
   prefer કરતાં, prefer કરતા, postpone પર, postpone સુધી = to
   join સાથે, accuse પર, support ને =
+  jump માં = into; get full થી = of; call પર =
   go around આસપાસ, go around ફરતે =`);
 
 /** The preposition before the object of an English verb that takes no direct object. */
@@ -70,7 +72,7 @@ export const OBJECT_PREPOSITIONS = parseTable(`
   participate, believe, succeed, live = in; suffer, escape, recover, resign = from`);
 
 /** Nouns that take no article after a preposition. */
-export const BARE_LOCATIONS = parsePhraseSet(`home, school, college, work, class, night, noon,
+export const BARE_LOCATIONS = parsePhraseSet(`home, school, college, work, class, night, noon, dawn,
   midnight, time, lunch, dinner, breakfast, town, rent, sale, cash, hand, foot, use, example,  credit`);
 
 /** What introduces a non-finite clause, by its marker or else its form. All but "to" take -ing. */
@@ -97,10 +99,18 @@ export const SURFACE_NOUNS = parseWordSet(
 export const STOPPING_POINTS = parseWordSet(`
   station airport counter reception gate door stop stand window shop office address level`);
 
+/** The preposition for પાસે after a person, by verb. */
+export const PERSON_PREPOSITIONS = parseTable(
+  'go, come, run, take, bring, send = to; be, leave = with; ask for, learn = from',
+);
+
 /** The preposition of a means in -થી. */
 export const INSTRUMENTS = parseTable(`
   bus, train, car, card, hand, cheque, email, post, plane, taxi, rickshaw, courier, mistake = by
-  water, soap, pen, pencil, knife, spoon, scissors, milk, oil, cloth, care, love = with`);
+  water, soap, pen, pencil, knife, spoon, scissors, milk, oil, cloth, care, love = with
+  ladle, tongs, sieve, match, sickle, rope, broom, hammer, axe, needle, brush, towel, key, stick = with
+  garland, respect, capital, confidence, patience, difficulty, enthusiasm, pride = with
+  phone, mobile, mobile phone, lift, stairs, boat, bicycle, scooter = by`);
 
 /** The introducers that an English verb requires. Rows of `verb marker` or `verb form`. */
 export const GOVERNED_INTRODUCERS = parseTable(`

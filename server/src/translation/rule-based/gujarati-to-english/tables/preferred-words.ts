@@ -3,7 +3,7 @@ import { parseTable } from '../../parse-table';
 /** The English for common nouns whose best-ranked headword is not their usual sense. */
 export const PREFERRED_NOUNS = parseTable(`
   વાગ્યું = o'clock; રૂપિયો = rupee; પૈસા, પૈસો = money; લોકો = people; ટકા = percent
-  વાર, વખત, સમય = time; આજ = today; કાલ, આવતીકાલ = tomorrow; ગઈકાલ = yesterday
+  વાર, વખત, સમય = time; આજ = today; કાલ, આવતીકાલ = tomorrow; ગઈકાલ, ગઈ કાલ = yesterday
   સ્થળ, સ્થાન = place; પ્રકાર = type; રસ્તો = road; ટોળું = crowd; જથ્થો = quantity
   ઘટાડો = decrease; સ્થિતિ = condition; ખ્યાલ = idea; ક્ષેત્ર = field; પગલું = step
   સાથી = companion; માર્ગ = route; સાધન = tool; ઉત્પાદન = production; મનુષ્ય, માનવ, માનવી = human
@@ -27,7 +27,7 @@ export const PREFERRED_NOUNS = parseTable(`
   જાતિ = race; દારૂ = alcohol; છોકરું = child; કામગીરી = performance; સંચાલક = manager; ભય = fear
   બોલી = dialect; ધાબું = terrace; ગંદકી = dirt; અપમાન = insult; અટકળ = speculation; આંચકો = shock
   ખરીદી = purchase; વિકલ્પ = option; બુદ્ધિ = intelligence; છત = roof; પીડા = pain; પ્રશંસા = praise
-  સંપત્તિ = wealth; સંમતિ = consent; દુકાન = shop; સિપાઈ = soldier; પરીક્ષા = exam; હાથો = handle
+  સંપત્તિ = wealth; સંમતિ = consent; દુકાન = shop; સિપાઈ = soldier; પરીક્ષા = exam
   રિવાજ = custom; વાસણ = utensil; કાંઠો = bank; ગાળો = period; અવસાન = death; ઉત્પાદક = manufacturer
   લાભ = benefit; ફાયદો = benefit; બગીચો = garden; બીમારી = illness; ચક્કર = dizziness; પડ = layer
   પ્રતિબંધ = ban; નિરીક્ષક = inspector; લગ્ન = wedding; ઉત્સાહ = enthusiasm; હત્યા = murder
@@ -103,7 +103,18 @@ export const PREFERRED_NOUNS = parseTable(`
   વૃદ્ધ = elderly person; શાકવાળો = vegetable seller
   કમ્પ્યુટર, કોમ્પ્યુટર = computer
   દીવાસળી = match; ગભરામણ = anxiety; કામનું ભારણ = workload
-  પાવડર, પાઉડર = powder; બિસ્કિટ = biscuit; કોયડો = puzzle; કક્ષ = room`);
+  પાવડર, પાઉડર = powder; બિસ્કિટ = biscuit; કોયડો = puzzle; કક્ષ = room
+  હાથ = hand; હાથો = handle; હાથી = elephant; સિંહ = lion; કૂલી = porter; પૂર્વ = east; મોજું = sock; તલ = sesame
+  બાટલો = cylinder; ચીપિયો = tongs; વેલણ = rolling pin; તવી = griddle; આંચ = flame; રોટલો = rotla
+  લોકગાયક = folk singer; ઝભ્ભો = kurta; ખાદી = khadi; પરોઢિયું = dawn; ખાબોચિયું = puddle; નહેર = canal
+  ચીકી = chikki; ચાડિયો = scarecrow; ગમાણ = manger; ફૂલહાર = garland; સરગવો = drumstick; કૂંડું = pot
+  તોરણ = toran; બત્તી = light; ચલણી નોટ = banknote; પહોંચ = receipt; દફતર = school bag; બાંધણી = bandhani
+  જાહેરખબર = advertisement; દરિયાકાંઠો = coast; ભેજ = humidity; આગાહી = forecast
+  મિકેનિક = mechanic; ફેરિયો = hawker; ગાઢ ધુમ્મસ = thick fog; ઊણપ = deficiency
+  રાહદારી = pedestrian; પુનરાવર્તન = revision; શોધનિબંધ = thesis; ગુંદર = glue; ફટાકડો = firecracker
+  નૌકાવિહાર = boating; કન્યા = bride; સમયપત્રક = timetable; પહેરવેશ = costume; પાંદડું = leaf
+  સ્ટેશન માસ્તર = station master; ભલામણપત્ર = recommendation letter; ઠળિયો = seed; કચરો = rubbish
+  દાદા દાદી, નાના નાની = grandparents`);
 
 export const PREFERRED_ADJECTIVES = parseTable(`
   બીજું, અન્ય = other; પહેલું, પ્રથમ = first; ગયું, ગઈ, છેલ્લું, ગત = last; આખું = whole
@@ -136,4 +147,5 @@ export const PREFERRED_ADJECTIVES = parseTable(`
   નીચેનું = lower; પાછળનું = back; સામેનું = opposite; શુદ્ધ = pure; સીધું = straight; લીલું = green
   બીમાર, માંદું = ill; વળતું = return; અનામત = reserved; ફુલ = full; ફરજિયાત = compulsory; આવશ્યક = essential
   બંધ = closed; આરક્ષિત = reserved; આગળનું = front
-  પ્રાયોગિક = practical`);
+  પ્રાયોગિક = practical; ખાટુંમીઠું = sweet and sour; વિનયી = polite; પોચું = soft; ચિંતિત = worried
+  જર્જરિત = dilapidated; કંટાળેલું = bored`);

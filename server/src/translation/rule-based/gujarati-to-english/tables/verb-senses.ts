@@ -28,7 +28,7 @@ const SIMPLE_VERBS = `
   મગાવવું, મંગાવવું = order:t; થાકવું = get tired:i; ખોવાવું = get lost:i; બેસવું = sit:i
   ભરવું = fill:t; ફસાવું = get stuck:i; જોડવું = connect:t; નોંધવું = note:t; પામવું = get:t
   ધરાવવું = have:t; જાણવું = know:t; માનવું = believe:c|consider:a|consider:+ને|believe:t
-  ખૂટવું = be missing:i; પતવું = end:i; બચવું = survive:h|remain:i; ફાવવું = be comfortable with:d
+  ખૂટવું = be missing:i; પતવું = end:i; બચવું = avoid:h+થી|survive:h|remain:i; ફાવવું = be comfortable with:d
   કહેવાવું = be said:c|be called:i; ગણાવું = be considered:i; ઓળખાવું = be known:i; જન્મવું = be born:i
   છૂટવું = be released:i; ચડાવવું = put on:t; ઠેરવવું = find:t; ઠરવું = be found:i; મટવું = heal:i
   ભરાવવું = fill:t; કઢાવવું = obtain:t; ધબકવું = beat:i; ચગાવવું = fly:t; હાંફવું = pant:i; ઘૂસવું = enter:i
@@ -40,7 +40,8 @@ const SIMPLE_VERBS = `
   જોડાવું = join:i; ડૂબવું = sink:i; તરવું = swim:h|float:i
   ભૂલવું = forget:t
   અનુભવાવું = feel:d|be felt:i
-  ધ્રૂજવું = tremble:i`;
+  ધ્રૂજવું = tremble:i; છલકાવું = overflow:i; ભભરાવવું = sprinkle:t; નમવું = bend:i
+  વેચાવું = be sold:i`;
 
 const COMPLEX_VERBS = `
   લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = go to sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
@@ -112,11 +113,16 @@ const COMPLEX_VERBS = `
   બદલી થવું = be transferred:i; યાદ અપાવવું = remind:t; બળતરા થવું = have a burning sensation:d
   હા પાડવું = agree:i; ના પાડવું = refuse:i; મૂકવા આવવું = come to drop:t; મળવા આવવું = come to meet:t
   નેતૃત્વ કરવું = lead:t; ફરી કરવું, ફરીથી કરવું = repeat:t
-  પરિચય કરાવવું = introduce:t; ગુણાકાર કરવું = multiply:t`;
+  પરિચય કરાવવું = introduce:t; ગુણાકાર કરવું = multiply:t; ખોદી કાઢવું = dig up:t; છીંક ખાવું = sneeze:i
+  મેળ ખાવું = match:+સાથે|match:i; માફી માગવું, માફી માંગવું = apologize:+નું|apologize:i
+  આગળ મોકલવું = forward:t; નિરાશ થવું = be disappointed:i; જગ્યા કરવું = make space:i
+  બંધ પડવું = stop working:i; સાથ આપવું = support:t; ધોવાઈ જવું = be washed away:i
+  મોટું થવું = grow up:h|grow:i; અંધારું થવું = get dark:i; હાથ મિલાવવું = shake hands:i; સંપર્કમાં રહેવું = keep in touch:i`;
 
 /** Pairs that the lexicon lists as one verb, but that read better word by word. */
 const LITERAL_PAIRS = `
-  દવા આપવું, ભાષણ આપવું, વળતર આપવું, ઇનામ આપવું, ભેટ આપવું, પાણી આપવું, નામ આપવું, ઘરે આવવું, આગ લાગવું =`;
+  દવા આપવું, ભાષણ આપવું, વળતર આપવું, ઇનામ આપવું, ભેટ આપવું, પાણી આપવું, નામ આપવું, ઘરે આવવું, આગ લાગવું =
+  ચાવી આપવું, બિલ મોકલવું =`;
 
 export const VERB_SENSES = parseTable(SIMPLE_VERBS + COMPLEX_VERBS + LITERAL_PAIRS);
 
@@ -161,4 +167,17 @@ export const COLLOCATIONS = parseTable(`
   build belt = fasten; build bag = tie; build food, build luggage = pack; build rope, build bandage, build knot = tie
   build shoes, build hair, build thread, build turban = tie; show doctor, show expert, show specialist = see
   improve mistake = correct; sit lid = fit; be available signature = match; report land, report name = register
-  get off flight, get off plane = land; deposit paper, deposit thesis = submit`);
+  get off flight, get off plane = land; deposit paper, deposit thesis = submit
+  build rakhi, build toran, build animal, build goods, build cloth, build handkerchief, build lace = tie
+  put egg = lay; put alarm = set; leave water = release; stop seat = reserve
+  shake food, shake kadhi, shake dal = stir; tear milk, tear kadhi = curdle; climb food = cook
+  ring song, ring music, ring drum, ring radio = play; play play, play drama, play role = perform
+  hear hymn, hear bhajan, hear news = listen; walk business, work business, work shop = run
+  fill fair, fill market, fill meeting = be held; increase fan, increase volume = turn up
+  see timetable, see schedule, see stock market = check; register cylinder, register ticket = book
+  take bangle, take ticket, take kite, take clothes, take shoes, take packet = buy
+  go stain = come off; go light = go out; go down battery = run down
+  remove video, remove photo, remove file, remove message = delete; connect photocopy, connect certificate = attach
+  apply notice, apply poster = put up; apologize person = apologize to
+  repeat chapter, repeat lesson = revise; pass childhood, pass vacation, pass holiday, pass life = be spent
+  close cooker, close stove, close motor, close pump = turn off; share prize = hand out`);

@@ -9,6 +9,7 @@ import {
 } from '../phrases';
 import { COLLOCATIONS } from '../tables/verb-senses';
 import { DATIVE, ERGATIVE, type Phrase, type VerbGroup } from '../tree';
+import { hasUnexpectedObject } from './assess-reliability';
 import { assignCopularRoles } from './copular-roles';
 import { detachDestination } from './detach-phrases';
 import { findComplements } from './find-complements';
@@ -103,7 +104,7 @@ function assignPermissionRoles(clause: Phrase, group: VerbGroup, setting: Clause
   return {
     ...roles,
     verb: 'let',
-    resultVerb: roles.verb,
+    resultVerb: roles.verb === 'live' ? 'stay' : roles.verb,
     object: dative ? removeMarker(dative) : roles.object,
     adjuncts,
   };
@@ -133,7 +134,10 @@ function assignVerbalRoles(choice: VerbChoice, features: VerbGroup, setting: Cla
     isUncertain: sense.score < 0,
   };
   const promotedRoles = promoteObject(literalRoles, choice, setting);
-  const roles = supplyObject({ ...promotedRoles, verb: selectCollocation(promotedRoles) }, setting);
+  const verb = selectCollocation(promotedRoles);
+  const isUncertain =
+    promotedRoles.isUncertain || hasUnexpectedObject({ ...promotedRoles, verb }, sense);
+  const roles = supplyObject({ ...promotedRoles, verb, isUncertain }, setting);
   if (!choice.isCausative || !roles.object) return restructureClause(roles);
   return { ...roles, verb: 'get', resultVerb: inflect(roles.verb, 'pastParticiple') };
 }

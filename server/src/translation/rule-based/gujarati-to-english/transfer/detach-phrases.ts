@@ -35,8 +35,9 @@ function splitPhrase(phrase: Phrase, needsAgent: boolean): [Phrase, Phrase] | un
       hasCategory(dependents[index + 1] ?? phrase, 'name') &&
       (hasCategory(noun, 'name') || noun?.head.nounClass === 'person');
     // Two names in a row are one name, unless nothing else can be the subject.
+    const isSeparable = !phrase.isAttributive || phrase.head.nounClass === 'location';
     const splitsNames =
-      phrase.marker !== '' && !phrase.isAttributive && !needsAgent && hasCategory(noun, 'name');
+      phrase.marker !== '' && isSeparable && !needsAgent && hasCategory(noun, 'name');
     if (noun && (!isName || splitsNames) && (!needsAgent || isAnimate(noun))) {
       const subject = { ...noun, dependents: dependents.slice(0, index) };
       return [subject, { ...phrase, dependents: dependents.slice(index + 1) }];
@@ -85,9 +86,10 @@ function splitObject(phrase: Phrase): Phrase[] | undefined {
 
 /** Does the same for a transitive verb that lacks an object: ચાવી | પડોશીને આપી, બેગ | નીચે મૂકો. */
 export function detachObject(phrases: Phrase[]): Phrase[] | undefined {
+  const hasDative = phrases.some(({ marker }) => marker === DATIVE);
   for (const [index, phrase] of phrases.entries()) {
-    const parts =
-      (index === phrases.length - 1 ? splitDirection(phrase) : undefined) ?? splitObject(phrase);
+    const canBeDirection = index === phrases.length - 1 && !hasDative;
+    const parts = splitObject(phrase) ?? (canBeDirection ? splitDirection(phrase) : undefined);
     if (parts) return [...phrases.slice(0, index), ...parts, ...phrases.slice(index + 1)];
   }
   return undefined;

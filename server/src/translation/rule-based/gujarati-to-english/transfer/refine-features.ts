@@ -31,7 +31,7 @@ const PAST_DAYS = parseTable(`
   કાલે સાંજે = yesterday evening; પરમ દિવસે = the day before yesterday`);
 const CURRENT_TIME_PATTERN =
   /^(now|right now|today|tonight|still|currently|these days|tomorrow|this (morning|evening|afternoon))$/;
-const HABITUAL_PATTERN = /^(always|usually|often|sometimes|ever|every|every day|mostly|generally)$/;
+const HABITUAL_PATTERN = /^(always|usually|often|sometimes|ever|every( .+)?|mostly|generally)$/;
 
 function hasAdjunct({ adjuncts }: Roles, pattern: RegExp): boolean {
   return adjuncts.some(
@@ -145,9 +145,13 @@ function refineMood(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
   return {};
 }
 
-/** રહેવું is a plain copula outside the present (સફળ રહ્યું), and "stay" in a command or for days. */
+/**
+ * રહેવું is a plain copula outside the present (સફળ રહ્યું), and "stay" in a command or for days.
+ * દેખાવું is a state in the present.
+ */
 function selectTemporalSense({ verb, features, adjuncts }: Roles): string {
   if (verb === 'remain' && features.tense !== 'present' && !features.modality) return 'be';
+  if (verb === 'appear' && features.tense === 'present' && !features.isPerfect) return 'be visible';
   const isBrief = adjuncts.some(
     (phrase) => isDuration(phrase) && /^(hour|day|night|week)$/.test(phrase.head.english),
   );

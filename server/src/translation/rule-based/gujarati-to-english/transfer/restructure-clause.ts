@@ -11,6 +11,7 @@ import {
   removePhrases,
 } from '../phrases';
 import { DATIVE, GENITIVE, type VerbGroup } from '../tree';
+import { convertFlavour, convertPrice, convertProduction } from './product-rules';
 import type { Roles } from './roles';
 import {
   convertAgeComparison,
@@ -26,11 +27,16 @@ import {
 type Rule = (roles: Roles) => Roles | undefined;
 
 /** The transitive verb for an intransitive one whose cause is in -થી. */
-const CAUSATIVE_VERBS = parseTable('happen, climb = cause; decrease = reduce; increase = increase');
+const CAUSATIVE_VERBS = parseTable(`
+  happen, climb = cause; decrease = reduce; increase = increase; go bad = spoil; spread = spread
+  improve = improve; remain = save; burn, get burnt = burn; heal = cure`);
+/** The same for a verb with an adjective: યોગથી શરીર તંદુરસ્ત રહે છે, "yoga keeps the body healthy". */
+const CAUSATIVE_COPULAS = parseTable('remain = keep; become = make');
 
 /** તમાકુથી કેન્સર થાય છે, "tobacco causes cancer". */
 function promoteCause(roles: Roles): Roles | undefined {
-  const verb = CAUSATIVE_VERBS.get(roles.verb);
+  const verbs = hasCategory(roles.predicate, 'adjective') ? CAUSATIVE_COPULAS : CAUSATIVE_VERBS;
+  const verb = verbs.get(roles.verb);
   const cause = roles.adjuncts.find(
     (phrase) => phrase.marker === 'થી' && !isTime(phrase) && !isAnimate(phrase),
   );
@@ -138,6 +144,18 @@ function convertDestination(roles: Roles): Roles | undefined {
   };
 }
 
+/** બાળકોને બગીચામાં લઈ જાઓ: after લઈ જવું, a location in -માં is a destination. */
+function convertLocativeDestination(roles: Roles): Roles | undefined {
+  const destination = roles.adjuncts.find(
+    ({ head, marker }) => marker === 'માં' && head.nounClass === 'location',
+  );
+  if (roles.verb !== 'take' || roles.features.vector !== 'જવું' || !destination) return undefined;
+  const adjuncts = roles.adjuncts.map((phrase) =>
+    phrase === destination ? { ...phrase, marker: 'સુધી' } : phrase,
+  );
+  return { ...roles, adjuncts };
+}
+
 /** પોલીસનું કહેવું છે કે, "the police say that". */
 function promoteSpeaker(roles: Roles): Roles | undefined {
   const speaker = roles.adjuncts.findLast(({ marker }) => marker === GENITIVE);
@@ -183,7 +201,8 @@ function attachQuantity(roles: Roles): Roles | undefined {
 
 /** જતું રહેવું is "go away", not "keep going". */
 function convertDeparture(roles: Roles): Roles | undefined {
-  if (roles.verb !== 'go' || roles.features.catenative !== 'keep') return undefined;
+  if (!/^(go|go out|come off)$/.test(roles.verb) || roles.features.catenative !== 'keep')
+    return undefined;
   return { ...roles, verb: 'go away', features: { ...roles.features, catenative: undefined } };
 }
 
@@ -204,9 +223,13 @@ const RULES: Rule[] = [
   convertStateQuestion,
   convertFeeling,
   convertDestination,
+  convertLocativeDestination,
   convertResultative,
   convertInability,
   convertMeasureQuestion,
+  convertProduction,
+  convertFlavour,
+  convertPrice,
   promoteCause,
   convertOccurrence,
   convertState,

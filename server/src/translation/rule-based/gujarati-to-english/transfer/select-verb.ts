@@ -160,7 +160,7 @@ function canJoinVerb(phrase: Phrase, isAdjacent: boolean): boolean {
     return false;
   if (phrase.verb) return /^(infinitive|conjunctive)$/.test(phrase.verb.nonFiniteForm ?? '');
   const isCounted = phrase.dependents.some(
-    (other) => hasCategory(other, 'numeral') && other.head.english !== 'one',
+    (other) => hasCategory(other, 'numeral') && (other.head.english !== 'one' || other.particle),
   );
   const hasNoun = phrase.dependents.some((other) => isNominalWord(other.head) && !other.marker);
   const isDetermined = phrase.dependents.some(
