@@ -16,7 +16,7 @@ import type { Settings } from './settings';
 /** Fits the longest text even if JSON escapes each character as a surrogate pair. */
 const MAX_JSON_BYTES = 64 * 1024;
 /** Time for a client to send its request. The app abandons an upload after 60 s. */
-const REQUEST_TIMEOUT_MILLISECONDS = 65_000;
+const REQUEST_TIMEOUT_MS = 65_000;
 
 /** Makes `app.close()` finish active requests, end their connections, then stop the engines. */
 function addShutdownHooks(app: FastifyInstance, engines: Engines): void {
@@ -41,7 +41,7 @@ export async function buildApp(
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: MAX_JSON_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MILLISECONDS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,
     frameworkErrors: sendError,
   });

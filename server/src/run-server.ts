@@ -3,7 +3,7 @@ import { createEngines, type Engines } from './engines';
 import { type Environment, readSettings, type Settings } from './settings';
 
 /** Active requests have this long to finish after SIGINT or SIGTERM. */
-const SHUTDOWN_TIMEOUT_MILLISECONDS = 30_000;
+const SHUTDOWN_TIMEOUT_MS = 30_000;
 
 type EngineFactory = (settings: Settings) => Promise<Engines>;
 
@@ -20,7 +20,7 @@ async function startServer(settings: Settings, engineFactory: EngineFactory): Pr
     if (isClosing) return;
     isClosing = true;
     app.log.info('shutting down');
-    setTimeout(exitWithError, SHUTDOWN_TIMEOUT_MILLISECONDS, 'Shutdown timed out');
+    setTimeout(exitWithError, SHUTDOWN_TIMEOUT_MS, 'Shutdown timed out');
     app.close().then(() => process.exit(0), exitWithError);
   };
   process.on('SIGINT', shutDown).on('SIGTERM', shutDown);
