@@ -122,7 +122,48 @@ const ROWS = `
   પ્રવેશ admission: document year
   નંબર power: glasses
   યોજના scheme: government farmer benefit pension
-  નાસ્તો snack: favourite`;
+  નાસ્તો snack: favourite
+  ચોક chalk: blackboard board duster લખવું
+  ખાડો pothole: road
+  ભાગ share: profit property
+  ફળ result: hard patience karma
+  પાન paan: ખાવું shop
+  કલમ pen: ink paper લખવું
+  વર્ગ square: root number
+  મત opinion: મુજબ પ્રમાણે અનુસાર
+  ઉત્તર answer: question લખવું આપવું correct
+  સામાન goods: shop order પહોંચાડવું delivery
+  માલ stock: warehouse shop
+  ચેન zip: purse bag trousers jacket
+  રાહત concession: fare rent fee ticket
+  વાત news: ફેલાવું
+  છત ceiling: fan low high
+  ઘડિયાળ clock: wall tower alarm
+  ચિત્ર drawing: દોરવું competition
+  હવા wind: cold strong ફૂંકાવું
+  પત્તું strip: tablet medicine
+  નિષ્ણાત specialist: skin eye heart child bone બતાવવું
+  કારણ cause: pollution disease death accident fire
+  શરત term: વાંચવું contract
+  મોટું loud: voice sound noise
+  ધીમું low: voice sound flame gas
+  કડક strong: tea coffee
+  કાચું unpaved: road
+  પાકું paved: road
+  પાકું permanent: job house licence
+  પાકું close: friend
+  ખાસ close: friend
+  ખોટું false: news promise allegation claim case
+  ખોટું fake: note coin gold
+  ગાઢ deep: sleep
+  જાડું fat: person animal
+  પાતળું thin: person
+  નીચું short: person
+  લાંબું tall: person
+  સાફ clear: sky weather voice
+  તાજું latest: news
+  ખાલી blank: page paper cheque
+  મોળું bland: food`;
 
 /** Nouns whose senses are unrelated and about equally common, so that the default is a guess. */
 export const AMBIGUOUS_NOUNS = parseWordSet('રસ મોજું તલ બાટલો દાખલો હાર કાંટો જાતિ શોધ પંજો પક્ષ ઉપાડ');

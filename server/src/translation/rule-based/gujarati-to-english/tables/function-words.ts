@@ -79,7 +79,14 @@ const ADVERBS = parseTable(`
   સાચવીને, સંભાળીને = carefully
   સૌથી ઉપર = at the top; સૌથી નીચે = at the bottom; સૌથી આગળ = at the front; સૌથી પાછળ = at the back
   ચાર રસ્તે = at the crossroads; રોજ સવારે, દરરોજ સવારે = every morning
-  રોજ સાંજે, દરરોજ સાંજે = every evening; રોજ રાત્રે, દરરોજ રાત્રે = every night`);
+  રોજ સાંજે, દરરોજ સાંજે = every evening; રોજ રાત્રે, દરરોજ રાત્રે = every night
+  મોડે સુધી = until late; મોડી રાત સુધી = until late at night; મોડી રાત્રે = late at night; વહેલી સવારે = early in the morning
+  કેટલી કેટલી વારે, કેટલી વારે = how often; અવારનવાર = often; ભાગ્યે જ = rarely; જેમ તેમ = somehow; ગમે તેમ કરીને = somehow
+  આમતેમ, આમ તેમ = here and there; ચારે બાજુ, ચારે તરફ = all around; એક પછી એક = one by one; વારાફરતી = in turn
+  જાણી જોઈને, જાણીજોઈને = on purpose; આપમેળે, આપોઆપ = automatically; હમણાં હમણાં, હમણાંથી = lately; આજ સુધી = until today
+  શાંતિથી = calmly; ખુશીથી = gladly; ધ્યાનથી = carefully; મુશ્કેલીથી, માંડ માંડ = with difficulty; સદનસીબે = fortunately
+  કોઈ દિવસ = ever; એકાંતરે, એકાંતરે દિવસે = every other day; ચોવીસે કલાક = around the clock; છેલ્લી ઘડીએ = at the last moment
+  આવતી વખતે = next time; દર વખતે = every time; બીજે ક્યાંક, બીજે = elsewhere; મારા મતે, મારા ખ્યાલથી = in my opinion`);
 
 /** The English is empty where the word only resumes an earlier conjunction. */
 const CONJUNCTIONS = parseTable(`
@@ -91,7 +98,8 @@ const CONJUNCTIONS = parseTable(`
   જોકે, જો કે, તેમ છતાં, છતાં, છતાં પણ, તેમ છતાં પણ = however; તોપણ, તો પણ, તોય = still
   ભલે = even if; જાણે, જાણે કે = as if; જેમ કે, જેમકે, જેવા કે, જેવાકે, જેવી કે, જેવાં કે = such as; એટલે કે, એટલેકે = that is; જેમ, જેમ જેમ = as
   જ્યારે પણ = whenever
-  કે તરત, કે તરત જ = immediately; સિવાય કે = unless; કાં તો = either; જેના કારણે, જેને કારણે = due to which`);
+  કે તરત, કે તરત જ = immediately; સિવાય કે = unless; કાં તો = either; જેના કારણે, જેને કારણે = due to which
+  કાશ = if only`);
 
 const PARTICLES = parseTable('જ = only; પણ, ય = also; તો, ને, ખરું, એ = ; સુધ્ધાં = even');
 

@@ -51,7 +51,7 @@ export const ZERO_ARTICLE_NOUNS = parsePhraseSet(`today, tomorrow, yesterday, o'
   life, nature, love, death, history, science, society, parking, entry, smoking, pain, diabetes,
   cancer, asthma, malaria, jaundice, winter, summer, space, small change, cumin, fennel, tobacco, recruitment, grocery, fishing, diarrhea, diarrhoea, trouble, difficulty, childhood, pregnancy, dengue, constipation,
   treatment, leave, experience, admission, attendance, stress, maths,
-  permission, interest`);
+  permission, interest, free time, consciousness, responsibility`);
 
 /** Relatives, which are the speaker's when they have no determiner. */
 export const KINSHIP_NOUNS = parseWordSet(`
@@ -71,7 +71,8 @@ export const MEASURE_NOUNS = parseWordSet(`
 
 /** Parts of the body, which belong to the subject when they have no determiner. */
 export const BODY_PARTS = parseWordSet(`
-  hand head leg foot eye ear mouth nose arm knee chest throat tooth finger neck face tongue hair back`);
+  hand head leg foot eye ear mouth nose arm knee chest throat tooth finger neck face tongue hair back
+  shoulder wrist lip ankle elbow thumb cheek forehead`);
 
 /** Nouns that come in a series, before which બીજું is "second" and not "other". */
 export const RANKED_NOUNS = parseWordSet(`

@@ -60,14 +60,26 @@ export const GOVERNED_PREPOSITIONS = parseTable(`
   prefer કરતાં, prefer કરતા, postpone પર, postpone સુધી = to
   join સાથે, accuse પર, support ને =
   jump માં = into; get full થી = of; call પર =
-  go around આસપાસ, go around ફરતે =`);
+  go around આસપાસ, go around ફરતે =
+  keep an eye પર = on; lean ને = on; get angry પર, shout પર, throw પર, smile સામે = at
+  be satisfied થી, be bored થી, get bored થી, collide સાથે, quarrel સાથે, fight સાથે, compare સાથે, bored થી = with
+  be jealous થી, feel proud પર, be ashamed થી, scared થી = of; divide વડે, multiply વડે, be surprised થી, be shocked થી = by
+  log in માં, deliver એ, deliver પર, bring એ, come back એ, go back એ, go back માં, come back માં = to
+  send માં, invite એ, admit માં, be admitted માં, polite સાથે, rude સાથે = to
+  dance માં, sing માં, stare સામે, clever માં = at; object સામે, object પર = to
+  fight સામે, protect સામે = against; complain સામે = about; hide થી, learn થી, borrow પાસે, buy પાસે = from
+  believe પર = in; famous થી, known થી = for; made થી = of; pour માં, throw માં, cut માં = into
+  invitation નું, entrance નું, way નું, road નું, reply નું, damage નું, threat નું, access નું = to
+  cure નું, remedy નું, recipe નું, fee નું, fare નું, queue નું, reservation નું, booking નું = for
+  respect નું, search નું, responsibility નું, payment નું, excuse નું, punishment નું = for
+  increase નું, decrease નું, experience નું, degree નું = in; information નું, complaint નું, doubt નું = about`);
 
 /** The preposition before the object of an English verb that takes no direct object. */
 export const OBJECT_PREPOSITIONS = parseTable(`
   wait, look, search, apologize, pray, hope, long, care, prepare oneself = for
   listen, reply, respond, object, belong, refer, talk, happen, adapt, contribute, appeal = to
   depend, rely, focus, insist, concentrate, comment = on; laugh, stare, smile, shout, arrive = at
-  take care, take note, remind, be afraid, take a photo = of; pay attention = to; be interested = in
+  take advantage, take care, take note, remind, be afraid, take a photo = of; pay attention = to; be interested = in
   knock = on; think, worry, be worried, complain, dream, inquire, enquire = about; agree, deal, cope, compete, comply = with
   participate, believe, succeed, live = in; suffer, escape, recover, resign = from`);
 

@@ -114,7 +114,15 @@ export const PREFERRED_NOUNS = parseTable(`
   રાહદારી = pedestrian; પુનરાવર્તન = revision; શોધનિબંધ = thesis; ગુંદર = glue; ફટાકડો = firecracker
   નૌકાવિહાર = boating; કન્યા = bride; સમયપત્રક = timetable; પહેરવેશ = costume; પાંદડું = leaf
   સ્ટેશન માસ્તર = station master; ભલામણપત્ર = recommendation letter; ઠળિયો = seed; કચરો = rubbish
-  દાદા દાદી, નાના નાની = grandparents`);
+  દાદા દાદી, નાના નાની = grandparents
+  ચોટ = injury; તંત્ર = administration; ફુરસદ, નવરાશ = free time; લગ્નતિથિ = wedding anniversary
+  આંદોલન = movement; મહેરબાની, ઉપકાર = favour; સન્માન = honour; અફવા = rumour
+  સેન્ટિમીટર = centimetre; સંરક્ષણ = defence; કાર્યક્રમ = programme; કદમ = step; કાજુ = cashew; ઋણ = debt
+  ગતિ અવરોધક = speed breaker; ગતિ મર્યાદા = speed limit; દિવ્યાંગ = disabled person; પૂંઠું = cover
+  મહિલા ડૉક્ટર = lady doctor; કાળું પાટિયું = blackboard; મેડિકલ કોલેજ = medical college; ચા નાસ્તો = tea and snacks
+  સવારનો નાસ્તો = breakfast; શિક્ષક દિન = Teachers' Day; જાહેર રજા = public holiday; પ્રસૂતિની પીડા = labour pain
+  શૈક્ષણિક વર્ષ = academic year; માધ્યમિક શાળા = secondary school; સત્ર = term; વરિષ્ઠ નાગરિક = senior citizen
+  કેસર કેરી = Kesar mango; પાકું બિલ = proper bill; બિયારણ = seeds`);
 
 export const PREFERRED_ADJECTIVES = parseTable(`
   બીજું, અન્ય = other; પહેલું, પ્રથમ = first; ગયું, ગઈ, છેલ્લું, ગત = last; આખું = whole

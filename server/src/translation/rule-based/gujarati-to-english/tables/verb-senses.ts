@@ -1,4 +1,5 @@
 import { parseTable } from '../../parse-table';
+import { VERB_IDIOMS } from './verb-idioms';
 
 /**
  * The senses of the commonest verbs, which replace those of the lexicon. The first sense whose frame
@@ -11,17 +12,17 @@ const SIMPLE_VERBS = `
   બનવું = become:a|become:o|become:h|happen:i; રહેવું = remain:a|live:h|stay:i; જવું = go:i
   આવવું = get:d|come:i; લાગવું = take:p|think:dc|look:dan|feel:d|seem:c|look:a|seem:i
   મળવું = meet:h+ને|get:d|meet:h+સાથે|meet:h|be available:i; પડવું = be:a|have:d|fall:i; આપવું, દેવું = give:t
-  લેવું = take:t; કહેવું = tell:+ને|say:t; જોવું = see:t; રાખવું = keep:t; મૂકવું = put:t
+  લેવું = take:t; કહેવું = tell:+ને|say:t; જોવું = look at:+સામે|see:t; રાખવું = keep:t; મૂકવું = put:t
   ચાલવું = last:p|walk:h|work:i; ગમવું, ભાવવું = like:d; આવડવું = know:d; સમજાવું = understand:d
   દેખાવું = see:d|look:a|appear:i; સંભળાવું = hear:d; જણાવવું = tell:+ને|say:c|state:t
   દર્શાવવું = show:t; બોલવું = say:c|speak:t; વધવું = increase:i; વધારવું = increase:t
   ગણવું = consider:a|consider:+ને|count:t; પકડવું = catch:t; ગોઠવવું = arrange:t; પહોંચવું = reach:i
   માગવું, માંગવું = ask for:t; ઘટવું = decrease:i; ઓળખવું = know:t; દોરવું = draw:t; કમાવું = earn:t
   સાંભળવું = hear:t; ફાટવું = tear:i; ઊંચકવું = lift:t; યોજવું = hold:t; સર્જવું = create:t
-  ઉપાડવું = pick up:t; ઊગવું = grow:i; વાગવું = get hurt:d|ring:i; મારવું = kill:t; બગાડવું = spoil:t
-  ઉતારવું = take off:t; ઊતરવું = get off:h|come down:i; ઊઠવું = get up:i; ઊપડવું = leave:i
+  ઉપાડવું = pick up:t; ઊગવું = grow:i; વાગવું = get hurt:d|ring:i; મારવું = hit:t; બગાડવું = spoil:t
+  ઉતારવું = take off:t; ઊતરવું, ઉતરવું = get off:h|come down:i; ઊઠવું = get up:i; ઊપડવું = leave:i
   ફરવું = go around:i; નીમવું = appoint:t; ભોગવવું = suffer:t; શેકવું = roast:t; કાઢવું = take out:t
-  ઉઠાવવું = raise:t; ભાગવું = run away:i; વિસ્તરવું = extend:i; જાગવું = wake up:i; ચડવું = climb:i
+  ઉઠાવવું = raise:t; ભાગવું = divide:+વડે|run away:i; વિસ્તરવું = extend:i; જાગવું = wake up:i; ચડવું, ચઢવું = climb:i
   જગાડવું = wake up:t; નાહવું, નહાવું = bathe:i; બગડવું = go bad:i; ડરવું = be afraid:i
   નોંધાવવું = register:t; પતાવવું = finish:t; પાકવું = ripen:i; સમારવું = chop:t; વીતવું = pass:i
   ચલાવવું = run:tn|drive:i; ભણવું = study:t; નીકળવું = leave:h|come out:i; પાડવું = make:t; રોકાવું = stay:i
@@ -30,7 +31,7 @@ const SIMPLE_VERBS = `
   ધરાવવું = have:t; જાણવું = know:t; માનવું = believe:c|consider:a|consider:+ને|believe:t
   ખૂટવું = be missing:i; પતવું = end:i; બચવું = avoid:h+થી|survive:h|remain:i; ફાવવું = be comfortable with:d
   કહેવાવું = be said:c|be called:i; ગણાવું = be considered:i; ઓળખાવું = be known:i; જન્મવું = be born:i
-  છૂટવું = be released:i; ચડાવવું = put on:t; ઠેરવવું = find:t; ઠરવું = be found:i; મટવું = heal:i
+  છૂટવું = be released:i; ચડાવવું, ચઢાવવું = put on:t; ઠેરવવું = find:t; ઠરવું = be found:i; મટવું = heal:i
   ભરાવવું = fill:t; કઢાવવું = obtain:t; ધબકવું = beat:i; ચગાવવું = fly:t; હાંફવું = pant:i; ઘૂસવું = enter:i
   પલળવું = get wet:i; ગભરાવું = panic:i; પધારવું = come:i; ચૂંટવું = elect:t; કરાવવું = get:t
   શોધવું = find:t; વાવવું = plant:t; દુખવું = have pain:d|hurt:i; વગાડવું = play:t; કરડવું = bite:t
@@ -41,7 +42,11 @@ const SIMPLE_VERBS = `
   ભૂલવું = forget:t
   અનુભવાવું = feel:d|be felt:i
   ધ્રૂજવું = tremble:i; છલકાવું = overflow:i; ભભરાવવું = sprinkle:t; નમવું = bend:i
-  વેચાવું = be sold:i`;
+  વેચાવું = be sold:i
+  વસવું = live:i; લંબાવું = be extended:i; સંભાળવું = look after:t; સાચવવું = keep:t; પાળવું = keep:t
+  ખિજાવું = get angry:i; સુવડાવવું = put to bed:t; ઉઠાડવું = wake up:t; ઓળવું = comb:t; ઉડાવવું, ઉડાડવું = fly:t
+  ગણાવવું = call:t; સુકાવું = dry:i; ઢોળાવું = spill:i; ચોંટવું = stick:i; લપસવું = slip:i
+  અથડાવું = collide:i; ધારવું = expect:t; બદલાવવું = exchange:t; સળગાવવું, પ્રગટાવવું, પેટાવવું = light:t`;
 
 const COMPLEX_VERBS = `
   લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = go to sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
@@ -124,7 +129,7 @@ const LITERAL_PAIRS = `
   દવા આપવું, ભાષણ આપવું, વળતર આપવું, ઇનામ આપવું, ભેટ આપવું, પાણી આપવું, નામ આપવું, ઘરે આવવું, આગ લાગવું =
   ચાવી આપવું, બિલ મોકલવું =`;
 
-export const VERB_SENSES = parseTable(SIMPLE_VERBS + COMPLEX_VERBS + LITERAL_PAIRS);
+export const VERB_SENSES = parseTable(SIMPLE_VERBS + COMPLEX_VERBS + VERB_IDIOMS + LITERAL_PAIRS);
 
 /** Senses that depend on the object, or else the subject. Rows of `verb noun`, `verb class` or `verb clause`. */
 export const COLLOCATIONS = parseTable(`
@@ -139,11 +144,11 @@ export const COLLOCATIONS = parseTable(`
   close mobile, close computer, close machine, close mobile phone = switch off; take fee = charge
   work bus, work train = run; work event, work class, work meeting, work war, work work = go on
   happen event = take place; know person = know; drink cigarette = smoke; eat medicine = take
-  kill ball, kill horn = hit; pick up money = withdraw; get fever, get cough, get pain = have
+  pick up money = withdraw; get fever, get cough, get pain = have
   play bell = ring; fill form = fill in; see dictionary = look; take off person = drop; take out copy = make
   deposit bill, deposit form, deposit project, deposit report, deposit application = submit
   go bad car, go bad bus, go bad machine, go bad vehicle, go bad lift = break down
-  go bad rickshaw, go bad scooter, go bad bike, go bad truck, go bad engine = break down; close laptop = shut down; keep person = look after
+  go bad rickshaw, go bad scooter, go bad bike, go bad truck, go bad engine = break down; close laptop = shut down
   close medicine, close work, close treatment = stop; seem fire = break out
   turn on tap = open; start fan, start TV, start light = come on; keep fast = observe
   put salt, put sugar, put oil, put water, put spice, put chili = add
@@ -155,7 +160,7 @@ export const COLLOCATIONS = parseTable(`
   take milk, take vegetables, take fruit, take saree, take shirt, take house, take car = buy
   take lunch, take dinner, take breakfast, take tea, take coffee = have; make tooth = pull out
   fill toll, fill deposit, fill loan = pay; fill return = file; shake finger, shake hand, shake leg = move
-  kill stamp, kill coin = put; count sum = solve; stop machine = get stuck; happen cloud = form
+  hit stamp, hit coin = put; count sum = solve; stop machine = get stuck; happen cloud = form
   get glasses, get key, get wallet, get purse = find
   make house, make building, make temple, make bridge, make road, make fort, make dam = build
   come down plane, come down flight = land; climb train, climb bus = board; play horn = blow; apply machine = install
@@ -180,4 +185,73 @@ export const COLLOCATIONS = parseTable(`
   remove video, remove photo, remove file, remove message = delete; connect photocopy, connect certificate = attach
   apply notice, apply poster = put up; apologize person = apologize to
   repeat chapter, repeat lesson = revise; pass childhood, pass vacation, pass holiday, pass life = be spent
-  close cooker, close stove, close motor, close pump = turn off; share prize = hand out`);
+  close cooker, close stove, close motor, close pump = turn off; share prize = hand out
+  hit animal, hit mosquito, hit rat, hit snake = kill; hit nail = hammer; hit paint, hit colour = apply
+  seem line, seem queue = form; seem phone, seem call, seem number = connect; seem stain = appear
+  seem fee, seem charge, seem tax, seem fine, seem penalty = apply; seem signal = come on
+  fall stain, fall crack, fall hole, fall pit, fall wrinkle, fall blister, fall puncture = appear
+  fall morning, fall evening, fall night = come; fall need, fall difficulty, fall trouble = arise
+  get dream, get idea, get thought, get attack, get seizure, get swelling, get baby, get doubt = have
+  get smell, get fragrance = notice; come result = come out; feel thorn = be pricked by
+  work card, work note, work cheque, work cash = be accepted; work film, work movie = run
+  work shop, work factory, work engine, work school = run; work treatment, work discussion, work case = go on
+  work investigation, work exam, work preparation, work construction, work study, work sale = go on
+  work wind = blow; run machine, run computer = operate; run tractor, run van, run jeep = drive; run gun, run bullet = fire
+  keep servant, keep maid, keep driver, keep lawyer, keep cook, keep labourer, keep guide = hire
+  keep meeting, keep party, keep worship, keep program, keep competition = hold; keep rule = follow
+  keep expectation, keep faith, keep trust = have
+  take out shoes, take out slippers, take out clothes, take out shirt, take out socks = take off
+  take out time, take out mistake, take out way, take out solution, take out fault = find
+  take out money = withdraw; take out ticket = buy; take out photo = take; take out juice, take out oil = extract
+  take out stain = remove; take out sound, take out voice = make; take out procession, take out rally = hold
+  take out estimate, take out average, take out area, take out total = calculate; take out day = spend
+  fill breath, fill step = take; fill clothes, fill luggage, fill bag, fill tiffin = pack
+  fill meeting, fill fair = hold; fill stitch = put; fill rangoli = make; fill attendance = mark
+  take off video, take off film, take off movie = shoot; take off luggage, take off goods = unload
+  take off passenger = drop; take off debt, take off loan = repay; take off fever = bring down
+  take off note, take off answer = copy; take off mango, take off fruit, take off crop = harvest
+  come down fever, come down swelling, come down price, come down water = go down; come down colour = fade
+  come down battery = run down; go down colour = fade; climb price, climb fever, climb temperature = rise
+  climb rust = form; climb plane, climb flight = board; put on flower, put on garland, put on coconut = offer
+  put on luggage, put on goods, put on sack = load; put on drip, put on blood = give; put on cover = put
+  pick up responsibility, raise responsibility, raise risk = take; pick up expense, raise expense = bear
+  pick up cost, raise cost = bear; pick up weight, raise weight, raise luggage, raise bag, raise box = lift
+  pick up call = answer; raise person = wake up; eat bribe, eat tablet = take; eat air = get
+  rub utensil, rub floor = scrub; rub tooth = brush; build flour, build dough = knead; build tie = tie
+  build relationship = form; build tent = pitch; fly money = waste; fly joke = make; fly bulb, fly fuse = blow
+  fly away bulb, fly away fuse = blow; fly away colour = fade; fly away sleep = vanish
+  be released school, be released class, be released office = end; be released bus, be released train = leave
+  be missed habit = be broken; grow sun, grow moon = rise; sink sun = set; sink person = drown
+  spoil time, spoil money, spoil water, spoil food, spoil electricity = waste; flow nose = run; flow wind = blow
+  go bad health, go bad condition, go bad weather, go bad situation = get worse; go bad stomach = get upset
+  go bad phone, go bad TV, go bad fan, go bad computer, go bad fridge, go bad watch = stop working
+  look after project, look after responsibility, look after work, look after situation, look after business = handle
+  look after head = mind; look after post, look after charge = take over
+  keep tradition, keep culture, keep heritage = preserve; keep head = mind; keep health, keep person = look after
+  apply number = dial; apply photo, apply board, apply curtain, apply picture = put up; apply plant, apply tree = plant
+  apply camera, apply AC, apply fan, apply meter = install; apply lock, apply mask, apply helmet = put on
+  apply charge, apply allegation, apply estimate, apply guess = make; apply tax, apply ban, apply fine = impose
+  write medicine, write tablet = prescribe; cut phone, cut call, cut connection = disconnect
+  cut distance = cover; cut time, cut life = spend; cut crop, cut wheat = harvest; cut tree = cut down
+  drink soup = have; drink bidi, drink tobacco = smoke; drink medicine, drink syrup = take
+  give promise, give suggestion, give statement = make
+  take meal = have; take admission, take permission = get
+  break mango, break fruit, break leaf = pick; break building, break wall = demolish
+  break balloon, break tyre, break pipe, break firecracker, tear tyre, tear pipe, tear cylinder = burst
+  tear bomb, break bomb = explode; break paper = leak; sit rain, sit monsoon, sit winter = set in
+  catch hand, catch railing, catch rope = hold
+  leave job, leave habit = quit; leave arrow, leave rocket, leave satellite = launch; leave hand = let go of
+  end battery, end cylinder, end gas, end balance, end petrol, end stock, end milk, end money = run out
+  end term, end validity, end warranty, end visa, end licence = expire; end dream, end desire = come true
+  finish dream, finish desire, finish promise, finish need = fulfil; finish target = meet
+  close radio, close heater, close geyser, close alarm, close music = turn off
+  turn on car, turn on work, turn on business, turn on scooter, turn on treatment, turn on medicine = start
+  do accident, do operation = have; do crime, do theft, do murder, do sin = commit
+  do request, do demand, do complaint, do claim, do offer, do suggestion, do booking, do profit, do list = make
+  do journey, do trip, do purchase, do choice, do deal, do promise, do entry, do difference = make
+  do discussion, do conversation, do party, do fun, do meal, do lunch, do dinner, do argument = have
+  do worship, do ceremony, do aarti, do surgery, do experiment = perform; do damage, do harm = cause
+  make habit = form; make puncture = repair
+  hear story, hear advice, hear lecture, hear speech = listen; see play, see cricket, see news, see show = watch
+  speak truth, speak lie, say story, say truth, say joke, say lie = tell; speak name, speak word, speak something = say
+  maintain distance = keep; stop place, stop space = save; improve bill, improve spelling = correct`);

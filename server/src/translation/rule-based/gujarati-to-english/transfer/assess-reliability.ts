@@ -13,7 +13,7 @@ const MAXIMUM_RELIABLE_WORD_COUNT = 14;
 /** Default senses of verbs that are mostly used in idioms. A collocation replaces them. */
 const VAGUE_SENSES = parsePhraseSet(`કરવું do, થવું happen, થવું become, રાખવું keep, ભરવું fill,
   રહેવું stay, આવવું get, પડવું fall, પડવું fall down, પડવું be, લાગવું seem, લાગવું feel, ચાલવું last,
-  ચાલવું work, પાડવું make, મારવું kill, કાઢવું take out, ચડવું climb, ચડાવવું put on, નીકળવું come out,
+  ચાલવું work, પાડવું make, મારવું hit, કાઢવું take out, ચડવું climb, ચડાવવું put on, નીકળવું come out,
   ફરવું go around, ઊતરવું come down, ઉપાડવું pick up, ગણવું count, બનવું happen, મળવું be available,
   વાગવું get hurt, ભરાવું fill, જામવું gel, બંધાવું build`);
 

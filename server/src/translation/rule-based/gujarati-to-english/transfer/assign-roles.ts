@@ -23,7 +23,8 @@ const MOTION_VERBS = ['go', 'come', 'reach', 'stop', 'return'];
 const COPULAR_VERBS = ['be', 'become', 'seem', 'remain', 'look'];
 /** English verbs that take "it" where Gujarati leaves the object out. */
 const OBJECT_REQUIRING_VERBS = parseWordSet(`
-  give take get bring keep put send use buy like find make do show return reduce fix repair wear`);
+  give take get bring keep put send use buy like find make do show return reduce fix repair wear
+  enjoy check carry exchange`);
 
 /** Resolves forms whose meaning depends on the case of the subject: હું જવાનો છું, મારે જવાનું છે. */
 function resolveModality(features: VerbGroup, subject: Phrase | undefined): VerbGroup {
@@ -99,7 +100,7 @@ function assignPermissionRoles(clause: Phrase, group: VerbGroup, setting: Clause
     features: { ...features, isImperative: true },
     hasComplement: false,
   });
-  const roles = assignVerbalRoles(choice, features, { ...setting, canOmitSubject: true });
+  const roles = assignVerbalRoles(clause, choice, features, { ...setting, canOmitSubject: true });
   const adjuncts = dative && roles.object ? [...roles.adjuncts, roles.object] : roles.adjuncts;
   return {
     ...roles,
@@ -110,7 +111,12 @@ function assignPermissionRoles(clause: Phrase, group: VerbGroup, setting: Clause
   };
 }
 
-function assignVerbalRoles(choice: VerbChoice, features: VerbGroup, setting: ClauseSetting): Roles {
+function assignVerbalRoles(
+  clause: Phrase,
+  choice: VerbChoice,
+  features: VerbGroup,
+  setting: ClauseSetting,
+): Roles {
   const { sense } = choice;
   const dependents = MOTION_VERBS.includes(sense.english)
     ? detachDestination(choice.phrases)
@@ -138,7 +144,7 @@ function assignVerbalRoles(choice: VerbChoice, features: VerbGroup, setting: Cla
   const isUncertain =
     promotedRoles.isUncertain || hasUnexpectedObject({ ...promotedRoles, verb }, sense);
   const roles = supplyObject({ ...promotedRoles, verb, isUncertain }, setting);
-  if (!choice.isCausative || !roles.object) return restructureClause(roles);
+  if (!choice.isCausative || !roles.object) return restructureClause(roles, clause.head.lemma);
   return { ...roles, verb: 'get', resultVerb: inflect(roles.verb, 'pastParticiple') };
 }
 
@@ -164,7 +170,9 @@ export function assignRoles(clause: Phrase, verbGroup: VerbGroup, setting: Claus
   const features = { ...group, isPassive: group.isPassive || choice.isPassive };
   const { english, frame } = choice.sense;
   if (COPULAR_VERBS.includes(english) && frame !== 'd' && choice.isSimple) {
-    return restructureClause(assignCopularRoles(english, features, phrases, setting));
+    const roles = assignCopularRoles(english, features, phrases, setting);
+    const verb = roles.predicate ? roles.verb : selectCollocation(roles);
+    return restructureClause({ ...roles, verb }, clause.head.lemma);
   }
-  return assignVerbalRoles(choice, features, setting);
+  return assignVerbalRoles(clause, choice, features, setting);
 }

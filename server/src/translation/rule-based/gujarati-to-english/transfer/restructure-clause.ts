@@ -11,6 +11,15 @@ import {
   removePhrases,
 } from '../phrases';
 import { DATIVE, GENITIVE, type VerbGroup } from '../tree';
+import {
+  convertAcceptance,
+  convertFailedExperience,
+  convertFailedSearch,
+  convertPosition,
+  promoteAccidentalAgent,
+  promoteHolder,
+  promotePossessor,
+} from './experiencer-rules';
 import { convertFlavour, convertPrice, convertProduction } from './product-rules';
 import type { Roles } from './roles';
 import {
@@ -23,8 +32,8 @@ import {
   convertStateQuestion,
 } from './state-rules';
 
-/** Returns new roles where the rule applies. */
-type Rule = (roles: Roles) => Roles | undefined;
+/** Returns new roles where the rule applies. `lemma` is the Gujarati verb. */
+type Rule = (roles: Roles, lemma: string) => Roles | undefined;
 
 /** The transitive verb for an intransitive one whose cause is in -થી. */
 const CAUSATIVE_VERBS = parseTable(`
@@ -215,6 +224,13 @@ function convertImminence(roles: Roles): Roles | undefined {
 }
 
 const RULES: Rule[] = [
+  promoteAccidentalAgent,
+  promotePossessor,
+  promoteHolder,
+  convertAcceptance,
+  convertFailedExperience,
+  convertFailedSearch,
+  convertPosition,
   convertAgeComparison,
   convertDeparture,
   convertImminence,
@@ -239,10 +255,10 @@ const RULES: Rule[] = [
 ];
 
 /** Applies the first rule for a construction that English builds around another subject or verb. */
-export function restructureClause(roles: Roles): Roles {
+export function restructureClause(roles: Roles, lemma: string): Roles {
   if (roles.features.nonFiniteForm) return roles;
   for (const rule of RULES) {
-    const result = rule(roles);
+    const result = rule(roles, lemma);
     if (result) return result;
   }
   return roles;

@@ -19,7 +19,8 @@ const MEASURED_PROPERTIES = parseWordSet(`
 const STATE_VERBS = parseTable('come = locate; become = make; join = connect');
 
 const FEELINGS = parseWordSet(`
-  hungry thirsty tired cold hot afraid dizzy bored angry late worried glad sorry surprised sick`);
+  hungry thirsty tired cold hot afraid dizzy bored angry late worried glad sorry surprised sick
+  shy lonely nervous jealous proud lazy sleepy shocked`);
 
 const AGE_ADJECTIVES = parseTable('મોટું = old; નાનું = young');
 
