@@ -7,7 +7,7 @@ import {
   QUESTION_WORDS,
   RELATIVE_PRONOUNS,
 } from './tables/pronouns';
-import { ERGATIVE, type Category, type Phrase, type Word } from './tree';
+import { ERGATIVE, GENITIVE, type Category, type Phrase, type Word } from './tree';
 
 const NOMINAL_CATEGORIES: Category[] = ['noun', 'name', 'pronoun'];
 const ANIMATE_CLASSES = ['person', 'animal', 'group'];
@@ -45,6 +45,11 @@ export function isAnimate({ head }: Phrase): boolean {
   if (head.category === 'name' && head.nounClass === undefined)
     return !/^[A-Z\d]+$/.test(head.english) || head.marker === ERGATIVE;
   return ANIMATE_CLASSES.includes(head.nounClass ?? '');
+}
+
+/** Returns the animate possessor of `noun`. */
+export function findOwner(noun: Phrase | undefined): Phrase | undefined {
+  return noun?.dependents.find((other) => other.marker === GENITIVE && isAnimate(other));
 }
 
 export function isTime({ head }: Phrase): boolean {

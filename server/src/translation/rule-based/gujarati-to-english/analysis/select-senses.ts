@@ -1,5 +1,6 @@
 import { AMBIGUOUS_NOUNS, CONTEXT_SENSES } from '../tables/context-senses';
-import type { Word } from '../tree';
+import { POSSESSED_KINSHIP_NOUNS } from '../tables/noun-classes';
+import { GENITIVE, type Word } from '../tree';
 
 /** A noun takes its cues from this many words on each side. */
 const NOUN_WINDOW = 5;
@@ -24,6 +25,8 @@ function listNeighbours(words: Word[], index: number): Word[] {
 export function selectSenses(words: Word[]): Word[] {
   return words.map((word, index) => {
     if (word.category !== 'noun' && word.category !== 'adjective') return word;
+    const relative = POSSESSED_KINSHIP_NOUNS.get(word.english);
+    if (relative && words[index - 1]?.marker === GENITIVE) return { ...word, english: relative };
     const senses = CONTEXT_SENSES.get(word.lemma) ?? [];
     const cues = listCues(listNeighbours(words, index));
     const sense = senses.find((candidate) => cues.some((cue) => candidate.cues.has(cue)));

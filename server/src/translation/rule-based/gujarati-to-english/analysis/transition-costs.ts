@@ -37,6 +37,7 @@ function canStartNounPhrase(word: Word): boolean {
 function getPostpositionCost(previous: Word, { lemma, marker }: Word): number {
   // અગાઉથી and પાછળથી are adverbs, unless a genitive precedes them.
   if (marker === 'થી' && previous.marker !== GENITIVE) return 1.5;
+  if (/^(જમણી|ડાબી) /.test(lemma) && previous.marker !== GENITIVE) return IMPOSSIBLE;
   if (is(previous, 'verb')) {
     const followsImperfective =
       /^(વખતે|સમયે|પહેલા|છતાં|સાથે|અગાઉ)/.test(lemma) && hasForm(previous, /^imperfective/);
@@ -86,6 +87,8 @@ function getCostAfter(previous: Word, next: Word): number {
   switch (previous.category) {
     case 'determiner':
       if (is(next, 'name')) return 0.3;
+      // The direct forms કેવો and કેવું cannot modify a noun that has a postposition.
+      if (/^કેવ(ો|ું)$/.test(previous.text) && next.marker) return 2;
       return canStartNounPhrase(next) ? -0.5 : 1;
     case 'degree':
       if (/^(about|only|at )/.test(previous.english))
@@ -106,6 +109,11 @@ function getCostAfter(previous: Word, next: Word): number {
       return is(next, 'adverb', 'determiner', 'pronoun', 'verb') && next.lemma !== COPULA ? 0.6 : 0;
     case 'interjection':
       return is(next, 'punctuation') ? -0.6 : IMPOSSIBLE;
+    case 'adverb':
+      // Before કરવું, થવું and the copula, શું કામ is "what work".
+      if (previous.lemma === 'શું કામ' && /^(કરવું|થવું|હોવું|પડવું)$/.test(next.lemma)) return IMPOSSIBLE;
+      // Before લાગવું, વાર is a duration.
+      return previous.lemma === 'કેટલી વાર' && next.lemma === 'લાગવું' ? 4 : 0;
     case 'negation':
       return is(next, 'verb', 'particle') || isBoundary(next) ? -0.4 : 1.5;
     case 'verb':
@@ -113,6 +121,9 @@ function getCostAfter(previous: Word, next: Word): number {
     case 'noun':
       // ખાવાનું is "food", but "eating" before "start" or "stop".
       return previous.text.endsWith('વાનું') && /^(શરૂ|બંધ|ચાલુ|નક્કી)$/.test(next.text) ? 2 : 0;
+    case 'pronoun':
+      // At the end of a clause, આવું is the verb "come".
+      return previous.text === 'આવું' && (isBoundary(next) || next.text === 'છું') ? IMPOSSIBLE : 0;
     case 'name':
       return is(next, 'name') ? -0.4 : 0;
     case 'postposition':
@@ -128,6 +139,8 @@ function getCostAfter(previous: Word, next: Word): number {
 function getCostAfterVerb(verb: Word, next: Word): number {
   const isFinite = hasForm(verb, /^(copula|present|future|perfective|imperative|counterfactual)/);
   if (is(next, 'negation')) return -0.8;
+  // Before a pronoun, મારી is the possessive "my".
+  if (verb.text === 'મારી' && is(next, 'pronoun')) return 4;
   if (verb.forms?.[0]?.isNegative && hasForm(next, /erfective|prospective/)) return -1.3;
   if (isBoundary(next)) return isFinite ? (next.text === '' ? -0.3 : -0.9) : 0.1;
   if (next.lemma === COPULA) {
@@ -193,7 +206,18 @@ function getCostBefore(previous: Word, next: Word): number {
   }
 }
 
+/** ના is the noun "refusal" only in ના પાડવું, and then it is no negation or postposition. */
+function getRefusalCost(previous: Word, next: Word): number {
+  const isRefusal = previous.text === 'ના' && next.lemma === 'પાડવું';
+  if (previous.lemma === 'ના' && is(previous, 'noun')) return isRefusal ? -2 : IMPOSSIBLE;
+  if (next.lemma === 'ના' && is(next, 'noun') && is(previous, 'noun') && !previous.marker)
+    return IMPOSSIBLE;
+  return isRefusal ? 2 : 0;
+}
+
 /** Returns the cost of reading two adjacent words in this way. Negative costs favour the pair. */
 export function getTransitionCost(previous: Word, next: Word): number {
-  return getCostAfter(previous, next) + getCostBefore(previous, next);
+  return (
+    getCostAfter(previous, next) + getCostBefore(previous, next) + getRefusalCost(previous, next)
+  );
 }

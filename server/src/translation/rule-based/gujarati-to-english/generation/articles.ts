@@ -45,7 +45,15 @@ function isDefinite(phrase: Phrase, role: Role, isMass: boolean, { verb = '' }: 
     return isRestricted && !/^(have|need|want)$/.test(verb);
   }
   if (isRestricted) return true;
-  if (head.isPlural) return role !== 'oblique' && !hasAdjective && head.english !== 'people';
+  const isSetting = /^(માં|પર)$/.test(marker) && dependents.length === 0;
+  if (isSetting && (/^(food|substance)$/.test(head.nounClass ?? '') || head.english === 'rain'))
+    return true;
+  if (head.isPlural)
+    return (
+      (role !== 'oblique' || /^(પર|ને|માંથી)$/.test(marker)) &&
+      !hasAdjective &&
+      head.english !== 'people'
+    );
   if (role === 'subject') return true;
   return (
     !isMass &&

@@ -53,7 +53,8 @@ export function renderAdjunct(phrase: Phrase, context: Context): string {
       phrase.head.english !== 'time' &&
       phrase.dependents.some((other) => hasCategory(other, 'numeral'));
     if (!isTime(phrase)) context.discourse.isApproximate = true;
-    return joinWords(isDuration && 'for', renderNounPhrase(phrase, 'oblique', context));
+    const preposition = /^(old|young)(er)?$/.test(context.governor ?? '') ? 'by' : 'for';
+    return joinWords(isDuration && preposition, renderNounPhrase(phrase, 'oblique', context));
   }
   const { english, category } = phrase.head;
   if (category === 'conjunction' || category === 'postposition')
@@ -61,6 +62,10 @@ export function renderAdjunct(phrase: Phrase, context: Context): string {
   if (english === 'oneself') return getReflexive(context);
   if (english === 'up' && /^(put|add|sprinkle|pour|spread)$/.test(context.verb ?? ''))
     return 'on top';
+  if (/^(up|down)$/.test(english) && /^(live|stay|sleep|play|wait)$/.test(context.verb ?? ''))
+    return `${english}stairs`;
+  if (phrase.head.lemma === 'ક્યાં સુધી' && MOTION_VERB_PATTERN.test(context.verb ?? ''))
+    return 'how far';
   if (english === 'at all' && !context.isNonAssertive) return 'completely';
   if (phrase.head.lemma === 'પછી' && context.verb) return 'later';
   if (english === 'first' && category === 'adverb' && (context.isPerfect || context.isPast))
@@ -108,7 +113,8 @@ export function renderPredicate(predicate: Phrase, roles: Roles, context: Contex
   }
   const complement =
     predicate.complement && renderPrepositionalPhrase(predicate.complement, context);
-  return joinWords(renderComparedModifier(predicate, isCompared), complement);
+  const isEquated = roles.verb === 'be' && roles.adjuncts.some(({ marker }) => marker === 'જેટલું');
+  return joinWords(isEquated && 'as', renderComparedModifier(predicate, isCompared), complement);
 }
 
 /** Orders adjuncts: the reverse of the source, with times and then clauses last. */

@@ -177,7 +177,11 @@ function renderSingleClause(clause: Phrase, context: Context, isModifier: boolea
   const introducer = selectIntroducer(clause, context.verb?.replace(' very ', ' ') ?? '');
   return joinWords(
     introducer,
-    renderVerbPhrase(roles, context, introducer === 'to' ? undefined : 'presentParticiple'),
+    renderVerbPhrase(
+      roles,
+      introducer === 'without' ? { ...context, isNonAssertive: true } : context,
+      /^(how )?to$/.test(introducer) ? undefined : 'presentParticiple',
+    ),
   );
 }
 

@@ -206,8 +206,9 @@ function renderSimpleNounPhrase(phrase: Phrase, role: Role, context: Context): s
     ...parts.postmodifiers.reverse(),
     relativeClause && `, ${relativeClause},`,
   ];
+  const isTotal = determiners.join() === 'all' && !numeral && phrase.head.nounClass !== 'time';
   return reorderDeterminers(
-    joinWords(article, ...determiners, text, phrase.label, ...postmodifiers),
+    joinWords(article, ...determiners, isTotal && 'the', text, phrase.label, ...postmodifiers),
   );
 }
 

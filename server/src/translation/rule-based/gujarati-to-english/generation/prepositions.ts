@@ -61,6 +61,7 @@ export function selectPreposition(phrase: Phrase, { verb, governor, isPerfect }:
   const isVehicle = marker === 'માં' && VEHICLES.has(head.english);
   if (isVehicle && /^(go|come|reach|travel)$/.test(verb ?? '') && phrase.dependents.length === 0)
     return 'by';
+  if (marker === 'જેટલું' && verb === 'be' && governor) return 'as';
   if (marker === 'અંદર' && phrase.dependents.some((other) => hasCategory(other, 'numeral')))
     return 'within';
   if (marker === 'વચ્ચે' && isSingleThing(phrase)) return 'in the middle of';

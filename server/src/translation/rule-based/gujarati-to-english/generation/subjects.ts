@@ -66,6 +66,7 @@ export function inferSubject(
     return 'you';
   return features.tense === 'past' ||
     features.isPerfect ||
+    features.modality === 'desire' ||
     /^(need|like|know|think|have|feel)$/.test(verb)
     ? 'I'
     : 'it';

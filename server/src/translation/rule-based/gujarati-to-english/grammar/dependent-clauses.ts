@@ -31,7 +31,8 @@ function belongsToMainClause(stack: Phrase[], phrase: Phrase, clause: Phrase): b
   // The dative before કરવા કહ્યું is the one who is told.
   const isCommanded =
     !clause.marker &&
-    clause.dependents.length > 0 &&
+    (clause.dependents.length > 0 ||
+      stack.some((other) => other.marker === ERGATIVE && isAnimate(other))) &&
     (form === 'infinitive' || form === 'imperfective');
   if (phrase.marker === ERGATIVE && isAnimate(phrase)) {
     return !(isParticiple && form === 'perfective' && clause.dependents.length === 0);

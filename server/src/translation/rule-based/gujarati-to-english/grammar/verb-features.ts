@@ -68,8 +68,8 @@ function applyCopula(group: VerbGroup, copula: Word, verb: Word): void {
   if (findForm(copula, 'counterfactual')) group.modality = 'conditional';
   if (!findForm(copula, 'perfective')) return;
   group.tense = 'past';
-  // The pluperfect is the ordinary narrative past.
-  group.isPerfect = false;
+  // The pluperfect is the ordinary narrative past, unless a vector verb marks completion.
+  group.isPerfect = group.isPerfect && group.vector === 'જવું';
   const isHabitual = findForm(verb, 'imperfective') && verb.lemma !== NECESSITY_VERB;
   group.isHabitual = Boolean(isHabitual);
 }

@@ -94,8 +94,14 @@ function matchVerbGroup(words: Word[], start: number): { phrase: Phrase; end: nu
   return { phrase: createClause(group, { ...state, head, verb }, words[end]), end };
 }
 
+/** Returns whether `word` is the first half of a repeated conjunctive: દોડી દોડીને. */
+function isReduplicated(word: Word, next: Word | undefined): boolean {
+  return word.category === 'verb' && next?.text === `${word.text}ને`;
+}
+
 /** Makes each word a phrase, and each verb with its auxiliaries and negation one clause. */
-export function groupVerbs(words: Word[]): Phrase[] {
+export function groupVerbs(sourceWords: Word[]): Phrase[] {
+  const words = sourceWords.filter((word, index) => !isReduplicated(word, sourceWords[index + 1]));
   const phrases: Phrase[] = [];
   for (let index = 0, word = words[0]; word; word = words[index]) {
     const match = matchVerbGroup(words, index);

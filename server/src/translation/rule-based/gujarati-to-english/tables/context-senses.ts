@@ -163,7 +163,16 @@ const ROWS = `
   સાફ clear: sky weather voice
   તાજું latest: news
   ખાલી blank: page paper cheque
-  મોળું bland: food`;
+  મોળું bland: food
+  વાર day: કયું
+  ગટર drain: water road ઊભરાવું
+  થાળી thali: પીરસવું Gujarati price મંગાવવું
+  ચોરી cheating: exam
+  સેલ battery: watch clock remote torch
+  આંચકો tremor: earthquake
+  દાંત teeth: સાફ ઘસવું brush
+  મોઢું face: ધોવું લૂછવું
+  મોં face: ધોવું લૂછવું`;
 
 /** Nouns whose senses are unrelated and about equally common, so that the default is a guess. */
 export const AMBIGUOUS_NOUNS = parseWordSet('રસ મોજું તલ બાટલો દાખલો હાર કાંટો જાતિ શોધ પંજો પક્ષ ઉપાડ');

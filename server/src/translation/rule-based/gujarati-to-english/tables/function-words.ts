@@ -6,7 +6,8 @@ const PRONOUNS = parseTable(`
   કોઈક = someone; કોઈ બીજું = someone else; બધું, બધું જ, બધુંય = everything; બધા, બધાં, સૌ, સહુ, દરેક જણ, બધા લોકો = everyone
   એકબીજા, એકમેક = each other; તે લોકો, એ લોકો = they; આ બધું = all this; બીજું કોઈ = someone else
   બીજું કંઈ, બીજું કશું = something else; જે કંઈ, જે પણ, જે કંઈ પણ = whatever; જે કોઈ = whoever
-  બીજું કોણ = who else; બીજું શું = what else`);
+  બીજું કોણ = who else; બીજું શું = what else
+  આવું = this; એવું = that`);
 
 const DETERMINERS = parseTable(`
   આ = this; તે, એ, પેલું = that; જે = which; કયું, કઈ, કઇ = which; કોઈ, કોઈક, અમુક, કંઈ = some
@@ -86,7 +87,11 @@ const ADVERBS = parseTable(`
   જાણી જોઈને, જાણીજોઈને = on purpose; આપમેળે, આપોઆપ = automatically; હમણાં હમણાં, હમણાંથી = lately; આજ સુધી = until today
   શાંતિથી = calmly; ખુશીથી = gladly; ધ્યાનથી = carefully; મુશ્કેલીથી, માંડ માંડ = with difficulty; સદનસીબે = fortunately
   કોઈ દિવસ = ever; એકાંતરે, એકાંતરે દિવસે = every other day; ચોવીસે કલાક = around the clock; છેલ્લી ઘડીએ = at the last moment
-  આવતી વખતે = next time; દર વખતે = every time; બીજે ક્યાંક, બીજે = elsewhere; મારા મતે, મારા ખ્યાલથી = in my opinion`);
+  આવતી વખતે = next time; દર વખતે = every time; બીજે ક્યાંક, બીજે = elsewhere; મારા મતે, મારા ખ્યાલથી = in my opinion
+  નાસ્તામાં = for breakfast; રાત્રે જમવામાં = for dinner; બપોરે જમવામાં = for lunch; આજે રાત્રે જમવામાં = for dinner tonight
+  દેખાવમાં = in appearance
+  નીચેનામાંથી = from the following; રૂબરૂ = in person; કટોકટીમાં = in an emergency; આજે સાંજ સુધીમાં = by this evening
+  ગમે તે થાય = whatever happens; શું કામ = why`);
 
 /** The English is empty where the word only resumes an earlier conjunction. */
 const CONJUNCTIONS = parseTable(`
@@ -120,7 +125,12 @@ const INTERJECTIONS = parseTable(`
   આપનું સ્વાગત છે, તમારું સ્વાગત છે, હાર્દિક સ્વાગત છે = welcome
   સાચવજો = be careful; શું ચાલે છે = what is going on
   ચિંતાની કોઈ વાત નથી = there is nothing to worry about
-  આપ સૌનો આભાર, તમારા સૌનો આભાર, તમારા બધાનો આભાર = thank you all`);
+  આપ સૌનો આભાર, તમારા સૌનો આભાર, તમારા બધાનો આભાર = thank you all
+  કંઈ નહીં, કાંઈ નહીં = never mind; એવું નથી, એમ નથી = it is not so; મને નથી લાગતું, મને એવું નથી લાગતું = I do not think so
+  શું વાત છે = what is the matter; કેમ નહીં = why not; બિલકુલ નહીં, જરાય નહીં = not at all; હજી નહીં, હજુ નહીં = not yet
+  રહેવા દો, રહેવા દે, જવા દો, જવા દે = let it be; કોઈ વાત નહીં = no problem; શાબાશ = well done; બસ કરો, બસ કર = that is enough
+  જેવી તમારી મરજી, જેવી તમારી ઇચ્છા, જેમ તમે કહો તેમ = as you wish; સાચી વાત છે, સાચી વાત = that is true
+  આટલું બસ છે, આટલું પૂરતું છે, એટલું બસ છે = this is enough; સમય થઈ ગયો, સમય થઈ ગયો છે = it is time`);
 
 const NUMERALS = parseTable(`
   દોઢ = one and a half; અઢી = two and a half; સાડા = and a half; સવા = and a quarter

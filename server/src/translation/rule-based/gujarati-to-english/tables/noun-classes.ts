@@ -1,6 +1,6 @@
 import { parseWordSet } from '@/common/english/word-list';
 import type { NounClass } from '../../lexicon/translation-entry';
-import { parsePhraseSet } from '../../parse-table';
+import { parsePhraseSet, parseTable } from '../../parse-table';
 
 export const MONTHS = parseWordSet(`
   January February March April May June July August September October November December`);
@@ -19,7 +19,7 @@ const WORDS_BY_CLASS: [NounClass, Iterable<string>][] = [
   ['group', parseWordSet('court company government team bank university')],
   // WordNet lists these first as persons or animals.
   ['event', parseWordSet('cricket charger printer cooker mixer calculator')],
-  ['food', parseWordSet('mango orange juice coconut groundnut sugarcane rotla chikki')],
+  ['food', parseWordSet('dal mango orange juice coconut groundnut sugarcane rotla chikki')],
   ['person', parseWordSet('people police man woman child baby sir madam staff person principal')],
   [
     'location',
@@ -39,7 +39,7 @@ export const NOUN_CLASSES: ReadonlyMap<string, NounClass> = new Map(
 export const PLURAL_NOUNS = parseWordSet(`
   people police clothes glasses trousers pants scissors goods thanks congratulations cattle
   in-laws sweets socks sandals insects shoes grapes pulses chickpeas vegetables parents remains premises slippers stairs
-  tongs grandparents`);
+  tongs grandparents teeth`);
 
 /** Nouns that keep their form after a numeral. */
 export const INVARIANT_UNITS = parseWordSet("percent o'clock km kg cm mm ml mg dozen");
@@ -60,6 +60,11 @@ export const KINSHIP_NOUNS = parseWordSet(`
 /** Relatives whose English term is used as a name. */
 export const KINSHIP_TITLES = parseWordSet('Mom Dad Grandma Grandpa');
 
+/** The common noun for each of `KINSHIP_TITLES`, which is used after a possessor. */
+export const POSSESSED_KINSHIP_NOUNS = parseTable(
+  'Mom = mother; Dad = father; Grandma = grandmother; Grandpa = grandfather',
+);
+
 /** Words before a name that are capitalised and take no article. */
 export const TITLES = parseWordSet(`
   president minister doctor professor king queen prince general captain saint lord judge senator`);
@@ -72,7 +77,7 @@ export const MEASURE_NOUNS = parseWordSet(`
 /** Parts of the body, which belong to the subject when they have no determiner. */
 export const BODY_PARTS = parseWordSet(`
   hand head leg foot eye ear mouth nose arm knee chest throat tooth finger neck face tongue hair back
-  shoulder wrist lip ankle elbow thumb cheek forehead`);
+  shoulder wrist lip ankle elbow thumb teeth cheek forehead`);
 
 /** Nouns that come in a series, before which બીજું is "second" and not "other". */
 export const RANKED_NOUNS = parseWordSet(`

@@ -17,7 +17,8 @@ export const PREPOSITIONS = parseTable(`
   થી દૂર = away from; થી લઈને, થી માંડીને = from; ત્યાં = at the place of
   રોજ = on; લગતું, સંબંધિત = related to; નિમિત્તે = on the occasion of
   જણાવ્યા અનુસાર, જણાવ્યા મુજબ, જણાવ્યા પ્રમાણે, કહેવા મુજબ, કહેવા પ્રમાણે = according to
-  સંદર્ભમાં, સંબંધમાં = in relation to; મદદથી = with the help of; રૂપમાં, સ્વરૂપે = in the form of; ભાગરૂપે = as part of`);
+  સંદર્ભમાં, સંબંધમાં = in relation to; મદદથી = with the help of; રૂપમાં, સ્વરૂપે = in the form of; ભાગરૂપે = as part of
+  જમણી બાજુ, જમણી બાજુએ = to the right of; ડાબી બાજુ, ડાબી બાજુએ = to the left of`);
 
 /** Postpositions that also follow -ને: વરસાદને કારણે. */
 export const DATIVE_POSTPOSITIONS = parseWordSet('કારણે લીધે બદલે માટે આધારે ત્યાં લગતું');
@@ -34,7 +35,8 @@ export const LOCATIVE_PREPOSITIONS = parseTable(`
   morning, evening, afternoon, month, year, way, manner, direction, language, world, name = in
   night, o'clock, noon, time, midnight, age, end, price, speed, dawn, moment, airport, level, rate = at
   day, occasion, floor, side, road, agenda, farm, page, island, list, map, phone, television, basis = on
-  hand, cheek, wrist, shoulder, forehead, head, terrace, swing = on; style, shade = in`);
+  hand, cheek, wrist, shoulder, forehead, head, terrace, swing = on; style, shade = in
+  sunlight, darkness, middle = in`);
 
 /** Rows of `verb postposition`. An empty preposition makes the phrase a direct object. */
 export const GOVERNED_PREPOSITIONS = parseTable(`
@@ -43,7 +45,7 @@ export const GOVERNED_PREPOSITIONS = parseTable(`
   transfer માં, shift માં, contribute માં, go સુધી, extend સુધી, walk સુધી, apologize પાસે = to
   reach એ, reach માં, reach પર, reach સુધી, join માં, enter માં, attend માં, meet સાથે, marry સાથે =
   ask પાસે, ask પાસેથી, attack પર, affect પર, trust પર, visit માં, leave થી, leave માંથી, avoid થી =
-  include માં, board માં, enjoy માં, climb પર, face સામે, pass માં, help માં =
+  include માં, board માં, enjoy માં, climb પર, face સામે, pass માં =
   translate માં, convert માં, divide માં, turn માં, change માં, transform માં, fall માં = into
   look સામે, look તરફ, arrive એ, arrive પર, laugh પર = at; get off થી, get off માંથી =
   fill થી, cover થી, cut થી, wash થી, write થી, eat થી, clean થી, keep પાસે, agree થી = with
@@ -72,7 +74,11 @@ export const GOVERNED_PREPOSITIONS = parseTable(`
   invitation નું, entrance નું, way નું, road નું, reply નું, damage નું, threat નું, access નું = to
   cure નું, remedy નું, recipe નું, fee નું, fare નું, queue નું, reservation નું, booking નું = for
   respect નું, search નું, responsibility નું, payment નું, excuse નું, punishment નું = for
-  increase નું, decrease નું, experience નું, degree નું = in; information નું, complaint નું, doubt નું = about`);
+  increase નું, decrease નું, experience નું, degree નું = in; information નું, complaint નું, doubt નું = about
+  get upset થી, fall in love સાથે = with; locate સામે, live સામે = opposite; fail થી, win થી, lose થી, miss થી = by
+  say સામે, speak સામે, cry સામે, locate આગળ = in front of; mind સામે = ; help માં = with
+  present માં, be present માં = at
+  year ને, month ને, week ને, day ને, hour ને = since; get work done પાસે = by; grateful નું, thankful નું = to`);
 
 /** The preposition before the object of an English verb that takes no direct object. */
 export const OBJECT_PREPOSITIONS = parseTable(`
@@ -80,8 +86,8 @@ export const OBJECT_PREPOSITIONS = parseTable(`
   listen, reply, respond, object, belong, refer, talk, happen, adapt, contribute, appeal = to
   depend, rely, focus, insist, concentrate, comment = on; laugh, stare, smile, shout, arrive = at
   take advantage, take care, take note, remind, be afraid, take a photo = of; pay attention = to; be interested = in
-  knock = on; think, worry, be worried, complain, dream, inquire, enquire = about; agree, deal, cope, compete, comply = with
-  participate, believe, succeed, live = in; suffer, escape, recover, resign = from`);
+  knock = on; think, worry, be worried, complain, dream, inquire, enquire = about; be comfortable, agree, deal, cope, compete, comply = with
+  take part, participate, believe, succeed, live = in; get a call, suffer, escape, recover, resign = from`);
 
 /** Nouns that take no article after a preposition. */
 export const BARE_LOCATIONS = parsePhraseSet(`home, school, college, work, class, night, noon, dawn,
@@ -126,14 +132,15 @@ export const INSTRUMENTS = parseTable(`
 
 /** The introducers that an English verb requires. Rows of `verb marker` or `verb form`. */
 export const GOVERNED_INTRODUCERS = parseTable(`
-  help માં, fail માં, take માં, learn imperfective, know imperfective, take imperfective = to
+  help માં, fail માં, take માં, learn imperfective, take imperfective = to
   teach imperfective, be glad conjunctive, be sorry conjunctive, be surprised conjunctive = to
   want gerund, need gerund, like gerund, try gerund, know gerund = to; be afraid થી = of
   stop થી, prevent થી, stop imperfective, prevent imperfective = from
   avoid થી, see imperfective, hear imperfective, stop infinitive, avoid infinitive =
   leave infinitive, enjoy infinitive, keep infinitive, finish infinitive, quit infinitive =
   consider infinitive, continue infinitive, start infinitive, like infinitive =
-  think infinitive = of`);
+  think infinitive = of; know imperfective = how to
+  be fond of infinitive, be used to infinitive, get used to infinitive =`);
 
 /** Adjectives before which -થી is "than": મારાથી નાનો. */
 export const GRADED_ADJECTIVES = parseWordSet(

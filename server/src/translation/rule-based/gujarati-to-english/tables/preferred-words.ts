@@ -122,7 +122,10 @@ export const PREFERRED_NOUNS = parseTable(`
   મહિલા ડૉક્ટર = lady doctor; કાળું પાટિયું = blackboard; મેડિકલ કોલેજ = medical college; ચા નાસ્તો = tea and snacks
   સવારનો નાસ્તો = breakfast; શિક્ષક દિન = Teachers' Day; જાહેર રજા = public holiday; પ્રસૂતિની પીડા = labour pain
   શૈક્ષણિક વર્ષ = academic year; માધ્યમિક શાળા = secondary school; સત્ર = term; વરિષ્ઠ નાગરિક = senior citizen
-  કેસર કેરી = Kesar mango; પાકું બિલ = proper bill; બિયારણ = seeds`);
+  કેસર કેરી = Kesar mango; પાકું બિલ = proper bill; બિયારણ = seeds
+  ના = refusal
+  જંતુનાશક દવા = pesticide; વાલી મીટિંગ = parents' meeting; કામકાજનો દિવસ = working day; મુલાકાતનો સમય = visiting hours
+  ઉત્તર દિશા = north; દક્ષિણ દિશા = south; પૂર્વ દિશા = east; પશ્ચિમ દિશા = west; પહેલો નંબર = first rank`);
 
 export const PREFERRED_ADJECTIVES = parseTable(`
   બીજું, અન્ય = other; પહેલું, પ્રથમ = first; ગયું, ગઈ, છેલ્લું, ગત = last; આખું = whole

@@ -3,7 +3,7 @@ export const VERB_IDIOMS = `
   ચોટ લાગવું = get hurt:d; કરંટ લાગવું = get an electric shock:d; ચેપ લાગવું = get an infection:d
   આઘાત લાગવું, આંચકો લાગવું = be shocked:d; લોટરી લાગવું = win the lottery:d; લૂ લાગવું = get heatstroke:d
   નોકરી લાગવું = get a job:d; શરમ લાગવું = feel shy:d; એકલું લાગવું = feel lonely:d; દુઃખ લાગવું = feel hurt:d
-  ખરાબ લાગવું = feel bad:d|look bad:i; કામે લાગવું = get to work:i; પગે લાગવું = bow to:t; મન લાગવું = feel interested:d
+  ખરાબ લાગવું = feel bad:d|look bad:i; કામે લાગવું = get to work:i; પગે લાગવું = bow to:t
   ટેવ પડવું, આદત પડવું = get used to:d; ભૂલું પડવું = get lost:i; છૂટું પડવું = separate:i
   ખ્યાલ આવવું, ભાન થવું, અહેસાસ થવું = realize:d; ખ્યાલ હોવું = know:d; શંકા હોવું = have doubts:d
   દયા આવવું = feel sorry for:d
@@ -36,9 +36,20 @@ export const VERB_IDIOMS = `
   છૂટી જવું = be missed:i; ઊડી જવું = fly away:i; ભાગી જવું = run away:i
   બચી જવું = survive:h|be saved:i; ઉપાડી જવું = take away:t; ફાડી નાખવું = tear up:t; ખૂટી જવું = run out:i
   પહેરી લેવું = put on:t; સૂઈ રહેવું = lie down:i; જોઈ લેવું = check:t; ભરી દેવું = fill:t; ચાલ્યું જવું = go away:i
-  ચા મૂકવું = make tea:i; તાળું ખોલવું = unlock:t; પાણી પાવું = water:t; નજરે પડવું = be seen:i
+  તાળું ખોલવું = unlock:t; પાણી પાવું = water:t; નજરે પડવું = be seen:i
   ગરમ થવું = get hot:i; ઠંડું થવું, ઠંડું પડવું = get cold:i; ભીનું થવું = get wet:i; ગંદું થવું = get dirty:i
   સાજું થવું = recover:i; શાંત થવું = calm down:i; ખરાબ થવું = go bad:i
   એકત્ર થવું, એકઠું થવું = gather:i; હેરાન કરવું = bother:t; હેરાન થવું = suffer:i; નક્કી થવું = be fixed:i
   સાચું નીકળવું = turn out to be true:i; ખોટું નીકળવું = turn out to be wrong:i; ખરાબ નીકળવું = turn out to be bad:i
-  તૈયાર કરવું = prepare:t; પગલું ભરવું = take steps:i`;
+  તૈયાર કરવું = prepare:t; પગલું ભરવું = take steps:i
+  નાપાસ થવું = fail:+માં|fail:i; બરાબર થવું, ઠીક થવું = be fine:i; ઠંડી ચડવું, ઠંડી ચઢવું = feel cold:d; લગ્ન થવું = get married:i
+  લેતું આવવું = bring:t; લેવા જવું = go to get:t
+  ખોટ જવું, ખોટ થવું = make a loss:d; પ્રેમ થવું = fall in love:d; ચાર્જ થવું = charge:i; સુકાઈ જવું = dry up:i
+  ભાખોડિયાં ભરવું = crawl:i; રંગ કરવું = paint:t; તોફાન કરવું = make mischief:i
+  આસમાને પહોંચવું, આસમાને જવું = soar:i; ધક્કો ખાવું = make a futile trip:i
+  કામ પડવું = need help:d; વિચાર કરવું = think:i; ચર્ચા કરવું = discuss:t; મુલાકાત થવું = meet:d
+  રજા પાડવું, રજા રાખવું = take a day off:i; આશા છોડવું = give up hope:i
+  અસર થવું = have an effect:i; મોઢે કરવું = memorize:t; હાજરી આપવું = attend:+માં|attend:t; ભાગ લેવું = take part:i
+  માફી આપવું = forgive:t; દમ તોડવું = die:i; તાવ ચડવું, તાવ ચઢવું = have a fever:d; કામ કરાવવું = get work done:i
+  વિશ્વાસ હોવું = be sure:dc|trust:d+પર|be confident:d; કહ્યું માનવું = obey:t
+  ધ્યાનમાં આવવું = notice:d|be noticed:i; મૂડ હોવું = be in the mood:d`;

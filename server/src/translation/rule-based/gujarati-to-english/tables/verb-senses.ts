@@ -29,7 +29,7 @@ const SIMPLE_VERBS = `
   મગાવવું, મંગાવવું = order:t; થાકવું = get tired:i; ખોવાવું = get lost:i; બેસવું = sit:i
   ભરવું = fill:t; ફસાવું = get stuck:i; જોડવું = connect:t; નોંધવું = note:t; પામવું = get:t
   ધરાવવું = have:t; જાણવું = know:t; માનવું = believe:c|consider:a|consider:+ને|believe:t
-  ખૂટવું = be missing:i; પતવું = end:i; બચવું = avoid:h+થી|survive:h|remain:i; ફાવવું = be comfortable with:d
+  ખૂટવું = be missing:i; પતવું = end:i; બચવું = avoid:h+થી|survive:h|remain:i; ફાવવું = be comfortable:d
   કહેવાવું = be said:c|be called:i; ગણાવું = be considered:i; ઓળખાવું = be known:i; જન્મવું = be born:i
   છૂટવું = be released:i; ચડાવવું, ચઢાવવું = put on:t; ઠેરવવું = find:t; ઠરવું = be found:i; મટવું = heal:i
   ભરાવવું = fill:t; કઢાવવું = obtain:t; ધબકવું = beat:i; ચગાવવું = fly:t; હાંફવું = pant:i; ઘૂસવું = enter:i
@@ -46,7 +46,11 @@ const SIMPLE_VERBS = `
   વસવું = live:i; લંબાવું = be extended:i; સંભાળવું = look after:t; સાચવવું = keep:t; પાળવું = keep:t
   ખિજાવું = get angry:i; સુવડાવવું = put to bed:t; ઉઠાડવું = wake up:t; ઓળવું = comb:t; ઉડાવવું, ઉડાડવું = fly:t
   ગણાવવું = call:t; સુકાવું = dry:i; ઢોળાવું = spill:i; ચોંટવું = stick:i; લપસવું = slip:i
-  અથડાવું = collide:i; ધારવું = expect:t; બદલાવવું = exchange:t; સળગાવવું, પ્રગટાવવું, પેટાવવું = light:t`;
+  અથડાવું = collide:i; ધારવું = expect:t; બદલાવવું = exchange:t; સળગાવવું, પ્રગટાવવું, પેટાવવું = light:t
+  જામવું = freeze:i; ફોડવું = break:t; ખેડવું = plough:t; ઘેરાવું = be surrounded:i; રિસાવું = get upset:i; ઊભરાવું, ઉભરાવું = overflow:i
+  ભાંગવું = break:i
+  કળવું = ache:i; જકડાવું = get stiff:i; વીણવું = pick:t; ઝૂંટવવું = snatch:t
+  કબૂલવું = confess:t; ઓલવાવું, બુઝાવું = go out:i; બીવું = get scared:i`;
 
 const COMPLEX_VERBS = `
   લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = go to sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
@@ -83,13 +87,13 @@ const COMPLEX_VERBS = `
   ખલાસ થવું = run out:i; પૂરું થવું = end:i; તૈયાર થવું = be ready:i; બેભાન થવું = faint:i
   બંધ થવું = close:i; વાત થવું = talk:d; ફોન આવવું = get a call:d; ફોટો પાડવું, ફોટો લેવું = take a photo:i
   કારણ બનવું = cause:t; પ્રદાન કરવું = provide:t; તરફ દોરવું = lead:i; પ્રયાસ કરવું = try:t
-  સારું લાગવું = feel good:d|look good:i; સારું થવું = be good:c|get better:i
-  વાત કરવું = talk:i;  મજાક કરવું = joke:i
+  સારું લાગવું = like:dn|feel good:d|look good:i; સારું થવું = be good:c|get better:i
+  વાત કરવું = tell:+ને|talk:i; મજાક કરવું = joke:i
   જમા કરવું, જમા કરાવવું = deposit:t; ભાવતાલ કરવું = bargain:i; હાજર રહેવું = be present:i; માફ કરવું = forgive:t
    જન્મ આપવું = give birth to:t; ઊબકા આવવું = feel sick:d; લોહી નીકળવું = bleed:i
   ખંજવાળ આવવું = itch:i; ઉધરસ આવવું = have a cough:d; છીંક આવવું = sneeze:d; શ્વાસ ચડવું = get breathless:d
   પરસેવો થવું, પરસેવો વળવું = sweat:d; ફરક પડવું = notice a difference:d|make a difference:i; ટક્કર મારવું = hit:t
-  મન થવું, મન હોવું, ઇચ્છા હોવું, ઇચ્છા થવું = want:d; ટેવ હોવું, આદત હોવું = be used:d; વાંધો હોવું = mind:d
+  મન થવું, મન હોવું, ઇચ્છા હોવું, ઇચ્છા થવું = want:d; ટેવ હોવું, આદત હોવું = be used to:d; વાંધો હોવું = mind:d
   ભૂલ કરવું = make a mistake:i; ભૂલ થવું = make a mistake:d; ભાડે લેવું = rent:t; ઉછીનું લેવું = borrow:t
   ફોન ઉપાડવું = pick up the phone:i; તાળું મારવું = lock:t; સહી કરવું = sign:+પર|sign:t; રજા લેવું = take leave:i
    ધીમું કરવું = turn down:t; ચાલુ રાખવું = continue:t; પાસ થવું = pass:i
@@ -99,7 +103,7 @@ const COMPLEX_VERBS = `
   રજા મળવું = get leave:d; ફરવા જવું = go out:i; ચાલવા જવું = go for a walk:i; લેવા આવવું = come to pick up:t
   પહેરીને જોવું, પહેરી જોવું = try on:t; ચાલીને જવું = walk:i; બેસી જવું = sit down:i; લખી લેવું = write down:t
   ઊંઘી જવું = fall asleep:i; પડી જવું = fall down:i; રહી જવું = be left:i; ઊતરી જવું = get off:h|go down:i
-  મૂકી જવું = leave:t; બળી જવું = get burnt:i; ભરાઈ જવું = get full:i; કાઢી નાખવું = remove:t; શોધી કાઢવું = find out:t
+  મૂકી જવું = drop:+ને|leave:t; બળી જવું = get burnt:i; ભરાઈ જવું = get full:i; કાઢી નાખવું = remove:t; શોધી કાઢવું = find out:t
   સ્વાગત કરવું = welcome:t; પ્રવેશ કરવું = enter:i; બીમાર પડવું = fall ill:i; ઓછું થવું = decrease:i; ઓછું કરવું = reduce:t
   પરત કરવું = return:t; સંશોધન કરવું = do research:i
   સંમત હોવું, સહમત હોવું, સંમત થવું, સહમત થવું = agree:i; દંડ કરવું = fine:t
@@ -116,7 +120,7 @@ const COMPLEX_VERBS = `
   વજન કરવું = weigh:t; ઓપરેશન થવું = have an operation:i
   વિશ્વાસ થવું = believe:d; ઠંડી પડવું = get cold:i; ગરમી પડવું = get hot:i; નોંધ લેવું = note:c|take note:i
   બદલી થવું = be transferred:i; યાદ અપાવવું = remind:t; બળતરા થવું = have a burning sensation:d
-  હા પાડવું = agree:i; ના પાડવું = refuse:i; મૂકવા આવવું = come to drop:t; મળવા આવવું = come to meet:t
+  હા પાડવું = agree:i; ના પાડવું = refuse:t; મૂકવા આવવું = come to drop:t; મળવા આવવું = come to meet:t
   નેતૃત્વ કરવું = lead:t; ફરી કરવું, ફરીથી કરવું = repeat:t
   પરિચય કરાવવું = introduce:t; ગુણાકાર કરવું = multiply:t; ખોદી કાઢવું = dig up:t; છીંક ખાવું = sneeze:i
   મેળ ખાવું = match:+સાથે|match:i; માફી માગવું, માફી માંગવું = apologize:+નું|apologize:i
@@ -177,7 +181,7 @@ export const COLLOCATIONS = parseTable(`
   put egg = lay; put alarm = set; leave water = release; stop seat = reserve
   shake food, shake kadhi, shake dal = stir; tear milk, tear kadhi = curdle; climb food = cook
   ring song, ring music, ring drum, ring radio = play; play play, play drama, play role = perform
-  hear hymn, hear bhajan, hear news = listen; walk business, work business, work shop = run
+  hear hymn, hear bhajan, hear news = listen; walk business, work business = go
   fill fair, fill market, fill meeting = be held; increase fan, increase volume = turn up
   see timetable, see schedule, see stock market = check; register cylinder, register ticket = book
   take bangle, take ticket, take kite, take clothes, take shoes, take packet = buy
@@ -189,7 +193,7 @@ export const COLLOCATIONS = parseTable(`
   hit animal, hit mosquito, hit rat, hit snake = kill; hit nail = hammer; hit paint, hit colour = apply
   seem line, seem queue = form; seem phone, seem call, seem number = connect; seem stain = appear
   seem fee, seem charge, seem tax, seem fine, seem penalty = apply; seem signal = come on
-  fall stain, fall crack, fall hole, fall pit, fall wrinkle, fall blister, fall puncture = appear
+  fall ulcer, fall spot, fall mark, fall stain, fall crack, fall hole, fall pit, fall wrinkle, fall blister, fall puncture = appear
   fall morning, fall evening, fall night = come; fall need, fall difficulty, fall trouble = arise
   get dream, get idea, get thought, get attack, get seizure, get swelling, get baby, get doubt = have
   get smell, get fragrance = notice; come result = come out; feel thorn = be pricked by
@@ -206,7 +210,7 @@ export const COLLOCATIONS = parseTable(`
   take out stain = remove; take out sound, take out voice = make; take out procession, take out rally = hold
   take out estimate, take out average, take out area, take out total = calculate; take out day = spend
   fill breath, fill step = take; fill clothes, fill luggage, fill bag, fill tiffin = pack
-  fill meeting, fill fair = hold; fill stitch = put; fill rangoli = make; fill attendance = mark
+  fill stitch = put; fill rangoli = make; fill attendance = mark
   take off video, take off film, take off movie = shoot; take off luggage, take off goods = unload
   take off passenger = drop; take off debt, take off loan = repay; take off fever = bring down
   take off note, take off answer = copy; take off mango, take off fruit, take off crop = harvest
@@ -237,7 +241,7 @@ export const COLLOCATIONS = parseTable(`
   give promise, give suggestion, give statement = make
   take meal = have; take admission, take permission = get
   break mango, break fruit, break leaf = pick; break building, break wall = demolish
-  break balloon, break tyre, break pipe, break firecracker, tear tyre, tear pipe, tear cylinder = burst
+  break tyre, break pipe, tear tyre, tear pipe, tear cylinder = burst
   tear bomb, break bomb = explode; break paper = leak; sit rain, sit monsoon, sit winter = set in
   catch hand, catch railing, catch rope = hold
   leave job, leave habit = quit; leave arrow, leave rocket, leave satellite = launch; leave hand = let go of
@@ -254,4 +258,18 @@ export const COLLOCATIONS = parseTable(`
   make habit = form; make puncture = repair
   hear story, hear advice, hear lecture, hear speech = listen; see play, see cricket, see news, see show = watch
   speak truth, speak lie, say story, say truth, say joke, say lie = tell; speak name, speak word, speak something = say
-  maintain distance = keep; stop place, stop space = save; improve bill, improve spelling = correct`);
+  maintain distance = keep; stop place, stop space = save; improve bill, improve spelling = correct
+  close rain, close pain, close noise, close sound, close bleeding, close blood, close water, be left rain = stop
+  arrive light, arrive electricity, come light, come electricity = come back; happen cooking = be done
+  go electricity = go out; work life, work everything = go on
+  weave roti, weave puri, weave papad, weave food, weave thepla = roll; spend food, spend tea, spend water = strain
+  freeze curd, freeze cement = set; freeze crowd, freeze dust, freeze people = gather; freeze blood = clot
+  overflow milk, overflow tea, overflow dal = boil over; be surrounded cloud = gather; play whistle = blow
+  break firecracker, break balloon = burst; sit down throat, sit down voice = get hoarse; go bad tap = stop working
+  come flood, come earthquake, come storm, come cyclone, come tsunami = strike; come change, come problem = occur
+  put tea, put ginger, put onion, put turmeric, put cumin, put ghee, put jaggery, put masala, put lemon = add
+  sit down price = fall; get better rain = be good
+  come back cheque = bounce; continue phone, continue light, continue fan, continue AC, continue engine = keep on
+  note attendance, note temperature, note rain = record; note complaint, note case, note crime = register
+  cut rupee, cut amount = deduct; deliver blood, deliver water, deliver oxygen = carry; take injection = get
+  fall out leaf, fall out flower, fall out star = fall; come out time, come out day, come out year = pass`);

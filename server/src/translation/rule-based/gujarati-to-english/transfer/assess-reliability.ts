@@ -13,9 +13,9 @@ const MAXIMUM_RELIABLE_WORD_COUNT = 14;
 /** Default senses of verbs that are mostly used in idioms. A collocation replaces them. */
 const VAGUE_SENSES = parsePhraseSet(`કરવું do, થવું happen, થવું become, રાખવું keep, ભરવું fill,
   રહેવું stay, આવવું get, પડવું fall, પડવું fall down, પડવું be, લાગવું seem, લાગવું feel, ચાલવું last,
-  ચાલવું work, પાડવું make, મારવું hit, કાઢવું take out, ચડવું climb, ચડાવવું put on, નીકળવું come out,
+  ચાલવું work, પાડવું make, પાડવું refuse, મારવું hit, કાઢવું take out, ચડવું climb, ચડાવવું put on, નીકળવું come out,
   ફરવું go around, ઊતરવું come down, ઉપાડવું pick up, ગણવું count, બનવું happen, મળવું be available,
-  વાગવું get hurt, ભરાવું fill, જામવું gel, બંધાવું build`);
+  વાગવું get hurt, ભરાવું fill, જામવું freeze, બંધાવું build`);
 
 const PREDICATE_VERB_PATTERN = /^(be|become|look|remain|seem|feel|have|taste|keep|make)$/;
 
@@ -163,7 +163,7 @@ export function hasDoubtfulRoles(clause: Phrase, roles: Roles): boolean {
   const { verb, predicate, adjuncts, features } = roles;
   const isVague =
     VAGUE_SENSES.has(`${clause.head.lemma} ${verb}`) &&
-    !(verb === 'become' && hasCategory(predicate, 'adjective'));
+    !(/^(become|keep|feel)$/.test(verb) && hasCategory(predicate, 'adjective'));
   const hasLooseAdjective = predicate && !PREDICATE_VERB_PATTERN.test(verb);
   const isLooselyLinked =
     features.nonFiniteForm === 'conjunctive' ||

@@ -21,10 +21,12 @@ import { isIntransitive } from './verb-frames';
 
 const MOTION_VERBS = ['go', 'come', 'reach', 'stop', 'return'];
 const COPULAR_VERBS = ['be', 'become', 'seem', 'remain', 'look'];
+/** A causative sense whose object precedes the participle: "get the key made". */
+const CAUSATIVE_SENSE_PATTERN = /^get (\w+ed|made|done|cut|built|written|sewn)$/;
 /** English verbs that take "it" where Gujarati leaves the object out. */
 const OBJECT_REQUIRING_VERBS = parseWordSet(`
   give take get bring keep put send use buy like find make do show return reduce fix repair wear
-  enjoy check carry exchange`);
+  enjoy carry exchange`);
 
 /** Resolves forms whose meaning depends on the case of the subject: હું જવાનો છું, મારે જવાનું છે. */
 function resolveModality(features: VerbGroup, subject: Phrase | undefined): VerbGroup {
@@ -144,6 +146,8 @@ function assignVerbalRoles(
   const isUncertain =
     promotedRoles.isUncertain || hasUnexpectedObject({ ...promotedRoles, verb }, sense);
   const roles = supplyObject({ ...promotedRoles, verb, isUncertain }, setting);
+  const participle = sense.frame === 't' ? CAUSATIVE_SENSE_PATTERN.exec(verb)?.[1] : undefined;
+  if (participle && roles.object) return { ...roles, verb: 'get', resultVerb: participle };
   if (!choice.isCausative || !roles.object) return restructureClause(roles, clause.head.lemma);
   return { ...roles, verb: 'get', resultVerb: inflect(roles.verb, 'pastParticiple') };
 }

@@ -3,13 +3,15 @@ import { parseTable } from '../../parse-table';
 import {
   createPhrase,
   createWord,
+  findOwner,
   hasCategory,
   isAnimate,
+  isDuration,
   isPersonalPronoun,
   removeMarker,
   removePhrases,
 } from '../phrases';
-import { DATIVE, GENITIVE, type Phrase } from '../tree';
+import { DATIVE, GENITIVE } from '../tree';
 import type { Roles } from './roles';
 
 /** The transitive verb for an accident whose agent is in -થી. */
@@ -18,7 +20,7 @@ const ACCIDENT_VERBS = parseTable(`
   get burnt, burn = burn; be left = forget`);
 
 /** The verb that takes the possessor of the Gujarati subject as its subject. */
-const POSSESSOR_VERBS = parseTable('get lost = lose; be missed = miss');
+const POSSESSOR_VERBS = parseTable('get lost = lose; be missed = miss; be left = leave');
 
 /** Events that their possessor undergoes: તેની સર્જરી થઈ, "he had a surgery". */
 const UNDERGONE_EVENTS = parseWordSet(`
@@ -29,10 +31,6 @@ const INABILITY_VERBS = parseTable(
   'feel sleepy = sleep; believe = believe; see = see; hear = hear',
 );
 const INABILITY_LEMMAS = parseWordSet('આવવું થવું દેખાવું સંભળાવું');
-
-function findOwner(noun: Phrase | undefined): Phrase | undefined {
-  return noun?.dependents.find((other) => other.marker === GENITIVE && isAnimate(other));
-}
 
 /** મારાથી ગ્લાસ તૂટી ગયો, "I broke the glass". */
 export function promoteAccidentalAgent(roles: Roles): Roles | undefined {
@@ -55,10 +53,10 @@ export function promotePossessor(roles: Roles): Roles | undefined {
   const owner = findOwner(subject);
   if (!subject || !owner || object || isAnimate(subject)) return undefined;
   const event = { ...subject, dependents: removePhrases(subject.dependents, owner) };
-  if (roles.verb === 'happen' && UNDERGONE_EVENTS.has(subject.head.english))
+  if (/^(happen|take place)$/.test(roles.verb) && UNDERGONE_EVENTS.has(subject.head.english))
     return { ...roles, verb: 'have', subject: removeMarker(owner), object: event };
   const verb = POSSESSOR_VERBS.get(roles.verb);
-  if (!verb) return undefined;
+  if (!verb || (verb === 'leave' && roles.adjuncts.length === 0)) return undefined;
   const features = { ...roles.features, isPassive: false };
   const possession = isPersonalPronoun(owner) ? subject : event;
   return { ...roles, verb, features, subject: removeMarker(owner), object: possession };
@@ -68,10 +66,12 @@ export function promotePossessor(roles: Roles): Roles | undefined {
 export function promoteHolder(roles: Roles): Roles | undefined {
   const { verb, subject, adjuncts } = roles;
   const holder = adjuncts.find((phrase) => phrase.marker === 'પાસે' && isAnimate(phrase));
-  if (verb !== 'run out' || !holder || !subject) return undefined;
+  if (!/^(run out|remain)$/.test(verb) || !holder || !subject || roles.predicate) return undefined;
   return {
     ...roles,
-    verb: 'run out of',
+    ...(verb === 'remain'
+      ? { verb: 'have', resultVerb: 'left', features: { ...roles.features, isPerfect: false } }
+      : { verb: 'run out of' }),
     subject: removeMarker(holder),
     object: subject,
     adjuncts: removePhrases(adjuncts, holder),
@@ -106,6 +106,13 @@ export function convertFailedExperience(roles: Roles, lemma: string): Roles | un
   return { ...roles, verb, features: { ...features, modality: 'ability', isPerfect: false } };
 }
 
+/** With a vector verb, ઊંઘ આવવું is "fall asleep". */
+export function convertSleepOnset(roles: Roles): Roles | undefined {
+  return roles.verb === 'feel sleepy' && roles.features.vector
+    ? { ...roles, verb: 'fall asleep' }
+    : undefined;
+}
+
 /** મારી ચાવી મળતી નથી, "I cannot find my key". */
 export function convertFailedSearch(roles: Roles, lemma: string): Roles | undefined {
   const { verb, subject, features } = roles;
@@ -134,4 +141,40 @@ export function convertPosition(roles: Roles): Roles | undefined {
     return undefined;
   if (!subject || !hasCategory(subject, 'noun') || isAnimate(subject)) return undefined;
   return { ...roles, verb: 'be lying', features: { ...features, isPerfect: false } };
+}
+
+/** લગ્નને દસ વર્ષ થયાં is "it has been ten years since the wedding", and an age after a person. */
+export function convertElapsedTime(roles: Roles, lemma: string): Roles | undefined {
+  const { verb, subject, object, adjuncts, features } = roles;
+  const duration = adjuncts.find(
+    (phrase) =>
+      !phrase.marker &&
+      isDuration(phrase) &&
+      phrase.dependents.some((other) => hasCategory(other, 'numeral')),
+  );
+  const isElapsed = verb === 'have' || (verb === 'happen' && !subject);
+  if (lemma !== 'થવું' || !isElapsed || !duration || object || !features.isPerfective)
+    return undefined;
+  const others = removePhrases(adjuncts, duration);
+  const isAge = subject !== undefined && isAnimate(subject) && duration.head.english === 'year';
+  const state = {
+    ...roles,
+    verb: 'be',
+    features: { ...features, tense: 'present' as const, isPerfect: !isAge },
+  };
+  if (isAge) return { ...state, predicate: { ...duration, marker: GENITIVE }, adjuncts: others };
+  return {
+    ...state,
+    subject: createPhrase(createWord('', 'pronoun', { english: 'it' })),
+    predicate: duration,
+    adjuncts: subject ? [...others, { ...subject, marker: DATIVE }] : others,
+  };
+}
+
+/** મને સારું નથી, "I am not well". */
+export function convertHealth(roles: Roles): Roles | undefined {
+  const { verb, subject, predicate } = roles;
+  if (verb !== 'be' || subject?.head.marker !== DATIVE || predicate?.head.english !== 'good')
+    return undefined;
+  return { ...roles, predicate: { ...predicate, head: { ...predicate.head, english: 'well' } } };
 }

@@ -188,6 +188,16 @@ function supplyCopula({ phrases, punctuation }: Segment): Phrase[] {
   return [{ ...copula, verb: { tense: 'present', agreements: VERB_AGREEMENTS } }];
 }
 
+/** Returns the conjunction that `resumer` gives to `previous`. After a subjunctive, એટલે is "when". */
+function selectCorrelative(
+  resumer: string,
+  previous: LinkedSegment | undefined,
+): string | undefined {
+  const verb = previous && getClause(previous)?.verb;
+  const isAwaited = verb?.isSubjunctive && !verb.isNegative && !verb.isPassive && !verb.modality;
+  return resumer === 'એટલે' && isAwaited ? 'when' : CORRELATIVES[resumer];
+}
+
 /** Resolves correlative pairs such as જો ... તો and જે ... તે, which English expresses with one word. */
 export function linkSegments(segments: Segment[]): LinkedSegment[] {
   const linked: LinkedSegment[] = [];
@@ -200,7 +210,7 @@ export function linkSegments(segments: Segment[]): LinkedSegment[] {
     )
       continue;
     const conjunctions = [...segment.conjunctions];
-    const correlative = CORRELATIVES[conjunctions[0]?.lemma ?? ''];
+    const correlative = selectCorrelative(conjunctions[0]?.lemma ?? '', previous);
     if (correlative && previous && getClause(previous) && /^,?$/.test(previous.punctuation)) {
       applyCorrelative(linked, correlative);
       conjunctions.shift();

@@ -2,7 +2,7 @@ import { isAnimate, isTime, removeMarker, removePhrases } from '../phrases';
 import { GENITIVE } from '../tree';
 import type { Roles } from './roles';
 
-const FLAVOUR_PATTERN = /^(sweet|bitter|sour|salty|spicy|bland)$/;
+const FLAVOUR_PATTERN = /^(sweet|bitter|sour|salty|spicy|bland|delicious|tasty)$/;
 
 /** ખમણ લોટમાંથી બને છે, "khaman is made from flour". */
 export function convertProduction(roles: Roles): Roles | undefined {

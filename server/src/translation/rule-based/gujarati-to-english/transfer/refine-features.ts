@@ -64,6 +64,7 @@ function isOngoing(roles: Roles, style: ClauseStyle): boolean {
   const isBrokenDown = Boolean(features.isNegative) && verb === 'work' && !isParticipant;
   return (
     ONGOING_VERBS.has(verb) ||
+    verb === 'go on' ||
     isBrokenDown ||
     hasAdjunct(roles, CURRENT_TIME_PATTERN) ||
     (isParticipant && ACTIVITY_VERBS.has(verb))
@@ -130,6 +131,28 @@ function refineMood(roles: Roles, style: ClauseStyle): Partial<VerbGroup> {
     if (isQuestion && (isRequest || roles.indirectObject))
       return { tense: 'past', modality: 'ability' };
   }
+  // હું તમને પછી ફોન કરું છું is a promise.
+  const isDeferred =
+    features.tense === 'present' &&
+    !features.isPerfect &&
+    !features.modality &&
+    roles.adjuncts.some(({ head }) => /^(પછી|પછીથી)$/.test(head.lemma));
+  if (
+    isDeferred &&
+    !isQuestion &&
+    !isCondition &&
+    subject?.head.english === 'I' &&
+    ACTIVITY_VERBS.has(roles.verb)
+  )
+    return { tense: 'future', isProgressive: false };
+  if (
+    features.isSubjunctive &&
+    style.followsCondition &&
+    !isQuestion &&
+    !features.modality &&
+    subject?.head.english === 'I'
+  )
+    return { tense: 'future', isSubjunctive: false };
   if (roles.verb === 'afford' && !features.modality)
     return { modality: 'ability', tense: isFuture ? 'present' : features.tense };
   if (isFuture && isQuestion && features.modality === 'ability') return { tense: 'present' };

@@ -13,15 +13,19 @@ import {
 import { DATIVE, GENITIVE, type VerbGroup } from '../tree';
 import {
   convertAcceptance,
+  convertElapsedTime,
   convertFailedExperience,
   convertFailedSearch,
+  convertHealth,
   convertPosition,
+  convertSleepOnset,
   promoteAccidentalAgent,
   promoteHolder,
   promotePossessor,
 } from './experiencer-rules';
+import { IDIOM_RULES } from './idiom-rules';
 import { convertFlavour, convertPrice, convertProduction } from './product-rules';
-import type { Roles } from './roles';
+import type { Roles, Rule } from './roles';
 import {
   convertAgeComparison,
   convertFeeling,
@@ -31,9 +35,6 @@ import {
   convertState,
   convertStateQuestion,
 } from './state-rules';
-
-/** Returns new roles where the rule applies. `lemma` is the Gujarati verb. */
-type Rule = (roles: Roles, lemma: string) => Roles | undefined;
 
 /** The transitive verb for an intransitive one whose cause is in -થી. */
 const CAUSATIVE_VERBS = parseTable(`
@@ -212,7 +213,11 @@ function attachQuantity(roles: Roles): Roles | undefined {
 function convertDeparture(roles: Roles): Roles | undefined {
   if (!/^(go|go out|come off)$/.test(roles.verb) || roles.features.catenative !== 'keep')
     return undefined;
-  return { ...roles, verb: 'go away', features: { ...roles.features, catenative: undefined } };
+  return {
+    ...roles,
+    verb: roles.verb === 'go' ? 'go away' : roles.verb,
+    features: { ...roles.features, catenative: undefined },
+  };
 }
 
 /** જવાની તૈયારીમાં છે, "is about to go". */
@@ -224,6 +229,7 @@ function convertImminence(roles: Roles): Roles | undefined {
 }
 
 const RULES: Rule[] = [
+  convertSleepOnset,
   promoteAccidentalAgent,
   promotePossessor,
   promoteHolder,
@@ -252,6 +258,9 @@ const RULES: Rule[] = [
   convertRuling,
   convertImpersonalNeed,
   promoteNamedPhrase,
+  ...IDIOM_RULES,
+  convertElapsedTime,
+  convertHealth,
 ];
 
 /** Applies the first rule for a construction that English builds around another subject or verb. */

@@ -27,3 +27,6 @@ export interface ClauseSetting {
   /** The clause modifies a noun, which can be its object. */
   isModifier?: boolean;
 }
+
+/** Returns new roles where the rule applies. `lemma` is the Gujarati verb. */
+export type Rule = (roles: Roles, lemma: string) => Roles | undefined;

@@ -158,7 +158,8 @@ function canBeAdverb(phrase: Phrase): boolean {
 function canJoinVerb(phrase: Phrase, isAdjacent: boolean): boolean {
   if (!isAdjacent && (phrase.marker || !(hasCategory(phrase, 'noun') || phrase.head.isBound)))
     return false;
-  if (phrase.verb) return /^(infinitive|conjunctive)$/.test(phrase.verb.nonFiniteForm ?? '');
+  if (phrase.verb)
+    return /^(infinitive|conjunctive|imperfective)$/.test(phrase.verb.nonFiniteForm ?? '');
   const isCounted = phrase.dependents.some(
     (other) => hasCategory(other, 'numeral') && (other.head.english !== 'one' || other.particle),
   );
