@@ -83,7 +83,7 @@ export const GOVERNED_PREPOSITIONS = parseTable(`
 /** The preposition before the object of an English verb that takes no direct object. */
 export const OBJECT_PREPOSITIONS = parseTable(`
   wait, look, search, apologize, pray, hope, long, care, prepare oneself = for
-  listen, reply, respond, object, belong, refer, talk, happen, adapt, contribute, appeal = to
+  be useful, listen, reply, respond, object, belong, refer, talk, happen, adapt, contribute, appeal = to
   depend, rely, focus, insist, concentrate, comment = on; laugh, stare, smile, shout, arrive = at
   take advantage, take care, take note, remind, be afraid, take a photo = of; pay attention = to; be interested = in
   knock = on; think, worry, be worried, complain, dream, inquire, enquire = about; be comfortable, agree, deal, cope, compete, comply = with

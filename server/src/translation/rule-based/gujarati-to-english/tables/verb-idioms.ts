@@ -52,4 +52,8 @@ export const VERB_IDIOMS = `
   અસર થવું = have an effect:i; મોઢે કરવું = memorize:t; હાજરી આપવું = attend:+માં|attend:t; ભાગ લેવું = take part:i
   માફી આપવું = forgive:t; દમ તોડવું = die:i; તાવ ચડવું, તાવ ચઢવું = have a fever:d; કામ કરાવવું = get work done:i
   વિશ્વાસ હોવું = be sure:dc|trust:d+પર|be confident:d; કહ્યું માનવું = obey:t
-  ધ્યાનમાં આવવું = notice:d|be noticed:i; મૂડ હોવું = be in the mood:d`;
+  ધ્યાનમાં આવવું = notice:d|be noticed:i; મૂડ હોવું = be in the mood:d
+  ગાળ આપવું, ગાળ દેવું = swear at:t; ગાળ બોલવું = swear:i; દગો આપવું, દગો દેવું, દગો કરવું = betray:t; તાળું વાસવું = lock:t
+  શરત મારવું, શરત લગાવવું = bet:i; સીટી મારવું = whistle:i; થપ્પડ મારવું, તમાચો મારવું, લાફો મારવું = slap:t
+  વાત બદલવું = change the subject:i; ઘર બદલવું = move house:i; હાથ જોડવું = fold hands:i; પ્રસ્તાવ મૂકવું = propose:t
+  કામમાં આવવું = be useful:i; નામ લખાવવું, નામ નોંધાવવું = register:i; ફરિયાદ લખાવવું = file a complaint:i`;

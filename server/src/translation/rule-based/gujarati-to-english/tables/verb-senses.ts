@@ -50,7 +50,8 @@ const SIMPLE_VERBS = `
   જામવું = freeze:i; ફોડવું = break:t; ખેડવું = plough:t; ઘેરાવું = be surrounded:i; રિસાવું = get upset:i; ઊભરાવું, ઉભરાવું = overflow:i
   ભાંગવું = break:i
   કળવું = ache:i; જકડાવું = get stiff:i; વીણવું = pick:t; ઝૂંટવવું = snatch:t
-  કબૂલવું = confess:t; ઓલવાવું, બુઝાવું = go out:i; બીવું = get scared:i`;
+  કબૂલવું = confess:t; ઓલવાવું, બુઝાવું = go out:i; બીવું = get scared:i
+  સંભળાવવું = tell:t; પીવડાવવું, પિવડાવવું = give:t; દાઝવું = get burnt:i; મચકોડાવું = be sprained:i; ઓઢવું = put on:t; પાથરવું = spread:t`;
 
 const COMPLEX_VERBS = `
   લઈ જવું = take:t; લઈ આવવું = bring:t; સૂઈ જવું = go to sleep:i; છોડી દેવું = leave:t; ફેંકી દેવું = throw away:t
@@ -272,4 +273,8 @@ export const COLLOCATIONS = parseTable(`
   come back cheque = bounce; continue phone, continue light, continue fan, continue AC, continue engine = keep on
   note attendance, note temperature, note rain = record; note complaint, note case, note crime = register
   cut rupee, cut amount = deduct; deliver blood, deliver water, deliver oxygen = carry; take injection = get
-  fall out leaf, fall out flower, fall out star = fall; come out time, come out day, come out year = pass`);
+  fall out leaf, fall out flower, fall out star = fall; come out time, come out day, come out year = pass
+  persuade birthday, persuade festival, persuade holiday, persuade anniversary, persuade Diwali = celebrate
+  tell song, tell bhajan = sing; tell poem = recite; tell verdict, tell punishment = announce
+  ripen ear, ripen wound, ripen tooth = get infected; sink money, sink loan, go job = be lost; go message = be sent
+  put application = submit; put letter = post; put shop, put factory = set up`);

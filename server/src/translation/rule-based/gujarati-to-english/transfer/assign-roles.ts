@@ -1,5 +1,6 @@
 import { inflect } from '@/common/english/inflect';
 import { parseWordSet } from '@/common/english/word-list';
+import type { VerbSense } from '../lexicon/verb-index';
 import {
   createPhrase,
   createWord,
@@ -80,8 +81,12 @@ function promoteObject(roles: Roles, { sense }: VerbChoice, setting: ClauseSetti
   return { ...promoted, features: { ...features, isPassive: true }, isUncertain: true };
 }
 
-function selectCollocation({ verb, object, subject, adjuncts }: Roles): string {
-  const { english, nounClass } = (object ?? subject)?.head ?? {};
+/** The agent of a transitive verb selects no collocation. */
+function selectCollocation(roles: Roles, sense: VerbSense): string {
+  const { verb, object, subject, adjuncts, features } = roles;
+  const isAgent =
+    sense.frame === 't' && !features.isPassive && subject?.head.nounClass === 'person';
+  const { english, nounClass } = (object ?? (isAgent ? undefined : subject))?.head ?? {};
   const hasClause = !object && adjuncts.at(-1)?.verb?.nonFiniteForm === 'infinitive';
   const keys = [
     hasClause && 'clause',
@@ -142,10 +147,15 @@ function assignVerbalRoles(
     isUncertain: sense.score < 0,
   };
   const promotedRoles = promoteObject(literalRoles, choice, setting);
-  const verb = selectCollocation(promotedRoles);
+  const verb = selectCollocation(promotedRoles, sense);
   const isUncertain =
     promotedRoles.isUncertain || hasUnexpectedObject({ ...promotedRoles, verb }, sense);
   const roles = supplyObject({ ...promotedRoles, verb, isUncertain }, setting);
+  const causee = roles.adjuncts.find((phrase) => phrase.marker === DATIVE && !phrase.verb);
+  if (choice.isCausative && isIntransitive(sense) && causee && !roles.object) {
+    const adjuncts = removePhrases(roles.adjuncts, causee);
+    return { ...roles, verb: 'make', resultVerb: verb, object: removeMarker(causee), adjuncts };
+  }
   const participle = sense.frame === 't' ? CAUSATIVE_SENSE_PATTERN.exec(verb)?.[1] : undefined;
   if (participle && roles.object) return { ...roles, verb: 'get', resultVerb: participle };
   if (!choice.isCausative || !roles.object) return restructureClause(roles, clause.head.lemma);
@@ -175,7 +185,7 @@ export function assignRoles(clause: Phrase, verbGroup: VerbGroup, setting: Claus
   const { english, frame } = choice.sense;
   if (COPULAR_VERBS.includes(english) && frame !== 'd' && choice.isSimple) {
     const roles = assignCopularRoles(english, features, phrases, setting);
-    const verb = roles.predicate ? roles.verb : selectCollocation(roles);
+    const verb = roles.predicate ? roles.verb : selectCollocation(roles, choice.sense);
     return restructureClause({ ...roles, verb }, clause.head.lemma);
   }
   return assignVerbalRoles(clause, choice, features, setting);

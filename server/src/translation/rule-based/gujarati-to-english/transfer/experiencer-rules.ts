@@ -20,7 +20,9 @@ const ACCIDENT_VERBS = parseTable(`
   get burnt, burn = burn; be left = forget`);
 
 /** The verb that takes the possessor of the Gujarati subject as its subject. */
-const POSSESSOR_VERBS = parseTable('get lost = lose; be missed = miss; be left = leave');
+const POSSESSOR_VERBS = parseTable(
+  'get lost, be lost = lose; be sprained = sprain; be missed = miss; be left = leave',
+);
 
 /** Events that their possessor undergoes: તેની સર્જરી થઈ, "he had a surgery". */
 const UNDERGONE_EVENTS = parseWordSet(`
