@@ -19,6 +19,10 @@ const DOUBLE_OBJECT_VERBS = parseWordSet(
 const INANIMATE_OBJECT_VERBS = parseWordSet(`
   make use keep put call consider take boil forward open close read write cook fry heat mix delete
   repair sell buy fold`);
+/** Verbs whose object તે is a person with any postposition. */
+const ANIMATE_OBJECT_VERBS = parsePhraseSet(
+  'feel sorry for, pity, help, thank, insult, trust, get a call, ask after',
+);
 /** Verbs after which an adjective describes the subject or the object. */
 const LINKING_VERBS = parseWordSet(`
   be have become seem remain look feel keep make get find show consider stay leave prove sound taste turn declare`);
@@ -134,7 +138,9 @@ function renderAdjuncts({ adjuncts, predicate }: Roles, context: Context): strin
 }
 
 function renderObject(object: Phrase, verb: string, context: Context): string {
-  const isPerson = object.head.marker === 'ને' && !INANIMATE_OBJECT_VERBS.has(verb);
+  const isPerson =
+    (object.head.marker === 'ને' && !INANIMATE_OBJECT_VERBS.has(verb)) ||
+    ANIMATE_OBJECT_VERBS.has(verb);
   const thirdPersonPronoun = isPerson ? (context.discourse.personPronoun ?? 'he') : 'it';
   const text = renderNounPhrase(object, 'object', { ...context, thirdPersonPronoun });
   const isDestination =

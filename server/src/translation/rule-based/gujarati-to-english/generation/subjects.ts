@@ -12,6 +12,10 @@ const IMPERSONAL_VERBS = parseWordSet(`
 const HUMAN_ADJECTIVES = parseWordSet(`
   ill sick pregnant happy sad angry tired hungry busy absent present married unconscious asleep poor rich honest tall young clever smart ready alone`);
 
+function isImpersonal(verb: string): boolean {
+  return IMPERSONAL_VERBS.has(verb.split(' ')[0] ?? '') && !/^look (at|after)$/.test(verb);
+}
+
 /** Returns "he", "she" or "it" for the subject તે, from agreement and the kind of predicate. */
 export function selectThirdPerson(
   { verb, features, predicate, subject }: Roles,
@@ -24,12 +28,7 @@ export function selectThirdPerson(
   const genders = new Set(features.agreements.map(({ gender }) => gender));
   const gender = isDirect && genders.size === 1 ? [...genders][0] : undefined;
   if (gender === 'neuter') return 'it';
-  if (
-    isDirect &&
-    !isHumanPredicate &&
-    (IMPERSONAL_VERBS.has(verb.split(' ')[0] ?? '') || features.isPassive)
-  )
-    return 'it';
+  if (isDirect && !isHumanPredicate && (isImpersonal(verb) || features.isPassive)) return 'it';
   if (
     gender === 'feminine' ||
     predicate?.head.english === 'pregnant' ||
@@ -52,11 +51,7 @@ export function inferSubject(
   if (agreements.every(({ person }) => person < 3)) return isQuestion ? 'you' : 'I';
   const { subjectPronoun } = context.discourse;
   if (subjectPronoun && HUMAN_ADJECTIVES.has(predicate?.head.english ?? '')) return subjectPronoun;
-  if (
-    IMPERSONAL_VERBS.has(verb.split(' ')[0] ?? '') ||
-    features.isPassive ||
-    /^(rain|snow|get cold|get hot)$/.test(verb)
-  )
+  if (isImpersonal(verb) || features.isPassive || /^(rain|snow|get cold|get hot)$/.test(verb))
     return 'it';
   if (verb === 'take' && object?.head.nounClass === 'time') return 'it';
   if (subjectPronoun) return subjectPronoun;

@@ -5,7 +5,7 @@ export const VERB_IDIOMS = `
   નોકરી લાગવું = get a job:d; શરમ લાગવું = feel shy:d; એકલું લાગવું = feel lonely:d; દુઃખ લાગવું = feel hurt:d
   ખરાબ લાગવું = feel bad:d|look bad:i; કામે લાગવું = get to work:i; પગે લાગવું = bow to:t
   ટેવ પડવું, આદત પડવું = get used to:d; ભૂલું પડવું = get lost:i; છૂટું પડવું = separate:i
-  ખ્યાલ આવવું, ભાન થવું, અહેસાસ થવું = realize:d; ખ્યાલ હોવું = know:d; શંકા હોવું = have doubts:d
+  ખ્યાલ આવવું, ભાન થવું, અહેસાસ થવું = realize:d; ખ્યાલ હોવું = know:d; શંકા હોવું = suspect:dc|have doubts:d|have doubts:i
   દયા આવવું = feel sorry for:d
   બગાસું આવવું, બગાસું ખાવું = yawn:d; હેડકી આવવું = have hiccups:d; ઓડકાર આવવું = burp:d; આળસ આવવું = feel lazy:d
   ગભરાટ થવું, ગભરામણ થવું = feel nervous:d; ઈર્ષા થવું, ઈર્ષ્યા થવું = be jealous:d; સંતોષ થવું = be satisfied:d
@@ -17,10 +17,10 @@ export const VERB_IDIOMS = `
   સાથે રાખવું = carry:t; કાબૂમાં રાખવું = control:t; મુલતવી રાખવું, મોકૂફ રાખવું = postpone:t
   કામે રાખવું, નોકરીએ રાખવું = hire:t; ભાડે રાખવું = rent:t; ભાડે મળવું = rent:d|be available for rent:i
   ઉછીનું આપવું, ઉધાર આપવું = lend:t; ઉધાર લેવું = borrow:t; ટેકો દેવું = lean:i; ધ્યાન દોરવું = draw attention:i
-  કચરો કાઢવું, કચરો વાળવું, ઝાડુ મારવું = sweep:i; પોતું કરવું, પોતું મારવું = mop:i; પથારી કરવું = make the bed:i
+  કચરો વાળવું, ઝાડુ મારવું = sweep:i; પોતું કરવું, પોતું મારવું = mop:i; પથારી કરવું = make the bed:i
   દીવો કરવું = light a lamp:i; વઘાર કરવું = temper:t; રક્તદાન કરવું = donate blood:i; ડાયલ કરવું = dial:t
   લોગ ઇન કરવું, લોગિન કરવું = log in:i; ટો કરવું = tow:t; ટૂંકું કરવું = shorten:t; ફુલ કરવું = fill up:t
-  તૈયારી કરવું = prepare for:+નું|prepare:i; ઉતાવળ કરવું = hurry:i; મોડું કરવું, વાર કરવું = delay:i
+  તૈયારી કરવું = prepare:t; ઉતાવળ કરવું = hurry:i; મોડું કરવું, વાર કરવું = delay:i
   છાલ ઉતારવું, છાલ કાઢવું = peel:+નું|peel:t; નીચે ઊતરવું = get down:i
   વજન ઉતારવું, વજન ઘટાડવું = lose weight:i; ગળે ઊતરવું = be convinced by:d; ગળે મળવું, ગળે લગાવવું = hug:t
   બ્રેક મારવું = brake:i; હોર્ન મારવું = honk:i; આંટો મારવું, ચક્કર મારવું, લટાર મારવું = take a stroll:i

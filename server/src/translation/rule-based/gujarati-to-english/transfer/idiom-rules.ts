@@ -239,7 +239,14 @@ function promoteStateOwner(roles: Roles): Roles | undefined {
   return isOwner ? { ...roles, subject: object, object: undefined } : undefined;
 }
 
+/** પરીક્ષાની તૈયારી કરવી, "prepare for the exam". */
+function convertPreparation(roles: Roles): Roles | undefined {
+  const hasGoal = roles.object?.head.marker === GENITIVE && !roles.object.verb;
+  return roles.verb === 'prepare' && hasGoal ? { ...roles, verb: 'prepare for' } : undefined;
+}
+
 export const IDIOM_RULES: Rule[] = [
+  convertPreparation,
   promoteStateOwner,
   convertMishap,
   convertAmount,
