@@ -16,6 +16,7 @@ const ROWS_BY_TOPIC: Record<string, Row[]> = {
     ['મને શંકા છે કે તે નહીં આવે.', 'I suspect that he will not come.'],
     ['મને તેની દયા આવે છે.', 'I feel sorry for him.'],
     ['તે મારી સામે જોઈને હસ્યો.', 'He looked at me and laughed.'],
+    ['કપડાં વાળીને આવો.', 'Fold the clothes and come.'],
     ['સમય બગાડશો નહીં.', 'Do not waste time.'],
     ['તેણે ના પાડી.', 'He refused.'],
     ['ફોટો ના પાડો.', 'Do not take a photo.'],

@@ -187,6 +187,8 @@ function getCostBefore(previous: Word, next: Word): number {
       // After a comma or કે, જે refers back, and is a pronoun.
       return next.lemma === 'જે' && /^(,|કે)$/.test(previous.text) ? 1.5 : 0;
     case 'postposition':
+      // As a separate word, વાળીને is the conjunctive of વાળવું.
+      if (next.text === 'વાળીને') return IMPOSSIBLE;
       return getPostpositionCost(previous, next);
     case 'conjunction':
       return getConjunctionCost(previous, next);

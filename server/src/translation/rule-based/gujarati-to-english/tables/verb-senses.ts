@@ -277,4 +277,5 @@ export const COLLOCATIONS = parseTable(`
   persuade birthday, persuade festival, persuade holiday, persuade anniversary, persuade Diwali = celebrate
   tell song, tell bhajan = sing; tell poem = recite; tell verdict, tell punishment = announce
   ripen ear, ripen wound, ripen tooth = get infected; sink money, sink loan, go job = be lost; go message = be sent
-  put application = submit; put letter = post; put shop, put factory = set up`);
+  put application = submit; put letter = post; put shop, put factory = set up
+  bend clothes, bend cloth, bend sheet, bend paper, bend saree, bend shirt = fold; bend car, bend rickshaw = turn`);
