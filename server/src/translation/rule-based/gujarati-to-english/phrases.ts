@@ -25,6 +25,11 @@ export function hasCategory(phrase: Phrase | undefined, ...categories: Category[
   return phrase !== undefined && categories.includes(phrase.head.category);
 }
 
+/** Returns whether `phrase` is a nominal without a postposition. */
+export function isDirectNominal(phrase: Phrase): boolean {
+  return !phrase.marker && isNominal(phrase);
+}
+
 export function isNominalWord(word: Word | undefined): boolean {
   return word !== undefined && NOMINAL_CATEGORIES.includes(word.category);
 }

@@ -164,7 +164,7 @@ function defineQuestionWordRules(
   ];
 }
 
-function createCopulaClause(be: string, not: string | undefined): VerbPhrase {
+function createCopulaPhrase(be: string, not: string | undefined): VerbPhrase {
   return { ...createVerbPhrase('be', BE_FORMS[be]), isNegative: not !== undefined };
 }
 
@@ -189,7 +189,7 @@ export const QUESTION_RULES: Rule[] = [
         sequence(
           [FINITE_BE, NOT, NOMINAL, NOT],
           (be, not, subject, laterNot): VerbPhrase => ({
-            ...createCopulaClause(be, not ?? laterNot),
+            ...createCopulaPhrase(be, not ?? laterNot),
             subject,
           }),
           (be, _, subject) => getSubjectCost(subject, BE_FORMS[be] ?? []),
@@ -200,7 +200,7 @@ export const QUESTION_RULES: Rule[] = [
   ),
   // "Is there a bank?", "How many rooms are there?"
   INVERTED_CLAUSE.createRule(
-    [withComplements(sequence([FINITE_BE, NOT, word('there')], createCopulaClause))],
+    [withComplements(sequence([FINITE_BE, NOT, word('there')], createCopulaPhrase))],
     (clause) =>
       clause.predicate ? convertToExistential(clause) : { ...clause, isExistential: true },
     -0.5,

@@ -1,4 +1,11 @@
-import { hasCategory, isAnimate, isNominal, isRelativePhrase, isTime } from '../phrases';
+import {
+  hasCategory,
+  isAnimate,
+  isDirectNominal,
+  isNominal,
+  isRelativePhrase,
+  isTime,
+} from '../phrases';
 import { COPULA } from '../tables/auxiliaries';
 import { CLAUSE_RESUMERS } from '../tables/pronouns';
 import { DATIVE, ERGATIVE, type Phrase } from '../tree';
@@ -6,8 +13,8 @@ import { attachConjuncts } from './noun-phrases';
 
 const SENTENCE_ADVERB_PATTERN = /^(today|now|yesterday|tomorrow|first|then)$/;
 
-function isDirectNominal(phrase: Phrase): boolean {
-  return isNominal(phrase) && !phrase.marker && !isTime(phrase);
+function isDirectArgument(phrase: Phrase): boolean {
+  return isDirectNominal(phrase) && !isTime(phrase);
 }
 
 function isClauseBoundary(phrase: Phrase): boolean {
@@ -47,7 +54,7 @@ function belongsToMainClause(stack: Phrase[], phrase: Phrase, clause: Phrase): b
     const isSetting = isTime(phrase) || SENTENCE_ADVERB_PATTERN.test(phrase.head.english);
     return isSetting && isFirst && clause.dependents.length > 0;
   }
-  if (!isDirectNominal(phrase)) return false;
+  if (!isDirectArgument(phrase)) return false;
   if (hasCategory(phrase, 'pronoun')) return isAnimate(phrase);
   const isMotion = /^(જવું|આવવું|પહોંચવું|ફરવું)$/.test(clause.head.lemma) && clause.dependents.length === 0;
   if (isMotion && hasCategory(phrase, 'name') && phrase.head.nounClass !== 'person') return false;
@@ -55,7 +62,7 @@ function belongsToMainClause(stack: Phrase[], phrase: Phrase, clause: Phrase): b
   if (clause.isAttributive && form === 'infinitive' && phrase.head.nounClass === 'animal')
     return false;
   const isPassiveParticiple = isParticiple && form === 'perfective' && clause.dependents.length > 0;
-  const hasObject = clause.dependents.filter(isDirectNominal).length > 1;
+  const hasObject = clause.dependents.filter(isDirectArgument).length > 1;
   return (
     (isFirstAnimate && isAnimate(phrase) && !isParticiple) ||
     hasObject ||

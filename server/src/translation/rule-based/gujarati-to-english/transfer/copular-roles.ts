@@ -1,7 +1,7 @@
 import {
   hasCategory,
   isAnimate,
-  isNominal,
+  isDirectNominal,
   isPersonalPronoun,
   isQuestionPhrase,
   isTime,
@@ -17,10 +17,6 @@ import type { ClauseSetting, Roles } from './roles';
 const DEMONSTRATIVE_PATTERN = /^(this|that|which|what|who)$/;
 const PREDICATIVE_ADVERB_PATTERN =
   /^(here|there|nearby|inside|outside|away|up|down|ahead|behind|on time)$/;
-
-function isDirectNominal(phrase: Phrase): boolean {
-  return !phrase.marker && isNominal(phrase);
-}
 
 function isPredicative(phrase: Phrase): boolean {
   if (phrase.verb) return phrase.verb.nonFiniteForm === 'perfective' && !phrase.marker;
